@@ -1,0 +1,21 @@
+import type { Logger } from 'pino';
+import { builtInTranslator } from './built-in.js';
+import { createModelClient, type ModelConfig } from './model-client.js';
+import { createModelTranslator } from './model-translator.js';
+import type { Translator } from './types.js';
+
+export { builtInTranslator, translateByRules } from './built-in.js';
+export { convertHangulToKana } from './readings/hangul-to-kana.js';
+export { romanizeHangul } from './readings/hangul.js';
+export { readJapanese, romanizeJapanese } from './readings/japanese.js';
+export { convertKanaToHangul, romanizeKana } from './readings/kana.js';
+export { isNameInLanguage } from './scripts.js';
+export type { ParsedQuery, Translation, TranslationOrigin, Translator } from './types.js';
+
+/** Returns the built-in translator when `modelConfig` is undefined. */
+export function createTranslator(
+  modelConfig: ModelConfig | undefined,
+  logger: Pick<Logger, 'warn'>,
+): Translator {
+  return modelConfig ? createModelTranslator(createModelClient(modelConfig, logger)) : builtInTranslator;
+}
