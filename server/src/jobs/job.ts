@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { z } from 'zod';
+import type { Database } from '../database/connection.js';
+import type { Dependencies } from '../dependencies.js';
+
+export interface Job<Payload = unknown> {
+  name: string;
+  /** A cron expression in UTC, for a job that runs on a schedule. */
+  schedule?: string;
+  payload: z.ZodType<Payload>;
+  /** Must be idempotent: a job that throws is retried with exponential backoff. */
+  run(payload: Payload, dependencies: Dependencies): Promise<void>;
+}
+
+export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
+  return job;
+}
+
+/**
+ * Pass a transaction as `database`, and the job exists only if that transaction commits.
+ * A job with the same `jobKey` as a pending one replaces it.
+ */
+export async function enqueueJob<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payload: Payload,
+  { runAt, jobKey }: { runAt?: Date; jobKey?: string } = {},
+): Promise<void> {
+  await sql`
+    SELECT graphile_worker.add_job(
+      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
+    )`.execute(database);
+}

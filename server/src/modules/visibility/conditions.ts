@@ -1,0 +1,74 @@
+/**
+ * Who may see what, as SQL conditions for `.where()`. Every read path uses these and no rule of its own.
+ * `viewerId` is null for a visitor. A row that fails its condition is answered like a missing one.
+ */
+import { type Expression, sql, type SqlBool } from 'kysely';
+
+type Condition = Expression<SqlBool>;
+
+/** Whether neither the viewer nor the user in `userColumn` has blocked the other. */
+export function isUnblocked(viewerId: string | null, userColumn: string): Condition {
+  const user = sql.ref(userColumn);
+  return sql`(
+    NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${user})
+    AND NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${user} AND blocked_id = ${viewerId})
+  )`;
+}
+
+/** Whether the viewer is an accepted follower of the user in `userColumn`. */
+export function isFollowing(viewerId: string | null, userColumn: string): Condition {
+  return sql`EXISTS (
+    SELECT FROM follows
+    WHERE follower_id = ${viewerId} AND followee_id = ${sql.ref(userColumn)} AND state = 'accepted'
+  )`;
+}
+
+interface ContentColumns {
+  author: string;
+  hidden: string;
+  /** Omitted for content that is always public. */
+  visibility?: string;
+}
+
+/** The rule for all authored content. Authors always see their own, even while it is under review. */
+export function isContentVisible(viewerId: string | null, columns: ContentColumns): Condition {
+  const visibility = columns.visibility ? sql.ref(columns.visibility) : sql.lit('public');
+  return sql`(
+    (${viewerId}::uuid IS NOT NULL AND ${sql.ref(columns.author)} = ${viewerId})
+    OR (
+      NOT ${sql.ref(columns.hidden)}
+      AND (${visibility} = 'public' OR (${visibility} = 'followers' AND ${isFollowing(viewerId, columns.author)}))
+      AND ${isUnblocked(viewerId, columns.author)}
+    )
+  )`;
+}
+
+/** For a query on `posts`. */
+export function isPostVisible(viewerId: string | null): Condition {
+  return isContentVisible(viewerId, {
+    author: 'posts.authorId',
+    hidden: 'posts.hidden',
+    visibility: 'posts.visibility',
+  });
+}
+
+/** For a query on `posts`: whether the post counts towards figures and lists that everyone sees. */
+export function isPostPublic(): Condition {
+  return sql`(posts.visibility = 'public' AND NOT posts.hidden)`;
+}
+
+/** For a query on `comments`, whose target the caller has checked. */
+export function isCommentVisible(viewerId: string | null): Condition {
+  return isContentVisible(viewerId, { author: 'comments.authorId', hidden: 'comments.hidden' });
+}
+
+/** For a query on `places`. A tapped place may be a home, so others see it only through a post. */
+export function isPlaceVisible(viewerId: string | null): Condition {
+  return sql`(
+    places.source <> 'user' OR places.post_count > 0 OR places.created_by = ${viewerId}
+    OR EXISTS (
+      SELECT FROM post_places JOIN posts ON posts.id = post_places.post_id
+      WHERE post_places.place_id = places.id AND ${isPostVisible(viewerId)}
+    )
+  )`;
+}

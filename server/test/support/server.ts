@@ -1,0 +1,81 @@
+import { once } from 'node:events';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { runOnce } from 'graphile-worker';
+import supertest from 'supertest';
+import { beforeAll, beforeEach } from 'vitest';
+import { createApp } from '../../src/app.js';
+import { dropDatabase } from '../../src/database/administration.js';
+import { createDatabase, createPool } from '../../src/database/connection.js';
+import type { Dependencies } from '../../src/dependencies.js';
+import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { createLogger } from '../../src/logger.js';
+import { builtInTranslator } from '../../src/modules/translation/index.js';
+import { createTestDatabase } from './database.js';
+import { FakeClock, FakeMailer, START_TIME } from './fakes.js';
+
+async function startTestServer(overrides: Partial<Dependencies>) {
+  const databaseUrl = await createTestDatabase();
+  const logLines: string[] = [];
+  const logger = createLogger('info', {
+    write(line) {
+      logLines.push(line);
+      if (line.includes('"statusCode":500')) console.error(line);
+    },
+  });
+  const pool = createPool(databaseUrl, logger);
+  const config = {
+    PUBLIC_URL: 'https://platepin.example',
+    SIGNING_SECRET: 'test-signing-secret-of-32-characters',
+    MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'platepin-media-')),
+    TRUST_PROXY: 1,
+  };
+  const fakes = { clock: new FakeClock(), mailer: new FakeMailer() };
+  const dependencies = {
+    config,
+    database: createDatabase(pool),
+    logger,
+    translator: builtInTranslator,
+    ...fakes,
+    ...overrides,
+  };
+  const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+
+  return {
+    ...dependencies,
+    ...fakes,
+    dependencies,
+    databaseUrl,
+    logLines,
+    /** A client with no session. */
+    visitor: supertest(httpServer),
+    createClient: (token: string) => supertest.agent(httpServer).auth(token, { type: 'bearer' }),
+    /** Runs the queued jobs that are due. */
+    runJobs: () => runOnce(createWorkerOptions(pool, dependencies)),
+    async stop() {
+      httpServer.close();
+      await dependencies.database.destroy();
+      await dropDatabase(databaseUrl);
+      await rm(config.MEDIA_DIRECTORY, { recursive: true });
+    },
+  };
+}
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/**
+ * Gives the calling test file a server on its own database. Call it once, at the top level.
+ * The tests of a file share rows; the clock is reset to `START_TIME` before each.
+ * Factories are plain functions that take the result, one file per domain in `factories/`.
+ */
+export function setUpTestServer(overrides: Partial<Dependencies> = {}) {
+  const server = {} as TestServer;
+  beforeAll(async () => {
+    Object.assign(server, await startTestServer(overrides));
+    return server.stop;
+  });
+  beforeEach(() => server.clock.set(START_TIME));
+  return server;
+}
