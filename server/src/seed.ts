@@ -1,7 +1,11 @@
 import type { Database } from './database/connection.js';
+import { seedCategories } from './modules/categories/seed.js';
+import { seedRegions } from './modules/regions/seed.js';
+import { seedTags } from './modules/tags/seed.js';
 
 /** Loads regions, tags and categories. Idempotent. */
 export async function seedReferenceData(database: Database): Promise<void> {
-  const seedFunctions: ((database: Database) => Promise<unknown>)[] = [];
-  for (const seed of seedFunctions) await seed(database);
+  await seedRegions(database);
+  await seedTags(database);
+  await seedCategories(database);
 }
