@@ -26,9 +26,11 @@ export const environmentSchema = z.object({
   LLM_API_KEY: z.string().optional(),
 });
 
+type Environment = z.output<typeof environmentSchema>;
+
 /** The variables that request handlers and jobs read. */
 export type Config = Pick<
-  z.output<typeof environmentSchema>,
+  Environment,
   'PUBLIC_URL' | 'SIGNING_SECRET' | 'MEDIA_DIRECTORY' | 'TRUST_PROXY' | 'SUPPORT_EMAIL'
 >;
 
@@ -54,4 +56,9 @@ export function readEnvironment<Schema extends z.ZodObject>(schema: Schema) {
 
 export function readDatabaseUrl(): string {
   return readEnvironment(environmentSchema.pick({ DATABASE_URL: true })).DATABASE_URL;
+}
+
+/** Undefined when no language model is configured. */
+export function getModelConfig({ LLM_BASE_URL, LLM_MODEL, LLM_API_KEY }: Environment) {
+  return LLM_BASE_URL ? { baseUrl: LLM_BASE_URL, model: LLM_MODEL, apiKey: LLM_API_KEY } : undefined;
 }

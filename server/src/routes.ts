@@ -1,12 +1,20 @@
 import type { Route } from './http/route.js';
+import { authRoutes } from './modules/auth/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
 import { healthRoutes } from './modules/health/router.js';
+import { commentRoutes } from './modules/interactions/router.js';
+import { mediaRoutes } from './modules/media/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { tagRoutes } from './modules/tags/router.js';
+import { userRoutes } from './modules/users/router.js';
 
 export const routes: Route[] = [
   // One line per module.
   ...healthRoutes,
+  ...authRoutes,
+  ...userRoutes,
+  ...mediaRoutes,
+  ...commentRoutes,
   ...regionRoutes,
   ...tagRoutes,
   ...categoryRoutes,

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Database } from '../database/connection.js';
 import type { Dependencies } from '../dependencies.js';
 
@@ -14,6 +14,14 @@ export interface Job<Payload = unknown> {
 
 export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
+}
+
+export function defineScheduledJob(
+  name: string,
+  schedule: string,
+  run: (dependencies: Dependencies) => Promise<void>,
+): Job {
+  return { name, schedule, payload: z.unknown(), run: (_payload, dependencies) => run(dependencies) };
 }
 
 /**

@@ -1,3 +1,12 @@
+import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
+import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
+import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
 
-export const jobs: Job[] = [];
+export const jobs: Job[] = [
+  // One line per job.
+  deleteExpiredCodesJob,
+  deleteExpiredRateLimitsJob,
+  deleteExpiredUploadsJob,
+  deleteMediaFilesJob,
+];

@@ -1,0 +1,52 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import type { LikeState } from './schemas.js';
+import { adjustCounter, getVisibleTarget, lockTarget, type Target, type TargetType } from './targets.js';
+
+/** An expression for `.select()`: whether the viewer likes the target in `idColumn`. */
+export function selectIsLiked(viewerId: string | null, type: TargetType, idColumn: string) {
+  return sql<boolean>`EXISTS (
+    SELECT FROM likes WHERE target_id = ${sql.ref(idColumn)} AND target_type = ${type} AND user_id = ${viewerId}
+  )`;
+}
+
+async function insertLike(
+  transaction: Database,
+  userId: string,
+  target: Target,
+  createdAt: Date,
+): Promise<number> {
+  const result = await transaction
+    .insertInto('likes')
+    .values({ targetType: target.type, targetId: target.id, userId, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  return Number(result.numInsertedOrUpdatedRows);
+}
+
+async function deleteLike(transaction: Database, userId: string, target: Target): Promise<number> {
+  const result = await transaction
+    .deleteFrom('likes')
+    .where((eb) => eb.and({ targetType: target.type, targetId: target.id, userId }))
+    .executeTakeFirstOrThrow();
+  return Number(result.numDeletedRows);
+}
+
+/** Idempotent. */
+export function setLike(
+  { database, clock }: Dependencies,
+  viewerId: string,
+  target: Target,
+  isLiked: boolean,
+): Promise<LikeState> {
+  return database.transaction().execute(async (transaction) => {
+    await lockTarget(transaction, target);
+    const { likeCount } = await getVisibleTarget(transaction, viewerId, target);
+    const delta = isLiked
+      ? await insertLike(transaction, viewerId, target, clock.now())
+      : -(await deleteLike(transaction, viewerId, target));
+    await adjustCounter(transaction, target, 'likeCount', delta);
+    return { isLiked, likeCount: likeCount + delta };
+  });
+}

@@ -1,0 +1,39 @@
+import sharp from 'sharp';
+import { createPixelLimitProblem, createUnsupportedImageProblem } from './problems.js';
+
+const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_PIXEL_COUNT = 64_000_000;
+const FULL_EDGE_PX = 2048;
+const THUMBNAIL_EDGE_PX = 720;
+
+function throwUnsupportedImage(): never {
+  throw createUnsupportedImageProblem();
+}
+
+/** sharp writes no metadata unless asked, so the result has no EXIF, GPS or XMP data. */
+function encodeJpeg(input: Buffer, maxEdgePx: number) {
+  return sharp(input, { autoOrient: true, failOn: 'error' })
+    .resize(maxEdgePx, maxEdgePx, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ quality: 82 })
+    .toBuffer({ resolveWithObject: true });
+}
+
+/** Re-encodes an upload as upright JPEGs of two sizes. Throws a 413 or 415 for one that it cannot accept. */
+export async function processImage(input: Buffer) {
+  if (input.length === 0) throwUnsupportedImage();
+  // Reads only the header, so an oversized image is refused before it is decoded.
+  const header = await sharp(input, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
+  if (!SUPPORTED_FORMATS.includes(header.format)) throwUnsupportedImage();
+  if (header.width * header.height > MAX_PIXEL_COUNT) throw createPixelLimitProblem(MAX_PIXEL_COUNT);
+
+  const full = await encodeJpeg(input, FULL_EDGE_PX).catch(throwUnsupportedImage);
+  const thumbnail = await encodeJpeg(full.data, THUMBNAIL_EDGE_PX);
+  const { dominant } = await sharp(thumbnail.data).stats();
+  return {
+    files: { full: full.data, thumbnail: thumbnail.data },
+    width: full.info.width,
+    height: full.info.height,
+    color: `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`,
+  };
+}

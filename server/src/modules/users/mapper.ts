@@ -1,0 +1,30 @@
+import type { Selectable } from 'kysely';
+import type { Users } from '../../database/schema.js';
+import { getThumbnailUrl } from '../media/mapper.js';
+import type { User, UserSummary } from './schemas.js';
+
+type UserRow = Selectable<Users>;
+
+export function mapUserSummary(row: Pick<UserRow, 'id' | 'displayName' | 'avatarKey'>): UserSummary {
+  return {
+    id: row.id,
+    displayName: row.displayName,
+    avatarUrl: row.avatarKey && getThumbnailUrl(row.avatarKey),
+  };
+}
+
+export function mapUser(row: UserRow): User {
+  return {
+    ...mapUserSummary(row),
+    email: row.email,
+    bio: row.bio,
+    language: row.language,
+    tasteTags: row.tasteTags,
+    homeRegionId: row.homeRegionId,
+    lastLat: row.lastLat,
+    lastLng: row.lastLng,
+    role: row.role,
+    isOnboarded: row.isOnboarded,
+    createdAt: row.createdAt.toISOString(),
+  };
+}

@@ -1,0 +1,47 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import type pg from 'pg';
+import { OperatorError } from './config.js';
+import type { Dependencies } from './dependencies.js';
+import { startWorker } from './jobs/worker.js';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+interface ServerOptions {
+  app: RequestListener;
+  port: number;
+  /** Defaults to all interfaces. */
+  host?: string;
+  /** The pool behind `dependencies.database`. */
+  pool: pg.Pool;
+  dependencies: Dependencies;
+}
+
+/** Starts the HTTP server and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
+export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
+  const httpServer = createServer(app).listen(port, host);
+  await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(`Cannot listen on port ${port} (PORT): ${error.code}`);
+  });
+  const worker = await startWorker(pool, dependencies);
+
+  async function stop(): Promise<void> {
+    // Keep-alive connections then close as soon as their current response is sent.
+    httpServer.keepAliveTimeout = 1;
+    const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+    await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+    clearTimeout(timeout);
+    await dependencies.database.destroy();
+  }
+
+  return { port: (httpServer.address() as AddressInfo).port, stop };
+}
+
+/** Resolves on the first SIGINT or SIGTERM. The listeners remain, because npm forwards a second copy of a signal. */
+export function waitForShutdownSignal(): Promise<void> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', () => resolve());
+    process.on('SIGTERM', () => resolve());
+  });
+}
