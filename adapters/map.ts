@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { MarkerArtworkName } from '@/constants/artwork';
+import type { ColorScheme } from '@/constants/theme';
 import type { Bounds, Coordinate } from '@/utils/geo';
 import type { Camera, CameraTarget, MapPadding, Viewport } from '@/utils/viewport';
 
@@ -70,4 +71,9 @@ export interface MapProps {
   onCameraIdle?: (event: CameraIdleEvent) => void;
 }
 
-export type MapComponent = ComponentType<MapProps>;
+export interface MapAdapterProps extends MapProps {
+  colorScheme: ColorScheme;
+}
+
+/** Screens render this through components/map/BaseMap, which supplies `colorScheme`. */
+export type MapComponent = ComponentType<MapAdapterProps>;

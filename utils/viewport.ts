@@ -9,6 +9,9 @@ export interface Camera {
 
 export type CameraTarget = Camera | { coordinates: readonly Coordinate[] };
 
+/** A missing `zoom` keeps the current one. */
+export type CameraMove = { center: Coordinate; zoom?: number } | { coordinates: readonly Coordinate[] };
+
 export interface Viewport extends Camera {
   /** The whole map view, its padding included. */
   bounds: Bounds;
@@ -32,10 +35,11 @@ export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 20;
 export const STREET_ZOOM = 16;
 export const TILE_SIZE = 256;
+export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 
 const MAX_MERCATOR_LATITUDE = 85.0511;
 /** Room between a fitted coordinate and the padding, so that its marker is not clipped. */
-const FIT_MARGIN = 48;
+const MAX_FIT_MARGIN = 58;
 const WORLD_CAMERA: Camera = { center: { lat: 20, lng: 120 }, zoom: MIN_ZOOM };
 
 function clamp(value: number, minimum: number, maximum: number): number {
@@ -74,17 +78,27 @@ export function getViewport(camera: Camera, { width, height, padding }: MapLayou
   return { ...camera, bounds: { north: northWest.lat, south: southEast.lat, ...longitudes } };
 }
 
+/** Takes the margins off `length`. They shrink on a small map. */
+function getFitLength(length: number): number {
+  return Math.max(length - 2 * MAX_FIT_MARGIN, length * 0.6, 1);
+}
+
 /** Returns the camera for `target`. Coordinates are fitted inside the padding, at `STREET_ZOOM` at most. */
-export function resolveCamera(target: CameraTarget, { width, height, padding }: MapLayout): Camera {
-  if (!('coordinates' in target)) return target;
+export function resolveCamera(
+  target: CameraMove,
+  { width, height, padding }: MapLayout,
+  currentZoom = STREET_ZOOM,
+): Camera {
+  if ('center' in target)
+    return { center: target.center, zoom: clamp(target.zoom ?? currentZoom, MIN_ZOOM, MAX_ZOOM) };
   if (target.coordinates.length === 0) return WORLD_CAMERA;
 
   const bounds = getBounds(target.coordinates);
   const longitudeSpan = getLongitudeSpan(bounds);
   const top = projectLatitude(bounds.north);
   const bottom = projectLatitude(bounds.south);
-  const availableWidth = Math.max(width - padding.left - padding.right - 2 * FIT_MARGIN, FIT_MARGIN);
-  const availableHeight = Math.max(height - padding.top - padding.bottom - 2 * FIT_MARGIN, FIT_MARGIN);
+  const availableWidth = getFitLength(width - padding.left - padding.right);
+  const availableHeight = getFitLength(height - padding.top - padding.bottom);
   const worldSize = Math.min(availableWidth / (longitudeSpan / 360), availableHeight / (bottom - top));
   return {
     center: {
