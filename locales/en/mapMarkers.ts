@@ -1,0 +1,3 @@
+export const mapMarkers = {
+  cluster: '{{count}} places. Zoom in',
+};

@@ -1,0 +1,3 @@
+export const mapMarkers = {
+  cluster: '{{count}}件のスポット、拡大する',
+};
