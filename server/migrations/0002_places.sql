@@ -99,7 +99,6 @@ CREATE TABLE place_search_documents (
   -- Normalised text, one value a line, which verifies and ranks what the tokens retrieve.
   names text COLLATE "C" NOT NULL,
   phonetic_keys text COLLATE "C" NOT NULL,
-  address text COLLATE "C" NOT NULL,
   -- Built by the application. tsvector is only a set of byte strings here: no parser or locale applies.
   tokens tsvector NOT NULL
 );

@@ -4,6 +4,7 @@ import { categoryRoutes } from './modules/categories/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
+import { placeRoutes } from './modules/places/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { tagRoutes } from './modules/tags/router.js';
 import { userRoutes } from './modules/users/router.js';
@@ -16,6 +17,7 @@ export const routes: Route[] = [
   ...mediaRoutes,
   ...commentRoutes,
   ...regionRoutes,
+  ...placeRoutes,
   ...tagRoutes,
   ...categoryRoutes,
 ];

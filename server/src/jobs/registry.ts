@@ -1,5 +1,6 @@
 import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
 import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
+import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
 
@@ -9,4 +10,5 @@ export const jobs: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredUploadsJob,
   deleteMediaFilesJob,
+  translatePlaceNamesJob,
 ];

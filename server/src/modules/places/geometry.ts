@@ -1,0 +1,50 @@
+import { type RawBuilder, sql } from 'kysely';
+
+export interface Position {
+  lat: number;
+  lng: number;
+}
+
+export function getOptionalPosition({ lat, lng }: Partial<Position>): Position | undefined {
+  return lat === undefined || lng === undefined ? undefined : { lat, lng };
+}
+
+/** The mean radius, as in the SQL function `haversine_distance_m`. */
+const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
+export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
+
+export function computeDistanceM(from: Position, to: Position): number {
+  const haversine =
+    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
+    Math.cos(from.lat * RADIANS_PER_DEGREE) *
+      Math.cos(to.lat * RADIANS_PER_DEGREE) *
+      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
+  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+}
+
+/** The distance from `origin` to the `lat` and `lng` columns of `table`. */
+export function selectDistanceM(origin: Position, table: string): RawBuilder<number> {
+  return sql`haversine_distance_m(${origin.lat}, ${origin.lng}, ${sql.ref(`${table}.lat`)}, ${sql.ref(`${table}.lng`)})`;
+}
+
+export interface BoundingBox {
+  centre: Position;
+  latSpan: number;
+  lngSpan: number;
+}
+
+/**
+ * The boxes that contain the circle of `radiusM` around `centre`. A circle that crosses the 180°
+ * meridian has a second box, shifted by 360°, so that a planar index finds the places on the other side.
+ */
+export function getBoundingBoxes(centre: Position, radiusM: number): BoundingBox[] {
+  const latSpan = radiusM / METRES_PER_DEGREE;
+  const polewardLat = Math.min(90, Math.abs(centre.lat) + latSpan);
+  const lngSpan = Math.min(180, latSpan / Math.cos(polewardLat * RADIANS_PER_DEGREE));
+  const lngs =
+    Math.abs(centre.lng) + lngSpan >= 180
+      ? [centre.lng, centre.lng - Math.sign(centre.lng) * 360]
+      : [centre.lng];
+  return lngs.map((lng) => ({ centre: { lat: centre.lat, lng }, latSpan, lngSpan }));
+}

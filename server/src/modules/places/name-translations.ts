@@ -1,0 +1,117 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { addMilliseconds, HOUR_MS } from '../../clock.js';
+import type { Database } from '../../database/connection.js';
+import type { Dependencies } from '../../dependencies.js';
+import { defineJob } from '../../jobs/job.js';
+import { type Language, LANGUAGES } from '../../language.js';
+import { isNameInLanguage, translateByRules } from '../translation/index.js';
+import type { PlaceRow } from './mapper.js';
+
+const RETRY_DELAY_MS = HOUR_MS;
+const BATCH_SIZE = 8;
+const MAX_BATCHES_PER_RUN = 25;
+
+function translateMissingNames({ nameOriginal, nameTranslations, countryCode }: PlaceRow) {
+  return Object.fromEntries(
+    LANGUAGES.filter(
+      (language) => !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, countryCode),
+    ).map((language) => [language, translateByRules(nameOriginal, language, countryCode)]),
+  );
+}
+
+/**
+ * Fills the missing translations of `rows` by rules, caches them, and records them for the model job.
+ * A locked row is skipped, so a read never waits for an import or for another request.
+ */
+export async function completeTranslations(database: Database, rows: PlaceRow[]): Promise<PlaceRow[]> {
+  const completions = rows.map((row) => ({ row, translations: translateMissingNames(row) }));
+  const updates = completions
+    .filter(({ translations }) => Object.keys(translations).length > 0)
+    .map(({ row, translations }) => ({
+      id: row.id,
+      name: row.nameOriginal,
+      translations,
+      origins: Object.fromEntries(Object.keys(translations).map((language) => [language, 'rules'])),
+    }));
+  if (updates.length > 0) {
+    await sql`
+      WITH locked AS (
+        SELECT updates.*
+        FROM jsonb_to_recordset(${JSON.stringify(updates)})
+          AS updates (id uuid, name text, translations jsonb, origins jsonb)
+        JOIN places ON places.id = updates.id AND places.name_original = updates.name
+        WHERE NOT places.translation_origins ?& ARRAY(SELECT jsonb_object_keys(updates.origins))
+        FOR NO KEY UPDATE OF places SKIP LOCKED
+      ), cached AS (
+        UPDATE places SET
+          name_translations = locked.translations || places.name_translations,
+          translation_origins = locked.origins || places.translation_origins
+        FROM locked WHERE places.id = locked.id
+      )
+      INSERT INTO place_translation_requests (place_id, language)
+      SELECT id, jsonb_object_keys(origins) FROM locked
+      ON CONFLICT DO NOTHING`.execute(database);
+  }
+  return completions.map(({ row, translations }) => ({
+    ...row,
+    nameTranslations: { ...translations, ...row.nameTranslations },
+  }));
+}
+
+interface TranslationRequest {
+  placeId: string;
+  language: Language;
+  nameOriginal: string;
+  countryCode: string;
+}
+
+/** Setting `retry_at` is both the claim, which keeps other workers off the request, and its retry time. */
+async function claimRequests(database: Database, now: Date): Promise<TranslationRequest[]> {
+  const { rows } = await sql<TranslationRequest>`
+    WITH due AS (
+      SELECT place_id, language FROM place_translation_requests
+      WHERE retry_at IS NULL OR retry_at <= ${now}
+      ORDER BY retry_at NULLS FIRST LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+    )
+    UPDATE place_translation_requests AS requests SET retry_at = ${addMilliseconds(now, RETRY_DELAY_MS)}
+    FROM due JOIN places ON places.id = due.place_id JOIN regions ON regions.id = places.region_id
+    WHERE requests.place_id = due.place_id AND requests.language = due.language
+    RETURNING requests.place_id, requests.language, places.name_original, regions.country_code
+  `.execute(database);
+  return rows;
+}
+
+/** Returns whether the model answered. */
+async function translateByModel({ database, translator }: Dependencies, request: TranslationRequest) {
+  const { placeId, language, nameOriginal, countryCode } = request;
+  const { text, origin } = await translator.translate(nameOriginal, language, countryCode);
+  if (origin !== 'model') return false;
+  await sql`
+    UPDATE places SET
+      name_translations = name_translations || ${JSON.stringify({ [language]: text })},
+      translation_origins = translation_origins || ${JSON.stringify({ [language]: origin })}
+    WHERE id = ${placeId} AND name_original = ${nameOriginal} AND translation_origins ->> ${language} = 'rules'
+  `.execute(database);
+  await database
+    .deleteFrom('placeTranslationRequests')
+    .where('placeId', '=', placeId)
+    .where('language', '=', language)
+    .execute();
+  return true;
+}
+
+export const translatePlaceNamesJob = defineJob({
+  name: 'translate_place_names',
+  schedule: '* * * * *',
+  payload: z.unknown(),
+  async run(_payload, dependencies) {
+    if (dependencies.translator.preferredOrigin !== 'model') return;
+    for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex++) {
+      const requests = await claimRequests(dependencies.database, dependencies.clock.now());
+      const results = await Promise.all(requests.map((request) => translateByModel(dependencies, request)));
+      // Nothing is due, or the model is unavailable.
+      if (!results.includes(true)) return;
+    }
+  },
+});

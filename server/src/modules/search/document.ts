@@ -1,0 +1,139 @@
+import type { LabelMap } from '../../language.js';
+import { hasUnspacedScript, normalizeText } from '../../text/normalize.js';
+import { buildPhoneticKey } from '../../text/phonetic-key.js';
+import { findCuisineEntries } from '../places/cuisines.js';
+import type { Position } from '../places/geometry.js';
+import { getRegion } from '../regions/catalog.js';
+import { translateByRules } from '../translation/index.js';
+import { findConcepts, listLineageIds } from './concepts.js';
+import { listCellTokens } from './grid.js';
+import { romanizeText } from './readings.js';
+import {
+  formatAddressToken,
+  formatConceptToken,
+  formatDietToken,
+  formatExactKeyToken,
+  formatExactNameToken,
+  formatLocalityToken,
+  formatPossibleConceptToken,
+  listNameTokens,
+  listPhoneticTokens,
+  quoteToken,
+  removeLocalitySuffix,
+  splitAddress,
+} from './tokens.js';
+
+export interface IndexablePlace extends Position {
+  nameOriginal: string;
+  /** Only those that came with the place. A generated translation is no evidence of a dish. */
+  nameTranslations: Partial<LabelMap>;
+  alternateNames: string[];
+  branch: string | null;
+  address: string;
+  regionId: string;
+  district: LabelMap | null;
+  localities: string[];
+  categoryIds: string[];
+  sourceCategory: string | null;
+  cuisines: string[];
+  diets: string[];
+  postDishes?: string[];
+  postDiets?: string[];
+}
+
+export interface SearchDocument {
+  /** One a line: the original name first, then its variants. A dish of a post follows `DISH_MARKER`. */
+  names: string;
+  phoneticKeys: string;
+  tokens: string;
+}
+
+export const DISH_MARKER = '+';
+
+const BRANCH_SUFFIX = /(?<=\S)\s*(?:[(（][^()（）]*[)）]|\s\S+[점店]|본점|本店)$/;
+// An OpenStreetMap name often repeats itself in a second script: "一蘭 Ichiran", "明洞餃子 (Myeongdong Kyoja)".
+const PARENTHESISED_NAME = /[(（]([^()（）]{3,})[)）]$/;
+
+function listDistinct(values: string[]): string[] {
+  return [...new Set(values)].filter((value) => value !== '');
+}
+
+function listGivenNames({ nameOriginal, nameTranslations, alternateNames }: IndexablePlace): string[] {
+  return listDistinct([nameOriginal, ...Object.values(nameTranslations), ...alternateNames]);
+}
+
+function listNameVariants(place: IndexablePlace): string[] {
+  const { nameOriginal, branch, regionId } = place;
+  const fullName = branch ? `${nameOriginal} ${branch}` : nameOriginal;
+  const englishName = translateByRules(fullName, 'en', getRegion(regionId).countryCode);
+  const secondName = PARENTHESISED_NAME.exec(nameOriginal)?.[1] ?? '';
+  const names = [...listGivenNames(place), fullName, englishName];
+  return listDistinct([
+    ...names,
+    ...names.map((name) => name.replace(BRANCH_SUFFIX, '')),
+    hasUnspacedScript(secondName) === hasUnspacedScript(nameOriginal) ? '' : secondName,
+  ]);
+}
+
+function listConceptTokens(place: IndexablePlace): string[] {
+  const concepts = [
+    ...[...listGivenNames(place), ...(place.postDishes ?? [])].flatMap(findConcepts),
+    ...findCuisineEntries(place.cuisines),
+  ];
+  const labelConcepts = findConcepts(place.sourceCategory ?? '');
+  const isLabelAmbiguous = place.sourceCategory?.includes('/');
+  return [
+    ...[...concepts.flatMap(listLineageIds), ...place.categoryIds].map(formatConceptToken),
+    ...labelConcepts
+      .flatMap(listLineageIds)
+      .map(isLabelAmbiguous ? formatPossibleConceptToken : formatConceptToken),
+  ];
+}
+
+function listDietTokens({ diets, postDiets = [] }: IndexablePlace): string[] {
+  const dietIds = [...diets, ...postDiets];
+  return [...dietIds, ...(dietIds.includes('vegan') ? ['vegetarian'] : [])].map(formatDietToken);
+}
+
+// Thousands of places share a locality, and reading one is slow.
+const tokensByLocality = new Map<string, string[]>();
+const MAX_CACHED_LOCALITY_COUNT = 50_000;
+
+function listLocalityTokens(locality: string): string[] {
+  if (tokensByLocality.size > MAX_CACHED_LOCALITY_COUNT) tokensByLocality.clear();
+  const tokens =
+    tokensByLocality.get(locality) ??
+    splitAddress(locality).flatMap((word) => {
+      const stem = removeLocalitySuffix(word);
+      const reading = romanizeText(stem);
+      return /^[a-z ]+$/.test(reading)
+        ? [formatAddressToken(word), formatAddressToken(stem), formatLocalityToken(reading)]
+        : [formatAddressToken(word), formatAddressToken(stem)];
+    });
+  tokensByLocality.set(locality, tokens);
+  return tokens;
+}
+
+export function buildSearchDocument(place: IndexablePlace): SearchDocument {
+  const variants = listNameVariants(place);
+  const names = listDistinct(variants.map(normalizeText));
+  const dishes = listDistinct((place.postDishes ?? []).map(normalizeText));
+  const keys = listDistinct(variants.map((variant) => buildPhoneticKey(romanizeText(variant))));
+  const { district, localities } = place;
+  const tokens = [
+    ...[...names, ...dishes].flatMap(listNameTokens),
+    ...names.map(formatExactNameToken),
+    ...keys.flatMap(listPhoneticTokens),
+    ...keys.map(formatExactKeyToken),
+    ...listConceptTokens(place),
+    ...listDietTokens(place),
+    ...splitAddress(place.address).map(formatAddressToken),
+    ...[...localities, ...Object.values(district ?? {})].flatMap(listLocalityTokens),
+    ...listCellTokens(place),
+  ];
+  return {
+    names: [...names, ...dishes.map((dish) => DISH_MARKER + dish)].join('\n'),
+    phoneticKeys: keys.join('\n'),
+    tokens: listDistinct(tokens).map(quoteToken).join(' '),
+  };
+}

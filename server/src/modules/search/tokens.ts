@@ -1,0 +1,114 @@
+/** Each kind of index token, beside the tsquery that retrieves it. */
+import {
+  extractInitials,
+  isInitialsOnly,
+  isSyllable,
+  listTruncatedSyllables,
+  truncateSyllable,
+} from '../../text/hangul.js';
+import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '../../text/normalize.js';
+import { buildPhoneticKey } from '../../text/phonetic-key.js';
+
+const PREFIX_LENGTHS = [1, 2, 3, 4, 5, 7, 9];
+const MAX_INITIALS_LENGTH = 5;
+const MAX_WHOLE_TOKEN_LENGTH = 60;
+const MAX_QUERY_GRAM_COUNT = 4;
+
+/** Tokens derive from normalised text, which has no quote or backslash to escape. */
+export function quoteToken(token: string): string {
+  return `'${token}'`;
+}
+
+export function requireAll(queries: readonly string[]): string {
+  return `(${queries.join(' & ')})`;
+}
+
+export function requireAny(queries: readonly string[]): string {
+  return `(${queries.join(' | ')})`;
+}
+
+export const formatExactNameToken = (name: string) =>
+  `=${removeSpaces(name).slice(0, MAX_WHOLE_TOKEN_LENGTH)}`;
+export const formatExactKeyToken = (key: string) => `^${key.slice(0, MAX_WHOLE_TOKEN_LENGTH)}`;
+export const formatConceptToken = (conceptId: string) => `+${conceptId}`;
+/** For a concept that is only one of several in the source's category label. */
+export const formatPossibleConceptToken = (conceptId: string) => `?${conceptId}`;
+export const formatDietToken = (dietId: string) => `!${dietId}`;
+
+/** Evenly spread, so that a long query costs no more than a short one. */
+function sampleGrams(grams: string[]): string[] {
+  if (grams.length <= MAX_QUERY_GRAM_COUNT) return grams;
+  const step = (grams.length - 1) / (MAX_QUERY_GRAM_COUNT - 1);
+  return Array.from({ length: MAX_QUERY_GRAM_COUNT }, (_, index) => grams[Math.round(index * step)] ?? '');
+}
+
+/** A bigram holds only two keystrokes of its second syllable, so that half-typed Hangul retrieves it. */
+function listBigrams(characters: string[]): string[] {
+  return characters.slice(1).map((character, index) => `${characters[index]}${truncateSyllable(character)}`);
+}
+
+/** Prefixes of words in spaced scripts; unigrams, bigrams and Hangul initials for the others. */
+export function listNameTokens(name: string): string[] {
+  const prefixes = splitSegments(name)
+    .filter((segment) => !hasUnspacedScript(segment))
+    .flatMap((word) => PREFIX_LENGTHS.map((length) => [...word].slice(0, length).join('')));
+  const grams = splitSegments(removeSpaces(name))
+    .filter(hasUnspacedScript)
+    .flatMap((segment) => [...segment, ...listBigrams([...segment])]);
+  const initials = extractInitials(name).slice(0, MAX_INITIALS_LENGTH);
+  const initialsPrefixes = [...initials].map((_, index) => initials.slice(0, index + 1));
+  return [...prefixes, ...grams, ...initialsPrefixes];
+}
+
+export function buildSegmentQuery(segment: string): string {
+  if (isInitialsOnly(segment)) return quoteToken(segment.slice(0, MAX_INITIALS_LENGTH));
+  const characters = [...segment];
+  if (!hasUnspacedScript(segment)) {
+    const length = PREFIX_LENGTHS.findLast((prefixLength) => prefixLength <= characters.length);
+    return quoteToken(characters.slice(0, length).join(''));
+  }
+
+  const [first = '', second = ''] = characters;
+  if (characters.length === 1) return quoteToken(first);
+  if (characters.length === 2 && isInitialsOnly(second)) {
+    return requireAny(listTruncatedSyllables(second).map((syllable) => quoteToken(first + syllable)));
+  }
+  // Only the last syllable can still change; a lone consonant after it is left to verification.
+  const typedCharacters = isInitialsOnly(characters.at(-1) ?? '') ? characters.slice(0, -1) : characters;
+  const finishedSyllables = typedCharacters.slice(1, -1).filter(isSyllable).slice(-1);
+  return requireAll([...sampleGrams(listBigrams(typedCharacters)), ...finishedSyllables].map(quoteToken));
+}
+
+/** The 4-grams that start with a consonant, which halves their number and loses no syllable. */
+export function listPhoneticTokens(key: string): string[] {
+  return [...key.matchAll(/(?=([^aeiu].{3}))/g)].map(([, gram]) => `~${gram}`);
+}
+
+export function buildPhoneticQuery(key: string): string | undefined {
+  const tokens = sampleGrams(listPhoneticTokens(key));
+  return tokens.length > 0 ? requireAll(tokens.map(quoteToken)) : undefined;
+}
+
+const JAPANESE_ADDRESS_UNIT = /東京都|北海道|京都府|大阪府|[^\d\s]+?[県市区郡町村](?![市区町村])/g;
+const ADDRESS_FILLER = /丁目|番地?|号|\b(?:dong|gu|si|gun|eup|myeon|ku|shi|cho|machi|city|ward|district)\b/g;
+
+/** Splits an address, or part of one, in the same way for documents and queries. */
+export function splitAddress(address: string): string[] {
+  return normalizeText(address)
+    .replace(ADDRESS_FILLER, ' ')
+    .replace(JAPANESE_ADDRESS_UNIT, ' $& ')
+    .replace(/(?<=[\p{sc=Han}ぁ-ゖ])(?=\d)/gu, ' ')
+    .split(' ')
+    .filter((word) => word !== '');
+}
+
+export const formatAddressToken = (word: string) => `@${word.slice(0, MAX_WHOLE_TOKEN_LENGTH)}`;
+
+/** 망원1동 → 망원, 渋谷区 → 渋谷, mangwondong → mangwon. */
+export function removeLocalitySuffix(locality: string): string {
+  return locality.replace(/(?<=^\D{2,})\d*(?:[동읍면리가구군시市区町村]|どん|dong)$/, '');
+}
+
+export function formatLocalityToken(romanizedStem: string): string {
+  return `%${buildPhoneticKey(romanizedStem).slice(0, MAX_WHOLE_TOKEN_LENGTH)}`;
+}
