@@ -59,6 +59,7 @@ export function readDatabaseUrl(): string {
 }
 
 /** Undefined when no language model is configured. */
-export function getModelConfig({ LLM_BASE_URL, LLM_MODEL, LLM_API_KEY }: Environment) {
+export function getModelConfig(environment: Pick<Environment, 'LLM_BASE_URL' | 'LLM_MODEL' | 'LLM_API_KEY'>) {
+  const { LLM_BASE_URL, LLM_MODEL, LLM_API_KEY } = environment;
   return LLM_BASE_URL ? { baseUrl: LLM_BASE_URL, model: LLM_MODEL, apiKey: LLM_API_KEY } : undefined;
 }

@@ -5,6 +5,7 @@ import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { placeRoutes } from './modules/places/router.js';
+import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { tagRoutes } from './modules/tags/router.js';
 import { userRoutes } from './modules/users/router.js';
@@ -15,6 +16,7 @@ export const routes: Route[] = [
   ...authRoutes,
   ...userRoutes,
   ...mediaRoutes,
+  ...postRoutes,
   ...commentRoutes,
   ...regionRoutes,
   ...placeRoutes,

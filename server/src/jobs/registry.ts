@@ -1,6 +1,7 @@
 import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
 import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
 import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
+import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
 
@@ -10,5 +11,6 @@ export const jobs: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredUploadsJob,
   deleteMediaFilesJob,
+  decaySaveCountsJob,
   translatePlaceNamesJob,
 ];

@@ -1,0 +1,3 @@
+import { z } from 'zod';
+
+export const visibilitySchema = z.enum(['private', 'followers', 'public']).meta({ id: 'Visibility' });
