@@ -1,14 +1,19 @@
-import { fileURLToPath } from 'node:url';
-
+import { readdirSync } from 'node:fs';
+import type { z } from 'zod';
+import { getDataFileUrl, readDataTable } from '../../data-files.js';
 import { gazetteerRowSchema, glossaryRowSchema } from './schemas.js';
-import { readTsvDirectory } from './tsv.js';
 
 export type { GazetteerEntry, GlossaryEntry } from './schemas.js';
 
-// src/ and dist/ have the same depth, so one relative URL serves both.
-function getDataDirectory(name: string): string {
-  return fileURLToPath(new URL(`../../../data/${name}`, import.meta.url));
+function readDataDirectory<Entry>(directory: string, rowSchema: z.ZodType<Entry>): Entry[] {
+  return readdirSync(getDataFileUrl(directory))
+    .filter((fileName) => fileName.endsWith('.tsv'))
+    .sort()
+    .flatMap((fileName) => readDataTable(`${directory}/${fileName}`, rowSchema));
 }
 
-export const glossaryEntries = readTsvDirectory(getDataDirectory('glossary'), glossaryRowSchema);
-export const gazetteerEntries = readTsvDirectory(getDataDirectory('gazetteer'), gazetteerRowSchema);
+/** Dishes, cuisines, ingredients, venue words and diets. `data/glossary/README.md` gives the format. */
+export const glossaryEntries = readDataDirectory('glossary', glossaryRowSchema);
+
+/** Cities and food neighbourhoods. `data/gazetteer/README.md` gives the format. */
+export const gazetteerEntries = readDataDirectory('gazetteer', gazetteerRowSchema);

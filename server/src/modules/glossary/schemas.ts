@@ -6,15 +6,14 @@ const idSchema = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/);
 const textSchema = z.string().trim().min(1);
 const countryCodeSchema = z.enum(['KR', 'JP', 'TH', 'VN', 'SG', 'MY', 'ID', 'PH']);
 const decimalSchema = textSchema.transform(Number);
-const listSchema = z
-  .string()
-  .optional()
+const optionalCellSchema = z.string().transform((cell) => (cell === '' ? undefined : cell));
+const listSchema = optionalCellSchema
   .transform((cell) => cell?.split(LIST_SEPARATOR) ?? [])
   .pipe(z.array(textSchema));
 
 const namedRowSchema = z.object({
   id: idSchema,
-  parentId: idSchema.optional(),
+  parentId: optionalCellSchema.pipe(idSchema.optional()).optional(),
   en: textSchema,
   ko: textSchema,
   ja: textSchema,
@@ -25,7 +24,7 @@ const namedRowSchema = z.object({
 export const glossaryRowSchema = namedRowSchema
   .extend({
     kind: z.enum(['dish', 'cuisine', 'ingredient', 'venue', 'diet']),
-    countryCode: countryCodeSchema.nullable().default(null),
+    countryCode: optionalCellSchema.transform((cell) => cell ?? null).pipe(countryCodeSchema.nullable()),
     categoryId: idSchema,
     cuisineTags: listSchema,
     descriptionEn: textSchema,
