@@ -1,11 +1,12 @@
-// Usage: tsx scripts/extract-regions.ts <path of Natural Earth's admin-1 GeoJSON>
+// Usage: tsx scripts/extract-regions.ts <Natural Earth file> <Korean file> <Japanese file>
 // Writes regions.tsv, countries.tsv and boundaries.topojson to data/regions. See docs/data-credits.md.
 import { writeFileSync } from 'node:fs';
 import { z } from 'zod';
 import { getDataFileUrl, readDataTable } from '../src/data-files.js';
 import { isDiscoveryCountry } from '../src/modules/regions/discovery.js';
+import { readJapaneseBoundaries, readKoreanBoundaries } from './national-boundaries.js';
 import { readProvincesByRegionId, type Province, type ProvinceProperties } from './natural-earth.js';
-import { buildBoundaries, findLargestProvince } from './region-boundaries.js';
+import { buildBoundaries, getArea, listPolygons } from './region-boundaries.js';
 import { writeDataTable } from './write-data-table.js';
 
 /** An empty cell keeps the source's value. */
@@ -29,6 +30,13 @@ function shortenNames(countryCode: string, { en, ko, ja }: ReturnType<typeof get
     ko: shortJa === ja ? ko : ko.slice(0, -1),
     ja: shortJa,
   };
+}
+
+function findLargestProvince(provinces: Province[]): Province {
+  const getProvinceArea = ({ geometry }: Province) => getArea(listPolygons(geometry));
+  return provinces.reduce((largest, next) =>
+    getProvinceArea(next) > getProvinceArea(largest) ? next : largest,
+  );
 }
 
 function buildRegionRow(id: string, provinces: Province[], correction?: z.infer<typeof correctionSchema>) {
@@ -62,10 +70,12 @@ function buildCountryRow(code: string) {
   return { code, en: getName('en'), ko: getName('ko'), ja: getName('ja') };
 }
 
-const sourcePath = process.argv[2];
-if (!sourcePath) throw new Error("Missing argument: the path of Natural Earth's admin-1 GeoJSON");
+const [worldPath, koreaPath, japanPath] = process.argv.slice(2);
+if (!worldPath || !koreaPath || !japanPath) {
+  throw new Error('Expected three paths: the Natural Earth, Korean and Japanese boundary files');
+}
 
-const provincesById = readProvincesByRegionId(sourcePath);
+const provincesById = readProvincesByRegionId(worldPath);
 const corrections = new Map(
   readDataTable('regions/corrections.tsv', correctionSchema).map((row) => [row.id, row]),
 );
@@ -78,6 +88,17 @@ const regionRows = [...provincesById].map(([id, provinces]) =>
 );
 const countryCodes = new Set(regionRows.map(({ id }) => id.slice(0, 2)));
 
+const koreanBoundaries = readKoreanBoundaries(koreaPath);
+const japaneseBoundaries = readJapaneseBoundaries(japanPath);
+const polygonsById = new Map(
+  [...provincesById].map(([id, provinces]) => [
+    id,
+    koreanBoundaries.get(id) ??
+      japaneseBoundaries.get(provinces[0]?.properties.name_ja ?? '') ??
+      provinces.flatMap(({ geometry }) => listPolygons(geometry)),
+  ]),
+);
+
 writeDataTable('regions/regions.tsv', regionRows);
 writeDataTable('regions/countries.tsv', [...countryCodes].map(buildCountryRow));
-writeFileSync(getDataFileUrl('regions/boundaries.topojson'), JSON.stringify(buildBoundaries(provincesById)));
+writeFileSync(getDataFileUrl('regions/boundaries.topojson'), JSON.stringify(buildBoundaries(polygonsById)));
