@@ -30,13 +30,9 @@ export const regionEntries = regionRows.map(({ id, lat, lng, aliases, ...names }
 
 const regionsById = new Map(regionEntries.map(({ region }) => [region.id, region]));
 
-export function findRegion(id: string): Region | undefined {
-  return regionsById.get(id);
-}
-
 /** For an id that is known to exist, such as a foreign key. */
 export function getRegion(id: string): Region {
-  const region = findRegion(id);
+  const region = regionsById.get(id);
   if (!region) throw new Error(`Unknown region id: ${id}`);
   return region;
 }
