@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet } from 'react-native';
 import MapView, { type LatLng, Marker, Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Camera, Coordinate, MapAdapterProps } from '@/adapters/map';
 import { MapFrame, type MapSurfaceProps } from '@/adapters/MapFrame';
@@ -52,7 +53,7 @@ function GoogleMapSurface(props: MapSurfaceProps) {
   const isScreenReaderEnabled = useIsScreenReaderEnabled();
   const isMotionReduced = useReducedMotion();
 
-  const applyCameraMove = useEffectEvent((move: CameraMove) => {
+  const applyCameraMove = useLatestCallback((move: CameraMove) => {
     const camera = toNativeCamera(resolveCamera(move, layout, zoomRef.current));
     if (isMotionReduced) mapRef.current?.setCamera(camera);
     else mapRef.current?.animateCamera(camera, { duration: CAMERA_ANIMATION_MS });
@@ -60,7 +61,7 @@ function GoogleMapSurface(props: MapSurfaceProps) {
 
   useEffect(() => {
     if (isReady && cameraMove) applyCameraMove(cameraMove);
-  }, [isReady, cameraMove]);
+  }, [isReady, cameraMove, applyCameraMove]);
 
   function reportCamera(camera: Camera, isGesture: boolean) {
     zoomRef.current = camera.zoom;

@@ -1,5 +1,6 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { CameraTarget, Coordinate, MapHandle, MapMarker } from '@/adapters/map';
 import { BaseMap } from '@/components/map/BaseMap';
@@ -13,7 +14,7 @@ export interface MiniMapPlace {
 }
 
 interface MiniMapProps {
-  /** One place is drawn as a pin, and several as numbered stops. */
+  /** One place is drawn as a pin, 2 to 12 as numbered stops, and more as discs. */
   places: readonly MiniMapPlace[];
   /** The place to centre on. Without it, all places are shown. */
   selectedIndex?: number | null;
@@ -23,12 +24,15 @@ interface MiniMapProps {
 }
 
 const NEIGHBOURHOOD_ZOOM = 15;
+/** The highest number that has a marker image. */
+const MAX_STOP_NUMBER = 12;
 
 function buildMarkers(places: readonly MiniMapPlace[], selectedIndex: number | null): MapMarker[] {
   return places.map(({ coordinate, artwork, accessibilityLabel }, index) => {
     const marker = { id: String(index), coordinate, accessibilityLabel };
     if (places.length === 1) return { ...marker, kind: 'own', artwork };
     const isSelected = index === selectedIndex;
+    if (places.length > MAX_STOP_NUMBER) return { ...marker, kind: 'nearby', artwork, isSelected };
     return {
       ...marker,
       kind: 'stop',
@@ -46,12 +50,12 @@ export function MiniMap({ places, selectedIndex = null, hasPath = false, style }
   const center = selectedIndex === null ? undefined : coordinates[selectedIndex];
   const target: CameraTarget = center ? { center, zoom: NEIGHBOURHOOD_ZOOM } : { coordinates };
 
-  const showTarget = useEffectEvent(() => {
+  const showTarget = useLatestCallback(() => {
     if ('center' in target) mapRef.current?.moveCamera(target);
     else mapRef.current?.fitCoordinates(target.coordinates);
   });
   const targetKey = JSON.stringify(target);
-  useEffect(() => showTarget(), [targetKey]);
+  useEffect(() => showTarget(), [targetKey, showTarget]);
 
   return (
     <BaseMap

@@ -1,6 +1,7 @@
 import { Map as PigeonMap, type Point } from 'pigeon-maps';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Coordinate, MapAdapterProps } from '@/adapters/map';
 import { MapFrame, type MapSurfaceProps } from '@/adapters/MapFrame';
@@ -35,10 +36,10 @@ function SchematicSurface(props: MapSurfaceProps) {
     setIdleState({ camera: resolveCamera(cameraMove, layout, camera.zoom), isGesture: false });
   }
 
-  const reportIdle = useEffectEvent(({ camera: idleCamera, isGesture }: typeof idleState) => {
+  const reportIdle = useLatestCallback(({ camera: idleCamera, isGesture }: typeof idleState) => {
     props.onCameraIdle?.({ ...getViewport(idleCamera, layout), isGesture });
   });
-  useEffect(() => reportIdle(idleState), [idleState]);
+  useEffect(() => reportIdle(idleState), [idleState, reportIdle]);
 
   // pigeon-maps has no padding, so its centre is the middle of the whole view.
   const { padding } = layout;

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle, useState } from 'react';
 import { Pressable, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Camera, Coordinate, MapAdapterProps, MapMarker } from '@/adapters/map';
 import { type CameraMove, getViewport, NO_PADDING, resolveCamera } from '@/utils/viewport';
@@ -36,10 +37,10 @@ export function FakeMap({ ref, markers, polyline, userPosition, ...props }: MapA
     fitCoordinates: (coordinates) => applyMove({ coordinates }, false),
   }));
 
-  const reportIdle = useEffectEvent(({ camera, isGesture }: typeof idleState) => {
+  const reportIdle = useLatestCallback(({ camera, isGesture }: typeof idleState) => {
     props.onCameraIdle?.({ ...getViewport(camera, layout), isGesture });
   });
-  useEffect(() => reportIdle(idleState), [idleState]);
+  useEffect(() => reportIdle(idleState), [idleState, reportIdle]);
 
   const controller: FakeMapController = {
     state: { camera: idleState.camera, markers, polyline, userPosition },
