@@ -1,0 +1,11 @@
+export interface SystemAdapter {
+  openSettings: () => Promise<void>;
+  /** Rejects when no installed app handles the URL. */
+  openUrl: (url: string) => Promise<void>;
+  shareText: (text: string) => Promise<void>;
+  playHaptic: (kind: 'light' | 'success') => void;
+  /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
+  subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** Routes Android's back button to `listener`. Returns the unsubscribe function. */
+  interceptBackButton: (listener: () => void) => () => void;
+}

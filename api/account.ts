@@ -1,0 +1,55 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getSession, setSession } from '@/stores/sessionStore';
+
+import { callApi } from './client';
+import { queryClient } from './queryClient';
+import type { Schemas } from './types';
+
+const ME_QUERY_KEY = ['me'];
+
+export function useMe(): UseQueryResult<Schemas['User']> {
+  return useQuery({ queryKey: ME_QUERY_KEY, queryFn: ({ signal }) => callApi('get', '/me', { signal }) });
+}
+
+export function useRequestCode(): UseMutationResult<undefined, Error, string> {
+  return useMutation({
+    mutationFn: (email) => callApi('post', '/auth/request', { body: { email } }),
+    meta: { hasInlineError: true },
+  });
+}
+
+export function useVerifyCode(): UseMutationResult<Schemas['Session'], Error, Schemas['CodeVerification']> {
+  return useMutation({
+    mutationFn: (body) => callApi('post', '/auth/verify', { body }),
+    meta: { hasInlineError: true },
+    onSuccess: ({ token, user }) => {
+      setSession({ token, userId: user.id, isOnboarded: user.isOnboarded });
+      queryClient.setQueryData(ME_QUERY_KEY, user);
+    },
+  });
+}
+
+export function useUpdateMe(
+  meta: { hasInlineError?: boolean } = {},
+): UseMutationResult<Schemas['User'], Error, Schemas['UserUpdate']> {
+  return useMutation({
+    mutationFn: (body) => callApi('patch', '/me', { body }),
+    meta,
+    onSuccess: (user) => {
+      const session = getSession();
+      if (session?.userId !== user.id) return;
+      queryClient.setQueryData(ME_QUERY_KEY, user);
+      if (user.isOnboarded !== session.isOnboarded) setSession({ ...session, isOnboarded: user.isOnboarded });
+    },
+  });
+}
+
+/** Signs out on the phone even when the server is unreachable; the token is then erased but not revoked. */
+export function useSignOut(): UseMutationResult<undefined, Error, void> {
+  return useMutation({
+    mutationFn: () => callApi('post', '/auth/sign-out'),
+    meta: { hasInlineError: true },
+    onSettled: () => setSession(null),
+  });
+}

@@ -1,0 +1,114 @@
+// Generated from server/openapi.json by `npm run api:generate`. Do not edit.
+
+export const limits = {
+  "CodeRequest": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "CodeVerification": {
+    "email": {
+      "maxLength": 254
+    }
+  },
+  "UserUpdate": {
+    "displayName": {
+      "minLength": 2,
+      "maxLength": 30
+    },
+    "bio": {
+      "minLength": 0,
+      "maxLength": 300
+    },
+    "tasteTags": {
+      "minItems": 3,
+      "maxItems": 10
+    },
+    "lastLat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lastLng": {
+      "minimum": -180,
+      "maximum": 180
+    }
+  },
+  "PostInput": {
+    "places": {
+      "minItems": 1,
+      "maxItems": 10
+    },
+    "dishes": {
+      "maxItems": 20,
+      "items": {
+        "minLength": 1,
+        "maxLength": 100
+      }
+    },
+    "rating": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "body": {
+      "minLength": 0,
+      "maxLength": 2000
+    },
+    "photoKeys": {
+      "minItems": 0,
+      "maxItems": 10
+    },
+    "tagIds": {
+      "minItems": 0,
+      "maxItems": 20
+    }
+  },
+  "PostPlaceInput": {
+    "name": {
+      "minLength": 1,
+      "maxLength": 100
+    },
+    "lat": {
+      "minimum": -90,
+      "maximum": 90
+    },
+    "lng": {
+      "minimum": -180,
+      "maximum": 180
+    }
+  },
+  "PostUpdate": {
+    "places": {
+      "minItems": 1,
+      "maxItems": 10
+    },
+    "dishes": {
+      "maxItems": 20,
+      "items": {
+        "minLength": 1,
+        "maxLength": 100
+      }
+    },
+    "rating": {
+      "minimum": 1,
+      "maximum": 5
+    },
+    "body": {
+      "minLength": 0,
+      "maxLength": 2000
+    },
+    "photoKeys": {
+      "minItems": 0,
+      "maxItems": 10
+    },
+    "tagIds": {
+      "minItems": 0,
+      "maxItems": 20
+    }
+  },
+  "CommentInput": {
+    "body": {
+      "minLength": 1,
+      "maxLength": 1000
+    }
+  }
+} as const;

@@ -1,0 +1,38 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { showErrorToast } from '@/utils/toast';
+
+import { getErrorMessage, getErrorStatus } from './errors';
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    mutationMeta: {
+      /** The caller shows the error beside its form, so no toast is needed. */
+      hasInlineError?: boolean;
+    };
+  }
+}
+
+export const queryClient = new QueryClient({
+  // No write fails silently.
+  mutationCache: new MutationCache({
+    onError: (error, _variables, _result, mutation) => {
+      if (!mutation.meta?.hasInlineError) showErrorToast(getErrorMessage(error));
+    },
+  }),
+  defaultOptions: {
+    // With networkMode 'always', an offline request fails with a retry message instead of pausing.
+    queries: {
+      networkMode: 'always',
+      refetchOnReconnect: true,
+      staleTime: 30_000,
+      retry: (failureCount, error) => failureCount < 1 && (getErrorStatus(error) ?? 0) >= 500,
+    },
+    mutations: { networkMode: 'always' },
+  },
+});
+
+/** Marks every query under the given root keys as stale, and resolves when the active ones are refetched. */
+export async function invalidateQueries(...rootKeys: string[]): Promise<void> {
+  await Promise.all(rootKeys.map((rootKey) => queryClient.invalidateQueries({ queryKey: [rootKey] })));
+}

@@ -1,0 +1,89 @@
+import type { ExpoConfig } from 'expo/config';
+
+import englishTexts from './locales/en/native.json';
+
+/** An EAS build without one of these variables would install and then fail on the phone. */
+function readBuildVariable(name: string, platform?: 'ios' | 'android'): string | undefined {
+  const { EAS_BUILD_PLATFORM, [name]: value } = process.env;
+  if (!value && EAS_BUILD_PLATFORM && (platform ?? EAS_BUILD_PLATFORM) === EAS_BUILD_PLATFORM) {
+    throw new Error(`${name} must be set for this ${EAS_BUILD_PLATFORM} build. See docs/phone-builds.md.`);
+  }
+  return value;
+}
+
+if (process.env.EAS_BUILD_PROFILE !== 'development') readBuildVariable('EXPO_PUBLIC_API_URL');
+
+const config: ExpoConfig = {
+  name: 'Platepin',
+  slug: 'platepin',
+  version: '1.0.0',
+  scheme: 'platepin',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/images/icon.png',
+  locales: {
+    en: './locales/en/native.json',
+    ko: './locales/ko/native.json',
+    ja: './locales/ja/native.json',
+  },
+  ios: {
+    bundleIdentifier: 'app.platepin',
+    supportsTablet: false,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: 'app.platepin',
+    // A cloud backup would copy the cached private posts off the phone.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/images/adaptive-icon.png',
+      monochromeImage: './assets/images/monochrome-icon.png',
+      backgroundColor: '#C2410C',
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    'expo-router',
+    'expo-font',
+    'expo-image',
+    '@react-native-community/datetimepicker',
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-localization', { supportedLocales: ['en', 'ko', 'ja'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: englishTexts.ios.NSLocationWhenInUseUsageDescription,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: englishTexts.ios.NSCameraUsageDescription,
+        photosPermission: englishTexts.ios.NSPhotoLibraryUsageDescription,
+        microphonePermission: false,
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: '#FFFFFF',
+        dark: { image: './assets/images/splash-icon-dark.png', backgroundColor: '#1B1D21' },
+      },
+    ],
+    [
+      'react-native-maps',
+      {
+        iosGoogleMapsApiKey: readBuildVariable('GOOGLE_MAPS_IOS_API_KEY', 'ios'),
+        androidGoogleMapsApiKey: readBuildVariable('GOOGLE_MAPS_ANDROID_API_KEY', 'android'),
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, reactCompiler: true },
+};
+
+export default config;

@@ -1,0 +1,12 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useLanguageSync } from '@/hooks/useLanguageSync';
+
+// A deep link opens its screen above the tabs, so that Back leads into the app.
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MemberLayout(): ReactElement {
+  useLanguageSync();
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

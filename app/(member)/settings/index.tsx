@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { SettingsSection } from '@/components/settings/SettingsSection';
+import { SignOutRow } from '@/components/settings/SignOutRow';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScreenBody } from '@/components/ui/Screen';
+
+export default function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen>
+      <Header title={t('settings.title')} />
+      <ScreenBody>
+        <PreferencesSection />
+        <SettingsSection title={t('settings.account')}>
+          <SignOutRow />
+        </SettingsSection>
+      </ScreenBody>
+    </Screen>
+  );
+}

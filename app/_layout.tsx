@@ -1,0 +1,26 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Providers } from '@/components/root/Providers';
+import { useSessionStore } from '@/stores/sessionStore';
+
+export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
+
+export default function RootLayout(): ReactElement {
+  const session = useSessionStore((state) => state.session);
+  return (
+    <Providers>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={session?.isOnboarded === true}>
+          <Stack.Screen name="(member)" />
+        </Stack.Protected>
+        <Stack.Protected guard={session?.isOnboarded === false}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+        <Stack.Protected guard={session === null}>
+          <Stack.Screen name="sign-in" />
+        </Stack.Protected>
+      </Stack>
+    </Providers>
+  );
+}

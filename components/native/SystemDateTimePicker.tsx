@@ -1,0 +1,52 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useTheme } from '@/hooks/useTheme';
+
+import type { DateTimePickerProps } from '@/adapters/dateTimePicker';
+
+function AndroidPickerDialog({ title: _title, onConfirm, onCancel, ...options }: DateTimePickerProps): null {
+  const openDialog = useEffectEvent(() => {
+    DateTimePickerAndroid.open({
+      ...options,
+      onChange: (event, date) => (event.type === 'set' && date ? onConfirm(date) : onCancel()),
+    });
+  });
+  useEffect(() => openDialog(), []);
+  return null;
+}
+
+function IosPickerSheet({
+  title,
+  value,
+  onConfirm,
+  onCancel,
+  ...options
+}: DateTimePickerProps): ReactElement {
+  const { t } = useTranslation();
+  const { scheme, colors } = useTheme();
+  const language = useLanguage();
+  const [selectedValue, setSelectedValue] = useState(value);
+  return (
+    <Sheet title={title} onClose={onCancel}>
+      <DateTimePicker
+        {...options}
+        value={selectedValue}
+        display={options.mode === 'date' ? 'inline' : 'spinner'}
+        locale={language}
+        themeVariant={scheme}
+        accentColor={colors.accent}
+        style={{ alignSelf: 'center' }}
+        onChange={(_event, date) => date && setSelectedValue(date)}
+      />
+      <Button label={t('common.done')} onPress={() => onConfirm(selectedValue)} />
+    </Sheet>
+  );
+}
+
+export const SystemDateTimePicker = Platform.OS === 'android' ? AndroidPickerDialog : IosPickerSheet;

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { Banner } from '@/components/ui/Banner';
+import { floatingShadow, spacing } from '@/constants/theme';
+
+const styles = StyleSheet.create({
+  toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, boxShadow: floatingShadow },
+});
+
+// The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
+const toastConfig: ToastConfig = {
+  success: ({ text1, isVisible }) =>
+    isVisible && text1 ? (
+      <Banner tone="inverse" icon="checkmark-circle" message={text1} style={styles.toast} />
+    ) : null,
+  error: ({ text1, isVisible }) =>
+    isVisible && text1 ? <Banner tone="error" message={text1} style={styles.toast} /> : null,
+};
+
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+}

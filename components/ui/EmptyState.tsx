@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { ArtworkName } from '@/constants/artwork';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { Artwork } from './Artwork';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface Action {
+  label: string;
+  onPress: () => unknown;
+}
+
+interface EmptyStateProps {
+  artwork: ArtworkName;
+  title: string;
+  message?: string;
+  action?: Action;
+  secondaryAction?: Action;
+  /** For a sheet or a section of a screen. */
+  isCompact?: boolean;
+}
+
+export function EmptyState({
+  artwork,
+  title,
+  message,
+  action,
+  secondaryAction,
+  isCompact,
+}: EmptyStateProps): ReactElement {
+  const styles = useStyles();
+  const discSize = isCompact ? 72 : 144;
+  return (
+    <View style={[styles.container, isCompact && styles.compact]}>
+      <View style={[styles.disc, { width: discSize, height: discSize }]}>
+        <Artwork name={artwork} size={discSize * 0.58} />
+      </View>
+      <View style={styles.texts}>
+        <Text variant={isCompact ? 'button' : 'section'} role="heading" isCentered>
+          {title}
+        </Text>
+        {message ? (
+          <Text color="secondaryText" isCentered>
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {(action ?? secondaryAction) && (
+        <View style={[styles.actions, !isCompact && styles.wideActions]}>
+          {action && <Button {...action} size={isCompact ? 'small' : 'regular'} />}
+          {secondaryAction && (
+            <Button {...secondaryAction} variant="text" size={isCompact ? 'small' : 'regular'} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    padding: spacing.xxl,
+  },
+  compact: { flexGrow: 0, gap: spacing.md, paddingVertical: spacing.lg },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accentTint,
+  },
+  texts: { gap: 6 },
+  actions: { gap: spacing.xs },
+  wideActions: { alignSelf: 'stretch' },
+}));

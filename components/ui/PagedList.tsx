@@ -1,0 +1,89 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { isUnavailableError } from '@/api/errors';
+import type { PagedQuery } from '@/api/paging';
+import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+import { ErrorBanner } from './ErrorBanner';
+import { ErrorState } from './ErrorState';
+import { RowsSkeleton } from './Skeleton';
+
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'ListHeaderComponent' | 'numColumns' | 'getItemType' | 'contentContainerStyle'
+> {
+  query: PagedQuery<Item>;
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  emptyState: ReactElement;
+  skeleton?: ReactElement;
+}
+
+/** A recycled list with loading, empty, error, pull-to-refresh and next-page states. Rows supply the gutter. */
+export function PagedList<Item>({
+  query,
+  getKey,
+  renderItem,
+  emptyState,
+  skeleton,
+  ...listProps
+}: PagedListProps<Item>): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const items = isUnavailableError(query.error) ? [] : (query.data ?? []);
+
+  async function refreshItems(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderEmptyContent(): ReactElement {
+    if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
+    return query.data ? emptyState : (skeleton ?? <RowsSkeleton />);
+  }
+
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => renderItem(item)}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      // The default would scroll a newly inserted first row out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      refreshControl={
+        <RefreshControl refreshing={isRefreshing} onRefresh={refreshItems} tintColor={colors.accent} />
+      }
+      onEndReached={() => {
+        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+      }}
+      ListEmptyComponent={renderEmptyContent()}
+      ListFooterComponent={
+        <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.lg }]}>
+          {query.isFetchingNextPage && (
+            <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+          )}
+          {items.length > 0 && (
+            <ErrorBanner
+              error={query.error}
+              onRetry={query.isFetchNextPageError ? query.fetchNextPage : query.refetch}
+            />
+          )}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+});

@@ -1,0 +1,27 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactElement } from 'react';
+
+import { getMediaSource } from '@/api/media';
+import { useTheme } from '@/hooks/useTheme';
+
+interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'placeholder'> {
+  /** A server path such as `/media/<key>`, or the URI of a local file. */
+  url: string;
+  /** Omit for a decorative photo, or one inside a labelled control. */
+  accessibilityLabel?: string;
+}
+
+export function Photo({ url, style, accessibilityLabel = '', ...props }: PhotoProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Image
+      source={getMediaSource(url)}
+      recyclingKey={url}
+      cachePolicy="memory-disk"
+      transition={150}
+      accessibilityLabel={accessibilityLabel}
+      style={[{ backgroundColor: colors.fill }, style]}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+
+import { isUnavailableError } from '@/api/errors';
+
+import { ErrorState } from './ErrorState';
+import { Header } from './Header';
+import { Screen } from './Screen';
+import { DetailSkeleton } from './Skeleton';
+
+interface QueryScreenProps<Data> {
+  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  title?: string;
+  skeleton?: ReactElement;
+  /** Renders the whole screen, header included. */
+  children: (data: Data) => ReactElement;
+}
+
+/** The loading, error and unavailable states of a screen that shows one resource. */
+export function QueryScreen<Data>({
+  query,
+  title,
+  skeleton,
+  children,
+}: QueryScreenProps<Data>): ReactElement {
+  // Cached data outlives a failed refresh, unless the server says that it is no longer visible.
+  if (query.data !== undefined && !isUnavailableError(query.error)) return children(query.data);
+  return (
+    <Screen>
+      <Header title={title} />
+      {query.error ? (
+        <ErrorState error={query.error} onRetry={query.refetch} />
+      ) : (
+        (skeleton ?? <DetailSkeleton />)
+      )}
+    </Screen>
+  );
+}

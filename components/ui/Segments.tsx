@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { radii, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentsProps<Value extends string> {
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  /** `pill` switches a screen's mode; `underline` switches sections below a profile-like header. */
+  variant?: 'pill' | 'underline';
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Segments<Value extends string>({
+  options,
+  value,
+  onChange,
+  variant = 'pill',
+  style,
+}: SegmentsProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles[`${variant}Track`], style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, styles[variant], isSelected && styles[`${variant}Selected`]]}
+          >
+            <Text variant="control" color={isSelected ? 'text' : 'secondaryText'} isCentered>
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  segment: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: spacing.xs },
+  pillTrack: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.fill },
+  pill: { flex: 1, minHeight: 36, borderRadius: radii.control - 3 },
+  pillSelected: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.border}` },
+  underlineTrack: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  underline: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: sizes.touchTarget,
+    marginBottom: -1,
+    borderBottomWidth: 2,
+    borderColor: 'transparent',
+  },
+  underlineSelected: { borderColor: colors.text },
+}));

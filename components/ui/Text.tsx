@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type ColorName, type TextVariant, typography } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      lineBreakStrategyIOS="hangul-word"
+      maxFontSizeMultiplier={2}
+      style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      {...props}
+    />
+  );
+}

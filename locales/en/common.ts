@@ -1,0 +1,75 @@
+export const common = {
+  back: 'Back',
+  goBack: 'Go back',
+  close: 'Close',
+  cancel: 'Cancel',
+  done: 'Done',
+  save: 'Save',
+  edit: 'Edit',
+  delete: 'Delete',
+  more: 'More options',
+  clear: 'Clear',
+  retry: 'Retry',
+  loading: 'Loading',
+  copied: 'Copied',
+  openSettings: 'Open settings',
+  rating: '{{rating}} out of 5 stars',
+  tabs: {
+    map: 'Map',
+    profile: 'Profile',
+  },
+  time: {
+    now: 'Just now',
+    minutesAgo: '{{minutes}} min ago',
+    hoursAgo: '{{hours}} h ago',
+    daysAgo: '{{days}} d ago',
+  },
+  error: {
+    title: 'Something went wrong',
+    unexpected: 'That didn’t work. Please try again.',
+    connectionTitle: 'Can’t reach Platepin',
+    connection: 'Check your connection and try again.',
+  },
+  unavailable: {
+    title: 'This isn’t available',
+    message: 'It may have been removed or made private.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here won’t be saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  validation: {
+    required: 'This can’t be empty.',
+    tooShort: 'Use at least {{minLength}} characters.',
+    tooLong: 'Use at most {{maxLength}} characters.',
+  },
+  photo: {
+    take: 'Take a photo',
+    choose: 'Choose from library',
+    tooLarge: 'Photos over 15 MB can’t be added.',
+    unreadable: 'That photo couldn’t be opened. Try another one.',
+    denied: {
+      camera: {
+        title: 'Allow camera access',
+        message: 'Platepin needs the camera to photograph your meal. You can allow it in Settings.',
+      },
+      library: {
+        title: 'Allow photo access',
+        message: 'Platepin needs your library to add the photos you choose. You can allow it in Settings.',
+      },
+    },
+  },
+  visibility: {
+    label: 'Who can see this',
+    private: 'Only me',
+    followers: 'Followers',
+    public: 'Everyone',
+    description: {
+      private: 'Only you can see this.',
+      followers: 'People who follow you can see this.',
+      public: 'Anyone on Platepin, or with your share link, can see this.',
+    },
+  },
+};

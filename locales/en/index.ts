@@ -1,0 +1,17 @@
+import { common } from './common';
+import { mapMarkers } from './mapMarkers';
+import { tag } from './tag';
+import { auth } from './auth';
+import { onboarding } from './onboarding';
+import { region } from './region';
+import { settings } from './settings';
+
+export const en = {
+  common,
+  mapMarkers,
+  tag,
+  auth,
+  onboarding,
+  region,
+  settings,
+};

@@ -1,0 +1,8 @@
+export const region = {
+  search: 'Search a city, region or country',
+  empty: {
+    title: 'No matching region',
+    message: 'Try the name of the province or the country.',
+  },
+  choose: 'Choose',
+};

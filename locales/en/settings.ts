@@ -1,0 +1,17 @@
+export const settings = {
+  title: 'Settings',
+  preferences: 'Preferences',
+  language: 'Language',
+  theme: {
+    label: 'Appearance',
+    system: 'Match my phone',
+    light: 'Light',
+    dark: 'Dark',
+  },
+  account: 'Account',
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message: 'Your map stays in your account. Sign in with your email to see it again.',
+  },
+};

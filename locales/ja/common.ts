@@ -1,0 +1,75 @@
+export const common = {
+  back: '戻る',
+  goBack: '戻る',
+  close: '閉じる',
+  cancel: 'キャンセル',
+  done: '完了',
+  save: '保存',
+  edit: '編集',
+  delete: '削除',
+  more: 'その他の操作',
+  clear: 'クリア',
+  retry: '再試行',
+  loading: '読み込み中',
+  copied: 'コピーしました',
+  openSettings: '設定を開く',
+  rating: '5つ星のうち{{rating}}',
+  tabs: {
+    map: 'マップ',
+    profile: 'プロフィール',
+  },
+  time: {
+    now: 'たった今',
+    minutesAgo: '{{minutes}}分前',
+    hoursAgo: '{{hours}}時間前',
+    daysAgo: '{{days}}日前',
+  },
+  error: {
+    title: '問題が発生しました',
+    unexpected: 'うまくいきませんでした。もう一度お試しください。',
+    connectionTitle: '接続できません',
+    connection: '通信状況を確認して、もう一度お試しください。',
+  },
+  unavailable: {
+    title: '表示できません',
+    message: '削除されたか、非公開になった可能性があります。',
+  },
+  discard: {
+    title: '変更を破棄しますか？',
+    message: '入力した内容は保存されません。',
+    confirm: '破棄する',
+    cancel: '編集を続ける',
+  },
+  validation: {
+    required: '入力してください。',
+    tooShort: '{{minLength}}文字以上で入力してください。',
+    tooLong: '{{maxLength}}文字以内で入力してください。',
+  },
+  photo: {
+    take: '写真を撮る',
+    choose: 'ライブラリから選ぶ',
+    tooLarge: '15MBを超える写真は追加できません。',
+    unreadable: '写真を開けませんでした。別の写真をお試しください。',
+    denied: {
+      camera: {
+        title: 'カメラへのアクセスを許可',
+        message: '料理を撮影するには、設定でカメラへのアクセスを許可してください。',
+      },
+      library: {
+        title: '写真へのアクセスを許可',
+        message: '写真を追加するには、設定で写真へのアクセスを許可してください。',
+      },
+    },
+  },
+  visibility: {
+    label: '公開範囲',
+    private: '自分のみ',
+    followers: 'フォロワー',
+    public: '全員',
+    description: {
+      private: '自分だけが見られます。',
+      followers: 'フォロワーだけが見られます。',
+      public: 'Platepinのユーザーと、共有リンクを知っている人が見られます。',
+    },
+  },
+};

@@ -1,0 +1,19 @@
+import type { en } from '../en';
+import type { Translation } from '../translation';
+import { common } from './common';
+import { mapMarkers } from './mapMarkers';
+import { tag } from './tag';
+import { auth } from './auth';
+import { onboarding } from './onboarding';
+import { region } from './region';
+import { settings } from './settings';
+
+export const ja: Translation<typeof en> = {
+  common,
+  mapMarkers,
+  tag,
+  auth,
+  onboarding,
+  region,
+  settings,
+};

@@ -1,0 +1,75 @@
+export const common = {
+  back: '뒤로',
+  goBack: '돌아가기',
+  close: '닫기',
+  cancel: '취소',
+  done: '완료',
+  save: '저장',
+  edit: '수정',
+  delete: '삭제',
+  more: '더보기',
+  clear: '지우기',
+  retry: '다시 시도',
+  loading: '불러오는 중',
+  copied: '복사했어요',
+  openSettings: '설정 열기',
+  rating: '별점 5점 중 {{rating}}점',
+  tabs: {
+    map: '지도',
+    profile: '프로필',
+  },
+  time: {
+    now: '방금 전',
+    minutesAgo: '{{minutes}}분 전',
+    hoursAgo: '{{hours}}시간 전',
+    daysAgo: '{{days}}일 전',
+  },
+  error: {
+    title: '문제가 생겼어요',
+    unexpected: '요청을 처리하지 못했어요. 다시 시도해 주세요.',
+    connectionTitle: '연결할 수 없어요',
+    connection: '인터넷 연결을 확인하고 다시 시도해 주세요.',
+  },
+  unavailable: {
+    title: '볼 수 없는 페이지예요',
+    message: '삭제되었거나 비공개로 바뀌었을 수 있어요.',
+  },
+  discard: {
+    title: '작성을 그만둘까요?',
+    message: '입력한 내용은 저장되지 않아요.',
+    confirm: '나가기',
+    cancel: '계속 작성',
+  },
+  validation: {
+    required: '내용을 입력해 주세요.',
+    tooShort: '{{minLength}}자 이상 입력해 주세요.',
+    tooLong: '{{maxLength}}자까지 입력할 수 있어요.',
+  },
+  photo: {
+    take: '사진 촬영',
+    choose: '앨범에서 선택',
+    tooLarge: '15MB가 넘는 사진은 추가할 수 없어요.',
+    unreadable: '사진을 열 수 없어요. 다른 사진을 선택해 주세요.',
+    denied: {
+      camera: {
+        title: '카메라 권한이 필요해요',
+        message: '음식 사진을 찍으려면 설정에서 카메라 접근을 허용해 주세요.',
+      },
+      library: {
+        title: '사진 권한이 필요해요',
+        message: '사진을 추가하려면 설정에서 사진 접근을 허용해 주세요.',
+      },
+    },
+  },
+  visibility: {
+    label: '공개 범위',
+    private: '나만 보기',
+    followers: '팔로워',
+    public: '전체 공개',
+    description: {
+      private: '나만 볼 수 있어요.',
+      followers: '나를 팔로우하는 사람만 볼 수 있어요.',
+      public: 'Platepin 회원과 공유 링크를 받은 사람 누구나 볼 수 있어요.',
+    },
+  },
+};

@@ -1,0 +1,54 @@
+import { act, fireEvent, render, screen, waitFor, within } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/build/testing-library/mock-config';
+
+import { queryClient } from '@/api/queryClient';
+import { Root } from '@/components/root/Root';
+import { useSettingsStore } from '@/stores/settingsStore';
+
+import { createFakeDevice } from '../fakes/fakeDevice';
+
+const routes = getMockContext('./app');
+
+async function mountApp(device, path) {
+  render(<Root adapters={device.adapters} routes={routes} initialPath={path} />);
+  await waitFor(() => expect(screen.toJSON()).not.toBeNull());
+}
+
+/**
+ * Renders the real routes against the real server and resolves to the fake device.
+ * Options: `account` (signed out without one), `path`, `language`, and those of `createFakeDevice`.
+ */
+export async function renderApp({ account = undefined, path = '/', language = 'en', ...deviceOptions } = {}) {
+  const session = account && {
+    token: account.token,
+    userId: account.user.id,
+    isOnboarded: account.user.isOnboarded,
+  };
+  const device = createFakeDevice({ session, ...deviceOptions });
+  useSettingsStore.setState({ language });
+  await mountApp(device, path);
+  return device;
+}
+
+/** A cold start on the same device: memory is lost, storage is kept. */
+export async function restartApp(device, path = '/') {
+  await act(async () => screen.unmount());
+  queryClient.clear();
+  await mountApp(device, path);
+}
+
+/** Waits for an enabled control with this accessible name and presses it. */
+export async function pressControl(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(control));
+}
+
+export async function pressConfirmationButton(name: string) {
+  const button = within(await screen.findByTestId('confirmation')).getByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+export async function enterText(label: string | RegExp, text: string) {
+  const input = await screen.findByLabelText(label);
+  await act(async () => fireEvent.changeText(input, text));
+}

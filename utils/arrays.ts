@@ -1,0 +1,4 @@
+/** A copy of `items` without `item` if it is present, with it appended otherwise. */
+export function toggleItem<Item>(items: readonly Item[], item: Item): Item[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
