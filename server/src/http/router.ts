@@ -19,7 +19,8 @@ export function createRouter(routes: Route[], dependencies: Dependencies, findVi
       assertAccess(route, viewer);
       if (route.maxUploadBytes) await receiveUpload(request, response, route.maxUploadBytes);
 
-      response.status(getSuccessStatus(route));
+      // A handler may override either.
+      response.status(getSuccessStatus(route)).set('Cache-Control', 'no-store');
       const result = await route.execute(
         { viewer, language: getLanguage(request), request, response },
         dependencies,

@@ -1,7 +1,5 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { rm } from 'node:fs/promises';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { beforeAll, beforeEach } from 'vitest';
@@ -12,6 +10,7 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { builtInTranslator } from '../../src/modules/translation/index.js';
+import { createTestConfig } from './config.js';
 import { createTestDatabase } from './database.js';
 import { FakeClock, FakeMailer, START_TIME } from './fakes.js';
 
@@ -25,12 +24,7 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     },
   });
   const pool = createPool(databaseUrl, logger);
-  const config = {
-    PUBLIC_URL: 'https://platepin.example',
-    SIGNING_SECRET: 'test-signing-secret-of-32-characters',
-    MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'platepin-media-')),
-    TRUST_PROXY: 1,
-  };
+  const config = await createTestConfig();
   const fakes = { clock: new FakeClock(), mailer: new FakeMailer() };
   const dependencies = {
     config,

@@ -43,7 +43,7 @@ export async function sendPhoto(
     root: config.MEDIA_DIRECTORY,
     acceptRanges: false,
     // `no-cache` makes a browser revalidate, so that access is checked on every use.
-    headers: { 'Cache-Control': 'private, no-cache' },
+    headers: { 'Cache-Control': 'private, no-cache', ETag: `"${key}-${variant}"` },
   };
   try {
     await promisify<void>((callback) => response.sendFile(getMediaPath(key, variant), options, callback))();
