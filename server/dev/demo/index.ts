@@ -1,0 +1,29 @@
+import { sql } from 'kysely';
+import type { Dependencies } from '../../src/dependencies.js';
+import { seedDemoAccounts } from './accounts.js';
+import { seedDemoFollows } from './follows.js';
+import { seedDemoInteractions } from './interactions.js';
+import { seedDemoPosts } from './posts.js';
+
+/** One line per feature, in dependency order. */
+const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
+  accounts: seedDemoAccounts,
+  follows: seedDemoFollows,
+  posts: seedDemoPosts,
+  interactions: seedDemoInteractions,
+};
+
+/** Runs each seed once per database, so that a restart keeps what a developer has changed or deleted. */
+export async function seedDemoContent(dependencies: Dependencies): Promise<void> {
+  const { database } = dependencies;
+  await sql`CREATE TABLE IF NOT EXISTS demo_seeds (name text PRIMARY KEY)`.execute(database);
+  const { rows } = await sql<{ name: string }>`SELECT name FROM demo_seeds`.execute(database);
+
+  for (const [name, seed] of Object.entries(DEMO_SEEDS)) {
+    if (rows.some((row) => row.name === name)) continue;
+    // Progress goes to stderr, because callers parse the standard output.
+    console.error(`Seeding demo ${name}`);
+    await seed(dependencies);
+    await sql`INSERT INTO demo_seeds VALUES (${name})`.execute(database);
+  }
+}
