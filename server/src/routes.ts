@@ -7,6 +7,7 @@ import { mediaRoutes } from './modules/media/router.js';
 import { placeRoutes } from './modules/places/router.js';
 import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
+import { searchRoutes } from './modules/search/router.js';
 import { tagRoutes } from './modules/tags/router.js';
 import { userRoutes } from './modules/users/router.js';
 
@@ -20,6 +21,7 @@ export const routes: Route[] = [
   ...commentRoutes,
   ...regionRoutes,
   ...placeRoutes,
+  ...searchRoutes,
   ...tagRoutes,
   ...categoryRoutes,
 ];

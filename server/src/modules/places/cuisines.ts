@@ -1,10 +1,11 @@
 import { glossaryEntries, type GlossaryEntry } from '../glossary/index.js';
 import type { Place } from './schemas.js';
 
-// Reversed, so that the first entry that lists a tag is the one that remains.
-const entriesByCuisineTag = new Map(
-  glossaryEntries.toReversed().flatMap((entry) => entry.cuisineTags.map((tag) => [tag, entry] as const)),
-);
+// A later pair replaces an earlier one: a listed tag outranks an id, and the first entry to list it wins.
+const entriesByCuisineTag = new Map([
+  ...glossaryEntries.map((entry) => [entry.id.replaceAll('-', '_'), entry] as const),
+  ...glossaryEntries.toReversed().flatMap((entry) => entry.cuisineTags.map((tag) => [tag, entry] as const)),
+]);
 
 /** The glossary entries of OpenStreetMap `cuisine` values. A value with no entry is left out. */
 export function findCuisineEntries(cuisineTags: readonly string[]): GlossaryEntry[] {

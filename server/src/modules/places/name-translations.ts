@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { addMilliseconds, HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
-import { defineJob } from '../../jobs/job.js';
+import { defineScheduledJob } from '../../jobs/job.js';
 import { type Language, LANGUAGES } from '../../language.js';
 import { isNameInLanguage, translateByRules } from '../translation/index.js';
 import type { PlaceRow } from './mapper.js';
@@ -101,11 +100,10 @@ async function translateByModel({ database, translator }: Dependencies, request:
   return true;
 }
 
-export const translatePlaceNamesJob = defineJob({
-  name: 'translate_place_names',
-  schedule: '* * * * *',
-  payload: z.unknown(),
-  async run(_payload, dependencies) {
+export const translatePlaceNamesJob = defineScheduledJob(
+  'translate_place_names',
+  '* * * * *',
+  async (dependencies) => {
     if (dependencies.translator.preferredOrigin !== 'model') return;
     for (let batchIndex = 0; batchIndex < MAX_BATCHES_PER_RUN; batchIndex++) {
       const requests = await claimRequests(dependencies.database, dependencies.clock.now());
@@ -114,4 +112,4 @@ export const translatePlaceNamesJob = defineJob({
       if (!results.includes(true)) return;
     }
   },
-});
+);

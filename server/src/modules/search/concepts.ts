@@ -49,7 +49,3 @@ export function listLineageIds(entry: GlossaryEntry): string[] {
   const parent = entry.parentId === undefined ? undefined : entriesById.get(entry.parentId);
   return [entry.id, ...(parent ? listLineageIds(parent) : [])];
 }
-
-export function findConceptById(id: string | undefined): GlossaryEntry | undefined {
-  return id === undefined ? undefined : entriesById.get(id);
-}

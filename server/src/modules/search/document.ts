@@ -120,6 +120,7 @@ export function buildSearchDocument(place: IndexablePlace): SearchDocument {
   const dishes = listDistinct((place.postDishes ?? []).map(normalizeText));
   const keys = listDistinct(variants.map((variant) => buildPhoneticKey(romanizeText(variant))));
   const { district, localities } = place;
+  const regionNames = Object.values(getRegion(place.regionId).names);
   const tokens = [
     ...[...names, ...dishes].flatMap(listNameTokens),
     ...names.map(formatExactNameToken),
@@ -128,7 +129,7 @@ export function buildSearchDocument(place: IndexablePlace): SearchDocument {
     ...listConceptTokens(place),
     ...listDietTokens(place),
     ...splitAddress(place.address).map(formatAddressToken),
-    ...[...localities, ...Object.values(district ?? {})].flatMap(listLocalityTokens),
+    ...[...localities, ...Object.values(district ?? {}), ...regionNames].flatMap(listLocalityTokens),
     ...listCellTokens(place),
   ];
   return {

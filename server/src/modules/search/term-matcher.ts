@@ -1,3 +1,4 @@
+import { toKatakana } from 'wanakana';
 import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '../../text/normalize.js';
 
 export interface TermMatch<Meaning> {
@@ -40,6 +41,15 @@ export function scanText(rawText: string): ScannedText {
     scanned.spaces.add(scanned.text.length);
   }
   return scanned;
+}
+
+/** A part of the text with its katakana, which translation needs to recognise a loanword. */
+export function restoreText({ text, katakanaOffsets }: ScannedText, start: number, end: number): string {
+  return text
+    .slice(start, end)
+    .replace(/[ぁ-ゖ]/g, (kana, offset: number) =>
+      katakanaOffsets.has(start + offset) ? toKatakana(kana) : kana,
+    );
 }
 
 /** A short term occurs by chance inside other words (パン in ジャパン, 회 in 교회), so it needs boundaries. */

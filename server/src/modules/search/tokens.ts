@@ -90,7 +90,8 @@ export function buildPhoneticQuery(key: string): string | undefined {
 }
 
 const JAPANESE_ADDRESS_UNIT = /東京都|北海道|京都府|大阪府|[^\d\s]+?[県市区郡町村](?![市区町村])/g;
-const ADDRESS_FILLER = /丁目|番地?|号|\b(?:dong|gu|si|gun|eup|myeon|ku|shi|cho|machi|city|ward|district)\b/g;
+const ADDRESS_FILLER =
+  /丁目|番地?|号|\b(?:dong|gu|si|gun|eup|myeon|ku|shi|cho|machi|city|ward|district|prefecture|province)\b/g;
 
 /** Splits an address, or part of one, in the same way for documents and queries. */
 export function splitAddress(address: string): string[] {
@@ -106,7 +107,7 @@ export const formatAddressToken = (word: string) => `@${word.slice(0, MAX_WHOLE_
 
 /** 망원1동 → 망원, 渋谷区 → 渋谷, mangwondong → mangwon. */
 export function removeLocalitySuffix(locality: string): string {
-  return locality.replace(/(?<=^\D{2,})\d*(?:[동읍면리가구군시市区町村]|どん|dong)$/, '');
+  return locality.replace(/(?<=^\D{2,})\d*(?:[동읍면리가구군시도都府県市区町村]|どん|dong)$/, '');
 }
 
 export function formatLocalityToken(romanizedStem: string): string {

@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.js';
+import { indexPlaces } from '../search/indexer.js';
+import { findSameShops } from '../search/same-shop.js';
+import { updateExistingPlaces } from './repository.js';
+
+interface MergeCandidate {
+  id: string;
+  providerId: string;
+  nameOriginal: string;
+  /** Inserted by this import, so that nothing refers to it yet. */
+  isInserted: boolean;
+}
+
+const IS_INSERTED = sql<boolean>`EXISTS (
+  SELECT FROM staged_places AS staged WHERE staged.provider_id = places.provider_id AND staged.id = places.id)`;
+
+function selectCandidates(transaction: Database) {
+  return transaction
+    .selectFrom('places')
+    .select(['id', 'providerId', 'nameOriginal', 'lat', 'lng', IS_INSERTED.as('isInserted')]);
+}
+
+/** The seed place keeps its id, and with it its posts, and takes every field of the record. */
+async function replaceSeedPlace(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
+  await transaction.deleteFrom('places').where('id', '=', record.id).execute();
+  await transaction
+    .updateTable('places')
+    .set({ providerId: record.providerId, mergedSeedId: seed.providerId, nameOriginal: record.nameOriginal })
+    .where('id', '=', seed.id)
+    .execute();
+  await updateExistingPlaces(transaction, [record.providerId]);
+  await indexPlaces(transaction, [seed.id]);
+}
+
+/** The record keeps its id, and takes the seed's translations where its source has none. */
+async function absorbSeedPlace(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
+  await sql`
+    WITH seed AS (DELETE FROM places WHERE id = ${seed.id} RETURNING *),
+    sourced AS (
+      SELECT ARRAY(SELECT key FROM jsonb_each_text(translation_origins) WHERE value = 'source') AS languages
+      FROM places WHERE id = ${record.id}
+    )
+    UPDATE places SET merged_seed_id = seed.provider_id,
+      name_translations = places.name_translations || (seed.name_translations - sourced.languages),
+      translation_origins = places.translation_origins || (seed.translation_origins - sourced.languages)
+    FROM seed, sourced WHERE places.id = ${record.id}`.execute(transaction);
+  await indexPlaces(transaction, [record.id]);
+}
+
+/** Merges each seed place with the imported record of the same shop, whichever came first. Returns the count. */
+export async function mergeSeedPlaces(transaction: Database): Promise<number> {
+  const seeds = await selectCandidates(transaction)
+    .where('source', '=', 'seed')
+    .orderBy('providerId')
+    .execute();
+  let mergedCount = 0;
+  for (const seed of seeds) {
+    const ids = await findSameShops(transaction, seed.id);
+    if (ids.length === 0) continue;
+    const [record] = await selectCandidates(transaction)
+      .where('id', 'in', ids)
+      .where('source', 'not in', ['seed', 'user'])
+      .where('mergedSeedId', 'is', null)
+      .orderBy(sql`array_position(${ids}::uuid[], id)`)
+      .execute();
+    if (!record || !(record.isInserted || seed.isInserted)) continue;
+    await (record.isInserted ? replaceSeedPlace : absorbSeedPlace)(transaction, seed, record);
+    mergedCount++;
+  }
+  return mergedCount;
+}

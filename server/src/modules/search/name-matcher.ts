@@ -1,0 +1,149 @@
+import { convertToKeystrokes, extractInitials, isInitialsOnly } from '../../text/hangul.js';
+import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '../../text/normalize.js';
+import { buildPhoneticKey } from '../../text/phonetic-key.js';
+import { isNameInLanguage, translateByRules } from '../translation/index.js';
+import { DISH_MARKER, type SearchDocument } from './document.js';
+import { isGenericText } from './query-parser.js';
+import { romanizeText } from './readings.js';
+import {
+  buildPhoneticQuery,
+  buildSegmentQuery,
+  formatExactKeyToken,
+  formatExactNameToken,
+  quoteToken,
+  requireAll,
+  requireAny,
+} from './tokens.js';
+
+/** How well a name matches, from 0 to 1. docs/search.md gives an example of each. */
+export const QUALITY = {
+  exact: 1,
+  qualified: 0.9,
+  sameSound: 0.85,
+  wholeWords: 0.7,
+  postDish: 0.65,
+  prefix: 0.55,
+  soundPrefix: 0.45,
+  wordPrefixes: 0.42,
+  substring: 0.35,
+  soundSubstring: 0.25,
+} as const;
+
+// Short keys collide: パン and バン share one.
+const MIN_EXACT_KEY_LENGTH = 4;
+const MIN_PARTIAL_KEY_LENGTH = 6;
+/** Someone who writes in the name's own script knows its spelling, so a homophone is a weak match. */
+const SAME_SCRIPT_FACTOR = 0.5;
+const MAX_SEGMENT_COUNT = 12;
+
+type NameDocument = Pick<SearchDocument, 'names' | 'phoneticKeys'>;
+
+export interface NameMatcher {
+  /** Retrieves every match, and some that `getQuality` rejects. */
+  tsquery: string;
+  exactTsquery: string;
+  literalTsquery: string;
+  /** 0 for no match. */
+  getQuality: (document: NameDocument) => number;
+  /** As `getQuality`, by spelling only. */
+  getLiteralQuality: (document: NameDocument) => number;
+}
+
+function isQualifier(remainder: string): boolean {
+  return /(?:[점店]|branch)$/.test(remainder) || isGenericText(remainder);
+}
+
+function createLiteralScorer(query: string) {
+  const compactQuery = removeSpaces(query);
+  const segments = splitSegments(query);
+  const keystrokes = convertToKeystrokes(compactQuery);
+
+  return (name: string): number => {
+    const compactName = removeSpaces(name);
+    if (compactName === compactQuery) return QUALITY.exact;
+    if (isInitialsOnly(compactQuery)) {
+      const initials = extractInitials(name);
+      if (initials === compactQuery) return QUALITY.wholeWords;
+      return initials.startsWith(compactQuery) ? QUALITY.prefix : 0;
+    }
+
+    const hasWholeWords = ` ${splitSegments(name).join(' ')} `.includes(` ${segments.join(' ')} `);
+    const isUnspacedPart =
+      hasUnspacedScript(query) && compactQuery.length > 1 && compactName.includes(compactQuery);
+    if (hasWholeWords || isUnspacedPart) {
+      const remainder = name.includes(query)
+        ? name.replace(query, ' ')
+        : compactName.replace(compactQuery, ' ');
+      const canBeQualified = hasWholeWords || compactName.startsWith(compactQuery);
+      const isFragment = !hasWholeWords && compactQuery.length < 3;
+      if (canBeQualified && !isFragment && isQualifier(remainder.trim())) return QUALITY.qualified;
+      if (hasWholeWords) return QUALITY.wholeWords;
+    }
+    if (convertToKeystrokes(compactName).startsWith(keystrokes)) return QUALITY.prefix;
+
+    const spacedName = ` ${splitSegments(name).join(' ')}`;
+    if (segments.every((segment) => spacedName.includes(` ${segment}`))) return QUALITY.wordPrefixes;
+    const hasSegment = (segment: string) =>
+      hasUnspacedScript(segment)
+        ? convertToKeystrokes(compactName).includes(convertToKeystrokes(segment))
+        : spacedName.includes(` ${segment}`);
+    return segments.every(hasSegment) ? QUALITY.substring : 0;
+  };
+}
+
+function getSoundQuality(queryKey: string, key: string): number {
+  if (key === queryKey) return queryKey.length > MIN_EXACT_KEY_LENGTH ? QUALITY.sameSound : QUALITY.prefix;
+  if (queryKey.length < MIN_PARTIAL_KEY_LENGTH) return 0;
+  if (key.startsWith(queryKey)) return QUALITY.soundPrefix;
+  return key.includes(queryKey) ? QUALITY.soundSubstring : 0;
+}
+
+/** The keys of the query's reading and of its English translation: 스타벅스 also finds Starbucks. */
+function listQueryKeys(rawQuery: string): string[] {
+  // The reading of a half-typed syllable, or of a script with no reading, would leave a fragment.
+  const readings = [romanizeText(rawQuery), normalizeText(translateByRules(rawQuery, 'en'))];
+  if (/[\u1100-\u11ff]/.test(normalizeText(rawQuery))) return [];
+  const keys = readings.filter((reading) => /^[a-z\d ]+$/.test(reading)).map(buildPhoneticKey);
+  return [...new Set(keys)].filter((key) => key.length >= MIN_EXACT_KEY_LENGTH);
+}
+
+/** Matches `rawQuery`, which has at least one letter or digit, against names by spelling and by sound. */
+export function createNameMatcher(rawQuery: string): NameMatcher {
+  const query = normalizeText(rawQuery);
+  const keys = listQueryKeys(rawQuery);
+  const scoreLiterally = createLiteralScorer(query);
+  const queryLanguage = (['ko', 'ja'] as const).find((language) => isNameInLanguage(query, language));
+
+  const segments = splitSegments(isInitialsOnly(removeSpaces(query)) ? removeSpaces(query) : query);
+  const exactQueries = [formatExactNameToken(query), ...keys.map(formatExactKeyToken)].map(quoteToken);
+  const literalTsquery = requireAll(segments.slice(0, MAX_SEGMENT_COUNT).map(buildSegmentQuery));
+  const phoneticQueries = keys
+    .filter((key) => key.length >= MIN_PARTIAL_KEY_LENGTH)
+    .flatMap((key) => buildPhoneticQuery(key) ?? []);
+
+  function getLiteralQuality({ names }: NameDocument): number {
+    const scoreLine = (line: string) =>
+      line.startsWith(DISH_MARKER)
+        ? Math.min(scoreLiterally(line.slice(1)), QUALITY.postDish)
+        : scoreLiterally(line);
+    return Math.max(...names.split('\n').map(scoreLine));
+  }
+
+  function getQuality(document: NameDocument): number {
+    const [originalName = ''] = document.names.split('\n', 1);
+    const soundFactor =
+      queryLanguage && isNameInLanguage(originalName, queryLanguage) ? SAME_SCRIPT_FACTOR : 1;
+    const soundQualities = document.phoneticKeys
+      .split('\n')
+      .flatMap((key) => keys.map((queryKey) => getSoundQuality(queryKey, key) * soundFactor));
+    return Math.max(getLiteralQuality(document), ...soundQualities);
+  }
+
+  return {
+    tsquery: requireAny([...exactQueries, literalTsquery, ...phoneticQueries]),
+    exactTsquery: requireAny(exactQueries),
+    literalTsquery,
+    getQuality,
+    getLiteralQuality,
+  };
+}

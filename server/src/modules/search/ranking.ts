@@ -1,0 +1,48 @@
+import { QUALITY } from './name-matcher.js';
+import { type Match, MAX_RESULT_COUNT } from './retrieval.js';
+
+export interface RankedMatch extends Match {
+  score: number;
+}
+
+const DISTANCE_WEIGHT = 0.06;
+const DISTANCE_SCALE_M = 300;
+const POST_WEIGHT = 0.015;
+const SEED_BONUS = 0.04;
+/** Above any partial match next door, and below a branch of the same shop nearby. */
+const EXACT_NAME_MIN_SCORE = 0.76;
+const PROMOTED_EXACT_NAME_COUNT = 2;
+
+/** Ten times the distance costs 0.14: about one step of `QUALITY`. */
+function computeScore({ quality, distanceM, postCount, isSeed }: Match): number {
+  const popularity = POST_WEIGHT * Math.log1p(postCount) + (isSeed ? SEED_BONUS : 0);
+  return quality + popularity - DISTANCE_WEIGHT * Math.log1p(distanceM / DISTANCE_SCALE_M);
+}
+
+export function compareRanks(
+  first: { score: number; id: string },
+  second: { score: number; id: string },
+): number {
+  return second.score - first.score || Number(first.id > second.id) - Number(first.id < second.id);
+}
+
+/** Best first, each place once. */
+export function rankMatches(matches: Match[]): RankedMatch[] {
+  const seenIds = new Set<string>();
+  return matches
+    .map((match) => ({ ...match, score: computeScore(match) }))
+    .sort(compareRanks)
+    .filter(({ id }) => !seenIds.has(id) && seenIds.add(id))
+    .slice(0, MAX_RESULT_COUNT);
+}
+
+/** As `rankMatches`, except that the best few exact names outrank partial matches at any distance. */
+export function rankNameMatches(matches: Match[]): RankedMatch[] {
+  const isExact = ({ quality }: Match) => quality === QUALITY.exact || quality === QUALITY.sameSound;
+  const promoted = rankMatches(matches.filter(isExact))
+    .slice(0, PROMOTED_EXACT_NAME_COUNT)
+    // The fraction of the score keeps their order.
+    .map((match) => ({ ...match, score: Math.max(match.score, EXACT_NAME_MIN_SCORE + match.score / 100) }));
+  const others = rankMatches(matches).filter(({ id }) => !promoted.some((match) => match.id === id));
+  return [...promoted, ...others].sort(compareRanks).slice(0, MAX_RESULT_COUNT);
+}
