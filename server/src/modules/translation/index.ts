@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import { builtInTranslator } from './built-in.js';
+import { builtInTranslator, translateByRules } from './built-in.js';
 import { createModelClient, type ModelConfig } from './model-client.js';
 import { createModelTranslator } from './model-translator.js';
 import type { Translator } from './types.js';
@@ -17,5 +17,7 @@ export function createTranslator(
   modelConfig: ModelConfig | undefined,
   logger: Pick<Logger, 'warn'>,
 ): Translator {
+  // Loading the tables and the tokenizer blocks for about a second, which must not fall on the first request.
+  translateByRules('渋谷', 'en');
   return modelConfig ? createModelTranslator(createModelClient(modelConfig, logger)) : builtInTranslator;
 }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import type { Language } from '../../language.js';
 import { builtInTranslator } from './built-in.js';
 import type { ModelClient } from './model-client.js';
 import { detectNameLanguage, isNameInLanguage } from './scripts.js';
-import { DIETS, type Language, type Translator } from './types.js';
+import { DIETS, type Translator } from './types.js';
 
 const DEFAULT_TIMEOUTS_MS = { name: 15_000, query: 2_500, text: 12_000 };
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', ko: 'Korean', ja: 'Japanese' };

@@ -1,4 +1,4 @@
-import type { Language } from './types.js';
+import type { Language } from '../../language.js';
 
 const HANGUL = /\p{Script=Hangul}/u;
 const KANA = /[\p{Script=Hiragana}\p{Script=Katakana}]/u;

@@ -1,6 +1,4 @@
-export type Language = 'en' | 'ko' | 'ja';
-
-export type LabelMap = Record<Language, string>;
+import type { Language } from '../../language.js';
 
 /** `rules` is the built-in translator; `model` is the operator's OpenAI-compatible endpoint. */
 export type TranslationOrigin = 'rules' | 'model';

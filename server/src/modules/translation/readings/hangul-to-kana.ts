@@ -1,5 +1,4 @@
-import { standardizePronunciation } from 'es-hangul';
-import { splitSyllable, type Jamo } from './hangul.js';
+import { pronounceSyllables, type Jamo } from './hangul.js';
 
 /** Katakana for a consonant with the vowels a, i, u, e, o. */
 const K_ROW = ['カ', 'キ', 'ク', 'ケ', 'コ'];
@@ -63,7 +62,7 @@ function spellCoda({ final }: Jamo, next?: Jamo): string {
 /** Katakana for the pronunciation of Hangul: 명동 → ミョンドン. Other characters are kept. */
 export function convertHangulToKana(text: string): string {
   return text.replace(/[가-힣]+/g, (run) => {
-    const syllables = [...standardizePronunciation(run, { hardConversion: false })].map(splitSyllable);
+    const syllables = pronounceSyllables(run);
     return syllables
       .map((jamo, index) => spellOnset(jamo, syllables[index - 1]) + spellCoda(jamo, syllables[index + 1]))
       .join('');

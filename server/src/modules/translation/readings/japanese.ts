@@ -1,4 +1,5 @@
 import { TokenizerBuilder, type Tokenizer } from 'lindera-wasm-nodejs-ipadic';
+import { readHanCharacters } from './han.js';
 import { convertToKatakana, romanizeKana } from './kana.js';
 
 /** The IPADIC fields in use. A token that the dictionary lacks has no `reading`. */
@@ -7,6 +8,7 @@ export interface JapaneseToken {
   reading?: string;
   partOfSpeech: string;
   partOfSpeechSubcategory1?: string;
+  partOfSpeechSubcategory2?: string;
 }
 
 let tokenizer: Tokenizer | undefined;
@@ -23,11 +25,13 @@ export function tokenizeJapanese(text: string): JapaneseToken[] {
   return tokenizer.tokenize(text) as JapaneseToken[];
 }
 
+export function readToken({ reading, surface }: JapaneseToken): string {
+  return convertToKatakana(reading ?? readHanCharacters(surface, 'ja'));
+}
+
 /** The reading in katakana: 渋谷 → シブヤ. Other characters are kept. */
 export function readJapanese(text: string): string {
-  return tokenizeJapanese(text)
-    .map((token) => convertToKatakana(token.reading ?? token.surface))
-    .join('');
+  return tokenizeJapanese(text).map(readToken).join('');
 }
 
 /** The reading in lower-case Hepburn without long vowels: 東京 → tokyo. Other characters are kept. */
