@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { OperatorError } from '../config.js';
 import { withClient } from './connection.js';
 
 export function replaceDatabaseName(databaseUrl: string, name: string): string {
@@ -25,7 +26,13 @@ export async function createDatabaseIfAbsent(databaseUrl: string): Promise<void>
   await withMaintenanceClient(databaseUrl, async (client) => {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
     if (rowCount) return;
-    await client.query(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`);
+    await client
+      .query(`CREATE DATABASE ${pg.escapeIdentifier(name)} TEMPLATE template0 ENCODING 'UTF8'`)
+      .catch((cause: Error) => {
+        throw new OperatorError(`Cannot create the database ${name} (DATABASE_URL): ${cause.message}`, {
+          cause,
+        });
+      });
   });
 }
 

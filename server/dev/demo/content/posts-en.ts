@@ -110,7 +110,7 @@ export const ENGLISH_POSTS: DemoPost[] = [
     rating: 5,
     dishes: ['Fish porridge', 'Oyster cake'],
     tagIds: ['street-food', 'singaporean', 'lunch'],
-    photos: ['bowl-with-spoon oyster hot-pepper'],
+    photos: ['pot-of-food oyster hot-pepper'],
     body: 'Skip the longest queue and follow the aunties. They know.',
   },
   {
@@ -210,7 +210,7 @@ export const ENGLISH_POSTS: DemoPost[] = [
     rating: 4,
     dishes: ['Sashimi', 'Spicy fish stew'],
     tagIds: ['seafood', 'groups'],
-    photos: ['fish squid lemon', 'pot-of-food hot-pepper'],
+    photos: ['sushi squid lemon', 'pot-of-food hot-pepper'],
     body: 'Pick your fish downstairs, eat it upstairs, and always say yes to the stew.',
   },
   {

@@ -8,7 +8,7 @@ export const JAPANESE_POSTS: DemoPost[] = [
     rating: 5,
     dishes: ['おまかせ'],
     tagIds: ['sushi', 'seafood', 'breakfast', 'worth-the-queue'],
-    photos: ['sushi shrimp teacup-without-handle', 'fish lemon'],
+    photos: ['sushi shrimp teacup-without-handle', 'oyster lemon'],
     body: '始発で並んだ甲斐がありました。最後の一貫は迷わず中トロ。',
   },
   {
@@ -120,7 +120,7 @@ export const JAPANESE_POSTS: DemoPost[] = [
     rating: 4,
     dishes: ['焼き鳥', '煮干ラーメン'],
     tagIds: ['bar', 'ramen', 'late-night'],
-    photos: ['oden beer-mug', 'steaming-bowl fish'],
+    photos: ['oden beer-mug', 'steaming-bowl lemon'],
     body: '焼き鳥で一杯やって、締めは煮干し。新宿の正しい夜。',
   },
   {
@@ -130,7 +130,7 @@ export const JAPANESE_POSTS: DemoPost[] = [
     rating: 5,
     dishes: ['すじこ＋さけ', '卵黄醤油漬け'],
     tagIds: ['rice', 'budget', 'worth-the-queue'],
-    photos: ['rice-ball egg bowl-with-spoon'],
+    photos: ['rice-ball egg teacup-without-handle'],
     body: '握らないおにぎり。行列は30分までの主義を曲げた。',
   },
   {

@@ -48,7 +48,7 @@ export const KOREAN_POSTS: DemoPost[] = [
     rating: 5,
     dishes: ['떡만둣국'],
     tagIds: ['dumplings', 'soup', 'mild', 'great-view'],
-    photos: ['dumpling bowl-with-spoon'],
+    photos: ['dumpling teacup-without-handle'],
     body: '창밖으로 산을 보면서 먹는 담백한 만둣국. 부모님 모시고 다시 올 거예요.',
   },
   {
@@ -69,7 +69,7 @@ export const KOREAN_POSTS: DemoPost[] = [
     rating: 4,
     dishes: ['북엇국'],
     tagIds: ['soup', 'solo-dining'],
-    photos: ['bowl-with-spoon egg cooked-rice'],
+    photos: ['pot-of-food egg cooked-rice'],
     body: '회식 다음 날의 구원. 앉자마자 나와요.',
     visibility: 'private',
   },
@@ -110,7 +110,7 @@ export const KOREAN_POSTS: DemoPost[] = [
     rating: 4,
     dishes: ['노가리', '마늘치킨'],
     tagIds: ['bar', 'chicken', 'late-night', 'budget'],
-    photos: ['poultry-leg beer-mug fish'],
+    photos: ['poultry-leg beer-mug lemon'],
     body: '퇴근하고 노가리에 생맥주 한 잔. 이 맛에 을지로 다닙니다.',
   },
   {
@@ -150,7 +150,7 @@ export const KOREAN_POSTS: DemoPost[] = [
     rating: 5,
     dishes: ['모둠회', '꼼장어'],
     tagIds: ['seafood', 'local-favourite'],
-    photos: ['fish octopus oyster'],
+    photos: ['oyster shrimp lemon'],
     body: '부산 도착하자마자 직행. 바다 보면서 먹으니 더 맛있네요.',
   },
 ];

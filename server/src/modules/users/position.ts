@@ -1,5 +1,6 @@
+import { METRES_PER_DEGREE, type Position } from '../places/geometry.js';
+
 const GRID_SIZE_M = 500;
-const METRES_PER_DEGREE = 111_195;
 
 /** The centre of the cell that contains `value`, with [-halfRange, halfRange] split into `cellCount` cells. */
 function snapToCell(value: number, halfRange: number, cellCount: number): number {
@@ -9,7 +10,7 @@ function snapToCell(value: number, halfRange: number, cellCount: number): number
 }
 
 /** Moves a position to the centre of its 500 m grid cell. A user's position is stored only in this form. */
-export function snapPosition(position: { lat: number; lng: number }): { lat: number; lng: number } {
+export function snapPosition(position: Position): Position {
   const lat = snapToCell(position.lat, 90, Math.floor((180 * METRES_PER_DEGREE) / GRID_SIZE_M));
   // Derived from the snapped latitude; otherwise the longitude would encode the exact one.
   const parallelLengthM = 360 * METRES_PER_DEGREE * Math.cos((lat * Math.PI) / 180);

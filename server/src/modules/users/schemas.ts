@@ -27,11 +27,9 @@ export const userSchema = z
     lastLat: z.number().nullable(),
     lastLng: z.number().nullable(),
     role: z.enum(['member', 'curator']),
-    isOnboarded: z
-      .boolean()
-      .meta({
-        description: 'True once displayName, tasteTags and homeRegionId are set and the terms accepted.',
-      }),
+    isOnboarded: z.boolean().meta({
+      description: 'True once displayName, tasteTags and homeRegionId are set and the terms accepted.',
+    }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'User', description: "The caller's own account. Never sent to another user." });
