@@ -5,6 +5,8 @@ import { auth } from './auth';
 import { onboarding } from './onboarding';
 import { region } from './region';
 import { settings } from './settings';
+import { place } from './place';
+import { content } from './content';
 
 export const en = {
   common,
@@ -14,4 +16,6 @@ export const en = {
   onboarding,
   region,
   settings,
+  place,
+  content,
 };

@@ -7,6 +7,8 @@ import { auth } from './auth';
 import { onboarding } from './onboarding';
 import { region } from './region';
 import { settings } from './settings';
+import { place } from './place';
+import { content } from './content';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -16,4 +18,6 @@ export const ko: Translation<typeof en> = {
   onboarding,
   region,
   settings,
+  place,
+  content,
 };

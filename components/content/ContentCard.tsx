@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ContentType } from '@/api/interactions';
+import type { Schemas } from '@/api/types';
+import { LikeButton } from '@/components/like/LikeButton';
+import { Badge } from '@/components/ui/Badge';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatTimeAgo } from '@/utils/format';
+import { joinMetadata } from '@/utils/text';
+
+import { AuthorRow } from './AuthorRow';
+import { CountButton } from './CountButton';
+
+interface ContentCardProps {
+  targetType: ContentType;
+  content: Pick<
+    Schemas['Post'],
+    'id' | 'author' | 'createdAt' | 'hidden' | 'isLiked' | 'likeCount' | 'commentCount'
+  >;
+  /** Follows the time under the author's name: a taste match or a crew, for example. */
+  note?: string;
+  place?: Schemas['Place'];
+  children: ReactNode;
+}
+
+/** The frame of a post, snap or story in a feed: its author above, its actions below. It supplies the gutter. */
+export function ContentCard({ targetType, content, note, children }: ContentCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <View style={styles.card}>
+      <AuthorRow
+        author={content.author}
+        caption={joinMetadata(formatTimeAgo(content.createdAt, language), note)}
+      >
+        {content.hidden && <Badge tone="warning" label={t('content.underReview')} />}
+      </AuthorRow>
+      {children}
+      <View style={styles.actions}>
+        <LikeButton targetType={targetType} content={content} />
+        <CountButton
+          icon="chatbubble-outline"
+          count={content.commentCount}
+          accessibilityLabel={t('content.commentCount', { count: content.commentCount })}
+          onPress={() => router.push(`/${targetType}/${content.id}`)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10, marginTop: -spacing.xs },
+});

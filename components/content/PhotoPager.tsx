@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Badge } from '@/components/ui/Badge';
+import { Photo } from '@/components/ui/Photo';
+import { Touchable } from '@/components/ui/Touchable';
+import { spacing } from '@/constants/theme';
+
+interface PhotoPagerProps {
+  photos: readonly { url: string; color?: string }[];
+  onPhotoPress: (index: number) => void;
+  /** Must give the pager its height or aspect ratio. */
+  style: StyleProp<ViewStyle>;
+}
+
+/** Swipes through photos. Only the current photo and its neighbours are loaded. */
+export function PhotoPager({ photos, onPhotoPress, style }: PhotoPagerProps): ReactElement {
+  const { t } = useTranslation();
+  const [scrolledIndex, setScrolledIndex] = useState(0);
+  const currentIndex = Math.min(scrolledIndex, photos.length - 1);
+  return (
+    <View style={[styles.pager, style]}>
+      <ScrollView
+        horizontal
+        pagingEnabled
+        scrollEnabled={photos.length > 1}
+        showsHorizontalScrollIndicator={false}
+        scrollEventThrottle={32}
+        onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
+          setScrolledIndex(Math.max(0, Math.round(contentOffset.x / layoutMeasurement.width)))
+        }
+        contentContainerStyle={{ width: `${photos.length * 100}%` }}
+      >
+        {photos.map(({ url, color }, index) => (
+          <Touchable
+            key={url}
+            aria-label={t('content.photo', { position: index + 1, total: photos.length })}
+            onPress={() => onPhotoPress(index)}
+            style={styles.fill}
+          >
+            {Math.abs(index - currentIndex) <= 1 && (
+              <Photo url={url} style={[styles.fill, color !== undefined && { backgroundColor: color }]} />
+            )}
+          </Touchable>
+        ))}
+      </ScrollView>
+      {photos.length > 1 && (
+        <Badge tone="media" label={`${currentIndex + 1} / ${photos.length}`} style={styles.counter} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { overflow: 'hidden' },
+  fill: { flex: 1 },
+  counter: { position: 'absolute', right: spacing.md, bottom: spacing.md, pointerEvents: 'none' },
+});

@@ -1,0 +1,42 @@
+export const content = {
+  like: 'いいね',
+  likeCount_other: 'いいね {{count}}件',
+  commentCount_other: 'コメント {{count}}件',
+  photo: '写真 {{position}}/{{total}}',
+  underReview: '確認中',
+  underReviewMessage: '確認中です。報告があったため、確認が終わるまであなただけに表示されます。',
+  morePlaces_other: 'ほか{{count}}軒',
+  visited: '{{date}}に訪問',
+  openPlace: '{{name}}の詳細を見る',
+  translate: '翻訳を見る',
+  translating: '翻訳しています…',
+  showOriginal: '自動翻訳 · 原文を見る',
+  delete: {
+    post: {
+      title: 'この投稿を削除しますか？',
+      message: '写真やコメントとともに、マップ・日記・コースから削除されます。元に戻せません。',
+      done: '投稿を削除しました',
+    },
+    snap: {
+      title: 'このスナップを削除しますか？',
+      message: '写真、いいね、コメントも削除されます。元に戻せません。',
+      done: 'スナップを削除しました',
+    },
+    story: {
+      title: 'このストーリーを削除しますか？',
+      message: '写真、いいね、コメントも削除されます。元に戻せません。',
+      done: 'ストーリーを削除しました',
+    },
+  },
+  comment: {
+    title: 'コメント',
+    add: 'コメントを追加',
+    send: 'コメントを送信',
+    empty: 'まだコメントはありません。最初のコメントを書いてみましょう。',
+    loadMore: 'コメントをもっと見る',
+    deletedAuthor: '退会したメンバー',
+    options: '{{name}}さんのコメントのオプション',
+    deleteTitle: 'このコメントを削除しますか？',
+    deleteMessage: '全員の画面から削除されます。元に戻せません。',
+  },
+};

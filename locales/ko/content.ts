@@ -1,0 +1,42 @@
+export const content = {
+  like: '좋아요',
+  likeCount_other: '좋아요 {{count}}개',
+  commentCount_other: '댓글 {{count}}개',
+  photo: '사진 {{total}}장 중 {{position}}번째',
+  underReview: '검토 중',
+  underReviewMessage: '검토 중이에요. 신고가 접수되어 확인이 끝날 때까지 나만 볼 수 있어요.',
+  morePlaces_other: '외 {{count}}곳',
+  visited: '{{date}} 방문',
+  openPlace: '{{name}} 상세 보기',
+  translate: '번역 보기',
+  translating: '번역 중…',
+  showOriginal: '자동 번역 · 원문 보기',
+  delete: {
+    post: {
+      title: '이 기록을 삭제할까요?',
+      message: '사진, 댓글과 함께 지도, 다이어리, 코스에서 사라지고 되돌릴 수 없어요.',
+      done: '기록을 삭제했어요',
+    },
+    snap: {
+      title: '이 스냅을 삭제할까요?',
+      message: '사진, 좋아요, 댓글도 함께 삭제되고 되돌릴 수 없어요.',
+      done: '스냅을 삭제했어요',
+    },
+    story: {
+      title: '이 스토리를 삭제할까요?',
+      message: '사진, 좋아요, 댓글도 함께 삭제되고 되돌릴 수 없어요.',
+      done: '스토리를 삭제했어요',
+    },
+  },
+  comment: {
+    title: '댓글',
+    add: '댓글 달기',
+    send: '댓글 보내기',
+    empty: '아직 댓글이 없어요. 첫 댓글을 남겨 보세요.',
+    loadMore: '댓글 더 보기',
+    deletedAuthor: '탈퇴한 회원',
+    options: '{{name}} 님의 댓글 옵션',
+    deleteTitle: '이 댓글을 삭제할까요?',
+    deleteMessage: '모두에게서 사라지고 되돌릴 수 없어요.',
+  },
+};
