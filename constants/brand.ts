@@ -1,1 +1,2 @@
 export const APP_NAME = 'Platepin';
+export const APPLICATION_ID = 'app.platepin';

@@ -1,6 +1,7 @@
 import type { Selectable } from 'kysely';
 import type { Users } from '../../database/schema.js';
 import { getThumbnailUrl } from '../media/mapper.js';
+import { getRegion } from '../regions/catalog.js';
 import type { User, UserSummary } from './schemas.js';
 
 type UserRow = Selectable<Users>;
@@ -21,6 +22,7 @@ export function mapUser(row: UserRow): User {
     language: row.language,
     tasteTags: row.tasteTags,
     homeRegionId: row.homeRegionId,
+    homeRegion: row.homeRegionId ? getRegion(row.homeRegionId) : null,
     lastLat: row.lastLat,
     lastLng: row.lastLng,
     role: row.role,

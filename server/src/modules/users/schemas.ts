@@ -10,6 +10,7 @@ import {
 import { describeRule } from '../../http/validation.js';
 import { languageSchema } from '../../language.js';
 import { mediaKeySchema } from '../media/schemas.js';
+import { regionSchema } from '../regions/schemas.js';
 
 export const userSummarySchema = z
   .object({ id: z.uuid(), displayName: z.string(), avatarUrl: z.string().nullable() })
@@ -24,6 +25,7 @@ export const userSchema = z
     language: languageSchema,
     tasteTags: z.array(z.string()),
     homeRegionId: z.string().nullable(),
+    homeRegion: regionSchema.nullable(),
     lastLat: z.number().nullable(),
     lastLng: z.number().nullable(),
     role: z.enum(['member', 'curator']),
