@@ -1,10 +1,13 @@
 import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/router.js';
+import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
+import { collectionRoutes } from './modules/collections/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { placeRoutes } from './modules/places/router.js';
+import { postTranslationRoutes } from './modules/post-translations/router.js';
 import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { searchRoutes } from './modules/search/router.js';
@@ -18,10 +21,13 @@ export const routes: Route[] = [
   ...userRoutes,
   ...mediaRoutes,
   ...postRoutes,
+  ...postTranslationRoutes,
   ...commentRoutes,
   ...regionRoutes,
   ...placeRoutes,
   ...searchRoutes,
   ...tagRoutes,
   ...categoryRoutes,
+  ...bookmarkRoutes,
+  ...collectionRoutes,
 ];

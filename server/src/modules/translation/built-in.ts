@@ -30,7 +30,7 @@ const RUN = new RegExp(
 );
 // prettier-ignore
 const CHARACTER_REPLACEMENTS: [RegExp, string][] = [
-  [/[・·、「」『』]/g, ' '], [/。/g, '.'], [/㐂/g, '喜'], [/〇/g, '0'],
+  [/[・·、「」『』]/g, ' '], [/。/g, '.'], [/〇/g, '0'],
   [/[【〈《]/g, '('], [/[】〉》]/g, ')'], [/(?<=[ぁ-ゖァ-ヶ])[〜~](?=[ぁ-ゖァ-ヶ])/g, 'ー'],
   [/([ぁ-ゖァ-ヶ])[ゝヽ]/g, '$1$1'], [/([ぁ-ゖァ-ヶ])[ゞヾ]/g, '$1$1\u3099'], [/(?<=[ァ-ヶ])二(?=[ァ-ヶー])/g, 'ニ'], [/(?<=[ァ-ヶ])[-‐−–—―](?![ァ-ヶ]{3})/g, 'ー'],
 ];
@@ -83,7 +83,9 @@ function matchChain(runs: RegExpExecArray[], language: Language): { segments: Se
 export function translateByRules(name: string, language: Language, countryCode?: string): string {
   if (isNameInLanguage(name, language, countryCode)) return name;
   const nameLanguage = detectNameLanguage(name, countryCode);
-  const text = nameLanguage === 'ko' ? readHanCharacters(cleanName(name), 'ko') : cleanName(name);
+  const isKorean = nameLanguage === 'ko' || (nameLanguage === 'zh' && countryCode === 'KR');
+  const text = isKorean ? readHanCharacters(cleanName(name), 'ko') : cleanName(name);
+  if (isKorean && language === 'ko') return text;
   const latinName = nameLanguage === 'zh' || nameLanguage === 'other' ? findLatinName(text) : undefined;
   if (latinName) return translateByRules(latinName, language);
 

@@ -7,7 +7,7 @@ import type { Translator } from './types.js';
 export { builtInTranslator, translateByRules } from './built-in.js';
 export { convertHangulToKana } from './readings/hangul-to-kana.js';
 export { romanizeHangul } from './readings/hangul.js';
-export { readJapanese, romanizeJapanese } from './readings/japanese.js';
+export { romanizeJapanese } from './readings/japanese.js';
 export { convertKanaToHangul, romanizeKana } from './readings/kana.js';
 export { isNameInLanguage } from './scripts.js';
 export type { ParsedQuery, Translation, TranslationOrigin, Translator } from './types.js';

@@ -27,7 +27,7 @@ Add nothing. ${DATA_NOTICE} Reply with JSON only: {"translation": string}`;
 const lineSchema = z
   .string()
   .trim()
-  .regex(/^\P{Cc}+$/u);
+  .regex(/^[^\p{Cc}\p{Cs}]+$/u);
 const termSchema = lineSchema.max(60);
 
 function buildNameSchema(name: string, language: Language) {
@@ -56,7 +56,7 @@ function buildTextSchema(text: string) {
   const translation = z
     .string()
     .trim()
-    .regex(/^(?:\P{Cc}|\s)+$/u)
+    .regex(/^(?:[^\p{Cc}\p{Cs}]|[\t\r\n])+$/u)
     .max(200 + text.length * 6);
   return z.object({ translation });
 }

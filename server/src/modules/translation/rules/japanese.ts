@@ -1,5 +1,5 @@
 import type { Language } from '../../../language.js';
-import { tokenizeJapanese, type JapaneseToken } from '../readings/japanese.js';
+import { modernizeKanji, tokenizeJapanese, type JapaneseToken } from '../readings/japanese.js';
 import { convertKanaToHangul, romanizeKana } from '../readings/kana.js';
 import { groupJapaneseWords, SUFFIX_READINGS, type JapaneseWord } from './japanese-words.js';
 import { findTerm, getLexicon, type Loanword, type Term } from './lexicon.js';
@@ -132,8 +132,8 @@ function renderWord({ readings, isParticle }: JapaneseWord, kind: Term['kind'], 
 }
 
 /** Translates a run of kanji and kana. */
-export function translateJapaneseRun(run: string, language: Language): Segment[] {
-  if (language === 'ja') return [{ kind: 'word', text: run }];
+export function translateJapaneseRun(sourceRun: string, language: Language): Segment[] {
+  const run = modernizeKanji(sourceRun);
   const tokens = tokenizeRun(run);
   return splitRun(run, tokens, language).flatMap(({ start, end, term }): Segment[] => {
     if (term?.[language]) return [{ kind: term.kind, text: term[language] }];

@@ -120,7 +120,10 @@ function attachSyllables(words: Word[]): Word[] {
     const hangul = prefix + word.hangul;
     prefix = '';
     if (word.term || hangul.length > 1) {
-      result.push({ ...word, hangul });
+      result.push({
+        hangul,
+        term: hangul === word.hangul ? word.term : word.term && { ...word.term, ja: '' },
+      });
     } else if (previous?.term?.kind === 'word' && /^[스즈]$/.test(hangul) && previous.term.en) {
       previous.term = {
         ...previous.term,
@@ -131,7 +134,7 @@ function attachSyllables(words: Word[]): Word[] {
     } else if (previous && !previous.term?.en && !(next && PREFIXES.includes(hangul))) {
       previous.hangul += hangul;
       previous.term &&= { ...previous.term, ja: '' };
-    } else if (next && !next.term && !(previous && PARTICLES.includes(hangul))) {
+    } else if (next && !next.term?.en && !(previous && PARTICLES.includes(hangul))) {
       prefix = hangul;
     } else {
       result.push({ hangul, isSuffix: previous !== undefined && SUFFIXES.includes(hangul) });
