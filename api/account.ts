@@ -9,7 +9,11 @@ import type { Schemas } from './types';
 const ME_QUERY_KEY = ['me'];
 
 export function useMe(): UseQueryResult<Schemas['User']> {
-  return useQuery({ queryKey: ME_QUERY_KEY, queryFn: ({ signal }) => callApi('get', '/me', { signal }) });
+  return useQuery({
+    queryKey: ME_QUERY_KEY,
+    queryFn: ({ signal }) => callApi('get', '/me', { signal }),
+    meta: { isPersisted: true },
+  });
 }
 
 export function useRequestCode(): UseMutationResult<undefined, Error, string> {

@@ -6,6 +6,10 @@ import { getErrorMessage, getErrorStatus } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
+    queryMeta: {
+      /** Stores the data, which must be plain JSON, for the signed-in account, so that it is readable offline. */
+      isPersisted?: boolean;
+    };
     mutationMeta: {
       /** The caller shows the error beside its form, so no toast is needed. */
       hasInlineError?: boolean;

@@ -11,6 +11,7 @@ export function useTags(): UseQueryResult<Schemas['Tag'][]> {
   return useQuery({
     queryKey: ['tags'],
     queryFn: async ({ signal }) => (await callApi('get', '/tags', { signal })).items,
+    meta: { isPersisted: true },
     staleTime: REFERENCE_STALE_TIME_MS,
   });
 }
@@ -19,6 +20,7 @@ export function useCategories(): UseQueryResult<Schemas['Category'][]> {
   return useQuery({
     queryKey: ['categories'],
     queryFn: async ({ signal }) => (await callApi('get', '/categories', { signal })).items,
+    meta: { isPersisted: true },
     staleTime: REFERENCE_STALE_TIME_MS,
   });
 }

@@ -11,3 +11,9 @@ export function getSession(): Session | null {
 export function setSession(session: Session | null): void {
   useSessionStore.setState({ session });
 }
+
+export function getSignedInUserId(): string {
+  const session = getSession();
+  if (!session) throw new Error('getSignedInUserId requires a session.');
+  return session.userId;
+}

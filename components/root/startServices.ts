@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 
 import type { Adapters } from '@/adapters';
 import { setApiUrl } from '@/api/client';
+import { clearQueries, restorePersistedQueries, startPersistingQueries } from '@/api/persistedQueries';
 import { queryClient } from '@/api/queryClient';
 import { i18n } from '@/locales';
 import { setSession, useSessionStore } from '@/stores/sessionStore';
@@ -17,6 +18,7 @@ export async function startServices({ apiUrl, sessionStorage, system }: Adapters
     useSettingsStore.persist.rehydrate(),
   ]);
   setSession(storedSession);
+  if (storedSession) await restorePersistedQueries(storedSession.userId);
   await i18n.changeLanguage(useSettingsStore.getState().language);
 
   const appStateSubscription = AppState.addEventListener('change', (status) =>
@@ -24,10 +26,11 @@ export async function startServices({ apiUrl, sessionStorage, system }: Adapters
   );
   const unsubscribeFunctions = [
     () => appStateSubscription.remove(),
+    startPersistingQueries(),
     system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
     useSessionStore.subscribe(({ session }, previous) => {
       void sessionStorage.write(session);
-      if (session?.userId !== previous.session?.userId) queryClient.clear();
+      if (session?.userId !== previous.session?.userId) void clearQueries(previous.session?.userId);
     }),
     useSettingsStore.subscribe(({ language }, previous) => {
       if (language === previous.language) return;

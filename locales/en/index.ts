@@ -7,6 +7,8 @@ import { region } from './region';
 import { settings } from './settings';
 import { place } from './place';
 import { content } from './content';
+import { placeDetail } from './placeDetail';
+import { offline } from './offline';
 
 export const en = {
   common,
@@ -18,4 +20,6 @@ export const en = {
   settings,
   place,
   content,
+  placeDetail,
+  offline,
 };

@@ -9,6 +9,8 @@ import { region } from './region';
 import { settings } from './settings';
 import { place } from './place';
 import { content } from './content';
+import { placeDetail } from './placeDetail';
+import { offline } from './offline';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -20,4 +22,6 @@ export const ko: Translation<typeof en> = {
   settings,
   place,
   content,
+  placeDetail,
+  offline,
 };

@@ -1,0 +1,108 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import memoizeOne from 'memoize-one';
+
+import { useAdapters } from '@/adapters';
+import type { FileAdapter } from '@/adapters/files';
+import {
+  findQueuedPost,
+  type QueuedPost,
+  type UploadState,
+  useUploadQueueStore,
+} from '@/stores/uploadQueueStore';
+import { type DraftPhoto, isLocalPhoto } from '@/utils/postDraft';
+
+import { useMe } from './account';
+import { callApi } from './client';
+import { applyPostChanges, findSyncedPost, syncedPostsQuery } from './postSync';
+import type { Schemas } from './types';
+import { discardQueuedPost, invalidatePostQueries } from './uploadQueue';
+
+/** Without `upload`, the server has the post exactly as shown. */
+export type OwnPost = Schemas['Post'] & { upload?: UploadState };
+
+interface OwnPostsQuery extends Pick<UseQueryResult, 'error' | 'isRefetching'> {
+  /** Latest visit first. */
+  data: OwnPost[] | undefined;
+  isPending: boolean;
+  refetch: () => Promise<unknown>;
+}
+
+/** A local photo's dimensions are unknown, so it is described as a square. */
+export function getDisplayedPhoto(photo: DraftPhoto, files: FileAdapter): Schemas['Photo'] {
+  if (!isLocalPhoto(photo)) return photo;
+  const url = files.getUri(photo.fileName);
+  return { key: photo.fileName, url, thumbnailUrl: url, width: 1, height: 1, color: 'transparent' };
+}
+
+function mergeQueuedPost(
+  { id, createdAt, draft, upload }: QueuedPost,
+  syncedPost: Schemas['Post'] | undefined,
+  author: Schemas['UserSummary'],
+  files: FileAdapter,
+): OwnPost[] {
+  if (upload.status === 'discarded') return [];
+  if (upload.status === 'photosFailed' && syncedPost) return [{ ...syncedPost, upload }];
+  const photos = draft.photos.map((photo) => getDisplayedPhoto(photo, files));
+  const defaults = { likeCount: 0, commentCount: 0, isLiked: false, hidden: false, updatedAt: createdAt };
+  return [
+    {
+      ...(syncedPost ?? { ...defaults, id, authorId: author.id, author, createdAt }),
+      ...draft,
+      placeIds: draft.places.map((place) => place.id),
+      photos,
+      photoKeys: photos.map(({ key }) => key),
+      upload,
+    },
+  ];
+}
+
+function compareByVisit(a: OwnPost, b: OwnPost): number {
+  const isLater = a.visitDate === b.visitDate ? a.createdAt > b.createdAt : a.visitDate > b.visitDate;
+  return isLater ? -1 : 1;
+}
+
+// One result for all screens, so that thousands of posts are merged once for each change.
+const mergeOwnPosts = memoizeOne(
+  (
+    syncedPosts: Schemas['Post'][] | undefined,
+    { userId = '', posts: queuedPosts }: ReturnType<typeof useUploadQueueStore.getState>,
+    me: Schemas['User'] | undefined,
+    files: FileAdapter,
+  ): OwnPost[] | undefined => {
+    if (!syncedPosts && queuedPosts.length === 0) return undefined;
+    const author = { id: userId, displayName: me?.displayName ?? '', avatarUrl: me?.avatarUrl ?? null };
+    const postsById = new Map(syncedPosts?.map((post) => [post.id, post]));
+    const mergedPosts = queuedPosts.flatMap((post) =>
+      mergeQueuedPost(post, postsById.get(post.id), author, files),
+    );
+    for (const { id } of queuedPosts) postsById.delete(id);
+    return [...postsById.values(), ...mergedPosts].sort(compareByVisit);
+  },
+);
+
+/** All of the member's posts, including those in the upload queue. It works offline. */
+export function useOwnPosts(): OwnPostsQuery {
+  const { files } = useAdapters();
+  const { data: me } = useMe();
+  const { data: synced, error, isRefetching, refetch } = useQuery(syncedPostsQuery);
+  const data = mergeOwnPosts(synced?.posts, useUploadQueueStore(), me, files);
+  return { data, error, isPending: !data && !error, isRefetching, refetch };
+}
+
+/** Changes a cached post, such as its like count. Does nothing when the post is another member's. */
+export function patchOwnPost(postId: string, update: (post: Schemas['Post']) => Schemas['Post']): void {
+  const post = findSyncedPost(postId);
+  if (post) applyPostChanges({ items: [update(post)] });
+}
+
+/** Takes the post's id. A queued post is discarded at once, offline too. */
+export function useDeletePost(): UseMutationResult<void, Error, string> {
+  return useMutation({
+    mutationFn: async (id) => {
+      if (findQueuedPost(id)) return discardQueuedPost(id);
+      await callApi('delete', '/posts/{id}', { path: { id } });
+      applyPostChanges({ deletedIds: [id] });
+      invalidatePostQueries();
+    },
+  });
+}

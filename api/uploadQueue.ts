@@ -1,0 +1,50 @@
+import { getSignedInUserId } from '@/stores/sessionStore';
+import { findQueuedPost, updateQueuedPost } from '@/stores/uploadQueueStore';
+import { createDraftFromPost, type PostDraft } from '@/utils/postDraft';
+
+import { findSyncedPost } from './postSync';
+import { invalidateQueries } from './queryClient';
+
+/** Refreshes everything that shows a post, or that a post changes on the server. */
+export function invalidatePostQueries(): void {
+  void invalidateQueries('posts', 'places', 'feed', 'routes', 'bookmarks', 'collections', 'crews', 'users');
+}
+
+/** Queues a new post or a change to one. Resolves once it is stored on the device. */
+export function enqueuePost(id: string, draft: PostDraft, { isNew }: { isNew: boolean }): Promise<void> {
+  return updateQueuedPost(getSignedInUserId(), id, (queued) => ({
+    id,
+    createdAt: queued?.createdAt ?? new Date().toISOString(),
+    revision: isNew && !queued ? 0 : (queued?.revision ?? 0) + 1,
+    draft,
+    upload: { status: 'pending' },
+  }));
+}
+
+export function discardQueuedPost(id: string): Promise<void> {
+  return updateQueuedPost(
+    getSignedInUserId(),
+    id,
+    (queued) => queued && { ...queued, revision: queued.revision + 1, upload: { status: 'discarded' } },
+  );
+}
+
+/** Drops a refused change or failed photos, and leaves the post as the server has it. */
+export function discardQueuedChanges(id: string): Promise<void> {
+  return updateQueuedPost(getSignedInUserId(), id, () => undefined);
+}
+
+/** The latest content of one of the member's posts, including photos that failed to upload. */
+export function findPostDraft(id: string): PostDraft | undefined {
+  const queued = findQueuedPost(id);
+  const synced = findSyncedPost(id);
+  if (!synced || (queued && queued.upload.status !== 'photosFailed')) return queued?.draft;
+  const failedFileNames = queued?.upload.status === 'photosFailed' ? queued.upload.fileNames : [];
+  const photos = [...synced.photos, ...failedFileNames.map((fileName) => ({ fileName }))];
+  return { ...createDraftFromPost(synced), photos };
+}
+
+export async function retryFailedPhotos(id: string): Promise<void> {
+  const draft = findPostDraft(id);
+  if (draft) await enqueuePost(id, draft, { isNew: false });
+}

@@ -1,0 +1,33 @@
+export const offline = {
+  banner: {
+    cached: '오프라인이에요. 내 지도와 다이어리는 볼 수 있어요.',
+    pending_other: '오프라인이에요. 기록 {{count}}개는 나중에 올라가요.',
+  },
+  badge: {
+    pending: '대기 중',
+    refused: '저장 안 됨',
+    photosFailed: '사진 실패',
+  },
+  notice: {
+    pending: '휴대폰에 저장했어요. 연결되는 대로 올라가요.',
+    photosFailed_other: '기록은 저장했지만 사진 {{count}}장을 올리지 못했어요.',
+    edit: '수정',
+  },
+  discard: {
+    label: '버리기',
+    post: {
+      title: '이 기록을 버릴까요?',
+      message: '아직 올라가지 않아서 글과 사진이 모두 사라져요.',
+    },
+    changes: {
+      title: '수정한 내용을 버릴까요?',
+      message: '마지막으로 저장한 내용으로 돌아가요.',
+    },
+    photos: {
+      title: '올리지 못한 사진을 버릴까요?',
+      message: '기록은 그 사진 없이 그대로 남아요.',
+    },
+  },
+  signOut_other:
+    '아직 올리지 못한 기록이 {{count}}개 있어요. 지금 로그아웃하면 휴대폰에만 있는 내용은 사라져요.',
+};

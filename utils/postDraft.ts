@@ -1,0 +1,77 @@
+import type { Schemas } from '@/api/types';
+
+import type { Coordinate } from './geo';
+
+/** A photo in the device's file storage. `key` is set once it is uploaded. */
+export interface LocalPhoto {
+  fileName: string;
+  key?: string;
+}
+
+export type DraftPhoto = LocalPhoto | Schemas['Photo'];
+
+/** What the member enters in the editor. It holds whole places, so that it can be shown offline. */
+export interface PostDraft extends Pick<
+  Schemas['Post'],
+  'places' | 'dishes' | 'rating' | 'body' | 'tagIds' | 'visitDate' | 'visibility'
+> {
+  photos: DraftPhoto[];
+}
+
+const LOCAL_PROVIDER_ID = 'local';
+
+export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
+  return 'fileName' in photo;
+}
+
+/** True for a point tapped on the map that the server has not stored yet. Its id exists only on the device. */
+export function isLocalPlace(place: Schemas['Place']): boolean {
+  return place.providerId === LOCAL_PROVIDER_ID;
+}
+
+/** The region of a local place is unknown, so its id, country code and names are empty. */
+export function createLocalPlace(id: string, name: string, { lat, lng }: Coordinate): Schemas['Place'] {
+  return {
+    id,
+    providerId: LOCAL_PROVIDER_ID,
+    source: 'user',
+    nameOriginal: name,
+    nameTranslations: {},
+    branch: null,
+    lat,
+    lng,
+    isApproximate: false,
+    address: '',
+    regionId: '',
+    region: { id: '', countryCode: '', names: { en: '', ko: '', ja: '' } },
+    district: null,
+    categoryIds: ['restaurant'],
+    cuisines: [],
+    diets: [],
+    website: null,
+    openingHours: null,
+    isClosed: false,
+    firstSeenAt: new Date().toISOString(),
+    postCount: 0,
+    saveCount7d: 0,
+    averageRating: null,
+  };
+}
+
+export function createDraftFromPost(post: Schemas['Post']): PostDraft {
+  const { places, dishes, rating, body, tagIds, visitDate, visibility, photos } = post;
+  return { places, dishes, rating, body, tagIds, visitDate, visibility, photos };
+}
+
+/** Leaves out the photos that are not uploaded. */
+export function createPostFields({ places, photos, ...fields }: PostDraft): Omit<Schemas['PostInput'], 'id'> {
+  return {
+    ...fields,
+    places: places.map((place) =>
+      isLocalPlace(place)
+        ? { name: place.nameOriginal, lat: place.lat, lng: place.lng }
+        : { placeId: place.id },
+    ),
+    photoKeys: photos.flatMap(({ key }) => key ?? []),
+  };
+}
