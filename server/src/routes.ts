@@ -11,6 +11,8 @@ import { postTranslationRoutes } from './modules/post-translations/router.js';
 import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { searchRoutes } from './modules/search/router.js';
+import { snapRoutes } from './modules/snaps/router.js';
+import { storyRoutes } from './modules/stories/router.js';
 import { tagRoutes } from './modules/tags/router.js';
 import { userRoutes } from './modules/users/router.js';
 
@@ -22,6 +24,8 @@ export const routes: Route[] = [
   ...mediaRoutes,
   ...postRoutes,
   ...postTranslationRoutes,
+  ...snapRoutes,
+  ...storyRoutes,
   ...commentRoutes,
   ...regionRoutes,
   ...placeRoutes,

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createNotFoundProblem } from '../../http/problem.js';
-import { isPostVisible } from '../visibility/conditions.js';
+import { isPostVisible, isSnapVisible, isStoryVisible } from '../visibility/conditions.js';
 
 /**
  * The content that takes likes and comments. A new type adds one entry here, and
@@ -9,6 +9,8 @@ import { isPostVisible } from '../visibility/conditions.js';
  */
 export const TARGET_TYPES = {
   post: { table: 'posts', path: '/posts', schemaName: 'Post', isVisible: isPostVisible },
+  snap: { table: 'snaps', path: '/snaps', schemaName: 'Snap', isVisible: isSnapVisible },
+  story: { table: 'stories', path: '/stories', schemaName: 'Story', isVisible: isStoryVisible },
 } as const;
 
 export type TargetType = keyof typeof TARGET_TYPES;

@@ -1,6 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.js';
-import { isPostVisible, isUnblocked } from '../visibility/conditions.js';
+import { isPostVisible, isSnapVisible, isStoryVisible, isUnblocked } from '../visibility/conditions.js';
 
 /**
  * What a photo can be attached to, and for each type whether a viewer may see the target in
@@ -10,6 +10,10 @@ const TARGET_CONDITIONS = {
   avatar: (viewerId) => isUnblocked(viewerId, 'mediaAttachments.targetId'),
   post: (viewerId) =>
     sql`EXISTS (SELECT FROM posts WHERE posts.id = media_attachments.target_id AND ${isPostVisible(viewerId)})`,
+  snap: (viewerId) =>
+    sql`EXISTS (SELECT FROM snaps WHERE snaps.id = media_attachments.target_id AND ${isSnapVisible(viewerId)})`,
+  story: (viewerId) =>
+    sql`EXISTS (SELECT FROM stories WHERE stories.id = media_attachments.target_id AND ${isStoryVisible(viewerId)})`,
 } satisfies Record<string, (viewerId: string) => Expression<SqlBool>>;
 
 export type AttachmentType = keyof typeof TARGET_CONDITIONS;

@@ -57,6 +57,16 @@ export function isPostPublic(): Condition {
   return sql`(posts.visibility = 'public' AND NOT posts.hidden)`;
 }
 
+/** For a query on `snaps`. */
+export function isSnapVisible(viewerId: string | null): Condition {
+  return isContentVisible(viewerId, { author: 'snaps.authorId', hidden: 'snaps.hidden' });
+}
+
+/** For a query on `stories`. */
+export function isStoryVisible(viewerId: string | null): Condition {
+  return isContentVisible(viewerId, { author: 'stories.authorId', hidden: 'stories.hidden' });
+}
+
 /** For a query on `comments`, whose target the caller has checked. */
 export function isCommentVisible(viewerId: string | null): Condition {
   return isContentVisible(viewerId, { author: 'comments.authorId', hidden: 'comments.hidden' });
