@@ -9,6 +9,8 @@ import { place } from './place';
 import { content } from './content';
 import { placeDetail } from './placeDetail';
 import { offline } from './offline';
+import { bookmark } from './bookmark';
+import { ownMap } from './ownMap';
 
 export const en = {
   common,
@@ -22,4 +24,6 @@ export const en = {
   content,
   placeDetail,
   offline,
+  bookmark,
+  ownMap,
 };

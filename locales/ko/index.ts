@@ -11,6 +11,8 @@ import { place } from './place';
 import { content } from './content';
 import { placeDetail } from './placeDetail';
 import { offline } from './offline';
+import { bookmark } from './bookmark';
+import { ownMap } from './ownMap';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -24,4 +26,6 @@ export const ko: Translation<typeof en> = {
   content,
   placeDetail,
   offline,
+  bookmark,
+  ownMap,
 };

@@ -1,0 +1,112 @@
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useMutationState,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import { callApi } from './client';
+import { invalidateQueries, queryClient } from './queryClient';
+import type { Schemas } from './types';
+
+export type Bookmark = Schemas['Bookmark'];
+
+interface BookmarkSnapshot {
+  /** In the order of their last change, so that an addition rewrites only the end of the stored copy. */
+  items: Bookmark[];
+  syncToken?: string;
+}
+
+interface BookmarkWrite {
+  placeId: string;
+  isBookmarked: boolean;
+}
+
+const BOOKMARKS_KEY = ['bookmarks'];
+const TOGGLE_KEY = ['bookmarks', 'toggle'];
+// Mutations of one scope run in order, so quick presses reach the server as they were made.
+const WRITE_SCOPE = { id: 'bookmarks' };
+
+function applyChanges(items: Bookmark[], changedItems: Bookmark[], deletedPlaceIds: string[]): Bookmark[] {
+  const outdatedIds = new Set([...deletedPlaceIds, ...changedItems.map(({ placeId }) => placeId)]);
+  if (outdatedIds.size === 0) return items;
+  return [...items.filter(({ placeId }) => !outdatedIds.has(placeId)), ...changedItems];
+}
+
+/** Fetches only what changed since the cached snapshot. */
+async function syncBookmarks(signal: AbortSignal): Promise<BookmarkSnapshot> {
+  let snapshot = queryClient.getQueryData<BookmarkSnapshot>(BOOKMARKS_KEY) ?? { items: [] };
+  let changes: Schemas['BookmarkChanges'];
+  do {
+    changes = await callApi('get', '/bookmarks/changes', { query: { since: snapshot.syncToken }, signal });
+    snapshot = {
+      items: applyChanges(changes.isReset ? [] : snapshot.items, changes.items, changes.deletedPlaceIds),
+      syncToken: changes.syncToken,
+    };
+  } while (changes.hasMore);
+  return snapshot;
+}
+
+const bookmarksQuery = queryOptions({
+  queryKey: BOOKMARKS_KEY,
+  queryFn: ({ signal }) => syncBookmarks(signal),
+  // `applyChanges` keeps unchanged items; a deep comparison by index would copy them after a removal.
+  structuralSharing: false,
+  meta: { isPersisted: true },
+});
+
+const selectItems = ({ items }: BookmarkSnapshot): Bookmark[] => items;
+
+/** Every bookmark of the account, readable offline. */
+export function useBookmarks(): UseQueryResult<Bookmark[]> {
+  return useQuery({ ...bookmarksQuery, select: selectItems });
+}
+
+export function useBookmark(placeId: string): Bookmark | undefined {
+  return useBookmarks().data?.find((bookmark) => bookmark.placeId === placeId);
+}
+
+/** Shows a write at once, and restarts any sync that began before it. */
+function cacheWrite(placeId: string, bookmark: Bookmark | undefined): void {
+  queryClient.setQueryData<BookmarkSnapshot>(BOOKMARKS_KEY, (snapshot) => ({
+    ...snapshot,
+    items: applyChanges(snapshot?.items ?? [], bookmark ? [bookmark] : [], [placeId]),
+  }));
+  void invalidateQueries('bookmarks');
+}
+
+/** `isBookmarked` is optimistic: it follows the last press, and reverts if the server refuses it. */
+export function useBookmarkToggle(placeId: string): { isBookmarked: boolean; toggleBookmark: () => void } {
+  const bookmark = useBookmark(placeId);
+  const pendingWrites = useMutationState({
+    filters: { mutationKey: TOGGLE_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as BookmarkWrite,
+  });
+  const { mutate } = useMutation({
+    mutationKey: TOGGLE_KEY,
+    scope: WRITE_SCOPE,
+    mutationFn: ({ isBookmarked, ...path }: BookmarkWrite): Promise<Bookmark | undefined> =>
+      isBookmarked
+        ? callApi('put', '/bookmarks/{placeId}', { path, body: {} })
+        : callApi('delete', '/bookmarks/{placeId}', { path }),
+    onSuccess: (savedBookmark, write) =>
+      cacheWrite(write.placeId, write.isBookmarked ? savedBookmark : undefined),
+  });
+
+  const isBookmarked =
+    pendingWrites.findLast((write) => write.placeId === placeId)?.isBookmarked ?? bookmark !== undefined;
+  return { isBookmarked, toggleBookmark: () => mutate({ placeId, isBookmarked: !isBookmarked }) };
+}
+
+export function useSaveBookmarkNote(
+  placeId: string,
+): UseMutationResult<Bookmark, Error, Schemas['BookmarkInput']> {
+  return useMutation({
+    scope: WRITE_SCOPE,
+    mutationFn: (body) => callApi('put', '/bookmarks/{placeId}', { path: { placeId }, body }),
+    meta: { hasInlineError: true },
+    onSuccess: (bookmark) => cacheWrite(placeId, bookmark),
+  });
+}

@@ -1,0 +1,83 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { type Bookmark, useBookmark, useSaveBookmarkNote } from '@/api/bookmarks';
+import { limits } from '@/api/limits';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Icon } from '@/components/ui/Icon';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { createTextSchema } from '@/utils/validation';
+
+const noteFormSchema = z.object({ note: createTextSchema(limits.BookmarkInput.note) });
+
+function NoteEditor({ bookmark }: { bookmark: Bookmark }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [isEditing, setIsEditing] = useState(false);
+  const saveNote = useSaveBookmarkNote(bookmark.placeId);
+  // The form outlives the sheet, so text survives an accidental dismissal.
+  const form = useForm({ resolver: zodResolver(noteFormSchema), values: { note: bookmark.note } });
+  const submitNote = form.handleSubmit((values) =>
+    saveNote.mutate(values, { onSuccess: () => setIsEditing(false) }),
+  );
+
+  return (
+    <>
+      <Touchable
+        aria-label={bookmark.note ? t('bookmark.note.edit', { note: bookmark.note }) : t('bookmark.note.add')}
+        onPress={() => setIsEditing(true)}
+        style={styles.note}
+      >
+        <Icon name="bookmark" size={16} color="accent" />
+        <Text color={bookmark.note ? 'text' : 'secondaryText'} numberOfLines={4} style={styles.text}>
+          {bookmark.note || t('bookmark.note.add')}
+        </Text>
+        <Icon name="create-outline" size={18} color="secondaryText" />
+      </Touchable>
+      {isEditing && (
+        <Sheet title={bookmark.place.nameOriginal} onClose={() => setIsEditing(false)}>
+          <FormTextField
+            control={form.control}
+            name="note"
+            label={t('bookmark.note.label')}
+            placeholder={t('bookmark.note.placeholder')}
+            hint={t('bookmark.note.hint')}
+            characterLimit={limits.BookmarkInput.note.maxLength}
+            multiline
+          />
+          <ErrorBanner error={saveNote.error} />
+          <Button label={t('common.save')} isBusy={saveNote.isPending} onPress={submitNote} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** Shows and edits the private note of a bookmarked place. Renders nothing for any other place. */
+export function BookmarkNote({ place }: { place: { id: string } }): ReactElement | null {
+  const bookmark = useBookmark(place.id);
+  return bookmark ? <NoteEditor key={place.id} bookmark={bookmark} /> : null;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  note: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.accentTint,
+  },
+  text: { flex: 1 },
+}));

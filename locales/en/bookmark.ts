@@ -1,0 +1,17 @@
+export const bookmark = {
+  wantToGo: 'Want to go',
+  addLabel: 'Add {{name}} to Want to go',
+  removeLabel: 'Remove {{name}} from Want to go',
+  remove: {
+    title: 'Remove from Want to go?',
+    message: 'Your note about this place will be deleted too.',
+    confirm: 'Remove',
+  },
+  note: {
+    add: 'Add a note',
+    edit: 'Edit note: {{note}}',
+    label: 'Note',
+    placeholder: 'What to order, who recommended it…',
+    hint: 'Only you can see this.',
+  },
+};

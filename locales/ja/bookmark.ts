@@ -1,0 +1,17 @@
+export const bookmark = {
+  wantToGo: '行きたい',
+  addLabel: '{{name}}を「行きたい」に追加',
+  removeLabel: '{{name}}を「行きたい」から外す',
+  remove: {
+    title: '「行きたい」から外しますか？',
+    message: 'このお店のメモも削除されます。',
+    confirm: '外す',
+  },
+  note: {
+    add: 'メモを追加',
+    edit: 'メモを編集: {{note}}',
+    label: 'メモ',
+    placeholder: '食べたいメニュー、すすめてくれた人など',
+    hint: '自分だけに表示されます。',
+  },
+};

@@ -1,0 +1,36 @@
+export const ownMap = {
+  search: '自分のお店を検索',
+  visited: '行ったお店',
+  visitCount_other: '{{count}}回訪問',
+  placeCount_other: '{{count}}件',
+  filter: {
+    rating: '評価',
+    minRating: '星{{rating}}以上',
+    topRating: '星5',
+    tag: 'タグ',
+    region: '地域',
+    any: 'すべて',
+    clear: '絞り込みを解除',
+  },
+  showMap: '地図で表示',
+  showList: 'リストで表示',
+  noMatch: {
+    title: '条件に合うものがありません',
+    message: 'キーワードを変えるか、条件を減らしてみてください。',
+  },
+  empty: {
+    title: '自分だけの地図を始めましょう',
+    message: '投稿したお店や行きたいお店がここに集まります。',
+  },
+  findPlaces: 'お店を探す',
+  pick: {
+    title: 'おまかせで選ぶ',
+    message_other: '{{radius}}以内の行きたいお店{{count}}件から選びました。',
+    again: '選び直す',
+    open: 'お店を見る',
+    empty: {
+      title: '近くに行きたいお店がありません',
+      message: '{{radius}}以内のお店を「行きたい」に保存すると、その中から選びます。',
+    },
+  },
+};
