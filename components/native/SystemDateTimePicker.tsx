@@ -1,7 +1,8 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,13 +12,13 @@ import { useTheme } from '@/hooks/useTheme';
 import type { DateTimePickerProps } from '@/adapters/dateTimePicker';
 
 function AndroidPickerDialog({ title: _title, onConfirm, onCancel, ...options }: DateTimePickerProps): null {
-  const openDialog = useEffectEvent(() => {
+  const openDialog = useLatestCallback(() => {
     DateTimePickerAndroid.open({
       ...options,
       onChange: (event, date) => (event.type === 'set' && date ? onConfirm(date) : onCancel()),
     });
   });
-  useEffect(() => openDialog(), []);
+  useEffect(() => openDialog(), [openDialog]);
   return null;
 }
 

@@ -40,15 +40,15 @@ export async function restartApp(device, path = '/') {
 /** Waits for an enabled control with this accessible name and presses it. */
 export async function pressControl(name: string | RegExp, role = 'button') {
   const control = await screen.findByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(control));
+  await act(async () => void fireEvent.press(control));
 }
 
 export async function pressConfirmationButton(name: string) {
   const button = within(await screen.findByTestId('confirmation')).getByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 export async function enterText(label: string | RegExp, text: string) {
   const input = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(input, text));
+  await act(async () => void fireEvent.changeText(input, text));
 }

@@ -1,14 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 
 import { queryClient } from '@/api/queryClient';
 import { useOverlayStore } from '@/stores/overlayStore';
 
 configure({ asyncUtilTimeout: 20_000 });
 
-// Responses of the real server arrive between a test's steps.
-notifyManager.setNotifyFunction((notifyObservers) => act(notifyObservers));
+// Responses of the real server arrive outside any act() scope, so React has to schedule their updates itself.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 // A garbage-collection timer would keep the worker process alive.
 const { queries, mutations } = queryClient.getDefaultOptions();
