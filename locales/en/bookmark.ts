@@ -1,5 +1,4 @@
 export const bookmark = {
-  wantToGo: 'Want to go',
   addLabel: 'Add {{name}} to Want to go',
   removeLabel: 'Remove {{name}} from Want to go',
   remove: {

@@ -1,6 +1,12 @@
 export const ownMap = {
-  search: 'Search your places',
-  visited: 'Visited',
+  search: {
+    places: 'Search your places',
+    posts: 'Search your meals',
+  },
+  status: {
+    visited: 'Visited',
+    wantToGo: 'Want to go',
+  },
   visitCount_one: '{{count}} visit',
   visitCount_other: '{{count}} visits',
   placeCount_one: '{{count}} place',

@@ -1,5 +1,4 @@
 export const bookmark = {
-  wantToGo: '行きたい',
   addLabel: '{{name}}を「行きたい」に追加',
   removeLabel: '{{name}}を「行きたい」から外す',
   remove: {

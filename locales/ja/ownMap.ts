@@ -1,6 +1,12 @@
 export const ownMap = {
-  search: '自分のお店を検索',
-  visited: '行ったお店',
+  search: {
+    places: '自分のお店を検索',
+    posts: '自分の投稿を検索',
+  },
+  status: {
+    visited: '行った',
+    wantToGo: '行きたい',
+  },
   visitCount_other: '{{count}}回訪問',
   placeCount_other: '{{count}}件',
   filter: {

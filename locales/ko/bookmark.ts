@@ -1,5 +1,4 @@
 export const bookmark = {
-  wantToGo: '가고 싶은 곳',
   addLabel: '가고 싶은 곳에 추가: {{name}}',
   removeLabel: '가고 싶은 곳에서 빼기: {{name}}',
   remove: {

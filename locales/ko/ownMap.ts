@@ -1,6 +1,12 @@
 export const ownMap = {
-  search: '내 장소 검색',
-  visited: '가 본 곳',
+  search: {
+    places: '내 장소 검색',
+    posts: '내 기록 검색',
+  },
+  status: {
+    visited: '가 본 곳',
+    wantToGo: '가고 싶은 곳',
+  },
   visitCount_other: '{{count}}번 방문',
   placeCount_other: '{{count}}곳',
   filter: {
