@@ -49,6 +49,9 @@ export async function preparePreview(page: Page, options: PreviewOptions = {}): 
     if (!localStorage.getItem('apiUrl')) Object.assign(localStorage, values);
   }, entries);
 
+  // A source edit during a run must not reload the page.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
+
   // The insets of a phone with a notch and a home indicator.
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
