@@ -1,4 +1,10 @@
-import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
+import {
+  type InfiniteData,
+  skipToken,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+} from '@tanstack/react-query';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
@@ -6,9 +12,15 @@ import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
 
 /** The path segment and root query key of each kind of content. */
-const resourceNames = { post: 'posts' } as const;
+const resourceNames = { post: 'posts', snap: 'snaps', story: 'stories' } as const;
 
 export type ContentType = keyof typeof resourceNames;
+
+/** The fields that posts, snaps and stories share. */
+export type Content = Pick<
+  Schemas['Post'],
+  'id' | 'author' | 'createdAt' | 'hidden' | 'isLiked' | 'likeCount' | 'commentCount'
+>;
 
 export interface ContentTarget {
   targetType: ContentType;
@@ -17,7 +29,7 @@ export interface ContentTarget {
 
 /** Refreshes the detail and every list that can hold content of `targetType`. */
 export function invalidateContent(targetType: ContentType): Promise<void> {
-  return invalidateQueries(resourceNames[targetType], 'feed', 'users');
+  return invalidateQueries(resourceNames[targetType], 'feed', 'users', 'crews');
 }
 
 /** What this device knows about a like. It outranks `isLiked` in any cached copy of the content. */
@@ -25,6 +37,9 @@ interface LocalLike {
   requested?: boolean;
   confirmed?: boolean;
 }
+
+// A cached list can outlive every mounted like button, so the correction is kept until sign-out.
+queryClient.setQueryDefaults(['likes'], { gcTime: Infinity });
 
 /**
  * The like state of one cached copy, corrected by the member's own presses. The correction is stored
@@ -65,40 +80,79 @@ export function useLike(
   };
 }
 
-export function useComments({ targetType, targetId }: ContentTarget): PagedQuery<Schemas['Comment']> {
+type Comment = Schemas['Comment'];
+
+function getCommentsKey({ targetType, targetId }: ContentTarget): string[] {
+  return ['comments', targetType, targetId];
+}
+
+/** Oldest first. */
+export function useComments(target: ContentTarget): PagedQuery<Comment> {
   return usePagedQuery({
-    queryKey: ['comments', targetType, targetId],
+    queryKey: getCommentsKey(target),
     fetchPage: (cursor, signal) =>
-      callApi('get', `/${resourceNames[targetType]}/{id}/comments`, {
-        path: { id: targetId },
+      callApi('get', `/${resourceNames[target.targetType]}/{id}/comments`, {
+        path: { id: target.targetId },
         query: { cursor },
         signal,
       }),
   });
 }
 
-function refreshComments({ targetType, targetId }: ContentTarget): Promise<void> {
-  void invalidateContent(targetType);
-  return queryClient.invalidateQueries({ queryKey: ['comments', targetType, targetId] });
+/** Rewrites each cached page, and refreshes the comment counts. */
+function updateCachedComments(
+  target: ContentTarget,
+  update: (comments: Comment[], isLastPage: boolean) => Comment[],
+): void {
+  const queryKey = getCommentsKey(target);
+  const cached = queryClient.setQueryData<InfiniteData<Schemas['CommentPage']>>(
+    queryKey,
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page, index) => ({
+          ...page,
+          items: update(page.items, index === data.pages.length - 1),
+        })),
+      },
+  );
+  // A response that is in flight predates the change.
+  if (!cached || queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+  void invalidateContent(target.targetType);
 }
 
-export function useCreateComment(
-  target: ContentTarget,
-): UseMutationResult<Schemas['Comment'], Error, Schemas['CommentInput']> {
+/** The new comment is appended at once, even before the pages that precede it are loaded. */
+export function useCreateComment(target: ContentTarget): UseMutationResult<Comment, Error, string> {
   return useMutation({
     mutationFn: (body) =>
       callApi('post', `/${resourceNames[target.targetType]}/{id}/comments`, {
         path: { id: target.targetId },
-        body,
+        body: { body },
       }),
     meta: { hasInlineError: true },
-    onSuccess: () => refreshComments(target),
+    onSuccess: (comment) =>
+      updateCachedComments(target, (comments, isLastPage) =>
+        isLastPage ? [...comments, comment] : comments,
+      ),
   });
 }
 
 export function useDeleteComment(target: ContentTarget): UseMutationResult<undefined, Error, string> {
   return useMutation({
     mutationFn: (id) => callApi('delete', '/comments/{id}', { path: { id } }),
-    onSuccess: () => refreshComments(target),
+    onSuccess: (_result, id) =>
+      updateCachedComments(target, (comments) => comments.filter((comment) => comment.id !== id)),
+  });
+}
+
+/** Own posts are deleted by `useDeletePost`, which also knows the upload queue. */
+export function useDeletePublication(): UseMutationResult<
+  undefined,
+  Error,
+  { type: 'snap' | 'story'; id: string }
+> {
+  return useMutation({
+    mutationFn: ({ type, id }) => callApi('delete', `/${resourceNames[type]}/{id}`, { path: { id } }),
+    onSuccess: (_result, { type }) => void invalidateContent(type),
   });
 }

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { ContentType } from '@/api/interactions';
+import type { Content, ContentType } from '@/api/interactions';
 import type { Schemas } from '@/api/types';
 import { LikeButton } from '@/components/like/LikeButton';
 import { Badge } from '@/components/ui/Badge';
@@ -13,14 +13,12 @@ import { formatTimeAgo } from '@/utils/format';
 import { joinMetadata } from '@/utils/text';
 
 import { AuthorRow } from './AuthorRow';
+import { ContentMenuButton } from './ContentMenuButton';
 import { CountButton } from './CountButton';
 
 interface ContentCardProps {
   targetType: ContentType;
-  content: Pick<
-    Schemas['Post'],
-    'id' | 'author' | 'createdAt' | 'hidden' | 'isLiked' | 'likeCount' | 'commentCount'
-  >;
+  content: Content;
   /** Follows the time under the author's name: a taste match or a crew, for example. */
   note?: string;
   place?: Schemas['Place'];
@@ -38,6 +36,12 @@ export function ContentCard({ targetType, content, note, children }: ContentCard
         caption={joinMetadata(formatTimeAgo(content.createdAt, language), note)}
       >
         {content.hidden && <Badge tone="warning" label={t('content.underReview')} />}
+        <ContentMenuButton
+          targetType={targetType}
+          content={content}
+          color="secondaryText"
+          style={styles.menu}
+        />
       </AuthorRow>
       {children}
       <View style={styles.actions}>
@@ -46,7 +50,7 @@ export function ContentCard({ targetType, content, note, children }: ContentCard
           icon="chatbubble-outline"
           count={content.commentCount}
           accessibilityLabel={t('content.commentCount', { count: content.commentCount })}
-          onPress={() => router.push(`/${targetType}/${content.id}`)}
+          onPress={() => router.push(`/${targetType}/${content.id}?section=comments`)}
         />
       </View>
     </View>
@@ -55,5 +59,6 @@ export function ContentCard({ targetType, content, note, children }: ContentCard
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  menu: { marginRight: -10 },
   actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10, marginTop: -spacing.xs },
 });

@@ -9,7 +9,7 @@ import { Screen } from './Screen';
 import { DetailSkeleton } from './Skeleton';
 
 interface QueryScreenProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+  query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   title?: string;
   skeleton?: ReactElement;
   /** Renders the whole screen, header included. */

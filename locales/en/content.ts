@@ -1,5 +1,4 @@
 export const content = {
-  like: 'Like',
   likeCount_one: 'Like, {{count}} like',
   likeCount_other: 'Like, {{count}} likes',
   commentCount_one: '{{count}} comment',

@@ -1,5 +1,4 @@
 export const content = {
-  like: 'いいね',
   likeCount_other: 'いいね {{count}}件',
   commentCount_other: 'コメント {{count}}件',
   photo: '写真 {{position}}/{{total}}',

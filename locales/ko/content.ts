@@ -1,5 +1,4 @@
 export const content = {
-  like: '좋아요',
   likeCount_other: '좋아요 {{count}}개',
   commentCount_other: '댓글 {{count}}개',
   photo: '사진 {{total}}장 중 {{position}}번째',

@@ -1,0 +1,35 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Content, ContentType } from '@/api/interactions';
+import { IconButton } from '@/components/ui/IconButton';
+
+import { useContentMenu } from './useContentMenu';
+
+interface ContentMenuButtonProps extends Pick<
+  ComponentProps<typeof IconButton>,
+  'variant' | 'color' | 'style'
+> {
+  targetType: ContentType;
+  content: Content;
+  onDeleted?: () => void;
+}
+
+export function ContentMenuButton({
+  targetType,
+  content,
+  onDeleted,
+  ...buttonProps
+}: ContentMenuButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const openMenu = useContentMenu(targetType, content, onDeleted);
+  return (
+    <IconButton
+      {...buttonProps}
+      icon="ellipsis-horizontal"
+      size={22}
+      accessibilityLabel={t('common.more')}
+      onPress={openMenu}
+    />
+  );
+}

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { type Content, type ContentType, useDeletePublication } from '@/api/interactions';
+import { useDeletePost } from '@/api/ownPosts';
+import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
+import { getSession } from '@/stores/sessionStore';
+import { showToast } from '@/utils/toast';
+
+/** Returns a function that opens the menu of a post, snap or story. */
+export function useContentMenu(
+  targetType: ContentType,
+  content: Content,
+  onDeleted?: () => void,
+): () => void {
+  const { t } = useTranslation();
+  const deletePost = useDeletePost();
+  const deletePublication = useDeletePublication();
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t(`content.delete.${targetType}.title`),
+      message: t(`content.delete.${targetType}.message`),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    const deletion =
+      targetType === 'post'
+        ? deletePost.mutateAsync(content.id)
+        : deletePublication.mutateAsync({ type: targetType, id: content.id });
+    // The callbacks of `mutate` would be skipped, because the deletion unmounts the caller.
+    deletion.then(
+      () => {
+        showToast(t(`content.delete.${targetType}.done`));
+        onDeleted?.();
+      },
+      // The query client shows the error.
+      () => undefined,
+    );
+  }
+
+  const authorActions: MenuAction[] = [
+    {
+      label: t('common.edit'),
+      icon: 'create-outline',
+      onPress: () => router.push(`/${targetType}/${content.id}/edit`),
+    },
+    { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
+  ];
+
+  return () => showActionMenu({ actions: content.author.id === getSession()?.userId ? authorActions : [] });
+}
