@@ -89,7 +89,11 @@ export async function* readOsmElements(
       const nodeIds = element.nodes ?? element.refs;
       if (position) yield { location: providerId, record: { providerId, tags, ...position } };
       else if (nodeIds) outlines.push({ providerId, tags, nodeIds });
-      else yield { location: providerId, invalid: { providerId, reason: 'has no valid position or centre' } };
+      else
+        yield {
+          location: providerId,
+          invalid: { providerId, reason: 'has no valid position; a relation needs a centre from Overpass' },
+        };
     }
   }
   if (outlines.length > 0) yield* locateOutlines(outlines, readBatches());

@@ -50,6 +50,14 @@ async function absorbSeedPlace(transaction: Database, seed: MergeCandidate, reco
 
 /** Merges each seed place with the imported record of the same shop, whichever came first. Returns the count. */
 export async function mergeSeedPlaces(transaction: Database): Promise<number> {
+  const importedPlace = await transaction
+    .selectFrom('places')
+    .select('id')
+    .where('source', 'not in', ['seed', 'user'])
+    .limit(1)
+    .executeTakeFirst();
+  if (!importedPlace) return 0;
+
   const seeds = await selectCandidates(transaction)
     .where('source', '=', 'seed')
     .orderBy('providerId')

@@ -91,13 +91,18 @@ export async function stageRecords(
   await createStagingTable(transaction);
   let recordCount = 0;
   let batch: string[] = [];
+  let pendingInsert = Promise.resolve();
   for await (const record of records) {
     recordCount++;
     batch.push(serializeRecord(record));
     if (batch.length < BATCH_SIZE) continue;
-    await insertBatch(transaction, batch);
+    // PostgreSQL inserts one batch while the next is built. A failure surfaces at the next `await`.
+    await pendingInsert;
+    pendingInsert = insertBatch(transaction, batch);
+    pendingInsert.catch(() => undefined);
     batch = [];
   }
+  await pendingInsert;
   await insertBatch(transaction, batch);
   const duplicateCount = await deleteDuplicates(transaction);
   return { stagedCount: recordCount - duplicateCount, duplicateCount };

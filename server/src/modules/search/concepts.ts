@@ -49,3 +49,7 @@ export function listLineageIds(entry: GlossaryEntry): string[] {
   const parent = entry.parentId === undefined ? undefined : entriesById.get(entry.parentId);
   return [entry.id, ...(parent ? listLineageIds(parent) : [])];
 }
+
+export function isDishId(id: string): boolean {
+  return entriesById.get(id)?.kind === 'dish';
+}

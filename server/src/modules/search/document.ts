@@ -5,7 +5,7 @@ import { findCuisineEntries } from '../places/cuisines.js';
 import type { Position } from '../places/geometry.js';
 import { getRegion } from '../regions/catalog.js';
 import { translateByRules } from '../translation/index.js';
-import { findConcepts, listLineageIds } from './concepts.js';
+import { findConcepts, isDishId, listLineageIds } from './concepts.js';
 import { listCellTokens } from './grid.js';
 import { romanizeText } from './readings.js';
 import {
@@ -83,7 +83,11 @@ function listConceptTokens(place: IndexablePlace): string[] {
   const labelConcepts = findConcepts(place.sourceCategory ?? '');
   const isLabelAmbiguous = place.sourceCategory?.includes('/');
   return [
-    ...[...concepts.flatMap(listLineageIds), ...place.categoryIds].map(formatConceptToken),
+    ...concepts.flatMap(listLineageIds).map(formatConceptToken),
+    // The category `chicken` also holds dakgalbi, so it is weaker evidence of the dish than a name is.
+    ...place.categoryIds.map((id) =>
+      isDishId(id) ? formatPossibleConceptToken(id) : formatConceptToken(id),
+    ),
     ...labelConcepts
       .flatMap(listLineageIds)
       .map(isLabelAmbiguous ? formatPossibleConceptToken : formatConceptToken),

@@ -92,8 +92,9 @@ export async function interpretText(
       structuredQuery: query,
     };
   }
-  // Without a position, a query of only filler has nothing to list.
-  const isStructured = hasCriteria || (words.length > 0 ? partCount > 1 : position !== undefined);
+  // Only filler, such as `food near me`, lists what is nearby. `a` or `the` is the start of a name.
+  const isNearbyRequest = words.length === 0 && position !== undefined && !/^\w{1,4}$/.test(text);
+  const isStructured = hasCriteria || isNearbyRequest || (words.length > 0 && partCount > 1);
   const [nameMatches, structuredMatches] = await Promise.all([
     searchWholeText(database, text, position),
     isStructured ? searchStructured(database, query, position) : [],

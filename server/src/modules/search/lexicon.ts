@@ -29,7 +29,7 @@ const FILLER_WORDS = `
 
 const PARTICLES = `
   station, area, city, ku, gu, dong,
-  집, 역, 동, 구, 시, 에, 에서, 의, 앞, 쪽,
+  집, 역, 구, 시, 에, 에서, 의, 앞, 쪽,
   の, で, が, を, 屋, 屋さん, 店, 駅, 駅前, 区, 市, 都, 府, 県`;
 
 function splitList(list: string): string[] {

@@ -115,7 +115,8 @@ function selectArea(areaGroups: GazetteerEntry[][], position: Position | undefin
 }
 
 export function parseQuery(query: string, position: Position | undefined): StructuredQuery {
-  const scanned = scanText(query);
+  // Seongsan-dong is a locality of its own, not the area Seongsan.
+  const scanned = scanText(query.replace(/-(?=dong\b)/gi, ''));
   const parts = splitParts(scanned);
   const conceptGroups: GlossaryEntry[][] = [];
   const areaGroups: GazetteerEntry[][] = [];

@@ -9,6 +9,8 @@ export const MAX_RESULT_COUNT = 100;
 const MAX_CANDIDATE_COUNT = 150;
 /** The most documents that one clause reads in one scope, however common its tokens are. */
 const MAX_SCANNED_COUNT = 1500;
+/** Cells are ordered by their centres, so the nearest place can be in the second or third. */
+const MAX_SCANNED_COUNT_PER_CELL = MAX_SCANNED_COUNT / 3;
 
 export interface Candidate extends Position {
   id: string;
@@ -47,7 +49,11 @@ function selectMatching(tsquery: string) {
 }
 
 function selectInScope(clause: Clause, origin: Position | undefined, level: number) {
-  if (!origin || level === WORLD_LEVEL) return selectMatching(clause.tsquery ?? '');
+  if (!origin || level === WORLD_LEVEL) {
+    return clause.tsquery === undefined
+      ? sql`SELECT ${DOCUMENT_COLUMNS} FROM place_search_documents`
+      : selectMatching(clause.tsquery);
+  }
   return selectMatching(restrictQuery(clause, requireAny(listScopeTokens(origin, level).map(quoteToken))));
 }
 
@@ -57,7 +63,8 @@ function selectNearestCellsFirst(clause: Clause, origin: Position, level: number
   const cellQuery = clause.tsquery === undefined ? sql`cell` : sql`cell && ${clause.tsquery}::tsquery`;
   return sql`
     SELECT documents.* FROM unnest(${cellQueries}::tsquery[]) AS cell,
-    LATERAL (SELECT ${DOCUMENT_COLUMNS} FROM place_search_documents WHERE tokens @@ (${cellQuery}) OFFSET 0) AS documents`;
+    LATERAL (SELECT ${DOCUMENT_COLUMNS} FROM place_search_documents WHERE tokens @@ (${cellQuery})
+      LIMIT ${sql.lit(MAX_SCANNED_COUNT_PER_CELL)}) AS documents`;
 }
 
 function selectCandidates(documents: RawBuilder<unknown>, clauseIndex: number, origin: Position | undefined) {

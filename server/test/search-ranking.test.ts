@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { searchPlaces } from '../src/modules/search/service.js';
+import { builtInTranslator } from '../src/modules/translation/index.js';
+import { BERLIN, MYEONGDONG, SHIBUYA } from './support/factories/places.js';
+import { createMember, type Member } from './support/factories/users.js';
+import { buildFeature, deleteAllPlaces, importFeatures } from './support/place-files.js';
+import { setUpTestServer } from './support/server.js';
+
+const server = setUpTestServer();
+let member: Member;
+
+beforeEach(async () => {
+  await deleteAllPlaces(server);
+  member = await createMember(server);
+});
+
+/** `count` shops in a row, 1 m apart, north of `position`. */
+function buildShops(name: string, count: number, position = MYEONGDONG) {
+  return Array.from({ length: count }, (_, index) =>
+    buildFeature(
+      `node/${name}-${index}`,
+      { name: `${name} ${index}` },
+      { ...position, lat: position.lat + index * 1e-5 },
+    ),
+  );
+}
+
+async function search(query) {
+  return (
+    await member.client
+      .get('/places/search')
+      .query({ ...MYEONGDONG, ...query })
+      .expect(200)
+  ).body;
+}
+
+describe('ranking', () => {
+  it('puts an exact name far away above many partial matches nearby', async () => {
+    await importFeatures(server, [
+      ...buildShops('Golden Dragon Express', 160),
+      buildFeature('node/1', { name: 'Golden Dragon' }, SHIBUYA),
+    ]);
+    expect((await search({ q: 'golden dragon' })).items[0].nameOriginal).toBe('Golden Dragon');
+  });
+
+  it('puts a branch nearby above the exact name far away', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: '하동관' }, SHIBUYA),
+      buildFeature('node/2', { name: '하동관명동점' }),
+    ]);
+    expect((await search({ q: '하동관' })).items[0].nameOriginal).toBe('하동관명동점');
+  });
+
+  it('finds the nearest country when more far-away places match than one search reads', async () => {
+    const bangkok = { lat: 13.744, lng: 100.533 };
+    await importFeatures(server, [
+      ...buildShops('Ramen South', 1600, bangkok),
+      ...buildShops('Ramen North', 5),
+    ]);
+    expect((await search({ q: 'ramen', ...BERLIN })).items[0].nameOriginal).toMatch('Ramen North');
+  });
+
+  it('finds a place across the 180° meridian first', async () => {
+    await importFeatures(server, [
+      ...buildShops('Ramen West', 110, { lat: -16.8, lng: 179.96 }),
+      buildFeature('node/1', { name: 'Ramen East' }, { lat: -16.8, lng: -179.999 }),
+    ]);
+    expect((await search({ q: 'ramen', lat: -16.8, lng: 179.999 })).items[0].nameOriginal).toBe('Ramen East');
+  });
+
+  it('pages through the results in order, without a gap or repeat', async () => {
+    const shops = buildShops('Ramen', 25);
+    await importFeatures(server, shops);
+    const names = [];
+    for (let cursor; cursor !== null;) {
+      const page = await search({ q: 'ramen', limit: 10, cursor });
+      names.push(...page.items.map((place) => place.nameOriginal));
+      cursor = page.nextCursor;
+    }
+    expect(names).toEqual(shops.map(({ properties }) => properties.name));
+  });
+});
+
+describe('a model', () => {
+  const FREE_FORM_QUERY = 'something chilled and slurpable';
+
+  async function searchWithModel(q: string, parseQuery) {
+    await importFeatures(server, [buildFeature('node/1', { name: '오장동냉면' })]);
+    const translator = { ...builtInTranslator, parseQuery };
+    const { items } = await searchPlaces(
+      { ...server.dependencies, translator },
+      { q, ...MYEONGDONG, limit: 20 },
+    );
+    return items.map((place) => place.nameOriginal);
+  }
+
+  it('turns a free-form query into dishes', async () => {
+    const parsedQuery = { dishWords: ['soba', 'naengmyeon'], area: null, diet: null, nameWords: [] };
+    expect(await searchWithModel(FREE_FORM_QUERY, async () => parsedQuery)).toEqual(['오장동냉면']);
+  });
+
+  it('is not asked about a query that the glossary parses', async () => {
+    const parseQuery = () => Promise.reject(new Error('Unexpected call'));
+    expect(await searchWithModel('cold noodles near me', parseQuery)).toEqual(['오장동냉면']);
+  });
+
+  it('leaves the result by rules when it fails', async () => {
+    expect(await searchWithModel(`naengmyeon or ${FREE_FORM_QUERY}`, async () => null)).toEqual([
+      '오장동냉면',
+    ]);
+  });
+});
+
+describe('input', () => {
+  it.each([{ q: '' }, { q: 'a'.repeat(201) }, { q: 'a\0' }, { q: 'a', lat: 1 }, { q: 'a', cursor: 'x' }])(
+    'refuses %j',
+    async (query) => {
+      await member.client.get('/places/search').query(query).expect(422);
+    },
+  );
+
+  it.each(['%', '🍜', "' | !(", 'a:* & b\\', '\u0301'])('finds nothing for %j', async (q) => {
+    await importFeatures(server, [buildFeature('node/1', { name: '하동관' })]);
+    expect((await search({ q })).items).toEqual([]);
+  });
+
+  it('answers any mix of scripts, terms and symbols from any position', async () => {
+    const fragment = fc.oneof(
+      fc.string({ unit: 'grapheme', maxLength: 3 }),
+      fc.constantFrom(
+        ' ',
+        "'",
+        '\\',
+        'ㅁ',
+        'ㅏ',
+        'ㄳ',
+        'ー',
+        '゙',
+        '명동',
+        '渋谷',
+        'の',
+        'halal',
+        'ramen',
+        'dong',
+        '1',
+        '𠮷',
+        'ำ',
+      ),
+    );
+    const query = fc.record({
+      q: fc
+        .array(fragment, { minLength: 1, maxLength: 6 })
+        .map((parts) => parts.join(''))
+        .filter((q) => q.trim() !== ''),
+      lat: fc.constantFrom(-90, 37.5, 90),
+      lng: fc.constantFrom(-180, 127, 180),
+    });
+    await fc.assert(
+      fc.asyncProperty(query, async (parameters) => void (await search(parameters))),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
