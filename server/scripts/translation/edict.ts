@@ -3,7 +3,7 @@ import anyAscii from 'any-ascii';
 import { distance } from 'fastest-levenshtein';
 import { romanizeKana } from '../../src/modules/translation/readings/kana.js';
 
-const MIN_SIMILARITY = { english: 0.66, foreign: 0.5 };
+const MIN_SIMILARITY = { english: 0.7, foreign: 0.5 };
 // prettier-ignore
 const CONSONANT_CLASSES: [RegExp, string][] = [
   [/[^a-z]/g, ''], [/(?<=[aeiou])gh|^k(?=n)|(?<=m)b$|(?<=[aeiou])h(?![aeiouy])/g, ''], [/ph|f|^wh(?=[ia])/g, 'h'], [/(?<=^s)ch(?=[oe])|ch(?=r)/g, 'k'], [/[st]?ch|sh|th|t?ts|ti(?=[oa])|t(?=ure)|c(?=[eiy])|z/g, 's'],

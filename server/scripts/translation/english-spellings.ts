@@ -17,7 +17,7 @@ const JAPANESE_VOWELS: Record<string, string> = {
   ㅗ: 'o',
   ㅜ: 'u',
 };
-const CONSONANTS: Record<string, string> = { HH: 'h', JH: 'j', ZH: 'j', DH: 'd' };
+const CONSONANTS: Record<string, string> = { HH: 'h', JH: 'j', ZH: 'j', DZ: 'z', DH: 'd' };
 const UNRELEASED_STOPS: Record<string, string> = { P: 'p.', T: 't.', K: 'k.', B: 'p.', G: 'k.' };
 
 /** One ARPAbet phoneme with its neighbours. `letters` is the spelling of a vowel, where it could be aligned. */
@@ -89,7 +89,7 @@ function listPhonemeVariants(word: string, pronunciation: string): string[][] {
   const phonemes = pronunciation
     .replace(/ #.*/, '')
     .replace(/\bT S$/, 'TS')
-    .replace(/\bD Z$/, 'Z')
+    .replace(/\bD Z$/, 'DZ')
     .split(' ');
   const vowelLetters = alignVowelLetters(word, phonemes.filter(isVowel).length);
   let variants = [''];

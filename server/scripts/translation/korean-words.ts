@@ -30,5 +30,9 @@ export function buildKoreanWordRows(dictionaryDirectory: string) {
     ...listStems(stations, /^([가-힣]{2,3})역$/),
     ...listStems(nouns, /^([가-힣]{2,3})$/),
   ];
-  return [...new Set(words)].sort().map((word) => ({ word, kind: cities.has(word) ? 'city' : 'noun' }));
+  // A word that ends in 점 would hide the branch marker: 대흥동점 is not 대흥 + 동점.
+  return [...new Set(words)]
+    .filter((word) => !word.endsWith('점'))
+    .sort()
+    .map((word) => ({ word, kind: cities.has(word) ? 'city' : 'noun' }));
 }

@@ -5,12 +5,10 @@ import { createModelTranslator } from './model-translator.js';
 import type { Translator } from './types.js';
 
 export { builtInTranslator, translateByRules } from './built-in.js';
-export { convertHangulToKana } from './readings/hangul-to-kana.js';
 export { romanizeHangul } from './readings/hangul.js';
 export { romanizeJapanese } from './readings/japanese.js';
-export { convertKanaToHangul, romanizeKana } from './readings/kana.js';
 export { isNameInLanguage } from './scripts.js';
-export type { ParsedQuery, Translation, TranslationOrigin, Translator } from './types.js';
+export type { Translator } from './types.js';
 
 /** Returns the built-in translator when `modelConfig` is undefined. */
 export function createTranslator(

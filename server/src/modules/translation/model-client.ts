@@ -9,7 +9,7 @@ export interface ModelConfig {
   apiKey?: string | undefined;
 }
 
-export interface ModelRequest<Output> {
+interface ModelRequest<Output> {
   instructions: string;
   /** Sent as JSON in the user message, apart from `instructions`. */
   input: Record<string, unknown>;

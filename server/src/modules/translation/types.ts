@@ -1,9 +1,9 @@
 import type { Language } from '../../language.js';
 
 /** `rules` is the built-in translator; `model` is the operator's OpenAI-compatible endpoint. */
-export type TranslationOrigin = 'rules' | 'model';
+type TranslationOrigin = 'rules' | 'model';
 
-export interface Translation {
+interface Translation {
   text: string;
   origin: TranslationOrigin;
 }
@@ -11,7 +11,7 @@ export interface Translation {
 export const DIETS = ['vegetarian', 'vegan', 'halal'] as const;
 
 /** A search query split into its parts. The values are search terms, never results. */
-export interface ParsedQuery {
+interface ParsedQuery {
   dishWords: string[];
   area: string | null;
   diet: (typeof DIETS)[number] | null;

@@ -47,7 +47,8 @@ function respellWord(word: string): string {
 /** Hangul for a word that is read letter by letter with continental vowels: nasi → 나시. */
 export function convertLatinToHangul(word: string): string {
   const letters = respellWord(word)
-    .replace(/(?<=[aeiou])([ktp])(?![aeiourlwy]|su)/g, '$1.')
+    .replaceAll('tsu', 'ts')
+    .replace(/(?<=[aeiou])([ktp])(?![aeiourlwys])/g, '$1.')
     .match(/[ktp]\.|ch|sh|ts|(?<=[aeiou])ng(?![aeiou])|^ng|./g);
   return convertPhonemesToHangul((letters ?? []).map((letter) => VOWEL_JAMO[letter] ?? letter));
 }

@@ -35,24 +35,27 @@ function joinSegments(segments: Segment[], language: Language): string {
 }
 
 /**
- * The location of a branch starts after the last dish, chain or space that follows the shop's own name.
- * A dish at the start (焼肉トラジ本店) precedes the name, so it does not count.
+ * The shop's own name starts at its first word that is no dish or place: in 焼肉トラジ本店, at トラジ. When that
+ * word is needed as the location (東京ラーメン西新店), or there is none, the name starts at its first place.
  */
-function findLocationStart(segments: Segment[], isLocationRequired: boolean): number {
-  const ownWordIndex = segments.findIndex(({ kind }) => kind === 'chain' || kind === 'word');
-  const firstPlaceIndex = segments.findIndex(({ kind }) => kind === 'place');
-  const hasOwnWord = ownWordIndex >= 0 && ownWordIndex < segments.length - 1;
-  const nameIndex = hasOwnWord || firstPlaceIndex < 0 ? ownWordIndex : firstPlaceIndex;
+function findOwnNameIndex(segments: Segment[], isLocationRequired: boolean): number {
+  const wordIndex = segments.findIndex(({ kind }) => kind === 'chain' || kind === 'word');
+  const placeIndex = segments.findIndex(({ kind }) => kind === 'place');
+  const isWordUsable = wordIndex >= 0 && wordIndex < segments.length - 1;
+  return isLocationRequired && !isWordUsable && placeIndex >= 0 ? placeIndex : wordIndex;
+}
+
+/** Returns the index of the first segment of a branch's location, or -1 when the name has none. */
+function findLocationIndex(segments: Segment[], isLocationRequired: boolean): number {
+  const nameIndex = findOwnNameIndex(segments, isLocationRequired);
+  if (nameIndex < 0) return -1;
   const boundaryIndex = segments.findLastIndex((segment) => isHead(segment) || isSeparator(segment));
-  if (nameIndex < 0) return segments.length;
-  const isWordAfter = (start: number) => (segment: Segment, index: number) =>
-    index > start && !segment.isSuffix;
-  const placeIndex = segments.findIndex((segment, index) => index > nameIndex && segment.kind === 'place');
-  let start = -1;
-  if (boundaryIndex >= nameIndex) start = segments.findIndex(isWordAfter(boundaryIndex));
-  else if (placeIndex >= 0) start = placeIndex;
-  else if (isLocationRequired) start = segments.findLastIndex(isWordAfter(Math.max(boundaryIndex, 0)));
-  return start < 0 ? segments.length : start;
+  if (boundaryIndex >= nameIndex) {
+    return segments.findIndex(({ isSuffix }, index) => index > boundaryIndex && !isSuffix);
+  }
+  const placeIndex = segments.findIndex(({ kind }, index) => index > nameIndex && kind === 'place');
+  if (placeIndex >= 0 || !isLocationRequired) return placeIndex;
+  return segments.findLastIndex(({ isSuffix }, index) => index > Math.max(boundaryIndex, 0) && !isSuffix);
 }
 
 function formatBranch(name: string, location: string, marker: string, language: Language): string {
@@ -69,7 +72,8 @@ export function formatName(segments: Segment[], language: Language): string {
   const marker = segments[markerIndex];
   if (marker?.kind !== 'branch' || markerIndex === 0) return joinSegments(segments, language);
   const words = segments.slice(0, markerIndex);
-  const locationStart = findLocationStart(words, PLAIN_MARKER.test(marker.text));
+  const locationIndex = findLocationIndex(words, PLAIN_MARKER.test(marker.text));
+  const locationStart = locationIndex < 0 ? words.length : locationIndex;
   const name = joinSegments(words.slice(0, locationStart), language).replace(/\s*\($/, '');
   return formatBranch(name, joinSegments(words.slice(locationStart), language), marker.text, language);
 }

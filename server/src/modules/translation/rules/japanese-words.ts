@@ -38,6 +38,7 @@ function isWordBreak(word: JapaneseToken[], token: JapaneseToken): boolean {
   const last = word.at(-1)?.surface ?? '';
   if (wordLength < 2 || token.surface in SUFFIX_READINGS) return false;
   if (last in SUFFIX_READINGS && wordLength > 2 && !isKanaWord(token)) return true;
+  if (last === '処' || (wordLength > 2 && SINO_JAPANESE_SUFFIXES.includes(last))) return true;
   if (token.surface.length < 2) return false;
   if (KATAKANA_WORD.test(token.surface) || KATAKANA_WORD.test(last)) return true;
   if (token.partOfSpeechSubcategory1 === '接尾') return false;

@@ -2,7 +2,7 @@ import type { Language } from '../../../language.js';
 import { modernizeKanji, tokenizeJapanese, type JapaneseToken } from '../readings/japanese.js';
 import { convertKanaToHangul, romanizeKana } from '../readings/kana.js';
 import { groupJapaneseWords, SUFFIX_READINGS, type JapaneseWord } from './japanese-words.js';
-import { findTerm, getLexicon, type Loanword, type Term } from './lexicon.js';
+import { findTerm, getLexicon, pluralizeLoanword, type Loanword, type Term } from './lexicon.js';
 import { getKatakanaKey } from './loanword-keys.js';
 import { capitalizeWord, findCheapestSplit, type Segment } from './segmentation.js';
 
@@ -62,14 +62,7 @@ function findLoanword(katakana: string): Loanword | undefined {
   const loanword = loanwordsByKatakana.get(getKatakanaKey(katakana));
   if (loanword || katakana.length < 4 || !katakana.endsWith('ズ')) return loanword;
   const stem = loanwordsByKatakana.get(getKatakanaKey(katakana.slice(0, -1)));
-  return (
-    stem && {
-      en: stem.en + (stem.en.endsWith('y') ? "'s" : 's'),
-      ko: stem.ko && `${stem.ko}즈`,
-      ja: katakana,
-      isCommon: false,
-    }
-  );
+  return stem && pluralizeLoanword(stem);
 }
 
 /** A branch marker ends a name. A short chain name begins one: 小松屋 is not a branch of 松屋. */

@@ -1,30 +1,32 @@
 import type { Language } from '../../../language.js';
 import { convertHangulToKana } from '../readings/hangul-to-kana.js';
 import { romanizeHangul } from '../readings/hangul.js';
-import { findTerm, getLexicon, type Term } from './lexicon.js';
+import { findTerm, getLexicon, pluralizeLoanword, type Loanword, type Term } from './lexicon.js';
 import { getHangulKey, hasForeignSyllable } from './loanword-keys.js';
 import { capitalizeWord, findCheapestSplit, type Segment } from './segmentation.js';
 
 /** A known word splits an unknown text when its cost is below `unknownSyllable` times its length. */
 const COST = {
   term: 1,
+  city: 2,
   particle: 2.9,
-  city: 3,
   familyName: 3,
   longCommonLoanword: 4,
   initialism: 4.5,
   foreignLoanword: 5.2,
-  noun: 5.5,
+  noun: 5.3,
   nativeLookingLoanword: 5.6,
-  oneSyllableTerm: 6,
-  doubtfulLoanword: 9,
+  ambiguousTerm: 6,
   strandedSyllable: 8.5,
-  unknownModifier: -0.5,
+  doubtfulLoanword: 9,
+  closedUnknownWord: -0.5,
   unknownWord: 4,
   unknownSyllable: 3,
 };
 const PARTICLES = '의네집와과랑동';
 const SUFFIXES = `${PARTICLES}가각골관당대댁로방옥원장점정촌탕찜밥면전국회에이은는을를도애역`;
+/** Loanwords of one syllable that also occur inside other words. */
+const AMBIGUOUS_TERM = /^[더바티드르빈탑투힐잇킹룸뉴]$/;
 const PREFIXES = '왕손생참통돌불물찰햇소닭';
 /** "The Kims'" or "Suni's": 김가네, 박씨네, 순이네. */
 const FAMILY_NAME = /^(.[가씨]|..?이)네$/;
@@ -62,41 +64,50 @@ function matchInitialism(hangul: string): Match | undefined {
   return { cost, term: { kind: 'word', en: letters, ko: '', ja: letters } };
 }
 
+/** Also finds a plural or possessive of a word that is long enough to be unambiguous: 캡틴즈, 트레이더스. */
+function findLoanword(key: string): Loanword | undefined {
+  const { loanwordsByHangul } = getLexicon();
+  const loanword = loanwordsByHangul.get(key);
+  if (loanword || !/..[스즈]$/.test(key)) return loanword;
+  const stem = loanwordsByHangul.get(key.slice(0, -1));
+  return stem && pluralizeLoanword(stem);
+}
+
 function matchLoanword(hangul: string, key: string): Match | undefined {
-  const loanword = getLexicon().loanwordsByHangul.get(key);
+  const loanword = findLoanword(key);
   if (!loanword) return undefined;
   const term: Term = { ...loanword, kind: 'word', en: capitalizeWord(loanword.en) };
   const isForeign = hasForeignSyllable(hangul);
   const isLong = hangul.length > 2;
   if (loanword.isCommon && isLong) return { term, cost: COST.longCommonLoanword };
   if (isForeign && (loanword.isCommon || isLong)) return { term, cost: COST.foreignLoanword };
-  return { term, cost: loanword.isCommon ? COST.nativeLookingLoanword : COST.doubtfulLoanword };
+  if (loanword.isCommon) return { term, cost: COST.nativeLookingLoanword };
+  return isForeign || hangul.length > 3 ? { term, cost: COST.doubtfulLoanword } : undefined;
 }
 
 function getUnknownCost(hangul: string): number {
   if (FAMILY_NAME.test(hangul)) return COST.familyName;
   if (hangul.length === 1 && !(SUFFIXES + PREFIXES).includes(hangul)) return COST.strandedSyllable;
-  // The ending 는 closes a verb that modifies the next word: 빛나는 밤.
-  const isModifier = hangul.length > 2 && hangul.endsWith('는');
-  return (isModifier ? COST.unknownModifier : COST.unknownWord) + COST.unknownSyllable * hangul.length;
+  // These endings and particles close a word: 빛나는 밤, 정성을 담은.
+  const isClosed = hangul.length > 2 && /[는을를의]$/.test(hangul);
+  return (isClosed ? COST.closedUnknownWord : COST.unknownWord) + COST.unknownSyllable * hangul.length;
 }
 
 function splitRun(run: string, language: Language): Word[] {
   const { koreanTerms, koreanWords } = getLexicon();
   const runKey = getHangulKey(run);
-  const syllableKeys = [...run].map(getHangulKey);
 
   function findMatch(start: number, end: number): Match {
     const hangul = run.slice(start, end);
     const term = findTerm(koreanTerms, hangul, language);
     if (term?.kind === 'branch' && end === run.length) return { term, cost: COST.term };
     if (term && term.kind !== 'branch')
-      return { term, cost: hangul.length > 1 ? COST.term : COST.oneSyllableTerm };
+      return { term, cost: AMBIGUOUS_TERM.test(hangul) ? COST.ambiguousTerm : COST.term };
     if (start > 0 && hangul.length === 1 && PARTICLES.includes(hangul)) return { cost: COST.particle };
     const word = koreanWords.get(hangul);
     const matches = [
       word && { cost: COST[word.kind], ...(word.kind === 'city' && { term: UNLISTED_PLACE }) },
-      matchLoanword(hangul, runKey.slice(start, end - 1) + (syllableKeys[end - 1] ?? '')),
+      matchLoanword(hangul, runKey.slice(start, end)),
       matchInitialism(hangul),
     ];
     return matches.reduce<Match>((best, match) => (match && match.cost < best.cost ? match : best), {
@@ -110,6 +121,11 @@ function splitRun(run: string, language: Language): Word[] {
   }));
 }
 
+/** The extended word keeps its kind, but the names of its term no longer apply. */
+function extendWord(word: Word, hangul: string): Word {
+  return { ...word, hangul, term: word.term && { ...word.term, ja: '' } };
+}
+
 /** Joins a leftover syllable to the native word beside it (금순 + 네), or marks it as a suffix of a term. */
 function attachSyllables(words: Word[]): Word[] {
   const result: Word[] = [];
@@ -120,20 +136,9 @@ function attachSyllables(words: Word[]): Word[] {
     const hangul = prefix + word.hangul;
     prefix = '';
     if (word.term || hangul.length > 1) {
-      result.push({
-        hangul,
-        term: hangul === word.hangul ? word.term : word.term && { ...word.term, ja: '' },
-      });
-    } else if (previous?.term?.kind === 'word' && /^[스즈]$/.test(hangul) && previous.term.en) {
-      previous.term = {
-        ...previous.term,
-        en: `${previous.term.en}s`,
-        ja: previous.term.ja && `${previous.term.ja}ズ`,
-      };
-      previous.hangul += hangul;
+      result.push(hangul === word.hangul ? word : extendWord(word, hangul));
     } else if (previous && !previous.term?.en && !(next && PREFIXES.includes(hangul))) {
-      previous.hangul += hangul;
-      previous.term &&= { ...previous.term, ja: '' };
+      result[result.length - 1] = extendWord(previous, previous.hangul + hangul);
     } else if (next && !next.term?.en && !(previous && PARTICLES.includes(hangul))) {
       prefix = hangul;
     } else {

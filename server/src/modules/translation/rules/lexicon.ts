@@ -62,7 +62,7 @@ function listReferenceRows(
   return entries.map((entry) => {
     const row = buildReferenceRow(kind, entry);
     const isLocal = localCountryCodes.includes(entry.countryCode);
-    return { ...row, spellings: row.spellings.filter((spelling) => isLocal || spelling.length > 2) };
+    return { ...row, spellings: row.spellings.filter((spelling) => spelling.length > (isLocal ? 1 : 2)) };
   });
 }
 
@@ -98,6 +98,10 @@ function buildLexicon() {
 export function findTerm(terms: Map<string, Term>, key: string, language: Language): Term | undefined {
   const term = terms.get(key);
   return term?.kind === 'chain' && !term[language] ? undefined : term;
+}
+
+export function pluralizeLoanword({ en, ko, ja }: Loanword): Loanword {
+  return { en: en + (en.endsWith('y') ? "'s" : 's'), ko: `${ko}스`, ja: `${ja}ズ`, isCommon: false };
 }
 
 let lexicon: ReturnType<typeof buildLexicon> | undefined;

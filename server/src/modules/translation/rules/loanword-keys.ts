@@ -12,17 +12,13 @@ const KATAKANA_VARIANTS: [RegExp, string][] = [
 
 /** Maps the usual misspellings of a loanword to one key (쥬스 and 주스), keeping the syllable count. */
 export function getHangulKey(hangul: string): string {
-  const syllables = [...hangul].map(splitSyllable);
-  return syllables
-    .map((jamo, index) => {
+  return [...hangul]
+    .map((syllable) => {
+      const jamo = splitSyllable(syllable);
       const initial = INITIAL_VARIANTS[jamo.initial] ?? jamo.initial;
       const vowel = VOWEL_VARIANTS[jamo.vowel] ?? jamo.vowel;
-      const isDoubledLiquid = jamo.final === 'ㄹ' && syllables[index + 1]?.initial === 'ㄹ';
-      return joinSyllable({
-        initial,
-        vowel: ('ㅈㅊ'.includes(initial) ? PALATAL_VOWEL_VARIANTS[vowel] : undefined) ?? vowel,
-        final: isDoubledLiquid ? ' ' : jamo.final,
-      });
+      const palatalVowel = 'ㅈㅊ'.includes(initial) ? PALATAL_VOWEL_VARIANTS[vowel] : undefined;
+      return joinSyllable({ initial, vowel: palatalVowel ?? vowel, final: jamo.final });
     })
     .join('')
     .replaceAll('쉐', '셰')

@@ -12,7 +12,7 @@ export interface Segment {
 }
 
 /** The range `start` to `end` (exclusive) of a text, with its best interpretation. */
-export type Piece<Match> = Match & { start: number; end: number };
+type Piece<Match> = Match & { start: number; end: number };
 
 /** Splits a text of `length` characters into the pieces with the lowest total cost (the Viterbi algorithm). */
 export function findCheapestSplit<Match extends { cost: number }>(
