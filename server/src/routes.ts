@@ -6,11 +6,14 @@ import { collectionRoutes } from './modules/collections/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
+import { placeSampleRoutes } from './modules/place-sample/router.js';
 import { placeRoutes } from './modules/places/router.js';
 import { postTranslationRoutes } from './modules/post-translations/router.js';
 import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
+import { routeRoutes } from './modules/routes/router.js';
 import { searchRoutes } from './modules/search/router.js';
+import { shareLinkRoutes } from './modules/share-links/router.js';
 import { snapRoutes } from './modules/snaps/router.js';
 import { storyRoutes } from './modules/stories/router.js';
 import { tagRoutes } from './modules/tags/router.js';
@@ -28,10 +31,14 @@ export const routes: Route[] = [
   ...storyRoutes,
   ...commentRoutes,
   ...regionRoutes,
+  // Before placeRoutes, whose /places/:id would match its path.
+  ...placeSampleRoutes,
   ...placeRoutes,
   ...searchRoutes,
   ...tagRoutes,
   ...categoryRoutes,
   ...bookmarkRoutes,
   ...collectionRoutes,
+  ...routeRoutes,
+  ...shareLinkRoutes,
 ];

@@ -13,7 +13,16 @@ describe('access', () => {
       .filter(({ access }) => access === 'visitor')
       .map(({ method, path }) => `${method} ${path}`);
 
-    expect(operations.sort()).toEqual(['get /health', 'post /auth/request', 'post /auth/verify']);
+    expect(operations.sort()).toEqual([
+      'get /categories',
+      'get /health',
+      'get /shared/:token',
+      'get /shared/:token/media/:key',
+      'get /shared/:token/media/:key/thumbnail',
+      'get /tags',
+      'post /auth/request',
+      'post /auth/verify',
+    ]);
   });
 
   it('answers 401 to an unknown token on every other operation', async () => {

@@ -8,7 +8,7 @@ export const categoryRoutes = [
     summary: 'List every place category in display order',
     method: 'get',
     path: '/categories',
-    access: 'member',
+    access: 'visitor',
     response: categoryPageSchema,
     handler: () => ({ items: categories, nextCursor: null }),
   }),

@@ -45,7 +45,12 @@ export async function setPostPlaces(
         : await createTappedPlace(transaction, { ...input, createdBy: post.authorId, now }),
     );
   }
-  await transaction.deleteFrom('postPlaces').where('postId', '=', post.id).execute();
+  // A place that stays keeps its row, because deleting a row deletes its route stops.
+  await transaction
+    .deleteFrom('postPlaces')
+    .where('postId', '=', post.id)
+    .where('placeId', 'not in', [...placeIds])
+    .execute();
   await transaction
     .insertInto('postPlaces')
     .values(
@@ -55,6 +60,11 @@ export async function setPostPlaces(
         position,
         createdAt: post.createdAt,
       })),
+    )
+    .onConflict((conflict) =>
+      conflict
+        .columns(['postId', 'placeId'])
+        .doUpdateSet((eb) => ({ position: eb.ref('excluded.position') })),
     )
     .execute();
 }

@@ -8,7 +8,7 @@ export const tagRoutes = [
     summary: 'List every tag in display order',
     method: 'get',
     path: '/tags',
-    access: 'member',
+    access: 'visitor',
     response: tagPageSchema,
     handler: () => ({ items: tags, nextCursor: null }),
   }),

@@ -57,6 +57,15 @@ export function isPostPublic(): Condition {
   return sql`(posts.visibility = 'public' AND NOT posts.hidden)`;
 }
 
+/** For a query on `routes`. Each stop also needs `isPostVisible`. */
+export function isRouteVisible(viewerId: string | null): Condition {
+  return isContentVisible(viewerId, {
+    author: 'routes.ownerId',
+    hidden: 'routes.hidden',
+    visibility: 'routes.visibility',
+  });
+}
+
 /** For a query on `snaps`. */
 export function isSnapVisible(viewerId: string | null): Condition {
   return isContentVisible(viewerId, { author: 'snaps.authorId', hidden: 'snaps.hidden' });
