@@ -5,6 +5,7 @@ import { systemClock } from '../src/clock.js';
 import type { Config } from '../src/config.js';
 import { createDatabase, createPool } from '../src/database/connection.js';
 import type { Dependencies } from '../src/dependencies.js';
+import { createSocketPushGateway } from '../src/modules/notifications/push-gateway.js';
 import { startServer } from '../src/server.js';
 import type { FakeMailer } from './mailer.js';
 import { createDevRouter } from './router.js';
@@ -22,7 +23,9 @@ interface DevServerOptions extends Pick<Dependencies, 'logger' | 'translator'> {
 /** The real application on a migrated database, behind the dev routes and CORS for the browser preview. */
 export async function startDevServer({ databaseUrl, port, host, seed, ...options }: DevServerOptions) {
   const pool = createPool(databaseUrl, options.logger);
-  const dependencies = { ...options, database: createDatabase(pool), clock: systemClock };
+  const database = createDatabase(pool);
+  const pushGateway = createSocketPushGateway(database, systemClock);
+  const dependencies = { ...options, database, pushGateway, clock: systemClock };
   await seed(dependencies);
 
   const app = express()

@@ -6,6 +6,7 @@ import { createDatabase, createPool } from './database/connection.js';
 import { assertDatabaseMigrated } from './database/migrate.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
+import { createSocketPushGateway } from './modules/notifications/push-gateway.js';
 import { createTranslator } from './modules/translation/index.js';
 import { startServer, waitForShutdownSignal } from './server.js';
 
@@ -15,12 +16,14 @@ await runCommand(async () => {
 
   const logger = createLogger('info');
   const pool = createPool(config.DATABASE_URL, logger);
+  const database = createDatabase(pool);
   const dependencies = {
     config,
     logger,
-    database: createDatabase(pool),
+    database,
     clock: systemClock,
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushGateway: createSocketPushGateway(database, systemClock),
     translator: createTranslator(getModelConfig(config), logger),
   };
   const server = await startServer({ app: createApp(dependencies), port: config.PORT, pool, dependencies });

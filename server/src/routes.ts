@@ -2,10 +2,12 @@ import type { Route } from './http/route.js';
 import { authRoutes } from './modules/auth/router.js';
 import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
+import { chatRoutes } from './modules/chat/router.js';
 import { collectionRoutes } from './modules/collections/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
+import { notificationRoutes } from './modules/notifications/router.js';
 import { placeSampleRoutes } from './modules/place-sample/router.js';
 import { placeRoutes } from './modules/places/router.js';
 import { postTranslationRoutes } from './modules/post-translations/router.js';
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...snapRoutes,
   ...storyRoutes,
   ...commentRoutes,
+  ...notificationRoutes,
+  ...chatRoutes,
   ...regionRoutes,
   // Before placeRoutes, whose /places/:id would match its path.
   ...placeSampleRoutes,

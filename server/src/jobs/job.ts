@@ -39,3 +39,14 @@ export async function enqueueJob<Payload>(
       ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
     )`.execute(database);
 }
+
+/** Enqueues one job per payload, in one query. */
+export async function enqueueJobs<Payload>(
+  database: Database,
+  job: Job<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  await sql`
+    SELECT graphile_worker.add_job(${job.name}, payload)
+    FROM json_array_elements(${JSON.stringify(payloads)}::json) AS payload`.execute(database);
+}

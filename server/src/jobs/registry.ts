@@ -1,5 +1,10 @@
 import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
 import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
+import {
+  deleteExpiredNotificationsJob,
+  emailNotificationJob,
+  pushNotificationsJob,
+} from '../modules/notifications/jobs.js';
 import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
@@ -11,6 +16,9 @@ export const jobs: Job[] = [
   deleteExpiredRateLimitsJob,
   deleteExpiredUploadsJob,
   deleteMediaFilesJob,
+  deleteExpiredNotificationsJob,
+  pushNotificationsJob,
+  emailNotificationJob,
   decaySaveCountsJob,
   translatePlaceNamesJob,
 ];

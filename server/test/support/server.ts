@@ -10,6 +10,7 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
 import { createLogger } from '../../src/logger.js';
 import { builtInTranslator } from '../../src/modules/translation/index.js';
+import { FakePushGateway } from '../fakes/fake-push-gateway.js';
 import { createTestConfig } from './config.js';
 import { createTestDatabase } from './database.js';
 import { FakeClock, FakeMailer, START_TIME } from './fakes.js';
@@ -25,7 +26,7 @@ async function startTestServer(overrides: Partial<Dependencies>) {
   });
   const pool = createPool(databaseUrl, logger);
   const config = await createTestConfig();
-  const fakes = { clock: new FakeClock(), mailer: new FakeMailer() };
+  const fakes = { clock: new FakeClock(), mailer: new FakeMailer(), pushGateway: new FakePushGateway() };
   const dependencies = {
     config,
     database: createDatabase(pool),

@@ -9,6 +9,7 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
+import { notify } from '../notifications/service.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
@@ -83,6 +84,14 @@ export async function createComment(
       .returning('id')
       .executeTakeFirstOrThrow();
     await adjustCounter(transaction, target, 'commentCount', 1);
+    await notify(transaction, {
+      kind: 'comment',
+      recipientIds: [authorId],
+      actorId: viewerId,
+      subject: target,
+      commentId: id,
+      now: clock.now(),
+    });
 
     const row = await selectComments(transaction, viewerId).where('id', '=', id).executeTakeFirstOrThrow();
     return mapComment(row, viewerId, authorId);

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
+import { notify } from '../notifications/service.js';
 import type { LikeState } from './schemas.js';
 import { adjustCounter, getVisibleTarget, lockTarget, type Target, type TargetType } from './targets.js';
 
@@ -42,11 +43,20 @@ export function setLike(
 ): Promise<LikeState> {
   return database.transaction().execute(async (transaction) => {
     await lockTarget(transaction, target);
-    const { likeCount } = await getVisibleTarget(transaction, viewerId, target);
+    const { authorId, likeCount } = await getVisibleTarget(transaction, viewerId, target);
     const delta = isLiked
       ? await insertLike(transaction, viewerId, target, clock.now())
       : -(await deleteLike(transaction, viewerId, target));
     await adjustCounter(transaction, target, 'likeCount', delta);
+    if (delta > 0) {
+      await notify(transaction, {
+        kind: 'like',
+        recipientIds: [authorId],
+        actorId: viewerId,
+        subject: target,
+        now: clock.now(),
+      });
+    }
     return { isLiked, likeCount: likeCount + delta };
   });
 }

@@ -6,8 +6,11 @@ import { type Expression, sql, type SqlBool } from 'kysely';
 
 type Condition = Expression<SqlBool>;
 
+/** An id, or a column when one query serves many viewers. */
+type ViewerId = string | Expression<string> | null;
+
 /** Whether neither the viewer nor the user in `userColumn` has blocked the other. */
-export function isUnblocked(viewerId: string | null, userColumn: string): Condition {
+export function isUnblocked(viewerId: ViewerId, userColumn: string): Condition {
   const user = sql.ref(userColumn);
   return sql`(
     NOT EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = ${user})
@@ -16,7 +19,7 @@ export function isUnblocked(viewerId: string | null, userColumn: string): Condit
 }
 
 /** Whether the viewer is an accepted follower of the user in `userColumn`. */
-export function isFollowing(viewerId: string | null, userColumn: string): Condition {
+export function isFollowing(viewerId: ViewerId, userColumn: string): Condition {
   return sql`EXISTS (
     SELECT FROM follows
     WHERE follower_id = ${viewerId} AND followee_id = ${sql.ref(userColumn)} AND state = 'accepted'
@@ -31,7 +34,7 @@ interface ContentColumns {
 }
 
 /** The rule for all authored content. Authors always see their own, even while it is under review. */
-export function isContentVisible(viewerId: string | null, columns: ContentColumns): Condition {
+export function isContentVisible(viewerId: ViewerId, columns: ContentColumns): Condition {
   const visibility = columns.visibility ? sql.ref(columns.visibility) : sql.lit('public');
   return sql`(
     (${viewerId}::uuid IS NOT NULL AND ${sql.ref(columns.author)} = ${viewerId})
@@ -44,7 +47,7 @@ export function isContentVisible(viewerId: string | null, columns: ContentColumn
 }
 
 /** For a query on `posts`. */
-export function isPostVisible(viewerId: string | null): Condition {
+export function isPostVisible(viewerId: ViewerId): Condition {
   return isContentVisible(viewerId, {
     author: 'posts.authorId',
     hidden: 'posts.hidden',
@@ -58,7 +61,7 @@ export function isPostPublic(): Condition {
 }
 
 /** For a query on `routes`. Each stop also needs `isPostVisible`. */
-export function isRouteVisible(viewerId: string | null): Condition {
+export function isRouteVisible(viewerId: ViewerId): Condition {
   return isContentVisible(viewerId, {
     author: 'routes.ownerId',
     hidden: 'routes.hidden',
@@ -67,27 +70,37 @@ export function isRouteVisible(viewerId: string | null): Condition {
 }
 
 /** For a query on `snaps`. */
-export function isSnapVisible(viewerId: string | null): Condition {
+export function isSnapVisible(viewerId: ViewerId): Condition {
   return isContentVisible(viewerId, { author: 'snaps.authorId', hidden: 'snaps.hidden' });
 }
 
 /** For a query on `stories`. */
-export function isStoryVisible(viewerId: string | null): Condition {
+export function isStoryVisible(viewerId: ViewerId): Condition {
   return isContentVisible(viewerId, { author: 'stories.authorId', hidden: 'stories.hidden' });
 }
 
 /** For a query on `comments`, whose target the caller has checked. */
-export function isCommentVisible(viewerId: string | null): Condition {
+export function isCommentVisible(viewerId: ViewerId): Condition {
   return isContentVisible(viewerId, { author: 'comments.authorId', hidden: 'comments.hidden' });
 }
 
 /** For a query on `places`. A tapped place may be a home, so others see it only through a post. */
-export function isPlaceVisible(viewerId: string | null): Condition {
+export function isPlaceVisible(viewerId: ViewerId): Condition {
   return sql`(
     places.source <> 'user' OR places.post_count > 0 OR places.created_by = ${viewerId}
     OR EXISTS (
       SELECT FROM post_places JOIN posts ON posts.id = post_places.post_id
       WHERE post_places.place_id = places.id AND ${isPostVisible(viewerId)}
     )
+  )`;
+}
+
+/** For a query on `chat_messages`. Only the chat's current members see any. */
+export function isChatMessageVisible(viewerId: ViewerId): Condition {
+  return sql`(
+    EXISTS (
+      SELECT FROM chat_members AS viewers WHERE viewers.chat_id = chat_messages.chat_id AND viewers.user_id = ${viewerId}
+    )
+    AND ${isContentVisible(viewerId, { author: 'chatMessages.authorId', hidden: 'chatMessages.hidden' })}
   )`;
 }

@@ -1,0 +1,40 @@
+import { defineRoute } from '../../http/route.js';
+import { idParamsSchema } from '../../http/schemas.js';
+import { getChat, listMessages } from './queries.js';
+import { chatMessagePageSchema, chatMessageQuerySchema, chatReadInputSchema, chatSchema } from './schemas.js';
+import { markChatRead } from './service.js';
+
+export const chatRoutes = [
+  defineRoute({
+    operationId: 'getChat',
+    summary: "Get a chat with the caller's unread count",
+    method: 'get',
+    path: '/chats/:id',
+    access: 'member',
+    params: idParamsSchema,
+    response: chatSchema,
+    handler: ({ viewer, params }, { database }) => getChat(database, viewer.id, params.id),
+  }),
+  defineRoute({
+    operationId: 'listChatMessages',
+    summary: "List a chat's messages; each page is oldest first",
+    method: 'get',
+    path: '/chats/:id/messages',
+    access: 'member',
+    params: idParamsSchema,
+    query: chatMessageQuerySchema,
+    response: chatMessagePageSchema,
+    handler: ({ viewer, params, query }, { database }) => listMessages(database, viewer.id, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'markChatRead',
+    summary: 'Mark a chat as read up to a message',
+    method: 'put',
+    path: '/chats/:id/read',
+    access: 'member',
+    params: idParamsSchema,
+    body: chatReadInputSchema,
+    handler: ({ viewer, params, body }, { database }) =>
+      markChatRead(database, viewer.id, params.id, body.messageId),
+  }),
+];

@@ -1,0 +1,47 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+import {
+  isCommentVisible,
+  isPostVisible,
+  isSnapVisible,
+  isStoryVisible,
+  isUnblocked,
+} from '../visibility/conditions.js';
+
+const recipient = sql.ref<string>('notifications.recipientId');
+
+function hasRow(table: string, idColumn: string, condition: Expression<SqlBool>) {
+  return sql`EXISTS (SELECT FROM ${sql.table(table)} WHERE ${sql.ref(`${table}.id`)} = ${sql.ref(idColumn)} AND ${condition})`;
+}
+
+const hasSubject = (table: string, condition: Expression<SqlBool>) =>
+  hasRow(table, 'notifications.subjectId', condition);
+
+const isSubjectVisible = sql`CASE notifications.subject_type
+  WHEN 'post' THEN ${hasSubject('posts', isPostVisible(recipient))}
+  WHEN 'snap' THEN ${hasSubject('snaps', isSnapVisible(recipient))}
+  WHEN 'story' THEN ${hasSubject('stories', isStoryVisible(recipient))}
+  ELSE true
+END`;
+
+/** Whether the like, comment or request that the entry announces still stands. */
+const isActionCurrent = sql`CASE notifications.kind
+  WHEN 'like' THEN EXISTS (
+    SELECT FROM likes
+    WHERE target_id = notifications.subject_id AND target_type = notifications.subject_type
+      AND user_id = notifications.actor_id
+  )
+  WHEN 'comment' THEN ${hasRow('comments', 'notifications.commentId', isCommentVisible(recipient))}
+  WHEN 'follow_request' THEN EXISTS (
+    SELECT FROM follows WHERE follower_id = notifications.actor_id AND followee_id = ${recipient} AND state = 'pending'
+  )
+  ELSE true
+END`;
+
+/** For a query on `notifications`. The notice of a removal outlasts what was removed. */
+export function isNotificationVisible(): Expression<SqlBool> {
+  return sql`(
+    ${isUnblocked(recipient, 'notifications.actorId')}
+    AND (notifications.kind = 'content_removed' OR ${isSubjectVisible})
+    AND ${isActionCurrent}
+  )`;
+}

@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.js';
+import { selectUserSummary } from '../users/repository.js';
+import { isNotificationVisible } from './conditions.js';
+import type { NotificationKind } from './kinds.js';
+import type { SubjectType } from './subjects.js';
+
+/** The current text of the comment, or a name for the subject. */
+const excerpt = sql<string | null>`CASE
+  WHEN notifications.comment_id IS NOT NULL THEN (SELECT body FROM comments WHERE id = notifications.comment_id)
+  WHEN subject_type = 'post' THEN (SELECT coalesce(nullif(array_to_string(dishes, ', '), ''), body) FROM posts WHERE id = subject_id)
+  WHEN subject_type = 'snap' THEN (SELECT caption FROM snaps WHERE id = subject_id)
+  WHEN subject_type = 'story' THEN (SELECT title FROM stories WHERE id = subject_id)
+  ELSE subject_name
+END`;
+
+/** The entries that their recipients may see now, with everything that their text needs. */
+export function selectNotifications(database: Database) {
+  return database
+    .selectFrom('notifications')
+    .leftJoin('places', 'places.id', 'notifications.placeId')
+    .selectAll('notifications')
+    .select([
+      selectUserSummary('notifications.actorId').as('actor'),
+      excerpt.as('excerpt'),
+      'places.nameOriginal as placeName',
+      'places.nameTranslations as placeNameTranslations',
+    ])
+    .$narrowType<{ kind: NotificationKind; subjectType: SubjectType }>()
+    .where(isNotificationVisible());
+}
+
+export type NotificationRow = Awaited<ReturnType<ReturnType<typeof selectNotifications>['execute']>>[number];
