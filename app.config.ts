@@ -1,5 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
+import storageLimits from './constants/storageLimits.json';
 import englishTexts from './locales/en/native.json';
 
 /** An EAS build without one of these variables would install and then fail on the phone. */
@@ -86,4 +88,12 @@ const config: ExpoConfig = {
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default config;
+// AsyncStorage on Android holds 6 MB unless this property raises the limit.
+export default withGradleProperties(config, (gradle) => {
+  AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+    gradle.modResults,
+    'AsyncStorage_db_size_in_MB',
+    String(storageLimits.totalMb),
+  );
+  return gradle;
+});

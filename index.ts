@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import type { Adapters } from '@/adapters';
 import { getApiUrl } from '@/adapters/native/apiUrl';
 import { deviceFiles } from '@/adapters/native/files';
+import { deviceImageCache } from '@/adapters/native/imageCache';
 import { GoogleMap } from '@/adapters/native/GoogleMap';
 import { deviceLocation } from '@/adapters/native/location';
 import { devicePhotos } from '@/adapters/native/photos';
@@ -19,6 +20,7 @@ const adapters: Adapters = {
   location: deviceLocation,
   photos: devicePhotos,
   files: deviceFiles,
+  imageCache: deviceImageCache,
   system: deviceSystem,
   MapView: GoogleMap,
   PhotoViewer: ZoomablePhotoViewer,

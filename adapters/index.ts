@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileAdapter } from './files';
+import type { ImageCacheAdapter } from './imageCache';
 import type { LocationAdapter } from './location';
 import type { MapComponent } from './map';
 import type { PhotoAdapter, PhotoViewerProps } from './photos';
@@ -15,6 +16,7 @@ export interface Adapters {
   location: LocationAdapter;
   photos: PhotoAdapter;
   files: FileAdapter;
+  imageCache: ImageCacheAdapter;
   system: SystemAdapter;
   MapView: MapComponent;
   PhotoViewer: ComponentType<PhotoViewerProps>;

@@ -1,7 +1,9 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
-import { getSession, setSession } from '@/stores/sessionStore';
+import { useAdapters } from '@/adapters';
+import { getSession, getSignedInUserId, setSession } from '@/stores/sessionStore';
 
+import { eraseAccountData } from './accountData';
 import { callApi } from './client';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -50,10 +52,13 @@ export function useUpdateMe(
 }
 
 /** Signs out on the phone even when the server is unreachable; the token is then erased but not revoked. */
-export function useSignOut(): UseMutationResult<undefined, Error, void> {
+export function useSignOut(): UseMutationResult<void, Error, void> {
+  const adapters = useAdapters();
   return useMutation({
-    mutationFn: () => callApi('post', '/auth/sign-out'),
-    meta: { hasInlineError: true },
-    onSettled: () => setSession(null),
+    mutationFn: async () => {
+      const userId = getSignedInUserId();
+      await callApi('post', '/auth/sign-out').catch(() => undefined);
+      await eraseAccountData(userId, adapters);
+    },
   });
 }

@@ -9,7 +9,7 @@ import {
   type UploadState,
   useUploadQueueStore,
 } from '@/stores/uploadQueueStore';
-import { type DraftPhoto, isLocalPhoto } from '@/utils/postDraft';
+import { compareByVisit, type DraftPhoto, isLocalPhoto } from '@/utils/postDraft';
 
 import { useMe } from './account';
 import { callApi } from './client';
@@ -20,11 +20,10 @@ import { discardQueuedPost, invalidatePostQueries } from './uploadQueue';
 /** Without `upload`, the server has the post exactly as shown. */
 export type OwnPost = Schemas['Post'] & { upload?: UploadState };
 
-interface OwnPostsQuery extends Pick<UseQueryResult, 'error' | 'isRefetching'> {
+interface OwnPostsQuery extends Pick<UseQueryResult, 'error' | 'isRefetching' | 'refetch'> {
   /** Latest visit first. */
   data: OwnPost[] | undefined;
   isPending: boolean;
-  refetch: () => Promise<unknown>;
 }
 
 /** A local photo's dimensions are unknown, so it is described as a square. */
@@ -54,11 +53,6 @@ function mergeQueuedPost(
       upload,
     },
   ];
-}
-
-function compareByVisit(a: OwnPost, b: OwnPost): number {
-  const isLater = a.visitDate === b.visitDate ? a.createdAt > b.createdAt : a.visitDate > b.visitDate;
-  return isLater ? -1 : 1;
 }
 
 // One result for all screens, so that thousands of posts are merged once for each change.

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { type Query, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { CACHE_LIMIT_MB } from '@/constants/storage';
+import storageLimits from '@/constants/storageLimits.json';
 import { getAccountKey, listKeys, removeKeys, runStorageOperation } from '@/stores/accountStorage';
 import { getSession } from '@/stores/sessionStore';
 import { getUtf8ByteCount, splitIntoShards } from '@/utils/shards';
@@ -11,7 +11,8 @@ import { queryClient } from './queryClient';
 
 /** Increment it when the data of a persisted query changes shape. A cache of another version is deleted. */
 const CACHE_VERSION = 1;
-const CACHE_LIMIT_BYTES = CACHE_LIMIT_MB * 2 ** 20;
+/** A value exists twice while it is replaced, so the queue and drafts always have `totalMb - 2 * cacheMb`. */
+const CACHE_LIMIT_BYTES = storageLimits.cacheMb * 2 ** 20;
 const WRITE_DELAY_MS = 1000;
 
 interface StoredQuery {

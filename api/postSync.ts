@@ -19,7 +19,7 @@ type PostChanges = Partial<Schemas['PostChanges']>;
 // Structural sharing compares by index, so one removal would copy every post after it.
 queryClient.setQueryDefaults(QUERY_KEY, { structuralSharing: false, meta: { isPersisted: true } });
 
-function getSyncedPosts(): SyncedPosts | undefined {
+export function getSyncedPosts(): SyncedPosts | undefined {
   return queryClient.getQueryData<SyncedPosts>(QUERY_KEY);
 }
 

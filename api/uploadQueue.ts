@@ -1,6 +1,6 @@
 import { getSignedInUserId } from '@/stores/sessionStore';
 import { findQueuedPost, updateQueuedPost } from '@/stores/uploadQueueStore';
-import { createDraftFromPost, type PostDraft } from '@/utils/postDraft';
+import { createDraftFromPost, isLocalPhoto, type PostDraft } from '@/utils/postDraft';
 
 import { findSyncedPost } from './postSync';
 import { invalidateQueries } from './queryClient';
@@ -39,8 +39,7 @@ export function findPostDraft(id: string): PostDraft | undefined {
   const queued = findQueuedPost(id);
   const synced = findSyncedPost(id);
   if (!synced || (queued && queued.upload.status !== 'photosFailed')) return queued?.draft;
-  const failedFileNames = queued?.upload.status === 'photosFailed' ? queued.upload.fileNames : [];
-  const photos = [...synced.photos, ...failedFileNames.map((fileName) => ({ fileName }))];
+  const photos = [...synced.photos, ...(queued?.draft.photos.filter(isLocalPhoto) ?? [])];
   return { ...createDraftFromPost(synced), photos };
 }
 

@@ -11,6 +11,7 @@ import { mountDevPanel } from './devPanel';
 import { BrowserDateTimePicker } from './stand-ins/BrowserDateTimePicker';
 import { browserSessionStorage, browserSystem, fakeLocation } from './stand-ins/browserDevice';
 import { createBrowserFiles } from './stand-ins/browserFiles';
+import { browserImageCache } from './stand-ins/browserImageCache';
 import { BrowserPhotoViewer } from './stand-ins/BrowserPhotoViewer';
 import { SchematicMap } from './stand-ins/SchematicMap';
 
@@ -29,6 +30,7 @@ void createBrowserFiles().then((files) => {
     location: fakeLocation,
     photos: devicePhotos,
     files,
+    imageCache: browserImageCache,
     system: browserSystem,
     MapView: SchematicMap,
     PhotoViewer: BrowserPhotoViewer,

@@ -40,6 +40,10 @@ function setQueuedPosts(userId: string, posts: QueuedPost[]): void {
   useUploadQueueStore.setState({ posts: posts.sort((a, b) => a.createdAt.localeCompare(b.createdAt)) });
 }
 
+export function isUnsent({ upload }: QueuedPost): boolean {
+  return upload.status === 'pending' || upload.status === 'discarded';
+}
+
 export function findQueuedPost(postId: string): QueuedPost | undefined {
   return useUploadQueueStore.getState().posts.find(({ id }) => id === postId);
 }

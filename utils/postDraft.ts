@@ -63,15 +63,33 @@ export function createDraftFromPost(post: Schemas['Post']): PostDraft {
   return { places, dishes, rating, body, tagIds, visitDate, visibility, photos };
 }
 
+/** A local place that an earlier upload has created is referenced by id, so that it keeps a single pin. */
+function createPlaceInput(
+  place: Schemas['Place'],
+  savedPlaces: Schemas['Place'][],
+): Schemas['PostPlaceInput'] {
+  if (!isLocalPlace(place)) return { placeId: place.id };
+  const { nameOriginal: name, lat, lng } = place;
+  const savedPlace = savedPlaces.find(
+    (saved) => saved.lat === lat && saved.lng === lng && saved.nameOriginal.normalize() === name.normalize(),
+  );
+  return savedPlace ? { placeId: savedPlace.id } : { name, lat, lng };
+}
+
 /** Leaves out the photos that are not uploaded. */
-export function createPostFields({ places, photos, ...fields }: PostDraft): Omit<Schemas['PostInput'], 'id'> {
+export function createPostFields(
+  { places, photos, ...fields }: PostDraft,
+  savedPlaces: Schemas['Place'][],
+): Omit<Schemas['PostInput'], 'id'> {
   return {
     ...fields,
-    places: places.map((place) =>
-      isLocalPlace(place)
-        ? { name: place.nameOriginal, lat: place.lat, lng: place.lng }
-        : { placeId: place.id },
-    ),
+    places: places.map((place) => createPlaceInput(place, savedPlaces)),
     photoKeys: photos.flatMap(({ key }) => key ?? []),
   };
+}
+
+/** Latest visit first. */
+export function compareByVisit(a: Schemas['Post'], b: Schemas['Post']): number {
+  const isLater = a.visitDate === b.visitDate ? a.createdAt > b.createdAt : a.visitDate > b.visitDate;
+  return isLater ? -1 : 1;
 }

@@ -2,15 +2,19 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
 import type { Adapters } from '@/adapters';
+import { loadAccountData } from '@/api/accountData';
 import { setApiUrl } from '@/api/client';
 import { clearQueries, restorePersistedQueries, startPersistingQueries } from '@/api/persistedQueries';
 import { queryClient } from '@/api/queryClient';
+import { startThumbnailPrefetch } from '@/api/thumbnailPrefetch';
+import { startUploadWorker } from '@/api/uploadWorker';
 import { i18n } from '@/locales';
 import { setSession, useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
-/** Restores settings and the session, and connects the stores to the device. Resolves to the teardown. */
-export async function startServices({ apiUrl, sessionStorage, system }: Adapters): Promise<() => void> {
+/** Restores settings, the session and its offline data, and connects the stores to the device. Resolves to the teardown. */
+export async function startServices(adapters: Adapters): Promise<() => void> {
+  const { apiUrl, files, imageCache, sessionStorage, system } = adapters;
   setApiUrl(apiUrl);
   // A keystore entry that cannot be decrypted, as after a device restore, means signed out.
   const [storedSession] = await Promise.all([
@@ -18,7 +22,11 @@ export async function startServices({ apiUrl, sessionStorage, system }: Adapters
     useSettingsStore.persist.rehydrate(),
   ]);
   setSession(storedSession);
-  if (storedSession) await restorePersistedQueries(storedSession.userId);
+  // Unreadable storage must not keep the app on its splash screen.
+  await Promise.allSettled([
+    storedSession && restorePersistedQueries(storedSession.userId),
+    loadAccountData(storedSession?.userId, files),
+  ]);
   await i18n.changeLanguage(useSettingsStore.getState().language);
 
   const appStateSubscription = AppState.addEventListener('change', (status) =>
@@ -28,9 +36,14 @@ export async function startServices({ apiUrl, sessionStorage, system }: Adapters
     () => appStateSubscription.remove(),
     startPersistingQueries(),
     system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
+    startUploadWorker(files),
+    startThumbnailPrefetch(imageCache),
     useSessionStore.subscribe(({ session }, previous) => {
       void sessionStorage.write(session);
-      if (session?.userId !== previous.session?.userId) void clearQueries(previous.session?.userId);
+      if (session?.userId === previous.session?.userId) return;
+      // The queue and the drafts stay in storage, for the account's next sign-in after an expired session.
+      void clearQueries(previous.session?.userId);
+      void loadAccountData(session?.userId, files);
     }),
     useSettingsStore.subscribe(({ language }, previous) => {
       if (language === previous.language) return;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMe, useSignOut } from '@/api/account';
 import { ListRow } from '@/components/ui/ListRow';
 import { requestConfirmation } from '@/stores/overlayStore';
+import { useUploadQueueStore } from '@/stores/uploadQueueStore';
 
 export function SignOutRow(): ReactElement {
   const { t } = useTranslation();
@@ -11,9 +12,10 @@ export function SignOutRow(): ReactElement {
   const signOut = useSignOut();
 
   async function confirmSignOut(): Promise<void> {
+    const count = useUploadQueueStore.getState().posts.length;
     const isConfirmed = await requestConfirmation({
       title: t('settings.signOut.title'),
-      message: t('settings.signOut.message'),
+      message: count > 0 ? t('offline.signOut', { count }) : t('settings.signOut.message'),
       confirmLabel: t('settings.signOut.label'),
       isDestructive: true,
     });

@@ -11,6 +11,14 @@ import { placeDetail } from './placeDetail';
 import { offline } from './offline';
 import { bookmark } from './bookmark';
 import { ownMap } from './ownMap';
+import { search } from './search';
+import { postEditor } from './postEditor';
+import { profile } from './profile';
+import { diary } from './diary';
+import { collection } from './collection';
+import { homeMap } from './homeMap';
+import { snap } from './snap';
+import { story } from './story';
 
 export const en = {
   common,
@@ -26,4 +34,12 @@ export const en = {
   offline,
   bookmark,
   ownMap,
+  search,
+  postEditor,
+  profile,
+  diary,
+  collection,
+  homeMap,
+  snap,
+  story,
 };

@@ -1,8 +1,8 @@
 export const offline = {
   banner: {
-    cached: "You're offline. Your map and diary still work.",
-    pending_one: "You're offline. {{count}} post will upload later.",
-    pending_other: "You're offline. {{count}} posts will upload later.",
+    cached: 'You’re offline. Your map and diary still work.',
+    pending_one: 'You’re offline. {{count}} post will upload later.',
+    pending_other: 'You’re offline. {{count}} posts will upload later.',
   },
   badge: {
     pending: 'Pending',
@@ -11,15 +11,15 @@ export const offline = {
   },
   notice: {
     pending: 'Saved on this phone. It uploads as soon as the connection allows.',
-    photosFailed_one: "The post is saved, but {{count}} photo didn't upload.",
-    photosFailed_other: "The post is saved, but {{count}} photos didn't upload.",
+    photosFailed_one: 'The post is saved, but {{count}} photo didn’t upload.',
+    photosFailed_other: 'The post is saved, but {{count}} photos didn’t upload.',
     edit: 'Edit',
   },
   discard: {
     label: 'Discard',
     post: {
       title: 'Discard this post?',
-      message: "It hasn't been uploaded, so its text and photos will be lost.",
+      message: 'It hasn’t been uploaded, so its text and photos will be lost.',
     },
     changes: {
       title: 'Discard your changes?',
@@ -31,7 +31,10 @@ export const offline = {
     },
   },
   signOut_one:
-    "{{count}} post hasn't finished uploading. If you sign out now, what is only on this phone will be lost.",
+    '{{count}} post hasn’t finished uploading. If you sign out now, what is only on this phone will be lost.',
   signOut_other:
-    "{{count}} posts haven't finished uploading. If you sign out now, what is only on this phone will be lost.",
+    '{{count}} posts haven’t finished uploading. If you sign out now, what is only on this phone will be lost.',
+  refused: 'Your post wasn’t saved. {{message}}',
+  photosFailed_one: '{{count}} photo didn’t upload. Open the post to retry.',
+  photosFailed_other: '{{count}} photos didn’t upload. Open the post to retry.',
 };

@@ -30,4 +30,6 @@ export const offline = {
   },
   signOut_other:
     '送信が終わっていない投稿が{{count}}件あります。今ログアウトすると、この端末にしかない内容は失われます。',
+  refused: '投稿を保存できませんでした。{{message}}',
+  photosFailed_other: '写真{{count}}枚を送信できませんでした。投稿を開いて再試行してください。',
 };

@@ -13,6 +13,14 @@ import { placeDetail } from './placeDetail';
 import { offline } from './offline';
 import { bookmark } from './bookmark';
 import { ownMap } from './ownMap';
+import { search } from './search';
+import { postEditor } from './postEditor';
+import { profile } from './profile';
+import { diary } from './diary';
+import { collection } from './collection';
+import { homeMap } from './homeMap';
+import { snap } from './snap';
+import { story } from './story';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -28,4 +36,12 @@ export const ko: Translation<typeof en> = {
   offline,
   bookmark,
   ownMap,
+  search,
+  postEditor,
+  profile,
+  diary,
+  collection,
+  homeMap,
+  snap,
+  story,
 };

@@ -30,4 +30,6 @@ export const offline = {
   },
   signOut_other:
     '아직 올리지 못한 기록이 {{count}}개 있어요. 지금 로그아웃하면 휴대폰에만 있는 내용은 사라져요.',
+  refused: '기록을 저장하지 못했어요. {{message}}',
+  photosFailed_other: '사진 {{count}}장을 올리지 못했어요. 기록을 열어 다시 시도해 주세요.',
 };

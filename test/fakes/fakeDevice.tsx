@@ -53,6 +53,8 @@ export function createFakeDevice({
     fileContents,
     /** What the next photo picker returns. */
     pickedPhotos: [{ uri: 'file:///library/photo.heic', byteCount: 1000 }],
+    /** Paths on the server. */
+    cachedImagePaths: new Set(),
     openedUrls: [],
     sharedTexts: [],
     settingsOpenCount: 0,
@@ -98,6 +100,10 @@ export function createFakeDevice({
           formData.append('file', fileContents.get(uri), { filename: name, contentType: mimeType });
           return formData;
         },
+      },
+      imageCache: {
+        prefetch: async ({ uri }) => Boolean(device.cachedImagePaths.add(new URL(uri).pathname)),
+        clear: async () => device.cachedImagePaths.clear(),
       },
       system: {
         openSettings: async () => void device.settingsOpenCount++,

@@ -1,0 +1,63 @@
+import { hashKey, onlineManager } from '@tanstack/react-query';
+
+import type { ImageCacheAdapter } from '@/adapters/imageCache';
+import { compareByVisit } from '@/utils/postDraft';
+
+import { getMediaSource } from './media';
+import { syncedPostsQuery } from './postSync';
+import { queryClient } from './queryClient';
+import type { Schemas } from './types';
+
+/** Android's image cache holds 250 MB. Further thumbnails would only evict those of the latest visits. */
+const MAX_THUMBNAIL_COUNT = 5000;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
+
+/** Each post's first photo precedes all other photos, because rows and the calendar show it. */
+function listThumbnailUrls(posts: Schemas['Post'][]): string[] {
+  const photoLists = [...posts].sort(compareByVisit).map(({ photos }) => photos);
+  return [
+    ...photoLists.flatMap((photos) => photos.slice(0, 1)),
+    ...photoLists.flatMap((photos) => photos.slice(1)),
+  ]
+    .slice(0, MAX_THUMBNAIL_COUNT)
+    .map(({ thumbnailUrl }) => thumbnailUrl);
+}
+
+/** After each sync, downloads the thumbnails of the member's posts one at a time. Returns the stop function. */
+export function startThumbnailPrefetch(imageCache: ImageCacheAdapter): () => void {
+  const queryHash = hashKey(syncedPostsQuery.queryKey);
+  const cachedUrls = new Set<string>();
+  /** Incrementing it ends the current run. */
+  let currentRunId = 0;
+
+  async function prefetchThumbnails(): Promise<void> {
+    const runId = ++currentRunId;
+    let failureCount = 0;
+    for (const url of listThumbnailUrls(queryClient.getQueryData(syncedPostsQuery.queryKey)?.posts ?? [])) {
+      if (
+        runId !== currentRunId ||
+        !onlineManager.isOnline() ||
+        failureCount >= MAX_CONSECUTIVE_FAILURE_COUNT
+      )
+        return;
+      if (cachedUrls.has(url)) continue;
+      const isCached = await imageCache.prefetch(getMediaSource(url)).catch(() => false);
+      failureCount = isCached ? 0 : failureCount + 1;
+      if (isCached) cachedUrls.add(url);
+    }
+  }
+
+  const unsubscribe = queryClient.getQueryCache().subscribe((event) => {
+    if (event.query.queryHash !== queryHash) return;
+    if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
+      void prefetchThumbnails();
+    if (event.type === 'removed') {
+      currentRunId++;
+      cachedUrls.clear();
+    }
+  });
+  return () => {
+    currentRunId++;
+    unsubscribe();
+  };
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+import type { SavedDraft } from '@/stores/postEditorStore';
+import { joinMetadata } from '@/utils/text';
+
+interface DraftOfferProps {
+  draft: SavedDraft;
+  onRestore: () => void;
+  onDiscard: () => void;
+}
+
+export function DraftOffer({ draft: { values }, onRestore, onDiscard }: DraftOfferProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const summary = joinMetadata(
+    ...values.places.map((place) => place.nameOriginal),
+    ...values.dishes,
+    values.body,
+  );
+  return (
+    <View style={styles.offer}>
+      <Text variant="bodyStrong">{t('postEditor.draft.title')}</Text>
+      {summary ? (
+        <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          {summary}
+        </Text>
+      ) : null}
+      <View style={styles.actions}>
+        <Button size="small" label={t('postEditor.draft.restore')} onPress={onRestore} />
+        <Button size="small" variant="text" label={t('postEditor.draft.discard')} onPress={onDiscard} />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  offer: { gap: 2, padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.accentTint },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.sm },
+}));

@@ -1,0 +1,61 @@
+import { randomUUID } from 'expo-crypto';
+import { type ReactElement, useState } from 'react';
+
+import { findPostDraft } from '@/api/uploadQueue';
+import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { Banner } from '@/components/ui/Banner';
+import { removeDraft, type SavedDraft, usePostEditorStore } from '@/stores/postEditorStore';
+import type { PostDraft } from '@/utils/postDraft';
+
+import { DraftOffer } from './DraftOffer';
+import { PostForm } from './PostForm';
+
+interface PostEditorProps {
+  /** Omitted for a new post. */
+  postId?: string;
+  /** Read once. */
+  initialValues: PostDraft;
+  /** Why the server refused this post, or why its place could not be loaded. */
+  errorMessage?: string;
+  onSaved: (draft: PostDraft) => void;
+}
+
+function findSavedDraft(postId: string | undefined): SavedDraft | undefined {
+  return usePostEditorStore.getState().drafts.find((draft) =>
+    // The draft of a new post outlives its queueing when the app is killed between the two writes.
+    postId ? !draft.isNew && draft.postId === postId : draft.isNew && !findPostDraft(draft.postId),
+  );
+}
+
+/** The post form, with an offer to continue the latest unsaved draft. */
+export function PostEditor({ postId, initialValues, errorMessage, onSaved }: PostEditorProps): ReactElement {
+  const [blankDraft] = useState(() => ({
+    postId: postId ?? randomUUID(),
+    isNew: !postId,
+    values: { ...initialValues, dishText: '' },
+  }));
+  const [offeredDraft, setOfferedDraft] = useState(() => findSavedDraft(postId));
+  const [restoredDraft, setRestoredDraft] = useState<SavedDraft>();
+
+  return (
+    <PostForm
+      key={restoredDraft ? 'restored' : 'blank'}
+      initialDraft={restoredDraft ?? blankDraft}
+      isRestored={restoredDraft !== undefined}
+      onSaved={onSaved}
+    >
+      <OfflineBanner />
+      {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
+      {offeredDraft && !restoredDraft && (
+        <DraftOffer
+          draft={offeredDraft}
+          onRestore={() => setRestoredDraft(offeredDraft)}
+          onDiscard={() => {
+            removeDraft(offeredDraft.postId);
+            setOfferedDraft(undefined);
+          }}
+        />
+      )}
+    </PostForm>
+  );
+}

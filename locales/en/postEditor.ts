@@ -1,0 +1,70 @@
+export const postEditor = {
+  title: {
+    new: 'New post',
+    edit: 'Edit post',
+  },
+  submit: {
+    new: 'Pin to my map',
+    edit: 'Save changes',
+  },
+  remove: 'Remove {{name}}',
+  invalid: 'Check the fields marked in red.',
+  storageFull: 'This phone couldn’t store the post. Free up some space and try again.',
+  notOwn: 'This post was deleted, or isn’t yours to edit.',
+  photos: {
+    add: 'Add photos',
+    label: 'Photo {{number}}',
+    cover: 'Cover',
+    makeCover: 'Use as cover',
+    remove: 'Remove photo',
+  },
+  places: {
+    label: 'Places',
+    search: 'Add by search',
+    map: 'Pick on the map',
+    required: 'Add at least one place.',
+    limit: 'A post can have up to {{maxCount}} places.',
+    unavailable: 'That place couldn’t be loaded. Add it by search or on the map.',
+  },
+  point: {
+    hint: 'Tap the map where you ate.',
+    marker: 'Selected point',
+    usePosition: 'Use my location',
+    noPosition: 'Your location isn’t available. Tap the map instead.',
+    suggestions: 'Is it one of these?',
+    name: 'Name this place',
+    otherName: 'Or name a new place',
+    placeholder: 'A stall, a shop, a friend’s kitchen',
+    privacy: 'Only people who can see your post see this place.',
+    add: 'Add this place',
+  },
+  rating: {
+    label: 'How was it?',
+    required: 'Choose a rating.',
+  },
+  dishes: {
+    label: 'Dishes',
+    add: 'Add a dish',
+    name: 'Dish name',
+    placeholder: 'What did you eat?',
+  },
+  body: {
+    label: 'Notes',
+    placeholder: 'What would you like to remember?',
+  },
+  visitDate: {
+    label: 'Visited',
+    today: 'Today',
+    yesterday: 'Yesterday',
+  },
+  draft: {
+    title: 'You have an unfinished draft',
+    restore: 'Continue draft',
+    discard: 'Delete draft',
+  },
+  close: {
+    title: 'Keep this as a draft?',
+    keep: 'Keep draft',
+    keepDescription: 'You can continue it next time.',
+  },
+};

@@ -1,0 +1,70 @@
+export const postEditor = {
+  title: {
+    new: '新しい投稿',
+    edit: '投稿を編集',
+  },
+  submit: {
+    new: 'マイマップに保存',
+    edit: '変更を保存',
+  },
+  remove: '{{name}}を削除',
+  invalid: '赤字の項目を確認してください。',
+  storageFull: '端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
+  notOwn: '削除されたか、編集できない投稿です。',
+  photos: {
+    add: '写真を追加',
+    label: '写真{{number}}',
+    cover: '表紙',
+    makeCover: '表紙にする',
+    remove: '写真を削除',
+  },
+  places: {
+    label: 'お店',
+    search: '検索して追加',
+    map: '地図で選ぶ',
+    required: 'お店を1件以上追加してください。',
+    limit: 'お店は{{maxCount}}件まで追加できます。',
+    unavailable: 'お店を読み込めませんでした。検索するか地図で選んでください。',
+  },
+  point: {
+    hint: '食事をした場所を地図でタップしてください。',
+    marker: '選択した地点',
+    usePosition: '現在地を使う',
+    noPosition: '現在地を取得できません。地図をタップしてください。',
+    suggestions: 'この中にありますか？',
+    name: 'この場所の名前',
+    otherName: 'なければ新しい場所を追加',
+    placeholder: '屋台、お店、友人の家など',
+    privacy: 'この場所は、投稿を見られる人にだけ表示されます。',
+    add: 'この場所を追加',
+  },
+  rating: {
+    label: 'いかがでしたか？',
+    required: '評価を選んでください。',
+  },
+  dishes: {
+    label: '食べたもの',
+    add: '料理を追加',
+    name: '料理名',
+    placeholder: '何を食べましたか？',
+  },
+  body: {
+    label: 'メモ',
+    placeholder: '味や思い出を書き残しましょう。',
+  },
+  visitDate: {
+    label: '訪問日',
+    today: '今日',
+    yesterday: '昨日',
+  },
+  draft: {
+    title: '書きかけの下書きがあります',
+    restore: '続きを書く',
+    discard: '下書きを削除',
+  },
+  close: {
+    title: '下書きを残しますか？',
+    keep: '下書きを残す',
+    keepDescription: '次回、続きから書けます。',
+  },
+};

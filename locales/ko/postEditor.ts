@@ -1,0 +1,70 @@
+export const postEditor = {
+  title: {
+    new: '새 기록',
+    edit: '기록 수정',
+  },
+  submit: {
+    new: '내 지도에 저장',
+    edit: '수정 완료',
+  },
+  remove: '{{name}} 삭제',
+  invalid: '빨간색으로 표시된 항목을 확인해 주세요.',
+  storageFull: '휴대폰에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+  notOwn: '삭제되었거나 수정할 수 없는 기록이에요.',
+  photos: {
+    add: '사진 추가',
+    label: '사진 {{number}}',
+    cover: '대표',
+    makeCover: '대표 사진으로 설정',
+    remove: '사진 삭제',
+  },
+  places: {
+    label: '장소',
+    search: '검색해서 추가',
+    map: '지도에서 선택',
+    required: '장소를 한 곳 이상 추가해 주세요.',
+    limit: '장소는 {{maxCount}}곳까지 추가할 수 있어요.',
+    unavailable: '장소를 불러오지 못했어요. 검색하거나 지도에서 선택해 주세요.',
+  },
+  point: {
+    hint: '식사한 곳을 지도에서 눌러 주세요.',
+    marker: '선택한 위치',
+    usePosition: '현재 위치 사용',
+    noPosition: '현재 위치를 알 수 없어요. 지도를 눌러 선택해 주세요.',
+    suggestions: '혹시 이 중에 있나요?',
+    name: '장소 이름',
+    otherName: '없다면 새 장소로 추가',
+    placeholder: '포장마차, 가게, 친구네 집',
+    privacy: '이 장소는 기록을 볼 수 있는 사람에게만 보여요.',
+    add: '이 장소 추가',
+  },
+  rating: {
+    label: '어땠나요?',
+    required: '별점을 선택해 주세요.',
+  },
+  dishes: {
+    label: '먹은 메뉴',
+    add: '메뉴 추가',
+    name: '메뉴 이름',
+    placeholder: '무엇을 먹었나요?',
+  },
+  body: {
+    label: '메모',
+    placeholder: '기억하고 싶은 맛과 순간을 적어 보세요.',
+  },
+  visitDate: {
+    label: '방문일',
+    today: '오늘',
+    yesterday: '어제',
+  },
+  draft: {
+    title: '작성하던 기록이 있어요',
+    restore: '이어서 쓰기',
+    discard: '삭제하기',
+  },
+  close: {
+    title: '임시 저장할까요?',
+    keep: '임시 저장',
+    keepDescription: '다음에 이어서 쓸 수 있어요.',
+  },
+};
