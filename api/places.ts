@@ -1,4 +1,10 @@
-import { keepPreviousData, useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  skipToken,
+  useInfiniteQuery,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { Coordinate } from '@/utils/geo';
@@ -20,8 +26,7 @@ function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
 export function usePlace(id: string | undefined): UseQueryResult<Schemas['Place']> {
   return useQuery({
     queryKey: ['places', 'detail', id],
-    queryFn: ({ signal }) => callApi('get', '/places/{id}', { path: { id: id ?? '' }, signal }),
-    enabled: Boolean(id),
+    queryFn: id ? ({ signal }) => callApi('get', '/places/{id}', { path: { id }, signal }) : skipToken,
   });
 }
 
@@ -35,6 +40,20 @@ export function useNearbyPlaces(
     queryKey: ['places', 'nearby', center && query],
     fetchPage: (cursor, signal) => callApi('get', '/places/nearby', { query: { ...query, cursor }, signal }),
     enabled: center !== undefined,
+  });
+}
+
+/** Places spread over a circle. In a dense district the nearest ones would all share one street corner. */
+export function usePlaceSample(
+  center: Coordinate | undefined,
+  radius: number,
+): UseQueryResult<Schemas['Place'][]> {
+  const query = center && { ...roundCoordinate(center), radius };
+  return useQuery({
+    queryKey: ['places', 'sample', query],
+    queryFn: query
+      ? async ({ signal }) => (await callApi('get', '/places/sample', { query, signal })).items
+      : skipToken,
   });
 }
 

@@ -40,7 +40,7 @@ export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const MAX_MERCATOR_LATITUDE = 85.0511;
 /** Room between a fitted coordinate and the padding, so that its marker is not clipped. */
 const MAX_FIT_MARGIN = 58;
-const WORLD_CAMERA: Camera = { center: { lat: 20, lng: 120 }, zoom: MIN_ZOOM };
+export const WORLD_CAMERA: Camera = { center: { lat: 20, lng: 120 }, zoom: MIN_ZOOM };
 
 function clamp(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);

@@ -12,9 +12,6 @@ import { PlaceAttribution } from './PlaceAttribution';
 import { buildPlaceMarker, type MapPlace } from './placeMarkers';
 import { PlaceRow } from './PlaceRow';
 
-/** Shows the eight discovery countries. */
-export const OVERVIEW_CAMERA = { center: { lat: 22, lng: 120 }, zoom: 3 };
-
 interface PlacesMapProps<Place> {
   /** A repeated place gets one pin. The camera fits the first non-empty list; change `key` to fit again. */
   places: readonly Place[];
@@ -52,14 +49,13 @@ export function PlacesMap<Place extends MapPlace>({
     buildPlaceMarker(place, getMarkerKind?.(place) ?? 'own', language),
   );
   const selectedPlaces = selectedIds.flatMap((id) => placesById.get(id) ?? []);
-  const isEmpty = places.length === 0;
 
   return (
     <View style={[style ?? styles.fill, styles.frame]}>
       <ClusteredMap
-        key={String(isEmpty)}
+        key={String(places.length === 0)}
         testID="places-map"
-        initialCamera={initialCamera ?? (isEmpty ? OVERVIEW_CAMERA : { coordinates: places })}
+        initialCamera={initialCamera ?? { coordinates: places }}
         markers={markers}
         selectedId={selectedPlaces[0]?.id}
         userPosition={userPosition}
@@ -85,7 +81,7 @@ export function PlacesMap<Place extends MapPlace>({
             </ScrollView>
           </View>
         )}
-        <PlaceAttribution places={places} style={styles.attribution} />
+        <PlaceAttribution places={places} isOverMap />
       </View>
     </View>
   );
@@ -111,11 +107,4 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: floatingShadow,
   },
   row: { paddingHorizontal: spacing.md },
-  attribution: {
-    alignSelf: 'flex-end',
-    maxWidth: '75%',
-    paddingHorizontal: spacing.xs,
-    borderRadius: spacing.xs,
-    backgroundColor: colors.surface,
-  },
 }));

@@ -28,4 +28,8 @@ export const place = {
     emptyTitle: 'No places found',
     emptyMessage: 'Try fewer words, the dish, or the name in another language.',
   },
+  visitCount_one: '{{count}} visit',
+  visitCount_other: '{{count}} visits',
+  visits: 'Your visits',
+  wantToGo: 'Want to go',
 };

@@ -27,4 +27,7 @@ export const place = {
     emptyTitle: 'お店が見つかりません',
     emptyMessage: 'キーワードを減らすか、料理名やほかの言語でお試しください。',
   },
+  visitCount_other: '{{count}}回訪問',
+  visits: '自分の訪問',
+  wantToGo: '行きたい',
 };

@@ -27,4 +27,7 @@ export const place = {
     emptyTitle: '검색 결과가 없어요',
     emptyMessage: '검색어를 줄이거나 음식 이름, 다른 언어로 검색해 보세요.',
   },
+  visitCount_other: '{{count}}번 방문',
+  visits: '내 방문 기록',
+  wantToGo: '가고 싶은 곳',
 };

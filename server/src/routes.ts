@@ -4,22 +4,26 @@ import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
 import { chatRoutes } from './modules/chat/router.js';
 import { collectionRoutes } from './modules/collections/router.js';
+import { feedRoutes } from './modules/feed/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { notificationRoutes } from './modules/notifications/router.js';
+import { peopleRoutes } from './modules/people/router.js';
 import { placeSampleRoutes } from './modules/place-sample/router.js';
 import { placeRoutes } from './modules/places/router.js';
 import { postTranslationRoutes } from './modules/post-translations/router.js';
 import { postRoutes } from './modules/posts/router.js';
 import { regionRoutes } from './modules/regions/router.js';
 import { routeRoutes } from './modules/routes/router.js';
+import { reportRoutes } from './modules/reports/router.js';
 import { searchRoutes } from './modules/search/router.js';
 import { shareLinkRoutes } from './modules/share-links/router.js';
 import { snapRoutes } from './modules/snaps/router.js';
 import { storyRoutes } from './modules/stories/router.js';
 import { tagRoutes } from './modules/tags/router.js';
 import { userRoutes } from './modules/users/router.js';
+import { visitRoutes } from './modules/visits/router.js';
 
 export const routes: Route[] = [
   // One line per module.
@@ -45,4 +49,8 @@ export const routes: Route[] = [
   ...collectionRoutes,
   ...routeRoutes,
   ...shareLinkRoutes,
+  ...peopleRoutes,
+  ...visitRoutes,
+  ...feedRoutes,
+  ...reportRoutes,
 ];

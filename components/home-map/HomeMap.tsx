@@ -1,0 +1,153 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
+
+import type { Camera } from '@/adapters/map';
+import type { Schemas } from '@/api/types';
+import { ClusteredMap } from '@/components/map/ClusteredMap';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
+import { buildPlaceMarker } from '@/components/place/placeMarkers';
+import { Chip } from '@/components/ui/Chip';
+import { spacing } from '@/constants/theme';
+import { useBackHandler } from '@/hooks/useBackHandler';
+import { useLanguage } from '@/hooks/useLanguage';
+import { usePosition } from '@/hooks/usePosition';
+
+import { LayerChips } from './LayerChips';
+import { LocateButton } from './LocateButton';
+import { MapNotices } from './MapNotices';
+import { MapSearchBar } from './MapSearchBar';
+import { PlaceSheet } from './PlaceSheet';
+import { COLLAPSED_HEIGHT, RESTING_HEIGHT, ResultsSheet, sheetIndexes } from './ResultsSheet';
+import { useHomeMap } from './useHomeMap';
+
+/** The search bar and the chips. */
+const TOP_CONTROLS_HEIGHT = 116;
+
+export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const { position } = usePosition();
+  const { mapCamera, layerId, layer, entriesById, selectedPlaces, ...homeMap } = useHomeMap(initialCamera);
+  const { mapRef, camera, area } = mapCamera;
+  const entries = [...entriesById.values()];
+  const hasSelection = selectedPlaces.length > 0;
+
+  const [sheetIndex, setSheetIndex] = useState(sheetIndexes.resting);
+  const [placeSheetHeight, setPlaceSheetHeight] = useState(RESTING_HEIGHT);
+  // The own-map search field is in the sheet, which must rise above the keyboard.
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && isFocused;
+  const resultsHeight = sheetIndex === sheetIndexes.collapsed ? COLLAPSED_HEIGHT : RESTING_HEIGHT;
+  const topInset = insets.top + TOP_CONTROLS_HEIGHT;
+  const resultsPosition = useSharedValue(0);
+  const placePosition = useSharedValue(0);
+  const overlayStyle = useAnimatedStyle(() => ({
+    height: hasSelection ? placePosition.get() : resultsPosition.get(),
+  }));
+
+  function selectPlaces(places: Schemas['Place'][]): void {
+    Keyboard.dismiss();
+    homeMap.selectPlaces(places);
+  }
+
+  const goBack = useLatestCallback(() =>
+    hasSelection ? selectPlaces([]) : setSheetIndex(sheetIndexes.resting),
+  );
+  useBackHandler(isFocused && (hasSelection || sheetIndex === sheetIndexes.expanded), goBack);
+
+  return (
+    <>
+      <ClusteredMap
+        ref={mapRef}
+        testID="home-map"
+        initialCamera={initialCamera}
+        markers={entries.map(({ place, kind }) => buildPlaceMarker(place, kind, language))}
+        selectedId={selectedPlaces[0]?.id}
+        userPosition={position}
+        padding={{ top: topInset, bottom: hasSelection ? placeSheetHeight : resultsHeight }}
+        onCameraIdle={mapCamera.handleCameraIdle}
+        onMarkersPress={(ids) => selectPlaces(ids.flatMap((id) => entriesById.get(id)?.place ?? []))}
+        onPress={() => selectPlaces([])}
+      />
+      <Animated.View style={[styles.overlay, { paddingTop: insets.top + spacing.sm }, overlayStyle]}>
+        <MapSearchBar center={camera.center} />
+        <LayerChips
+          layerId={layerId}
+          isDiscoveryAvailable={homeMap.isDiscoveryAvailable}
+          onChange={(id) => {
+            homeMap.chooseLayer(id);
+            setSheetIndex(Math.max(sheetIndex, sheetIndexes.resting));
+          }}
+        />
+        <MapNotices isOutsideDiscovery={homeMap.isOutsideDiscovery} />
+        {layer.isAreaBound && mapCamera.isAreaOutdated && !hasSelection && (
+          <View style={styles.searchArea}>
+            <Chip
+              isFloating
+              icon="refresh"
+              label={t('homeMap.searchArea')}
+              onPress={mapCamera.searchVisibleArea}
+            />
+          </View>
+        )}
+        <View style={styles.bottomControls}>
+          <LocateButton
+            onLocate={(point) => {
+              selectPlaces([]);
+              mapCamera.searchAround(point);
+            }}
+          />
+          <PlaceAttribution isOverMap places={entries.map(({ place }) => place)} />
+        </View>
+      </Animated.View>
+      {/* It stays mounted under a selection, so that the list keeps its scroll position. */}
+      <View
+        accessibilityElementsHidden={hasSelection}
+        importantForAccessibility={hasSelection ? 'no-hide-descendants' : 'auto'}
+        style={[styles.sheetFrame, hasSelection && styles.hidden]}
+      >
+        <ResultsSheet
+          layer={layer}
+          listKey={`${layerId}/${area.center.lat}/${area.center.lng}`}
+          index={isTyping ? sheetIndexes.expanded : sheetIndex}
+          topInset={topInset}
+          position={resultsPosition}
+          onIndexChange={setSheetIndex}
+          onPlacePress={(place) => selectPlaces([place])}
+        />
+      </View>
+      {hasSelection && (
+        <PlaceSheet
+          places={selectedPlaces}
+          position={placePosition}
+          onHeightChange={setPlaceSheetHeight}
+          onPlacePress={(place) => selectPlaces([place])}
+          onClose={() => selectPlaces([])}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  searchArea: { alignSelf: 'center' },
+  bottomControls: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  sheetFrame: { ...StyleSheet.absoluteFillObject, pointerEvents: 'box-none' },
+  hidden: { opacity: 0, pointerEvents: 'none', transform: [{ translateY: 2000 }] },
+});

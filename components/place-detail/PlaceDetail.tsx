@@ -1,0 +1,104 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { usePlacePosts } from '@/api/posts';
+import type { Schemas } from '@/api/types';
+import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
+import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { PlaceActions } from '@/components/place/PlaceActions';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
+import { PlaceHeading } from '@/components/place/PlaceHeading';
+import { useOwnPlace } from '@/components/place/useOwnPlace';
+import { VisitList } from '@/components/place/VisitList';
+import { Banner } from '@/components/ui/Banner';
+import { Divider } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Header } from '@/components/ui/Header';
+import { PagedList } from '@/components/ui/PagedList';
+import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+import { isLocalPlace } from '@/utils/postDraft';
+
+import { LocationSection } from './LocationSection';
+import { PlaceFacts } from './PlaceFacts';
+import { PlaceNotices } from './PlaceNotices';
+import { PlacePostCard } from './PlacePostCard';
+
+interface PlaceProps {
+  place: Schemas['Place'];
+}
+
+function PlaceOverview({ place }: PlaceProps): ReactElement {
+  const { t } = useTranslation();
+  const visits = useOwnPlace(place.id)?.visits ?? [];
+  return (
+    <View style={styles.overview}>
+      <OfflineBanner />
+      <PlaceHeading place={place} isLarge />
+      {place.isClosed && <Banner tone="warning" message={t('placeDetail.notice.closed')} />}
+      <BookmarkNote place={place} />
+      <LocationSection place={place} />
+      <PlaceFacts place={place} />
+      <PlaceNotices place={place} />
+      <PlaceAttribution places={[place]} />
+      {visits.length > 0 && (
+        <Section title={t('place.visits')}>
+          <VisitList visits={visits} />
+        </Section>
+      )}
+    </View>
+  );
+}
+
+function OverviewWithPosts({ place }: PlaceProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      query={usePlacePosts(place.id)}
+      getKey={(post) => post.id}
+      renderItem={(post) => <PlacePostCard post={post} />}
+      skeleton={<RowsSkeleton rowCount={2} />}
+      ListHeaderComponent={
+        <View style={styles.listHeader}>
+          <PlaceOverview place={place} />
+          <Divider />
+          <Section title={t('placeDetail.posts.title')} />
+        </View>
+      }
+      emptyState={
+        <EmptyState
+          isCompact
+          artwork="camera"
+          title={t('placeDetail.posts.emptyTitle')}
+          message={t('placeDetail.posts.emptyMessage')}
+        />
+      }
+    />
+  );
+}
+
+export function PlaceDetail({ place }: PlaceProps): ReactElement {
+  return (
+    <Screen>
+      <Header />
+      {isLocalPlace(place) ? (
+        <ScreenBody>
+          <PlaceOverview place={place} />
+        </ScreenBody>
+      ) : (
+        <OverviewWithPosts place={place} />
+      )}
+      <ScreenFooter>
+        <PlaceActions place={place} />
+      </ScreenFooter>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { gap: spacing.lg },
+  listHeader: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+});

@@ -1,0 +1,94 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Locator } from '@playwright/test';
+
+import type { Schemas } from '@/api/types';
+
+import { defineScene, type SceneContext } from './defineScene';
+
+const ALEX = { email: 'alex@example.com' };
+
+function getChip({ page, t }: SceneContext, id: 'new' | 'popular' | 'nearby' | 'own'): Locator {
+  return page.getByRole('checkbox', { name: t(`homeMap.layers.${id}.chip`), exact: true });
+}
+
+defineScene('map', ALEX, async (context) => {
+  const { page, t, capture } = context;
+  await page.goto('/');
+  const firstResult = page.getByTestId('map-results').getByRole('button').first();
+  await firstResult.waitFor();
+  await capture('map');
+  await firstResult.click();
+  await capture('map-place');
+  await page
+    .getByTestId('place-sheet')
+    .getByRole('button', { name: t('place.directions.title') })
+    .click();
+  await capture('map-directions');
+  await page.keyboard.press('Escape');
+
+  await getChip(context, 'popular').click();
+  await page.getByRole('button', { name: t('homeMap.layers.popular.title') }).click();
+  await capture('map-popular');
+  await page.keyboard.press('Escape');
+  await getChip(context, 'new').click();
+  await capture('map-new');
+  await getChip(context, 'own').click();
+  await capture('map-own');
+  await context.page.context().setOffline(true);
+  await capture('map-offline');
+});
+
+defineScene('map visits', ALEX, async ({ page, capture, request }) => {
+  const { items } = await request<Schemas['PostPage']>('GET', '/me/posts');
+  await page.goto(`/?focusPlaceId=${items[0]?.placeIds[0]}`);
+  await page.getByTestId('visit').first().waitFor();
+  await capture('map-visits');
+});
+
+defineScene(
+  'map first run',
+  { storage: { locationPermission: 'denied' } },
+  async ({ page, t, capture, request }) => {
+    const { token, user } = await request<Schemas['Session']>('POST', '/dev/sessions', {
+      email: `${randomUUID()}@example.com`,
+    });
+    await page.request.patch(`${process.env.TEST_API_URL}/me`, {
+      headers: { Authorization: `Bearer ${token}` },
+      data: {
+        displayName: 'Mina',
+        tasteTags: ['noodles', 'sushi', 'cafe'],
+        homeRegionId: 'KR-11',
+        termsAccepted: true,
+      },
+    });
+    await page.addInitScript(
+      (session) => localStorage.setItem('session', session),
+      JSON.stringify({ token, userId: user.id, isOnboarded: true }),
+    );
+    await page.goto('/');
+    await page.getByText(t('homeMap.firstPlace.title')).waitFor();
+    await capture('map-first-run');
+  },
+);
+
+defineScene(
+  'map abroad',
+  { ...ALEX, storage: { position: '52.52,13.405' } },
+  async ({ page, t, capture }) => {
+    await page.goto('/');
+    await page.getByText(t('homeMap.outsideDiscovery')).waitFor();
+    await capture('map-outside-discovery');
+  },
+);
+
+defineScene('map error', ALEX, async ({ page, t, capture }) => {
+  await page.route(/\/places\/(nearby|sample)/, (route) => route.abort());
+  await page.goto('/');
+  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  await page.mouse.move(200, 300);
+  await page.mouse.down();
+  await page.mouse.move(150, 260, { steps: 10 });
+  await page.mouse.up();
+  await capture('map-error');
+});
