@@ -13,11 +13,21 @@ import { ErrorBanner } from './ErrorBanner';
 import { ErrorState } from './ErrorState';
 import { RowsSkeleton } from './Skeleton';
 
-interface PagedListProps<Item> extends Pick<
+type PagingState =
+  'hasNextPage' | 'isFetching' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage';
+
+/** A list that is loaded at once leaves out the paging state. */
+interface ListQuery<Item> extends Partial<Pick<PagedQuery<Item>, PagingState>> {
+  data: Item[] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+}
+
+export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'numColumns' | 'getItemType' | 'contentContainerStyle'
 > {
-  query: PagedQuery<Item>;
+  query: ListQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
@@ -64,7 +74,7 @@ export function PagedList<Item>({
         <RefreshControl refreshing={isRefreshing} onRefresh={refreshItems} tintColor={colors.accent} />
       }
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage();
+        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage?.();
       }}
       ListEmptyComponent={renderEmptyContent()}
       ListFooterComponent={

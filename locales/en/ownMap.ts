@@ -20,8 +20,6 @@ export const ownMap = {
     any: 'Any',
     clear: 'Clear filters',
   },
-  showMap: 'Show as a map',
-  showList: 'Show as a list',
   noMatch: {
     title: 'Nothing matches',
     message: 'Try other words or fewer filters.',

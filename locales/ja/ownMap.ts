@@ -18,8 +18,6 @@ export const ownMap = {
     any: 'すべて',
     clear: '絞り込みを解除',
   },
-  showMap: '地図で表示',
-  showList: 'リストで表示',
   noMatch: {
     title: '条件に合うものがありません',
     message: 'キーワードを変えるか、条件を減らしてみてください。',

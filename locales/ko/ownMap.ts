@@ -18,8 +18,6 @@ export const ownMap = {
     any: '전체',
     clear: '필터 초기화',
   },
-  showMap: '지도로 보기',
-  showList: '목록으로 보기',
   noMatch: {
     title: '조건에 맞는 곳이 없어요',
     message: '검색어를 바꾸거나 필터를 줄여 보세요.',

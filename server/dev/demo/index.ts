@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import type { Dependencies } from '../../src/dependencies.js';
 import { seedDemoAccounts } from './accounts.js';
+import { seedDemoBookmarks } from './bookmarks.js';
+import { seedDemoCollections } from './collections.js';
 import { seedDemoFollows } from './follows.js';
 import { seedDemoInteractions } from './interactions.js';
 import { seedDemoPosts } from './posts.js';
@@ -11,6 +13,8 @@ const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> 
   follows: seedDemoFollows,
   posts: seedDemoPosts,
   interactions: seedDemoInteractions,
+  bookmarks: seedDemoBookmarks,
+  collections: seedDemoCollections,
 };
 
 /** Runs each seed once per database, so that a restart keeps what a developer has changed or deleted. */

@@ -1,0 +1,98 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { callApi } from './client';
+import { type OwnPost, useOwnPosts } from './ownPosts';
+import { invalidateQueries, queryClient } from './queryClient';
+import type { Schemas } from './types';
+
+// The server allows no more collections than one page holds.
+const PAGE_SIZE = 100;
+const LIST_KEY = ['collections', 'list'];
+
+const getDetailKey = (id: string): string[] => ['collections', 'detail', id];
+
+/** Every collection of the account, readable offline. */
+export function useCollections(): UseQueryResult<Schemas['Collection'][]> {
+  return useQuery({
+    queryKey: LIST_KEY,
+    queryFn: async ({ signal }) =>
+      (await callApi('get', '/collections', { query: { limit: PAGE_SIZE }, signal })).items,
+    meta: { isPersisted: true },
+  });
+}
+
+/** Offline, `posts` can lack other members' posts that `postIds` names. */
+export type CollectionWithPosts = Schemas['Collection'] & { posts: OwnPost[] };
+
+type CollectionQuery = Pick<UseQueryResult<CollectionWithPosts>, 'data' | 'error' | 'refetch'>;
+
+/** A collection that was never opened online is assembled from the list and the member's cached posts. */
+export function useCollection(id: string): CollectionQuery {
+  const { data: collections } = useCollections();
+  const { data: ownPosts } = useOwnPosts();
+  const {
+    data: detail,
+    error,
+    refetch,
+  } = useQuery<CollectionWithPosts>({
+    queryKey: getDetailKey(id),
+    queryFn: ({ signal }) => callApi('get', '/collections/{id}', { path: { id }, signal }),
+    meta: { isPersisted: true },
+  });
+
+  const summary = collections?.find((collection) => collection.id === id);
+  // After a failed refresh, the list is the more recent copy: every write refetches it.
+  const collection = error ? (summary ?? detail) : detail;
+  const postsById = new Map([...(detail?.posts ?? []), ...(ownPosts ?? [])].map((post) => [post.id, post]));
+  return {
+    data: collection && {
+      ...collection,
+      posts: collection.postIds.flatMap((postId) => postsById.get(postId) ?? []),
+    },
+    error,
+    refetch,
+  };
+}
+
+/** Creates a collection when `id` is undefined. */
+export function useSaveCollection(
+  id: string | undefined,
+): UseMutationResult<Schemas['CollectionDetail'], Error, Schemas['CollectionInput']> {
+  return useMutation({
+    mutationFn: (body) =>
+      id
+        ? callApi('patch', '/collections/{id}', { path: { id }, body })
+        : callApi('post', '/collections', { body }),
+    meta: { hasInlineError: true },
+    onSuccess: (collection) => {
+      queryClient.setQueryData(getDetailKey(collection.id), collection);
+      void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    },
+  });
+}
+
+export function useDeleteCollection(id: string): UseMutationResult<undefined, Error, void> {
+  return useMutation({
+    mutationFn: () => callApi('delete', '/collections/{id}', { path: { id } }),
+    onSuccess: () => {
+      queryClient.setQueryData<Schemas['Collection'][]>(LIST_KEY, (collections) =>
+        collections?.filter((collection) => collection.id !== id),
+      );
+      queryClient.removeQueries({ queryKey: getDetailKey(id) });
+    },
+  });
+}
+
+interface Membership {
+  id: string;
+  postId: string;
+  isIncluded: boolean;
+}
+
+export function useSetCollectionPost(): UseMutationResult<undefined, Error, Membership> {
+  return useMutation({
+    mutationFn: ({ isIncluded, ...path }) =>
+      callApi(isIncluded ? 'put' : 'delete', '/collections/{id}/posts/{postId}', { path }),
+    onSuccess: () => invalidateQueries('collections'),
+  });
+}

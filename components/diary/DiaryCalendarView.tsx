@@ -1,0 +1,121 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useOwnPosts } from '@/api/ownPosts';
+import { CachedList } from '@/components/offline/CachedList';
+import { PostRow } from '@/components/post/PostRow';
+import { UploadBadge } from '@/components/post/UploadStatus';
+import { Button } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+import { sizes, spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { useToday } from '@/hooks/useToday';
+import { formatDate } from '@/utils/format';
+
+import { EmptyDiary } from './EmptyDiary';
+import { getMonth, groupPosts } from './groupPosts';
+import { MonthGrid } from './MonthGrid';
+import { MonthSelector } from './MonthSelector';
+
+interface DiaryCalendarViewProps {
+  header: ReactElement;
+  onShowList: () => void;
+}
+
+export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const { data: posts, error, refetch } = useOwnPosts();
+  const [chosenDate, setChosenDate] = useState<string>();
+  const postsByDay = groupPosts(posts ?? [], 'day');
+  const postsByMonth = groupPosts(posts ?? [], 'month');
+  const hasPosts = postsByDay.size > 0;
+
+  // A meal logged in a time zone further east can be dated after the phone's today.
+  const latestVisitDate = posts?.[0]?.visitDate ?? today;
+  const lastDate = latestVisitDate > today ? latestVisitDate : today;
+  const selectedDate = chosenDate ?? lastDate;
+
+  function selectMonth(month: string): void {
+    const isLastMonth = month === getMonth(lastDate);
+    setChosenDate(isLastMonth ? undefined : (postsByMonth.get(month)?.[0]?.visitDate ?? `${month}-01`));
+  }
+
+  const selectedDay = formatDate(selectedDate, 'weekdayLong', language);
+  const calendar = (
+    <View style={styles.gutter}>
+      <View style={[styles.row, styles.monthRow]}>
+        <MonthSelector
+          month={getMonth(selectedDate)}
+          lastMonth={getMonth(lastDate)}
+          postsByMonth={postsByMonth}
+          onChange={selectMonth}
+        />
+        <IconButton icon="list" accessibilityLabel={t('diary.showList')} onPress={onShowList} />
+      </View>
+      <MonthGrid
+        postsByDay={postsByDay}
+        selectedDate={selectedDate}
+        lastDate={lastDate}
+        today={today}
+        onSelect={setChosenDate}
+      />
+      <View style={styles.row}>
+        <Text variant="bodyStrong" role="heading" style={styles.dayTitle}>
+          {selectedDay}
+        </Text>
+        <Button
+          variant="secondary"
+          size="small"
+          icon="add"
+          label={t('diary.logMeal')}
+          accessibilityLabel={t('diary.logMealOn', { date: selectedDay })}
+          onPress={() => router.push({ pathname: '/post/new', params: { visitDate: selectedDate } })}
+        />
+      </View>
+    </View>
+  );
+
+  return (
+    <CachedList
+      query={{ data: posts && (postsByDay.get(selectedDate) ?? []), error, refetch }}
+      getKey={({ id }) => id}
+      renderItem={(post) => (
+        <PostRow post={post} caption={post.dishes.join(', ')} trailing={<UploadBadge post={post} />} />
+      )}
+      emptyState={
+        hasPosts ? (
+          <Text color="secondaryText" style={styles.gutter}>
+            {t('diary.emptyDay')}
+          </Text>
+        ) : (
+          <EmptyDiary />
+        )
+      }
+      ListHeaderComponent={
+        <>
+          {header}
+          {hasPosts && calendar}
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    minHeight: sizes.touchTarget,
+  },
+  // Aligns the icons, not their touch targets, with the gutter.
+  monthRow: { marginHorizontal: -spacing.md, marginTop: -spacing.sm },
+  dayTitle: { flex: 1 },
+});

@@ -1,0 +1,17 @@
+export const profile = {
+  settings: 'Settings',
+  tabs: {
+    diary: 'Diary',
+    map: 'Map',
+    collections: 'Collections',
+  },
+  statistics: {
+    places_one: 'place',
+    places_other: 'places',
+    regions_one: 'region',
+    regions_other: 'regions',
+    countries_one: 'country',
+    countries_other: 'countries',
+  },
+  topTastes: 'Top tastes: {{tastes}}',
+};

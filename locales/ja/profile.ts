@@ -1,0 +1,14 @@
+export const profile = {
+  settings: '設定',
+  tabs: {
+    diary: '日記',
+    map: 'マップ',
+    collections: 'コレクション',
+  },
+  statistics: {
+    places_other: '店舗',
+    regions_other: '地域',
+    countries_other: 'か国',
+  },
+  topTastes: 'よく食べるもの: {{tastes}}',
+};

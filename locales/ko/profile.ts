@@ -1,0 +1,14 @@
+export const profile = {
+  settings: '설정',
+  tabs: {
+    diary: '다이어리',
+    map: '지도',
+    collections: '컬렉션',
+  },
+  statistics: {
+    places_other: '장소',
+    regions_other: '지역',
+    countries_other: '나라',
+  },
+  topTastes: '자주 찾는 맛: {{tastes}}',
+};
