@@ -26,7 +26,7 @@ export function CommentComposer({ target, onSent, children }: CommentComposerPro
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const [text, setText] = useCommentDraft(target.targetId);
+  const { text, setText, removeSentText } = useCommentDraft(target.targetId);
   const createComment = useCreateComment(target);
   const isEmpty = text.trim() === '';
   const validationMessage = isEmpty ? undefined : commentSchema.safeParse(text).error?.issues[0]?.message;
@@ -34,7 +34,7 @@ export function CommentComposer({ target, onSent, children }: CommentComposerPro
   function sendComment(): void {
     createComment.mutateAsync(text).then(
       () => {
-        setText('');
+        removeSentText(text);
         onSent();
       },
       // The error is shown under the field.

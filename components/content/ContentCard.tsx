@@ -5,6 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Content, ContentType } from '@/api/interactions';
 import type { Schemas } from '@/api/types';
+import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
+import { CommentsButton } from '@/components/comment/CommentsButton';
 import { LikeButton } from '@/components/like/LikeButton';
 import { Badge } from '@/components/ui/Badge';
 import { spacing } from '@/constants/theme';
@@ -14,19 +16,19 @@ import { joinMetadata } from '@/utils/text';
 
 import { AuthorRow } from './AuthorRow';
 import { ContentMenuButton } from './ContentMenuButton';
-import { CountButton } from './CountButton';
 
 interface ContentCardProps {
   targetType: ContentType;
   content: Content;
   /** Follows the time under the author's name: a taste match or a crew, for example. */
   note?: string;
+  /** What the bookmark button saves. */
   place?: Schemas['Place'];
   children: ReactNode;
 }
 
 /** The frame of a post, snap or story in a feed: its author above, its actions below. It supplies the gutter. */
-export function ContentCard({ targetType, content, note, children }: ContentCardProps): ReactElement {
+export function ContentCard({ targetType, content, note, place, children }: ContentCardProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
@@ -46,12 +48,11 @@ export function ContentCard({ targetType, content, note, children }: ContentCard
       {children}
       <View style={styles.actions}>
         <LikeButton targetType={targetType} content={content} />
-        <CountButton
-          icon="chatbubble-outline"
+        <CommentsButton
           count={content.commentCount}
-          accessibilityLabel={t('content.commentCount', { count: content.commentCount })}
           onPress={() => router.push(`/${targetType}/${content.id}?section=comments`)}
         />
+        {place && <BookmarkButton place={place} style={styles.bookmark} />}
       </View>
     </View>
   );
@@ -59,6 +60,7 @@ export function ContentCard({ targetType, content, note, children }: ContentCard
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  bookmark: { marginLeft: 'auto' },
   menu: { marginRight: -10 },
   actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10, marginTop: -spacing.xs },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { OwnPost } from '@/api/ownPosts';
+import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { AuthorRow } from '@/components/content/AuthorRow';
 import { ContentScreen } from '@/components/content/ContentScreen';
 import { LinkedPlaces } from '@/components/content/LinkedPlaces';
@@ -43,6 +44,7 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
       content={post}
       title={place?.nameOriginal}
       cover={cover}
+      footerAction={place && <BookmarkButton place={place} />}
       isInteractive={!post.upload || post.upload.status === 'photosFailed'}
     >
       <UploadNotice post={post} />

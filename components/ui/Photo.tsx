@@ -4,7 +4,10 @@ import type { ReactElement } from 'react';
 import { getMediaSource } from '@/api/media';
 import { useTheme } from '@/hooks/useTheme';
 
-interface PhotoProps extends Pick<ImageProps, 'style' | 'contentFit' | 'placeholder'> {
+interface PhotoProps extends Pick<
+  ImageProps,
+  'style' | 'contentFit' | 'blurRadius' | 'onLoad' | 'placeholder'
+> {
   /** A server path such as `/media/<key>`, or the URI of a local file. */
   url: string;
   /** Omit for a decorative photo, or one inside a labelled control. */

@@ -41,4 +41,8 @@ export const content = {
     deleteTitle: 'Delete this comment?',
     deleteMessage: 'It disappears for everyone. This can’t be undone.',
   },
+  publish: 'Publish',
+  saveChanges: 'Save changes',
+  removePlace: 'Remove {{name}}',
+  optional: 'Optional',
 };

@@ -38,4 +38,8 @@ export const content = {
     deleteTitle: 'このコメントを削除しますか？',
     deleteMessage: '全員の画面から削除されます。元に戻せません。',
   },
+  publish: '公開する',
+  saveChanges: '変更を保存',
+  removePlace: '{{name}}を外す',
+  optional: '任意',
 };

@@ -38,4 +38,8 @@ export const content = {
     deleteTitle: '이 댓글을 삭제할까요?',
     deleteMessage: '모두에게서 사라지고 되돌릴 수 없어요.',
   },
+  publish: '올리기',
+  saveChanges: '변경 사항 저장',
+  removePlace: '{{name}} 빼기',
+  optional: '선택',
 };

@@ -1,0 +1,17 @@
+export const snap = {
+  newTitle: 'New snap',
+  editTitle: 'Edit snap',
+  addPhoto: 'Add a photo',
+  photoHint: 'One photo of what you’re eating',
+  changePhoto: 'Change photo',
+  photoRequired: 'Add a photo to publish a snap.',
+  caption: 'Caption',
+  captionPlaceholder: 'Say something about it',
+  addPlace: 'Add a place',
+  publicNotice: 'Snaps are public: anyone on Platepin can see this.',
+  published: 'Snap published',
+  saved: 'Snap updated',
+  label: 'Snap by {{name}}',
+  zoom: 'Zoom in on the photo',
+  kind: 'Snap',
+};

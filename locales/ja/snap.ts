@@ -1,0 +1,17 @@
+export const snap = {
+  newTitle: '新しいスナップ',
+  editTitle: 'スナップを編集',
+  addPhoto: '写真を追加',
+  photoHint: 'いま食べているものを1枚',
+  changePhoto: '写真を変更',
+  photoRequired: 'スナップを公開するには写真を追加してください。',
+  caption: 'キャプション',
+  captionPlaceholder: 'ひとこと添えましょう',
+  addPlace: 'お店を追加',
+  publicNotice: 'スナップは公開され、Platepinの誰でも見ることができます。',
+  published: 'スナップを公開しました',
+  saved: 'スナップを更新しました',
+  label: '{{name}}さんのスナップ',
+  zoom: '写真を拡大',
+  kind: 'スナップ',
+};

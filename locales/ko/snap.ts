@@ -1,0 +1,17 @@
+export const snap = {
+  newTitle: '새 스냅',
+  editTitle: '스냅 수정',
+  addPhoto: '사진 추가',
+  photoHint: '지금 먹고 있는 음식 한 장',
+  changePhoto: '사진 바꾸기',
+  photoRequired: '스냅을 올리려면 사진을 추가해 주세요.',
+  caption: '한마디',
+  captionPlaceholder: '어떤 맛이었나요?',
+  addPlace: '장소 추가',
+  publicNotice: '스냅은 전체 공개예요. Platepin의 누구나 볼 수 있어요.',
+  published: '스냅을 올렸어요',
+  saved: '스냅을 수정했어요',
+  label: '{{name}} 님의 스냅',
+  zoom: '사진 크게 보기',
+  kind: '스냅',
+};
