@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from './client';
 import { type OwnPost, useOwnPosts } from './ownPosts';
@@ -11,14 +17,26 @@ const LIST_KEY = ['collections', 'list'];
 
 const getDetailKey = (id: string): string[] => ['collections', 'detail', id];
 
+const collectionsQuery = queryOptions({
+  queryKey: LIST_KEY,
+  queryFn: async ({ signal }) =>
+    (await callApi('get', '/collections', { query: { limit: PAGE_SIZE }, signal })).items,
+  meta: { isPersisted: true },
+});
+
 /** Every collection of the account, readable offline. */
 export function useCollections(): UseQueryResult<Schemas['Collection'][]> {
-  return useQuery({
-    queryKey: LIST_KEY,
-    queryFn: async ({ signal }) =>
-      (await callApi('get', '/collections', { query: { limit: PAGE_SIZE }, signal })).items,
-    meta: { isPersisted: true },
-  });
+  return useQuery(collectionsQuery);
+}
+
+/** Keeps the stored list current, so that it is readable offline without having been opened. */
+export function useCollectionSync(): void {
+  useQuery({ ...collectionsQuery, notifyOnChangeProps: [] });
+}
+
+/** The cached list, which is fetched only if there is none. */
+export function loadCollections(): Promise<Schemas['Collection'][]> {
+  return queryClient.ensureQueryData(collectionsQuery);
 }
 
 /** Offline, `posts` can lack other members' posts that `postIds` names. */

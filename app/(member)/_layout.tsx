@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useCollectionSync } from '@/api/collections';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 
 // A deep link opens its screen above the tabs, so that Back leads into the app.
@@ -8,5 +9,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function MemberLayout(): ReactElement {
   useLanguageSync();
+  useCollectionSync();
   return <Stack screenOptions={{ headerShown: false }} />;
 }

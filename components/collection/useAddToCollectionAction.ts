@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useCollections, useSetCollectionPost } from '@/api/collections';
+import { loadCollections, useSetCollectionPost } from '@/api/collections';
 import { getErrorMessage } from '@/api/errors';
 import type { Schemas } from '@/api/types';
 import { type MenuAction, showActionMenu } from '@/stores/overlayStore';
@@ -10,7 +10,6 @@ import { showErrorToast, showToast } from '@/utils/toast';
 /** A menu action that lists the member's collections; choosing one adds or removes the post. */
 export function useAddToCollectionAction(postId: string): MenuAction {
   const { t } = useTranslation();
-  const collections = useCollections();
   const setCollectionPost = useSetCollectionPost();
 
   function createToggleAction({ id, title, postIds }: Schemas['Collection']): MenuAction {
@@ -30,9 +29,7 @@ export function useAddToCollectionAction(postId: string): MenuAction {
     };
   }
 
-  async function showCollectionMenu(): Promise<void> {
-    const { data, error } = collections.data ? collections : await collections.refetch();
-    if (!data) return showErrorToast(getErrorMessage(error));
+  function showCollectionMenu(collections: Schemas['Collection'][]): void {
     const newCollectionAction: MenuAction = {
       label: t('collection.new'),
       icon: 'add',
@@ -40,9 +37,14 @@ export function useAddToCollectionAction(postId: string): MenuAction {
     };
     showActionMenu({
       title: t('collection.addTo'),
-      actions: [newCollectionAction, ...data.map(createToggleAction)],
+      actions: [newCollectionAction, ...collections.map(createToggleAction)],
     });
   }
 
-  return { label: t('collection.addTo'), icon: 'albums-outline', onPress: showCollectionMenu };
+  return {
+    label: t('collection.addTo'),
+    icon: 'albums-outline',
+    onPress: () =>
+      loadCollections().then(showCollectionMenu, (error) => showErrorToast(getErrorMessage(error))),
+  };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { type Content, type ContentType, useDeletePublication } from '@/api/interactions';
 import { useDeletePost } from '@/api/ownPosts';
+import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { getSession } from '@/stores/sessionStore';
 import { showToast } from '@/utils/toast';
@@ -16,6 +17,7 @@ export function useContentMenu(
   const { t } = useTranslation();
   const deletePost = useDeletePost();
   const deletePublication = useDeletePublication();
+  const addToCollectionAction = useAddToCollectionAction(content.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -49,5 +51,11 @@ export function useContentMenu(
     { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
   ];
 
-  return () => showActionMenu({ actions: content.author.id === getSession()?.userId ? authorActions : [] });
+  const isUploadedPost = targetType === 'post' && !('upload' in content && content.upload);
+  const postActions = isUploadedPost ? [addToCollectionAction] : [];
+
+  return () =>
+    showActionMenu({
+      actions: [...postActions, ...(content.author.id === getSession()?.userId ? authorActions : [])],
+    });
 }
