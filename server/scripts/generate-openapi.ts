@@ -1,12 +1,20 @@
 import { runCommand } from '../src/cli/command.js';
 import { createOpenApiDocument } from '../src/http/openapi.js';
+import { chatMessageInputSchema } from '../src/modules/chat/schemas.js';
+import { clientFrameSchema, serverFrameSchema } from '../src/modules/realtime/frames.js';
 import { routes } from '../src/routes.js';
 import { writeGeneratedFile } from './generated-file.js';
+
+const socketSchemas = {
+  ClientFrame: clientFrameSchema,
+  ServerFrame: serverFrameSchema,
+  ChatMessageInput: chatMessageInputSchema,
+};
 
 await runCommand(() =>
   writeGeneratedFile(
     'openapi.json',
-    `${JSON.stringify(createOpenApiDocument(routes), null, 2)}\n`,
+    `${JSON.stringify(createOpenApiDocument(routes, socketSchemas), null, 2)}\n`,
     'openapi',
   ),
 );

@@ -5,6 +5,7 @@ import type pg from 'pg';
 import { OperatorError } from './config.js';
 import type { Dependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
+import { startRealtimeServer } from './modules/realtime/server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -18,19 +19,20 @@ interface ServerOptions {
   dependencies: Dependencies;
 }
 
-/** Starts the HTTP server and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
+/** Starts HTTP, WebSocket and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
 export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
   const httpServer = createServer(app).listen(port, host);
   await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on port ${port} (PORT): ${error.code}`);
   });
+  const realtimeServer = await startRealtimeServer(httpServer, pool, dependencies);
   const worker = await startWorker(pool, dependencies);
 
   async function stop(): Promise<void> {
     // Keep-alive connections then close as soon as their current response is sent.
     httpServer.keepAliveTimeout = 1;
     const timeout = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await Promise.all([once(httpServer.close(), 'close'), worker.stop()]);
+    await Promise.all([once(httpServer.close(), 'close'), realtimeServer.stop(), worker.stop()]);
     clearTimeout(timeout);
     await dependencies.database.destroy();
   }

@@ -3,7 +3,7 @@ import { isDatabaseUnavailable } from '../database/connection.js';
 import { Problem } from './problem.js';
 import { getLanguage } from './request.js';
 
-function convertToProblem(error: unknown): Problem {
+export function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
 
   // Express and its body parser mark the client's errors with a 4xx `status`.

@@ -39,7 +39,8 @@ function createOperation(route: Route): ZodOpenApiOperationObject {
   };
 }
 
-export function createOpenApiDocument(routes: Route[]) {
+/** `extraSchemas` are named schemas that no route uses, such as the WebSocket frames. */
+export function createOpenApiDocument(routes: Route[], extraSchemas: Record<string, z.ZodType> = {}) {
   const paths: ZodOpenApiPathsObject = {};
   for (const route of routes) {
     const path = route.path.replace(/:(\w+)/g, '{$1}');
@@ -49,7 +50,7 @@ export function createOpenApiDocument(routes: Route[]) {
     {
       openapi: '3.1.0',
       info: { title: 'Platepin API', version: '1.0.0' },
-      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+      components: { schemas: extraSchemas, securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
       paths,
     },
     {
