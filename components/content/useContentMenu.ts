@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { type Content, type ContentType, useDeletePublication } from '@/api/interactions';
 import { useDeletePost } from '@/api/ownPosts';
 import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
+import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { getSession } from '@/stores/sessionStore';
+import { findQueuedPost } from '@/stores/uploadQueueStore';
 import { showToast } from '@/utils/toast';
 
 /** Returns a function that opens the menu of a post, snap or story. */
@@ -15,6 +17,7 @@ export function useContentMenu(
   onDeleted?: () => void,
 ): () => void {
   const { t } = useTranslation();
+  const collectionAction = useAddToCollectionAction(content.id);
   const deletePost = useDeletePost();
   const deletePublication = useDeletePublication();
   const addToCollectionAction = useAddToCollectionAction(content.id);
@@ -54,8 +57,13 @@ export function useContentMenu(
   const isUploadedPost = targetType === 'post' && !('upload' in content && content.upload);
   const postActions = isUploadedPost ? [addToCollectionAction] : [];
 
-  return () =>
+  function openMenu(): void {
+    const isAuthor = content.author.id === getSession()?.userId;
+    const isCollectable = targetType === 'post' && !findQueuedPost(content.id);
     showActionMenu({
-      actions: [...postActions, ...(content.author.id === getSession()?.userId ? authorActions : [])],
+      actions: [...(isCollectable ? [collectionAction] : []), ...(isAuthor ? authorActions : [])],
     });
+  }
+
+  return openMenu;
 }

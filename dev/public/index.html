@@ -34,6 +34,10 @@
       body :is(input, textarea) {
         outline: none;
       }
+      /* A phone's multiline input grows with its text. */
+      textarea {
+        field-sizing: content;
+      }
       * {
         scrollbar-width: none;
       }

@@ -6,6 +6,9 @@ import { seedDemoCollections } from './collections.js';
 import { seedDemoFollows } from './follows.js';
 import { seedDemoInteractions } from './interactions.js';
 import { seedDemoPosts } from './posts.js';
+import { seedDemoRoutes } from './routes.js';
+import { seedDemoSnaps } from './snaps.js';
+import { seedDemoStories } from './stories.js';
 
 /** One line per feature, in dependency order. */
 const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
@@ -13,6 +16,9 @@ const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> 
   follows: seedDemoFollows,
   posts: seedDemoPosts,
   interactions: seedDemoInteractions,
+  routes: seedDemoRoutes,
+  snaps: seedDemoSnaps,
+  stories: seedDemoStories,
   bookmarks: seedDemoBookmarks,
   collections: seedDemoCollections,
 };

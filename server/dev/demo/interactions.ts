@@ -1,12 +1,9 @@
 import type { Dependencies } from '../../src/dependencies.js';
-import { createComment } from '../../src/modules/interactions/comments.js';
-import { setLike } from '../../src/modules/interactions/likes.js';
-import { DEMO_HANDLES, type DemoHandle, getDemoUserId } from './accounts.js';
 import { DEMO_POSTS } from './posts.js';
-import { rewindClock } from './support.js';
+import { type DemoComments, seedReactions } from './reactions.js';
 
 /** Keyed by the post's author and first place. */
-const COMMENTS: Record<string, Partial<Record<DemoHandle, string>>> = {
+const COMMENTS: Record<string, DemoComments> = {
   'alex myeongdong-kyoja': {
     minseo: '밥도 달라고 하면 줘요! 국물에 말아 드세요.',
     yuki: 'あのキムチ、忘れられません。',
@@ -35,25 +32,16 @@ const COMMENTS: Record<string, Partial<Record<DemoHandle, string>>> = {
 export async function seedDemoInteractions(dependencies: Dependencies): Promise<void> {
   for (const [postIndex, post] of DEMO_POSTS.entries()) {
     if (post.visibility) continue;
-    const target = { type: 'post', id: post.id } as const;
-    const rewindToReaction = (index: number) =>
-      rewindClock(dependencies, { hours: post.hoursAgo - (index + 1) / 5 });
-
-    for (const [index, handle] of DEMO_HANDLES.entries()) {
-      // Spreads the likes unevenly, with more of them on better-rated posts.
-      const isLiked = handle !== post.author && (postIndex * 3 + index * index) % 7 < post.rating - 1;
-      if (isLiked)
-        await setLike(rewindToReaction(index), await getDemoUserId(dependencies, handle), target, true);
-    }
-
-    const comments = Object.entries(COMMENTS[`${post.author} ${post.places[0]}`] ?? {});
-    for (const [index, [handle, body]] of comments.entries()) {
-      await createComment(
-        rewindToReaction(index),
-        await getDemoUserId(dependencies, handle as DemoHandle),
-        target,
-        body,
-      );
-    }
+    await seedReactions(
+      dependencies,
+      { type: 'post', id: post.id },
+      {
+        hoursAgo: post.hoursAgo,
+        comments: COMMENTS[`${post.author} ${post.places[0]}`],
+        // Spreads the likes unevenly, with more of them on better-rated posts.
+        isLikedBy: (handle, index) =>
+          handle !== post.author && (postIndex * 3 + index * index) % 7 < post.rating - 1,
+      },
+    );
   }
 }
