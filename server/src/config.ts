@@ -21,6 +21,24 @@ export const environmentSchema = z.object({
   MEDIA_DIRECTORY: z.string('must be a directory path').transform((path) => resolve(path)),
   TRUST_PROXY: z.coerce.number('must be the number of reverse proxies').int().min(0).default(0),
   SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 capital letters and digits')
+    .optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+    .pipe(
+      z.array(
+        z
+          .string()
+          .regex(
+            /^([0-9A-F]{2}:){31}[0-9A-F]{2}$/,
+            'must be comma-separated SHA-256 fingerprints, such as 14:6D:…',
+          ),
+      ),
+    )
+    .optional(),
   LLM_BASE_URL: httpUrlSchema.optional(),
   LLM_MODEL: z.string().optional(),
   LLM_API_KEY: z.string().optional(),
@@ -31,7 +49,13 @@ type Environment = z.output<typeof environmentSchema>;
 /** The variables that request handlers and jobs read. */
 export type Config = Pick<
   Environment,
-  'PUBLIC_URL' | 'SIGNING_SECRET' | 'MEDIA_DIRECTORY' | 'TRUST_PROXY' | 'SUPPORT_EMAIL'
+  | 'PUBLIC_URL'
+  | 'SIGNING_SECRET'
+  | 'MEDIA_DIRECTORY'
+  | 'TRUST_PROXY'
+  | 'SUPPORT_EMAIL'
+  | 'APPLE_TEAM_ID'
+  | 'ANDROID_CERTIFICATE_FINGERPRINTS'
 >;
 
 /** Validates `variables` against `schema`. An empty variable counts as unset. */

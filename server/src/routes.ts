@@ -1,4 +1,5 @@
 import type { Route } from './http/route.js';
+import { appLinkRoutes } from './modules/app-links/router.js';
 import { authRoutes } from './modules/auth/router.js';
 import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
@@ -19,6 +20,7 @@ import { routeRoutes } from './modules/routes/router.js';
 import { reportRoutes } from './modules/reports/router.js';
 import { searchRoutes } from './modules/search/router.js';
 import { shareLinkRoutes } from './modules/share-links/router.js';
+import { sharePageRoutes } from './modules/share-page/router.js';
 import { snapRoutes } from './modules/snaps/router.js';
 import { storyRoutes } from './modules/stories/router.js';
 import { tagRoutes } from './modules/tags/router.js';
@@ -49,6 +51,8 @@ export const routes: Route[] = [
   ...collectionRoutes,
   ...routeRoutes,
   ...shareLinkRoutes,
+  ...sharePageRoutes,
+  ...appLinkRoutes,
   ...peopleRoutes,
   ...visitRoutes,
   ...feedRoutes,

@@ -14,11 +14,15 @@ describe('access', () => {
       .map(({ method, path }) => `${method} ${path}`);
 
     expect(operations.sort()).toEqual([
+      'get /.well-known/apple-app-site-association',
+      'get /.well-known/assetlinks.json',
       'get /categories',
       'get /health',
+      'get /s/:token',
       'get /shared/:token',
       'get /shared/:token/media/:key',
       'get /shared/:token/media/:key/thumbnail',
+      'get /shared/:token/preview.png',
       'get /tags',
       'post /auth/request',
       'post /auth/verify',

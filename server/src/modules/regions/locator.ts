@@ -11,12 +11,14 @@ import type { Region } from './schemas.js';
 
 type Boundaries = FeatureCollection<MultiPolygon, Region>;
 
-function readBoundaries(): Boundaries {
-  const topology = JSON.parse(
-    readFileSync(getDataFileUrl('regions/boundaries.topojson'), 'utf8'),
-  ) as Topology<{
+export function readBoundaryTopology() {
+  return JSON.parse(readFileSync(getDataFileUrl('regions/boundaries.topojson'), 'utf8')) as Topology<{
     regions: GeometryCollection;
   }>;
+}
+
+function readBoundaries(): Boundaries {
+  const topology = readBoundaryTopology();
   const boundaries = feature(topology, topology.objects.regions) as Boundaries;
   for (const boundary of boundaries.features) boundary.properties = getRegion(String(boundary.id));
   return boundaries;

@@ -10,7 +10,8 @@ export async function openShareLink(database: Database, viewerId: string | null,
   if (!tokenSchema.safeParse(token).success) throw createLinkUnavailableProblem(404);
   const link = await database
     .selectFrom('shareLinks')
-    .select(['token', 'ownerId', 'routeId', 'active'])
+    .innerJoin('users', 'users.id', 'shareLinks.ownerId')
+    .select(['token', 'ownerId', 'routeId', 'active', 'users.language as ownerLanguage'])
     .select([
       selectUserSummary('shareLinks.ownerId').$notNull().as('owner'),
       sql<boolean>`route_id IS NULL OR EXISTS (SELECT FROM routes WHERE id = route_id AND ${isRouteVisible(null)})`.as(

@@ -1,0 +1,55 @@
+import type { LabelMap, Language } from '../../language.js';
+import type { Position } from '../places/geometry.js';
+import { getRegion } from '../regions/catalog.js';
+import type { Point } from './projection.js';
+
+export interface OverviewPlace extends Position {
+  regionId: string;
+  district: LabelMap | null;
+}
+
+export interface Marker extends Point {
+  places: OverviewPlace[];
+}
+
+const CLUSTER_DISTANCE_PX = 42;
+const MAX_LABEL_COUNT = 8;
+const LABEL_CLEARANCE = { x: 64, y: 46 };
+
+/** Joins each marker to the first one within `CLUSTER_DISTANCE_PX`, so the viewport bounds their number. */
+export function clusterMarkers(markers: Marker[]): Marker[] {
+  const clusters: Marker[] = [];
+  for (const { x, y, places } of markers) {
+    const cluster = clusters.find((other) => Math.hypot(other.x - x, other.y - y) < CLUSTER_DISTANCE_PX);
+    if (cluster) cluster.places.push(...places);
+    else clusters.push({ x, y, places: [...places] });
+  }
+  return clusters;
+}
+
+/** The smallest named area that holds all of `places`. */
+function getAreaName(places: OverviewPlace[], language: Language): string | undefined {
+  const areaNames = places.map(({ district, regionId }) => {
+    const region = getRegion(regionId);
+    return [district, region.names, region.countryNames].map((names) => names?.[language]);
+  });
+  return areaNames[0]?.find((name, level) => name && areaNames.every((names) => names[level] === name));
+}
+
+/** Names the largest markers, each name once, where no other marker is in the way below them. */
+export function labelMarkers(markers: Marker[], language: Language): Map<string, Marker> {
+  const markersByLabel = new Map<string, Marker>();
+  for (const marker of markers.toSorted((a, b) => b.places.length - a.places.length)) {
+    const isNear = (other: Marker) =>
+      other !== marker &&
+      Math.abs(other.x - marker.x) < LABEL_CLEARANCE.x &&
+      Math.abs(other.y - marker.y) < LABEL_CLEARANCE.y;
+    const isCovered =
+      markers.some((other) => other.y > marker.y && isNear(other)) ||
+      [...markersByLabel.values()].some(isNear);
+    const name = getAreaName(marker.places, language);
+    if (name && !isCovered && !markersByLabel.has(name)) markersByLabel.set(name, marker);
+    if (markersByLabel.size === MAX_LABEL_COUNT) break;
+  }
+  return markersByLabel;
+}
