@@ -1,0 +1,23 @@
+import { randomUUID } from 'node:crypto';
+
+import { createLocalPlace } from '@/utils/postDraft';
+
+import { positions } from './accounts';
+
+export function createDraft(fields = {}) {
+  return {
+    places: [createLocalPlace(randomUUID(), 'Night stall', positions.berlin)],
+    dishes: [],
+    rating: 4,
+    body: '',
+    photos: [],
+    tagIds: [],
+    visitDate: '2024-03-09',
+    visibility: 'private',
+    ...fields,
+  };
+}
+
+export async function listServerPosts(account) {
+  return (await account.http.get('/me/posts')).data.items;
+}
