@@ -41,8 +41,13 @@ export function createTemporaryDatabaseUrl(databaseUrl: string): string {
 }
 
 export async function dropDatabase(databaseUrl: string): Promise<void> {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  await withMaintenanceClient(databaseUrl, (client) =>
-    client.query(`DROP DATABASE IF EXISTS ${identifier} WITH (FORCE)`),
-  );
+  const name = getDatabaseName(databaseUrl);
+  await withMaintenanceClient(databaseUrl, async (client) => {
+    // WITH (FORCE) fails for a role that may not terminate an autovacuum worker; a plain DROP stops those itself.
+    await client.query(
+      'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+      [name],
+    );
+    await client.query(`DROP DATABASE IF EXISTS ${pg.escapeIdentifier(name)}`);
+  });
 }

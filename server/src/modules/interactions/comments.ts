@@ -124,3 +124,26 @@ export function deleteComment(database: Database, viewerId: string, commentId: s
       await adjustCounter(transaction, target, 'commentCount', -1);
   });
 }
+
+/** Hides a comment from everyone but its author, or restores it. */
+export async function setCommentHidden(
+  transaction: Database,
+  commentId: string,
+  hidden: boolean,
+): Promise<void> {
+  const target = await transaction
+    .selectFrom('comments')
+    .select(['targetType as type', 'targetId as id'])
+    .$narrowType<{ type: TargetType }>()
+    .where('comments.id', '=', commentId)
+    .executeTakeFirst();
+  if (!target) return;
+  await lockTarget(transaction, target);
+  const { numUpdatedRows } = await transaction
+    .updateTable('comments')
+    .set({ hidden })
+    .where('id', '=', commentId)
+    .where('hidden', '<>', hidden)
+    .executeTakeFirstOrThrow();
+  await adjustCounter(transaction, target, 'commentCount', Number(numUpdatedRows) * (hidden ? -1 : 1));
+}

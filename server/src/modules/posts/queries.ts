@@ -37,14 +37,15 @@ export async function getPost(database: Database, viewerId: string, postId: stri
   return post;
 }
 
-/** The viewer's own posts, latest visit first. */
-export async function listOwnPosts(
+/** Those of the author's posts that the viewer may see, latest visit first. */
+export async function listAuthorPosts(
   database: Database,
   viewerId: string,
+  authorId: string,
   { cursor, limit }: DiaryQuery,
 ): Promise<Page<Post>> {
   let query = selectVisiblePosts(database, viewerId)
-    .where('authorId', '=', viewerId)
+    .where('authorId', '=', authorId)
     .orderBy('visitDate', 'desc')
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')

@@ -2,7 +2,7 @@ import { chronologicalPageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { createInteractionRoutes } from '../interactions/router.js';
-import { getPost, listOwnPosts, listPlacePosts, listPostChanges } from './queries.js';
+import { getPost, listAuthorPosts, listPlacePosts, listPostChanges } from './queries.js';
 import {
   diaryQuerySchema,
   postChangesQuerySchema,
@@ -64,7 +64,7 @@ export const postRoutes = [
     access: 'member',
     query: diaryQuerySchema,
     response: postPageSchema,
-    handler: ({ viewer, query }, { database }) => listOwnPosts(database, viewer.id, query),
+    handler: ({ viewer, query }, { database }) => listAuthorPosts(database, viewer.id, viewer.id, query),
   }),
   defineRoute({
     operationId: 'listMyPostChanges',

@@ -25,6 +25,7 @@ export function mapUser(row: UserRow): User {
     homeRegion: row.homeRegionId ? getRegion(row.homeRegionId) : null,
     lastLat: row.lastLat,
     lastLng: row.lastLng,
+    requiresFollowerApproval: row.requiresFollowerApproval,
     role: row.role,
     isOnboarded: row.isOnboarded,
     createdAt: row.createdAt.toISOString(),

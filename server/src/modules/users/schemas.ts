@@ -28,6 +28,7 @@ export const userSchema = z
     homeRegion: regionSchema.nullable(),
     lastLat: z.number().nullable(),
     lastLng: z.number().nullable(),
+    requiresFollowerApproval: z.boolean(),
     role: z.enum(['member', 'curator']),
     isOnboarded: z.boolean().meta({
       description: 'True once displayName, tasteTags and homeRegionId are set and the terms accepted.',
@@ -52,6 +53,7 @@ export const userUpdateSchema = z
     language: languageSchema,
     tasteTags: createSetSchema(referenceIdSchema, { min: 3, max: 10 }),
     homeRegionId: referenceIdSchema,
+    requiresFollowerApproval: z.boolean(),
     termsAccepted: z.literal(true),
     lastLat: latitudeSchema.nullable(),
     lastLng: longitudeSchema.nullable(),

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../dependencies.js';
 import { assertRegionExists, assertTagsExist } from '../../http/references.js';
+import { createSearchName } from '../../text/name-search.js';
 import { setAttachments } from '../media/attachments.js';
 import { mapUser } from './mapper.js';
 import { snapPosition } from './position.js';
@@ -25,6 +26,7 @@ export function updateUser(
       .updateTable('users')
       .set((eb) => ({
         ...columns,
+        searchName: update.displayName && createSearchName(update.displayName),
         bio: bio === '' ? null : bio,
         lastLat: position.lat,
         lastLng: position.lng,

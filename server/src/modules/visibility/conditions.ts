@@ -104,3 +104,8 @@ export function isChatMessageVisible(viewerId: ViewerId): Condition {
     AND ${isContentVisible(viewerId, { author: 'chatMessages.authorId', hidden: 'chatMessages.hidden' })}
   )`;
 }
+
+/** For a query on `users`. An account has no profile until it is onboarded. */
+export function isUserVisible(viewerId: string): Condition {
+  return sql`(users.is_onboarded AND ${isUnblocked(viewerId, 'users.id')})`;
+}

@@ -1,0 +1,60 @@
+-- Up Migration
+
+-- Every substring of one or two characters. A GIN index on it finds substrings in any script and locale.
+CREATE FUNCTION list_short_substrings(value text) RETURNS text[]
+LANGUAGE sql IMMUTABLE PARALLEL SAFE
+RETURN ARRAY(
+  SELECT DISTINCT substr(value, start, width)
+  FROM generate_series(1, length(value)) AS start, generate_series(1, 2) AS width
+);
+
+ALTER TABLE users
+  ADD COLUMN requires_follower_approval boolean NOT NULL DEFAULT false,
+  -- display_name, normalised by text/name-search.ts.
+  ADD COLUMN search_name text NOT NULL DEFAULT '';
+
+CREATE INDEX users_search_name_index ON users USING gin (list_short_substrings(search_name));
+CREATE INDEX follows_follower_index ON follows (follower_id, state, created_at, followee_id);
+
+-- A copy of post_places by author and position, kept by the two triggers below. It answers
+-- "where did these people eat near here" without reading their posts elsewhere.
+CREATE TABLE visits (
+  post_id uuid NOT NULL,
+  place_id uuid NOT NULL,
+  author_id uuid NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  PRIMARY KEY (post_id, place_id),
+  FOREIGN KEY (post_id, place_id) REFERENCES post_places ON UPDATE CASCADE ON DELETE CASCADE
+);
+
+CREATE INDEX visits_place_index ON visits (author_id, place_id) INCLUDE (post_id);
+CREATE INDEX visits_position_index ON visits (author_id, lat, lng) INCLUDE (place_id, post_id);
+
+CREATE FUNCTION insert_visit() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO visits
+  SELECT posts.id, places.id, posts.author_id, places.lat, places.lng
+  FROM posts, places WHERE posts.id = NEW.post_id AND places.id = NEW.place_id;
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER insert_visit AFTER INSERT ON post_places FOR EACH ROW EXECUTE FUNCTION insert_visit();
+
+CREATE FUNCTION move_visits() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  UPDATE visits SET lat = NEW.lat, lng = NEW.lng
+  WHERE (post_id, place_id) IN (SELECT post_id, place_id FROM post_places WHERE place_id = NEW.id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER move_visits AFTER UPDATE OF lat, lng ON places
+  FOR EACH ROW WHEN ((OLD.lat, OLD.lng) <> (NEW.lat, NEW.lng)) EXECUTE FUNCTION move_visits();
+
+-- Down Migration
+
+DROP FUNCTION insert_visit, move_visits CASCADE;
+DROP TABLE visits;
+DROP INDEX follows_follower_index;
+ALTER TABLE users DROP COLUMN requires_follower_approval, DROP COLUMN search_name;
+DROP FUNCTION list_short_substrings;
