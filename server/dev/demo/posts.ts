@@ -43,11 +43,10 @@ async function seedPost(
 }
 
 export async function seedDemoPosts(dependencies: Dependencies): Promise<void> {
-  await Promise.all(
-    DEMO_POSTS.map((post, index) =>
-      seedPost(rewindClock(dependencies, { hours: post.hoursAgo }), post, index),
-    ),
-  );
+  // One at a time: queued image work fills libuv's thread pool, which a new database connection also needs.
+  for (const [index, post] of DEMO_POSTS.entries()) {
+    await seedPost(rewindClock(dependencies, { hours: post.hoursAgo }), post, index);
+  }
   // Each post computed its places' saveCount7d as of its own date.
   await decaySaveCountsJob.run(null, dependencies);
 }
