@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCollectionSync } from '@/api/collections';
+import { ReportHost } from '@/components/moderation/ReportHost';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 
 // A deep link opens its screen above the tabs, so that Back leads into the app.
@@ -10,5 +11,10 @@ export const unstable_settings = { anchor: '(tabs)' };
 export default function MemberLayout(): ReactElement {
   useLanguageSync();
   useCollectionSync();
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <>
+      <Stack screenOptions={{ headerShown: false }} />
+      <ReportHost />
+    </>
+  );
 }

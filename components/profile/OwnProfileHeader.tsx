@@ -1,11 +1,15 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api/account';
+import { useOwnProfile } from '@/api/people';
 import { useTags } from '@/api/reference';
 import { summarizeVisits } from '@/components/own-map/statistics';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
+import { useFollowStatistics } from '@/components/people/useFollowStatistics';
+import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
@@ -17,6 +21,7 @@ export function OwnProfileHeader(): ReactElement {
   const { t } = useTranslation();
   const { data: me, error, refetch } = useMe();
   const { data: tags } = useTags();
+  const followStatistics = useFollowStatistics(useOwnProfile().data);
   const { data: entries } = useOwnPlaces();
   const { placeCount, regionCount, countryCount, topTasteIds } = summarizeVisits(entries ?? [], tags ?? []);
 
@@ -35,9 +40,34 @@ export function OwnProfileHeader(): ReactElement {
     { count: regionCount, label: t('profile.statistics.regions', { count: regionCount }) },
     { count: countryCount, label: t('profile.statistics.countries', { count: countryCount }) },
   ];
-  return <ProfileHeader user={me} statistics={entries ? visitStatistics : []} tasteIds={topTasteIds} />;
+  return (
+    <ProfileHeader
+      user={me}
+      statistics={[...(entries ? visitStatistics : []), ...followStatistics]}
+      tasteIds={topTasteIds}
+    >
+      <View style={styles.actions}>
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('people.edit.title')}
+          onPress={() => router.push('/settings/profile')}
+          style={styles.action}
+        />
+        <Button
+          size="small"
+          variant="secondary"
+          label={t('people.edit.view')}
+          onPress={() => router.push(`/user/${me.id}?tab=snaps`)}
+          style={styles.action}
+        />
+      </View>
+    </ProfileHeader>
+  );
 }
 
 const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
   error: { paddingHorizontal: spacing.gutter },
 });

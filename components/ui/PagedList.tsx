@@ -32,6 +32,8 @@ export interface PagedListProps<Item> extends Pick<
   renderItem: (item: Item) => ReactElement;
   emptyState: ReactElement;
   skeleton?: ReactElement;
+  /** Called on pull to refresh, for a header with a query of its own. */
+  onRefresh?: () => unknown;
 }
 
 /** A recycled list with loading, empty, error, pull-to-refresh and next-page states. Rows supply the gutter. */
@@ -41,6 +43,7 @@ export function PagedList<Item>({
   renderItem,
   emptyState,
   skeleton,
+  onRefresh,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function PagedList<Item>({
 
   async function refreshItems(): Promise<void> {
     setIsRefreshing(true);
-    await query.refetch();
+    await Promise.all([query.refetch(), onRefresh?.()]);
     setIsRefreshing(false);
   }
 

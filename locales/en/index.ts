@@ -19,6 +19,9 @@ import { collection } from './collection';
 import { homeMap } from './homeMap';
 import { snap } from './snap';
 import { story } from './story';
+import { moderation } from './moderation';
+import { people } from './people';
+import { feed } from './feed';
 
 export const en = {
   common,
@@ -42,4 +45,7 @@ export const en = {
   homeMap,
   snap,
   story,
+  moderation,
+  people,
+  feed,
 };

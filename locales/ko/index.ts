@@ -21,6 +21,9 @@ import { collection } from './collection';
 import { homeMap } from './homeMap';
 import { snap } from './snap';
 import { story } from './story';
+import { moderation } from './moderation';
+import { people } from './people';
+import { feed } from './feed';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -44,4 +47,7 @@ export const ko: Translation<typeof en> = {
   homeMap,
   snap,
   story,
+  moderation,
+  people,
+  feed,
 };

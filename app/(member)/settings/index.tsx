@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
+import { PrivacyRows } from '@/components/settings/PrivacyRows';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Header } from '@/components/ui/Header';
@@ -14,6 +15,9 @@ export default function SettingsScreen(): ReactElement {
       <Header title={t('settings.title')} />
       <ScreenBody>
         <PreferencesSection />
+        <SettingsSection title={t('people.privacy.title')}>
+          <PrivacyRows />
+        </SettingsSection>
         <SettingsSection title={t('settings.account')}>
           <SignOutRow />
         </SettingsSection>

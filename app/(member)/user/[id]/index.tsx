@@ -1,0 +1,16 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { useProfile } from '@/api/people';
+import { MemberProfile } from '@/components/people/MemberProfile';
+import { QueryScreen } from '@/components/ui/QueryScreen';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+
+export default function MemberScreen(): ReactElement {
+  const { id, tab } = useLocalSearchParams<{ id: string; tab?: string }>();
+  return (
+    <QueryScreen query={useProfile(id)} skeleton={<RowsSkeleton />}>
+      {(profile) => <MemberProfile profile={profile} initialTab={tab} />}
+    </QueryScreen>
+  );
+}

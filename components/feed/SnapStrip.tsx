@@ -1,0 +1,49 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { useFollowingSnaps } from '@/api/feed';
+import { SnapTile } from '@/components/snap/SnapTile';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+/** The newest snaps of the Following feed, after a tile that starts a new one. */
+export function SnapStrip(): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { data: snaps } = useFollowingSnaps();
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+      <Touchable
+        aria-label={t('feed.newSnap')}
+        onPress={() => router.push('/snap/new')}
+        style={styles.newTile}
+      >
+        <Icon name="camera-outline" size={24} color="secondaryText" />
+        <Text variant="label" color="secondaryText">
+          {t('feed.create.snap')}
+        </Text>
+      </Touchable>
+      {snaps?.map((snap) => (
+        <SnapTile key={snap.id} snap={snap} />
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  strip: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  newTile: {
+    width: 76,
+    aspectRatio: 3 / 4,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
+}));

@@ -1,0 +1,88 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactElement, useEffect } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { limits } from '@/api/limits';
+import { useCreateReport } from '@/api/moderation';
+import { Button } from '@/components/ui/Button';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Field } from '@/components/ui/Field';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { i18n } from '@/locales';
+import { type ModerationTarget, useReportStore } from '@/stores/reportStore';
+import { showToast } from '@/utils/toast';
+import { createTextSchema } from '@/utils/validation';
+
+const reasons = ['spam', 'harassment', 'inappropriate', 'misleading', 'privacy', 'other'] as const;
+
+const reportFormSchema = z.object({
+  reason: z.enum(reasons, { error: () => i18n.t('moderation.report.reasonRequired') }),
+  body: createTextSchema(limits.ReportInput.body),
+});
+
+function closeReportSheet(): void {
+  useReportStore.setState({ target: null });
+}
+
+function ReportSheet({ targetType, targetId }: ModerationTarget): ReactElement {
+  const { t } = useTranslation();
+  const createReport = useCreateReport();
+  const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { body: '' } });
+  const submitReport = form.handleSubmit((values) =>
+    createReport.mutate(
+      { targetType, targetId, ...values },
+      {
+        onSuccess: () => {
+          showToast(t('moderation.report.done'));
+          closeReportSheet();
+        },
+      },
+    ),
+  );
+
+  return (
+    <Sheet title={t('moderation.report.label')} onClose={closeReportSheet}>
+      <Text color="secondaryText">{t('moderation.report.message')}</Text>
+      <Controller
+        control={form.control}
+        name="reason"
+        render={({ field, fieldState }) => (
+          <Field label={t('moderation.report.reason')} error={fieldState.error?.message}>
+            <ChipGroup>
+              {reasons.map((reason) => (
+                <Chip
+                  key={reason}
+                  label={t(`moderation.reasons.${reason}`)}
+                  isSelected={field.value === reason}
+                  onPress={() => field.onChange(reason)}
+                />
+              ))}
+            </ChipGroup>
+          </Field>
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="body"
+        label={t('moderation.report.details')}
+        characterLimit={limits.ReportInput.body.maxLength}
+        multiline
+      />
+      <ErrorBanner error={createReport.error} />
+      <Button label={t('moderation.report.submit')} isBusy={createReport.isPending} onPress={submitReport} />
+    </Sheet>
+  );
+}
+
+/** Shows the report sheet that `useModerationActions` opens. */
+export function ReportHost(): ReactElement | null {
+  const target = useReportStore((state) => state.target);
+  // A sign-out unmounts the host.
+  useEffect(() => closeReportSheet, []);
+  return target && <ReportSheet {...target} />;
+}

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Avatar } from '@/components/ui/Avatar';
+import { Button } from '@/components/ui/Button';
+import { ChipGroup } from '@/components/ui/Chip';
+import { spacing } from '@/constants/theme';
+import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+
+interface AvatarFieldProps {
+  user: Schemas['UserSummary'];
+  /** Receives the URI of a picked photo, or null to remove the avatar. */
+  onChange: (uri: string | null) => void;
+}
+
+export function AvatarField({ user, onChange }: AvatarFieldProps): ReactElement {
+  const { t } = useTranslation();
+  const { openPicker, isProcessing } = usePhotoPicker();
+  return (
+    <View style={{ alignItems: 'center', gap: spacing.md }}>
+      <Avatar user={user} size={96} />
+      <ChipGroup>
+        <Button
+          size="small"
+          variant="secondary"
+          icon="camera-outline"
+          label={t('people.edit.changePhoto')}
+          isBusy={isProcessing}
+          onPress={() => openPicker(1, ([uri]) => onChange(uri ?? null))}
+        />
+        {user.avatarUrl !== null && (
+          <Button
+            size="small"
+            variant="secondary"
+            label={t('people.edit.removePhoto')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </ChipGroup>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+
+import type { Schemas } from '@/api/types';
+import { useTagLabels } from '@/hooks/useLabels';
+
+import { FollowButton } from './FollowButton';
+import { PersonRow } from './PersonRow';
+import { useTasteMatchLabel } from './useTasteMatchLabel';
+
+interface FollowableRowProps {
+  person: Schemas['Person'];
+  /** Replaces the Follow button. */
+  children?: ReactNode;
+}
+
+/** A member with their taste match, or their tastes when there is no overlap. */
+export function FollowableRow({ person, children }: FollowableRowProps): ReactElement {
+  const getTasteMatchLabel = useTasteMatchLabel();
+  const getTagLabels = useTagLabels();
+  const caption =
+    getTasteMatchLabel(person.id, person.tasteMatch) ?? getTagLabels(person.tasteTags.slice(0, 3)).join(', ');
+  return (
+    <PersonRow user={person} caption={caption}>
+      {children ?? <FollowButton person={person} />}
+    </PersonRow>
+  );
+}
