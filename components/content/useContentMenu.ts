@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { type Content, type ContentType, useDeletePublication } from '@/api/interactions';
 import { useDeletePost } from '@/api/ownPosts';
 import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
-import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { getSession } from '@/stores/sessionStore';
 import { findQueuedPost } from '@/stores/uploadQueueStore';
@@ -20,7 +19,6 @@ export function useContentMenu(
   const collectionAction = useAddToCollectionAction(content.id);
   const deletePost = useDeletePost();
   const deletePublication = useDeletePublication();
-  const addToCollectionAction = useAddToCollectionAction(content.id);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -53,9 +51,6 @@ export function useContentMenu(
     },
     { label: t('common.delete'), icon: 'trash-outline', isDestructive: true, onPress: confirmDeletion },
   ];
-
-  const isUploadedPost = targetType === 'post' && !('upload' in content && content.upload);
-  const postActions = isUploadedPost ? [addToCollectionAction] : [];
 
   function openMenu(): void {
     const isAuthor = content.author.id === getSession()?.userId;
