@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ContentTarget, useDeleteComment } from '@/api/interactions';
 import type { Schemas } from '@/api/types';
+import { useModerationActions } from '@/components/moderation/useModerationActions';
 import { ArtworkTile } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { IconButton } from '@/components/ui/IconButton';
@@ -27,6 +28,7 @@ export function CommentRow({ target, comment }: CommentRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const deleteComment = useDeleteComment(target);
+  const getModerationActions = useModerationActions();
   const { author } = comment;
   const name = author?.displayName ?? t('content.comment.deletedAuthor');
 
@@ -46,7 +48,10 @@ export function CommentRow({ target, comment }: CommentRowProps): ReactElement {
     isDestructive: true,
     onPress: confirmDeletion,
   };
-  const actions = [...(comment.canDelete ? [deleteAction] : [])];
+  const actions = [
+    ...(comment.canDelete ? [deleteAction] : []),
+    ...getModerationActions({ targetType: 'comment', targetId: comment.id, author }),
+  ];
 
   return (
     <View style={styles.row}>

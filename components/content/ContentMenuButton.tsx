@@ -12,17 +12,17 @@ interface ContentMenuButtonProps extends Pick<
 > {
   targetType: ContentType;
   content: Content;
-  onDeleted?: () => void;
+  onRemoved?: () => void;
 }
 
 export function ContentMenuButton({
   targetType,
   content,
-  onDeleted,
+  onRemoved,
   ...buttonProps
 }: ContentMenuButtonProps): ReactElement {
   const { t } = useTranslation();
-  const openMenu = useContentMenu(targetType, content, onDeleted);
+  const openMenu = useContentMenu(targetType, content, onRemoved);
   return (
     <IconButton
       {...buttonProps}

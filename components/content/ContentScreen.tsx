@@ -59,7 +59,7 @@ export function ContentScreen({
   const target = { targetType, targetId: content.id };
   const headerHeight = insets.top + sizes.button;
   const coverHeight = Math.min(width * 0.8 + insets.top, MAX_COVER_HEIGHT);
-  const menuProps = { targetType, content, onDeleted: navigateBack };
+  const menuProps = { targetType, content, onRemoved: navigateBack };
 
   function scrollToAnchor(): void {
     if (scrollAnchor.current === 'end') scrollRef.current?.scrollToEnd();

@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { type Content, type ContentType, useDeletePublication } from '@/api/interactions';
 import { useDeletePost } from '@/api/ownPosts';
 import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
+import { useModerationActions } from '@/components/moderation/useModerationActions';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { getSession } from '@/stores/sessionStore';
 import { findQueuedPost } from '@/stores/uploadQueueStore';
 import { showToast } from '@/utils/toast';
 
-/** Returns a function that opens the menu of a post, snap or story. */
+/** Returns a function that opens the menu of a post, snap or story. `onRemoved` follows a deletion or a block. */
 export function useContentMenu(
   targetType: ContentType,
   content: Content,
-  onDeleted?: () => void,
+  onRemoved?: () => void,
 ): () => void {
   const { t } = useTranslation();
   const collectionAction = useAddToCollectionAction(content.id);
+  const getModerationActions = useModerationActions();
   const deletePost = useDeletePost();
   const deletePublication = useDeletePublication();
 
@@ -36,7 +38,7 @@ export function useContentMenu(
     deletion.then(
       () => {
         showToast(t(`content.delete.${targetType}.done`));
-        onDeleted?.();
+        onRemoved?.();
       },
       // The query client shows the error.
       () => undefined,
@@ -56,7 +58,12 @@ export function useContentMenu(
     const isAuthor = content.author.id === getSession()?.userId;
     const isCollectable = targetType === 'post' && !findQueuedPost(content.id);
     showActionMenu({
-      actions: [...(isCollectable ? [collectionAction] : []), ...(isAuthor ? authorActions : [])],
+      actions: [
+        ...(isCollectable ? [collectionAction] : []),
+        ...(isAuthor
+          ? authorActions
+          : getModerationActions({ targetType, targetId: content.id, author: content.author }, onRemoved)),
+      ],
     });
   }
 

@@ -50,7 +50,7 @@ export function SnapViewer({ snap }: { snap: Schemas['Snap'] }): ReactElement {
       <View style={styles.header}>
         <AuthorRow author={snap.author} caption={formatTimeAgo(snap.createdAt, language)} isOnMedia>
           <View style={styles.row}>
-            <ContentMenuButton targetType="snap" content={snap} color="onMedia" onDeleted={navigateBack} />
+            <ContentMenuButton targetType="snap" content={snap} color="onMedia" onRemoved={navigateBack} />
             <IconButton
               icon="close"
               size={28}

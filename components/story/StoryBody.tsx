@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
-import Markdown, { type RenderFunction, type RenderRules } from 'react-native-markdown-display';
+import Markdown, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
 import { useAdapters } from '@/adapters';
 import type { Schemas } from '@/api/types';
@@ -21,6 +21,10 @@ interface StoryBodyProps {
   /** Absent in the editor's preview. */
   photos?: readonly Schemas['Photo'][];
   onPhotoPress?: (index: number) => void;
+}
+
+function getPlainText(node: ASTNode): string {
+  return node.content + node.children.map(getPlainText).join('');
 }
 
 export function StoryBody({ body, photos = [], onPhotoPress }: StoryBodyProps): ReactElement {
@@ -49,8 +53,7 @@ export function StoryBody({ body, photos = [], onPhotoPress }: StoryBodyProps): 
     ),
     link(node, children) {
       const url = String(node.attributes.href);
-      if (!isWebUrl(url))
-        return <NativeText key={node.key}>{node.children.map(({ content }) => content)}</NativeText>;
+      if (!isWebUrl(url)) return <NativeText key={node.key}>{getPlainText(node)}</NativeText>;
       return (
         <NativeText
           key={node.key}
