@@ -9,6 +9,7 @@ import { feedRoutes } from './modules/feed/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { mediaRoutes } from './modules/media/router.js';
+import { meetupRoutes } from './modules/meetups/router.js';
 import { notificationRoutes } from './modules/notifications/router.js';
 import { peopleRoutes } from './modules/people/router.js';
 import { placeSampleRoutes } from './modules/place-sample/router.js';
@@ -24,6 +25,7 @@ import { sharePageRoutes } from './modules/share-page/router.js';
 import { snapRoutes } from './modules/snaps/router.js';
 import { storyRoutes } from './modules/stories/router.js';
 import { tagRoutes } from './modules/tags/router.js';
+import { timeZoneRoutes } from './modules/time-zones/router.js';
 import { userRoutes } from './modules/users/router.js';
 import { visitRoutes } from './modules/visits/router.js';
 
@@ -57,4 +59,6 @@ export const routes: Route[] = [
   ...visitRoutes,
   ...feedRoutes,
   ...reportRoutes,
+  ...meetupRoutes,
+  ...timeZoneRoutes,
 ];

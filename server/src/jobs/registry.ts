@@ -1,5 +1,6 @@
 import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
 import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
+import { sendPostPromptsJob } from '../modules/meetups/notifications.js';
 import {
   deleteExpiredNotificationsJob,
   emailNotificationJob,
@@ -20,5 +21,6 @@ export const jobs: Job[] = [
   pushNotificationsJob,
   emailNotificationJob,
   decaySaveCountsJob,
+  sendPostPromptsJob,
   translatePlaceNamesJob,
 ];

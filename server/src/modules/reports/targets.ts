@@ -7,6 +7,7 @@ import { setPostHidden } from '../posts/service.js';
 import {
   isChatMessageVisible,
   isCommentVisible,
+  isMeetupVisible,
   isPostVisible,
   isRouteVisible,
   isSnapVisible,

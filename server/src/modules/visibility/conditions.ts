@@ -109,3 +109,23 @@ export function isChatMessageVisible(viewerId: ViewerId): Condition {
 export function isUserVisible(viewerId: string): Condition {
   return sql`(users.is_onboarded AND ${isUnblocked(viewerId, 'users.id')})`;
 }
+
+/** For a query on `meetups`: whether a stranger may see it. Its place may have closed or become private. */
+export function isMeetupListed(viewerId: ViewerId): Condition {
+  return sql`(
+    NOT meetups.hidden
+    AND ${isUnblocked(viewerId, 'meetups.hostId')}
+    AND NOT EXISTS (SELECT FROM places WHERE places.id = meetups.place_id AND NOT places.is_discoverable)
+  )`;
+}
+
+/** For a query on `meetups`. Attendees always see it, because they hold a seat and must be able to leave. */
+export function isMeetupVisible(viewerId: ViewerId): Condition {
+  return sql`(
+    EXISTS (
+      SELECT FROM meetup_members AS viewers
+      WHERE viewers.meetup_id = meetups.id AND viewers.user_id = ${viewerId} AND viewers.state = 'accepted'
+    )
+    OR ${isMeetupListed(viewerId)}
+  )`;
+}
