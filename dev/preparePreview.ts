@@ -6,6 +6,8 @@ import type { Language } from '@/constants/languages';
 export interface PreviewOptions {
   /** Signed out when omitted. An unknown address gets an account that is not onboarded. */
   email?: string;
+  /** Completes onboarding for `email` with these fields. */
+  profile?: Schemas['UserUpdate'];
   language?: Language;
   /** Values that the stand-ins read from localStorage, such as `position` and `locationPermission`. */
   storage?: Record<string, string>;
@@ -18,7 +20,7 @@ export interface PreviewApi {
 
 /** Configures a Playwright page for the preview and the server at `TEST_API_URL`. Call it before `page.goto`. */
 export async function preparePreview(page: Page, options: PreviewOptions = {}): Promise<PreviewApi> {
-  const { email, language = 'en', storage } = options;
+  const { email, profile, language = 'en', storage } = options;
   const apiUrl = process.env.TEST_API_URL ?? '';
   const headers: Record<string, string> = { 'Accept-Language': language };
   async function request<Body>(method: string, path: string, data?: object): Promise<Body> {
@@ -42,7 +44,8 @@ export async function preparePreview(page: Page, options: PreviewOptions = {}): 
       email,
     });
     headers.Authorization = `Bearer ${token}`;
-    entries.session = JSON.stringify({ token, userId: user.id, isOnboarded: user.isOnboarded });
+    const { isOnboarded } = profile ? await request<Schemas['User']>('PATCH', '/me', profile) : user;
+    entries.session = JSON.stringify({ token, userId: user.id, isOnboarded });
   }
   // Only on the first load, so that a reload keeps what the app stored.
   await page.addInitScript((values) => {

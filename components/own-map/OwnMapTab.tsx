@@ -63,7 +63,7 @@ export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
           {header}
           {hasPlaces && (
             <OwnMapFilterBar filter={filter} onChange={setFilter}>
-              {filter.status === 'wantToGo' && <PickForMeChip filter={filter} />}
+              <PickForMeChip filter={filter} />
             </OwnMapFilterBar>
           )}
           {entries.length > 0 && (

@@ -29,7 +29,7 @@ export function OwnPlaceDetails({ entry: { visits, bookmark } }: { entry: OwnPla
   const [latestVisit] = visits;
   if (!latestVisit) {
     return (
-      <Text variant="caption" color="accent" numberOfLines={2}>
+      <Text variant="caption" color={bookmark?.note ? 'text' : 'accent'} numberOfLines={2}>
         {bookmark?.note || t('ownMap.status.wantToGo')}
       </Text>
     );
