@@ -24,7 +24,7 @@ function createProject(platform) {
       '^@/(.*)$': '<rootDir>/$1',
     },
     transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGES.join('|')})`],
-    setupFiles: ['<rootDir>/test/support/nativeModuleMocks.ts'],
+    setupFiles: ['<rootDir>/test/support/nativeModuleMocks.ts', '<rootDir>/test/support/webSocket.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/support/testLifecycle.ts'],
   };
 }

@@ -7,3 +7,14 @@ export function showToast(message: string): void {
 export function showErrorToast(message: string): void {
   Toast.show({ type: 'error', text1: message, visibilityTime: 6000 });
 }
+
+export function showNotificationToast(title: string, body: string, onOpen: () => void): void {
+  Toast.show({
+    type: 'notification',
+    text1: body ? `${title}\n${body}` : title,
+    onPress: () => {
+      Toast.hide();
+      onOpen();
+    },
+  });
+}

@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui/Banner';
 import { floatingShadow, spacing } from '@/constants/theme';
+import { i18n } from '@/locales';
 
 const styles = StyleSheet.create({
   toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, boxShadow: floatingShadow },
@@ -15,6 +16,16 @@ const toastConfig: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && text1 ? (
       <Banner tone="inverse" icon="checkmark-circle" message={text1} style={styles.toast} />
+    ) : null,
+  notification: ({ text1, isVisible, onPress }) =>
+    isVisible && text1 ? (
+      <Banner
+        tone="inverse"
+        icon="notifications"
+        message={text1}
+        action={{ label: i18n.t('notifications.view'), onPress }}
+        style={styles.toast}
+      />
     ) : null,
   error: ({ text1, isVisible }) =>
     isVisible && text1 ? <Banner tone="error" message={text1} style={styles.toast} /> : null,

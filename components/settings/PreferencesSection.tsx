@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotificationSettingsRow } from '@/components/notification/NotificationSettingsRow';
 import { ListRow } from '@/components/ui/ListRow';
 import { languageNames } from '@/constants/languages';
 import { useLanguageMenu } from '@/hooks/useLanguageMenu';
@@ -34,6 +35,7 @@ export function PreferencesSection(): ReactElement {
         value={t(`settings.theme.${themeMode}`)}
         onPress={() => showActionMenu({ title: t('settings.theme.label'), actions: themeActions })}
       />
+      <NotificationSettingsRow />
     </SettingsSection>
   );
 }

@@ -22,6 +22,8 @@ import { story } from './story';
 import { moderation } from './moderation';
 import { people } from './people';
 import { feed } from './feed';
+import { notifications } from './notifications';
+import { chat } from './chat';
 
 export const en = {
   common,
@@ -48,4 +50,6 @@ export const en = {
   moderation,
   people,
   feed,
+  notifications,
+  chat,
 };

@@ -24,6 +24,8 @@ import { story } from './story';
 import { moderation } from './moderation';
 import { people } from './people';
 import { feed } from './feed';
+import { notifications } from './notifications';
+import { chat } from './chat';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -50,4 +52,6 @@ export const ko: Translation<typeof en> = {
   moderation,
   people,
   feed,
+  notifications,
+  chat,
 };

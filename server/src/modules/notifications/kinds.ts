@@ -1,10 +1,11 @@
 import type { LabelMap } from '../../language.js';
 
 export const CATEGORIES = ['likes', 'comments', 'follows', 'meetups', 'crews', 'outings'] as const;
+export type Category = (typeof CATEGORIES)[number];
 
 interface KindDefinition {
   /** The switch that mutes it. Null for what a member must not miss. */
-  category: (typeof CATEGORIES)[number] | null;
+  category: Category | null;
   /** `{actor}` stands for the acting member's name and `{content}` for the subject's type. */
   title: LabelMap;
   /** A repeat by the same actor on the same subject within a day is dropped; a later one replaces the entry. */

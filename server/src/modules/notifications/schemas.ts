@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createPageQuerySchema, createPageSchema, cursorTimestampSchema } from '../../http/pagination.js';
 import { timestampSchema, uuidSchema } from '../../http/schemas.js';
 import { userSummarySchema } from '../users/schemas.js';
-import { CATEGORIES, KIND_NAMES } from './kinds.js';
+import { type Category, KIND_NAMES } from './kinds.js';
 import { SUBJECT_TYPES } from './subjects.js';
 
 export const notificationSchema = z
@@ -35,13 +35,21 @@ export const notificationReadInputSchema = z
   .object({ notificationId: uuidSchema })
   .meta({ id: 'NotificationReadInput' });
 
-const categorySchema = z.enum(CATEGORIES);
+const switchSchemas = {
+  likes: z.boolean(),
+  comments: z.boolean(),
+  follows: z.boolean(),
+  meetups: z.boolean(),
+  crews: z.boolean(),
+  outings: z.boolean(),
+} satisfies Record<Category, z.ZodBoolean>;
 
 export const notificationSettingsSchema = z
-  .record(categorySchema, z.boolean())
+  .object(switchSchemas)
   .meta({ id: 'NotificationSettings', description: 'Whether each category is switched on.' });
 export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export const notificationSettingsUpdateSchema = z
-  .object(Object.fromEntries(CATEGORIES.map((category) => [category, z.boolean().optional()])))
+  .object(switchSchemas)
+  .partial()
   .meta({ id: 'NotificationSettingsUpdate' });

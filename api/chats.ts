@@ -1,0 +1,68 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { getSession } from '@/stores/sessionStore';
+
+import { fetchMissedMessages, getHistoryKey, mergeMessages } from './chatHistory';
+import { removeOutgoingMessage, resendOutgoingMessages, setOutgoingError } from './chatOutbox';
+import { callApi } from './client';
+import { invalidateQueries, queryClient } from './queryClient';
+import { reconnectSocket, type ServerFrame } from './socket';
+import type { Schemas } from './types';
+
+const SUMMARIES_KEY = ['chats', 'summaries'];
+
+function invalidateSummary(chatId: string): void {
+  void queryClient.invalidateQueries({ queryKey: [...SUMMARIES_KEY, chatId] });
+}
+
+function reloadHistory(chatId: string): void {
+  void queryClient.invalidateQueries({ queryKey: getHistoryKey(chatId) });
+}
+
+export function useChat(chatId: string): UseQueryResult<Schemas['Chat']> {
+  return useQuery({
+    queryKey: [...SUMMARIES_KEY, chatId],
+    queryFn: ({ signal }) => callApi('get', '/chats/{id}', { path: { id: chatId }, signal }),
+  });
+}
+
+export function useMarkChatRead(chatId: string): UseMutationResult<undefined, Error, string> {
+  return useMutation({
+    mutationFn: (messageId) =>
+      callApi('put', '/chats/{id}/read', { path: { id: chatId }, body: { messageId } }),
+    // A failure only leaves the badge on.
+    meta: { hasInlineError: true },
+    onSuccess: () => invalidateSummary(chatId),
+  });
+}
+
+/** Applies a frame to the cache and the outbox, whether or not the chat's screen is open. */
+export function handleChatFrame(frame: ServerFrame): void {
+  const userId = getSession()?.userId;
+  switch (frame.type) {
+    case 'ready':
+      resendOutgoingMessages();
+      return void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
+    case 'joined':
+      // A new connection joins again, which repeats the fetch.
+      return void fetchMissedMessages(frame.chatId).catch(reconnectSocket);
+    case 'message':
+      mergeMessages(frame.chatId, [frame]);
+      if (frame.userId !== userId) invalidateSummary(frame.chatId);
+      else if (frame.clientMessageId) removeOutgoingMessage(frame.clientMessageId);
+      return;
+    case 'unread_change':
+      return invalidateSummary(frame.chatId);
+    case 'message_change':
+      invalidateSummary(frame.chatId);
+      return reloadHistory(frame.chatId);
+    case 'member_change':
+      invalidateSummary(frame.chatId);
+      if (frame.userId === userId) reloadHistory(frame.chatId);
+      return void invalidateQueries('meetups', 'crews', 'outings');
+    case 'error':
+      if (frame.clientMessageId) setOutgoingError(frame.clientMessageId, frame.message);
+      else if (frame.status >= 500) reconnectSocket();
+      if (frame.chatId && frame.status === 404) invalidateSummary(frame.chatId);
+  }
+}

@@ -1,0 +1,117 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { invalidateSubjects } from '@/api/notifications';
+import type { Schemas } from '@/api/types';
+import { ArtworkTile } from '@/components/ui/Artwork';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { ArtworkName } from '@/constants/artwork';
+import type { IconName } from '@/constants/icons';
+import { radii, spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { createThemedStyles } from '@/hooks/useTheme';
+import { formatTimeAgo } from '@/utils/format';
+import { joinMetadata } from '@/utils/text';
+
+import { getNotificationHref } from './notificationHref';
+
+const PICTURE_SIZE = 44;
+
+type Notification = Schemas['Notification'];
+type KindPrefix<Kind> = Kind extends `${infer Prefix}_${string}` ? Prefix : Kind;
+
+/** By the first word of the kind. `artwork` stands in for the avatar when an entry names nobody. */
+const pictures: Record<KindPrefix<Notification['kind']>, { icon: IconName; artwork: ArtworkName }> = {
+  like: { icon: 'heart', artwork: 'bell' },
+  comment: { icon: 'chatbubble', artwork: 'chat' },
+  follow: { icon: 'person-add', artwork: 'people' },
+  meetup: { icon: 'restaurant', artwork: 'hotpot' },
+  crew: { icon: 'people', artwork: 'bento' },
+  outing: { icon: 'calendar', artwork: 'map' },
+  content: { icon: 'shield-checkmark', artwork: 'lock' },
+};
+
+export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const language = useLanguage();
+  const { kind, title, body, actor, isRead, createdAt } = notification;
+  const { icon, artwork } = pictures[kind.split('_')[0] as keyof typeof pictures];
+  const href = getNotificationHref(notification);
+  const timeAgo = formatTimeAgo(createdAt, language);
+
+  const content = (
+    <>
+      <View>
+        {actor ? (
+          <Avatar user={actor} size={PICTURE_SIZE} />
+        ) : (
+          <ArtworkTile name={artwork} size={PICTURE_SIZE} style={styles.tile} />
+        )}
+        <View style={[styles.kindMark, !isRead && styles.unreadKindMark]}>
+          <Icon name={icon} size={11} color="onAccent" />
+        </View>
+      </View>
+      <View style={styles.texts}>
+        <Text style={styles.title}>{title}</Text>
+        {body ? (
+          <Text variant="caption" numberOfLines={2}>
+            {body}
+          </Text>
+        ) : null}
+        <Text variant="caption" color="secondaryText">
+          {timeAgo}
+        </Text>
+      </View>
+      {!isRead && <View style={styles.unreadDot} />}
+    </>
+  );
+  const rowStyle = [styles.row, !isRead && styles.unreadRow];
+  if (!href) return <View style={rowStyle}>{content}</View>;
+  return (
+    <Touchable
+      aria-label={joinMetadata(!isRead && t('notifications.unread'), title, body, timeAgo)}
+      onPress={() => {
+        invalidateSubjects([notification]);
+        router.push(href);
+      }}
+      style={rowStyle}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: 14,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
+  unreadRow: { backgroundColor: colors.accentTint },
+  tile: { borderRadius: radii.pill },
+  kindMark: {
+    position: 'absolute',
+    right: -5,
+    bottom: -4,
+    width: 23,
+    height: 23,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.surface,
+    backgroundColor: colors.accent,
+  },
+  unreadKindMark: { borderColor: colors.accentTint },
+  texts: { flex: 1, gap: 2 },
+  title: { fontWeight: '600' },
+  unreadDot: { width: 8, height: 8, marginTop: 7, borderRadius: radii.pill, backgroundColor: colors.accent },
+}));
