@@ -5,6 +5,7 @@ import { seedDemoBookmarks } from './bookmarks.js';
 import { seedDemoCollections } from './collections.js';
 import { seedDemoFollows } from './follows.js';
 import { seedDemoInteractions } from './interactions.js';
+import { seedDemoNotifications } from './notifications.js';
 import { seedDemoPosts } from './posts.js';
 import { seedDemoRoutes } from './routes.js';
 import { seedDemoSnaps } from './snaps.js';
@@ -21,6 +22,8 @@ const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> 
   stories: seedDemoStories,
   bookmarks: seedDemoBookmarks,
   collections: seedDemoCollections,
+  // Last, because it tidies the notifications that the others cause.
+  notifications: seedDemoNotifications,
 };
 
 /** Runs each seed once per database, so that a restart keeps what a developer has changed or deleted. */
