@@ -6,7 +6,7 @@ import { getAccountKey, listKeys, removeKeys, runStorageOperation } from '@/stor
 import { loadEditorState, usePostEditorStore } from '@/stores/postEditorStore';
 import { getSignedInUserId, setSession } from '@/stores/sessionStore';
 import { loadUploadQueue, useUploadQueueStore } from '@/stores/uploadQueueStore';
-import { isLocalPhoto, type LocalPhoto } from '@/utils/postDraft';
+import { isLocalPhoto, type LocalPhoto } from './postDraft';
 
 /** Copies a picked photo out of the cache directory, which the system may clear before the upload. */
 export async function storePhoto(files: FileAdapter, temporaryUri: string): Promise<LocalPhoto> {

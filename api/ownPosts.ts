@@ -9,10 +9,10 @@ import {
   type UploadState,
   useUploadQueueStore,
 } from '@/stores/uploadQueueStore';
-import { compareByVisit, type DraftPhoto, isLocalPhoto } from '@/utils/postDraft';
 
 import { useMe } from './account';
 import { callApi } from './client';
+import { compareByVisit, type DraftPhoto, isLocalPhoto } from './postDraft';
 import { applyPostChanges, findSyncedPost, syncedPostsQuery } from './postSync';
 import type { Schemas } from './types';
 import { discardQueuedPost, invalidatePostQueries } from './uploadQueue';

@@ -7,13 +7,13 @@ import {
   updateQueuedPost,
   useUploadQueueStore,
 } from '@/stores/uploadQueueStore';
-import { createDraftFromPost, createPostFields, type DraftPhoto, isLocalPhoto } from '@/utils/postDraft';
 import { showErrorToast } from '@/utils/toast';
 
 import { callApi } from './client';
 import { getErrorMessage, getErrorStatus, getProblem, isConnectionError, isTransientError } from './errors';
 import { uploadPhoto } from './media';
 import { flushPersistedQueries } from './persistedQueries';
+import { createDraftFromPost, createPostFields, type DraftPhoto, isLocalPhoto } from './postDraft';
 import { applyPostChanges, getSyncedPosts } from './postSync';
 import type { Schemas } from './types';
 import { invalidatePostQueries } from './uploadQueue';

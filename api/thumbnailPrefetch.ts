@@ -1,9 +1,9 @@
 import { hashKey, onlineManager } from '@tanstack/react-query';
 
 import type { ImageCacheAdapter } from '@/adapters/imageCache';
-import { compareByVisit } from '@/utils/postDraft';
 
 import { getMediaSource } from './media';
+import { compareByVisit } from './postDraft';
 import { syncedPostsQuery } from './postSync';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';

@@ -1,7 +1,7 @@
 import { getSignedInUserId } from '@/stores/sessionStore';
 import { findQueuedPost, updateQueuedPost } from '@/stores/uploadQueueStore';
-import { createDraftFromPost, isLocalPhoto, type PostDraft } from '@/utils/postDraft';
 
+import { createDraftFromPost, isLocalPhoto, type PostDraft } from './postDraft';
 import { findSyncedPost } from './postSync';
 import { invalidateQueries } from './queryClient';
 

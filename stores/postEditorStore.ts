@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
+import type { PostDraft } from '@/api/postDraft';
 import type { Visibility } from '@/constants/visibility';
-import type { PostDraft } from '@/utils/postDraft';
 
 import { getAccountKey, runStorageOperation } from './accountStorage';
 

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-import type { PostDraft } from '@/utils/postDraft';
+import type { PostDraft } from '@/api/postDraft';
 
 import { getAccountKey, readValues, runStorageOperation } from './accountStorage';
 

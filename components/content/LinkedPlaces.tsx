@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
@@ -16,7 +17,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { isLocalPlace } from '@/utils/postDraft';
 
 /** A mini map above its places. A row centres the map on its place, and its chevron opens the place. */
 export function LinkedPlaces({ places }: { places: readonly Schemas['Place'][] }): ReactElement {

@@ -1,5 +1,5 @@
+import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
-import { isLocalPlace } from '@/utils/postDraft';
 
 import type { MapEntry } from './layers';
 

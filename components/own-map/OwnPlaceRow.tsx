@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isLocalPlace } from '@/api/postDraft';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { UploadBadge } from '@/components/post/UploadStatus';
@@ -12,7 +13,6 @@ import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useDeviceDistance } from '@/hooks/useOrigin';
 import { formatDay } from '@/utils/format';
-import { isLocalPlace } from '@/utils/postDraft';
 import { joinMetadata } from '@/utils/text';
 
 import type { OwnPlace } from './ownPlaces';

@@ -1,4 +1,4 @@
-import { createLocalPlace } from '@/utils/postDraft';
+import { createLocalPlace } from '@/api/postDraft';
 
 import { filterOwnPlaces, filterPosts } from './filter';
 import { groupByPlace } from './ownPlaces';

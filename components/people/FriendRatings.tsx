@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFriendRatings } from '@/api/friends';
+import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { AvatarStack } from '@/components/ui/Avatar';
 import { AverageRating, Stars } from '@/components/ui/Rating';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDay } from '@/utils/format';
-import { isLocalPlace } from '@/utils/postDraft';
 
 import { PersonRow } from './PersonRow';
 

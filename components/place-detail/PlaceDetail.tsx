@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isLocalPlace } from '@/api/postDraft';
 import { usePlacePosts } from '@/api/posts';
 import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
@@ -20,7 +21,6 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
-import { isLocalPlace } from '@/utils/postDraft';
 
 import { LocationSection } from './LocationSection';
 import { PlaceFacts } from './PlaceFacts';
@@ -100,5 +100,5 @@ export function PlaceDetail({ place }: PlaceProps): ReactElement {
 
 const styles = StyleSheet.create({
   overview: { gap: spacing.lg },
-  listHeader: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs },
+  listHeader: { gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

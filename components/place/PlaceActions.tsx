@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
-import { isLocalPlace } from '@/utils/postDraft';
 
 interface PlaceActionsProps {
   place: Schemas['Place'];

@@ -8,6 +8,7 @@ import { z } from 'zod';
 
 import { limits } from '@/api/limits';
 import { useNearbyPlaces } from '@/api/places';
+import { createLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';
@@ -16,7 +17,6 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { type Coordinate, getDistanceM } from '@/utils/geo';
-import { createLocalPlace } from '@/utils/postDraft';
 import { createTextSchema } from '@/utils/validation';
 
 const SUGGESTION_RADIUS_M = 50;

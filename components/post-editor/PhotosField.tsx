@@ -8,6 +8,7 @@ import useLatestCallback from 'use-latest-callback';
 import { useAdapters } from '@/adapters';
 import { storePhoto } from '@/api/accountData';
 import { getDisplayedPhoto } from '@/api/ownPosts';
+import type { DraftPhoto } from '@/api/postDraft';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Photo } from '@/components/ui/Photo';
@@ -16,7 +17,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { type MenuAction, showActionMenu } from '@/stores/overlayStore';
-import type { DraftPhoto } from '@/utils/postDraft';
 
 import { type PostFieldProps, postLimits } from './postFormSchema';
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
 
+import type { PostDraft } from '@/api/postDraft';
 import { findPostDraft } from '@/api/uploadQueue';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
 import { removeDraft, type SavedDraft, usePostEditorStore } from '@/stores/postEditorStore';
-import type { PostDraft } from '@/utils/postDraft';
 
 import { DraftOffer } from './DraftOffer';
 import { PostForm } from './PostForm';

@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
+import type { PostDraft } from '@/api/postDraft';
 import { enqueuePost } from '@/api/uploadQueue';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -12,7 +13,6 @@ import { Header } from '@/components/ui/Header';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { type SavedDraft, saveVisibility } from '@/stores/postEditorStore';
-import type { PostDraft } from '@/utils/postDraft';
 import { showErrorToast } from '@/utils/toast';
 
 import { DetailRows } from './DetailRows';

@@ -2,10 +2,10 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { limits } from '@/api/limits';
+import type { DraftPhoto, PostDraft } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { visibilities } from '@/constants/visibility';
 import { i18n } from '@/locales';
-import type { DraftPhoto, PostDraft } from '@/utils/postDraft';
 import { createTextSchema } from '@/utils/validation';
 
 export const postLimits = limits.PostInput;

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { createLocalPlace } from '@/utils/postDraft';
+import { createLocalPlace } from '@/api/postDraft';
 
 import { positions } from './accounts';
 

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { useCachedPlaces } from '@/api/cachedPlaces';
 import { usePlace } from '@/api/places';
+import { isLocalPlace, type PostDraft } from '@/api/postDraft';
 import { PostEditor } from '@/components/post-editor/PostEditor';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
@@ -12,7 +13,6 @@ import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { usePostEditorStore } from '@/stores/postEditorStore';
 import { formatCalendarDate } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
-import { isLocalPlace, type PostDraft } from '@/utils/postDraft';
 
 /** A local place gets another id on upload, so the map is given its coordinates. */
 function showOnMap({ places: [place] }: PostDraft): void {

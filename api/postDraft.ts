@@ -1,6 +1,6 @@
-import type { Schemas } from '@/api/types';
+import type { Coordinate } from '@/utils/geo';
 
-import type { Coordinate } from './geo';
+import type { Schemas } from './types';
 
 /** A photo in the device's file storage. `key` is set once it is uploaded. */
 export interface LocalPhoto {
