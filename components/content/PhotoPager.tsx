@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 
 interface PhotoPagerProps {
-  photos: readonly { url: string; color?: string }[];
+  photos: readonly { url: string; thumbnailUrl?: string; color?: string }[];
   onPhotoPress: (index: number) => void;
   /** Must give the pager its height or aspect ratio. */
   style: StyleProp<ViewStyle>;
@@ -32,7 +32,7 @@ export function PhotoPager({ photos, onPhotoPress, style }: PhotoPagerProps): Re
         }
         contentContainerStyle={{ width: `${photos.length * 100}%` }}
       >
-        {photos.map(({ url, color }, index) => (
+        {photos.map(({ url, thumbnailUrl, color }, index) => (
           <Touchable
             key={url}
             aria-label={t('content.photo', { position: index + 1, total: photos.length })}
@@ -40,7 +40,11 @@ export function PhotoPager({ photos, onPhotoPress, style }: PhotoPagerProps): Re
             style={styles.fill}
           >
             {Math.abs(index - currentIndex) <= 1 && (
-              <Photo url={url} style={[styles.fill, color !== undefined && { backgroundColor: color }]} />
+              <Photo
+                url={url}
+                thumbnailUrl={thumbnailUrl}
+                style={[styles.fill, color !== undefined && { backgroundColor: color }]}
+              />
             )}
           </Touchable>
         ))}
