@@ -52,6 +52,14 @@ describe('ranking', () => {
     expect((await search({ q: '하동관' })).items[0].nameOriginal).toBe('하동관명동점');
   });
 
+  it('promotes only one far-away exact name for a short query', async () => {
+    const namesakes = [1, 2, 3].map((id) =>
+      buildFeature(`node/${id}`, { name: '스타' }, { lat: 37.6, lng: 127.1 }),
+    );
+    await importFeatures(server, [...namesakes, buildFeature('node/4', { name: '스타벅스' })]);
+    expect((await search({ q: '스타' })).items[1].nameOriginal).toBe('스타벅스');
+  });
+
   it('finds the nearest country when more far-away places match than one search reads', async () => {
     const bangkok = { lat: 13.744, lng: 100.533 };
     await importFeatures(server, [

@@ -19,6 +19,14 @@ class PbfParser extends OSMTransform {
       callback(new Error('corrupt PBF block', { cause }));
     }
   }
+
+  override _flush(callback: TransformCallback) {
+    try {
+      super._flush(callback);
+    } catch (cause) {
+      callback(new Error('the file is truncated or is not PBF', { cause }));
+    }
+  }
 }
 
 /** A failure of `source` destroys `transform` with the same error, so its reader sees it. */

@@ -64,10 +64,11 @@ function listGivenNames({ nameOriginal, nameTranslations, alternateNames }: Inde
 
 function listNameVariants(place: IndexablePlace): string[] {
   const { nameOriginal, branch, regionId } = place;
-  const fullName = branch ? `${nameOriginal} ${branch}` : nameOriginal;
-  const englishName = translateByRules(fullName, 'en', getRegion(regionId).countryCode);
+  const translate = (text: string) => translateByRules(text, 'en', getRegion(regionId).countryCode);
+  const englishName = translate(nameOriginal);
+  const branchNames = branch ? [`${nameOriginal} ${branch}`, `${englishName} ${translate(branch)}`] : [];
   const secondName = PARENTHESISED_NAME.exec(nameOriginal)?.[1] ?? '';
-  const names = [...listGivenNames(place), fullName, englishName];
+  const names = [...listGivenNames(place), englishName, ...branchNames];
   return listDistinct([
     ...names,
     ...names.map((name) => name.replace(BRANCH_SUFFIX, '')),

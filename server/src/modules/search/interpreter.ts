@@ -4,7 +4,7 @@ import { normalizeText } from '../../text/normalize.js';
 import type { GazetteerEntry } from '../glossary/index.js';
 import { computeDistanceM, type Position } from '../places/geometry.js';
 import { createAddressClauses, createStructuredClauses, createSubstringClause } from './clauses.js';
-import { WORLD_LEVEL } from './grid.js';
+
 import { createNameMatcher, QUALITY } from './name-matcher.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
 import { type RankedMatch, rankMatches, rankNameMatches } from './ranking.js';
@@ -25,21 +25,14 @@ function isInArea(position: Position, area: GazetteerEntry | undefined): boolean
 }
 
 /** Exact names have a clause of their own, so that partial matches nearby cannot crowd them out. */
-async function searchWholeText(database: Database, text: string, position: Position | undefined) {
-  const matcher = createNameMatcher(text);
-  const { getQuality } = matcher;
-  const clauses = [{ tsquery: matcher.tsquery, getQuality }, ...createAddressClauses(text)];
-  const matches = await retrieveMatches(database, clauses, position);
-  if (position && matches.some(({ quality }) => quality === QUALITY.exact)) return matches;
-  return [
-    ...matches,
-    ...(await retrieveMatches(
-      database,
-      [{ tsquery: matcher.exactTsquery, getQuality }],
-      position,
-      WORLD_LEVEL,
-    )),
+function searchWholeText(database: Database, text: string, position: Position | undefined) {
+  const { tsquery, exactTsquery, getQuality } = createNameMatcher(text);
+  const clauses = [
+    { tsquery, getQuality },
+    { tsquery: exactTsquery, getQuality, isSecondary: true, isRare: true },
+    ...createAddressClauses(text),
   ];
+  return retrieveMatches(database, clauses, position);
 }
 
 export async function searchStructured(
@@ -72,7 +65,10 @@ function isNamedLikeTerms(text: string, { area }: StructuredQuery, nameMatches: 
 function isNamedWithWords(text: string, { area }: StructuredQuery, nameMatches: Match[]): boolean {
   const isSpaced = normalizeText(text).includes(' ');
   const minQuality = isSpaced && area ? QUALITY.sameSound : QUALITY.prefix;
-  const [best] = rankNameMatches(nameMatches.filter(({ quality }) => quality >= minQuality));
+  const [best] = rankNameMatches(
+    text,
+    nameMatches.filter(({ quality }) => quality >= minQuality),
+  );
   return best !== undefined && !(isSpaced && isInArea(best, area));
 }
 
@@ -100,11 +96,16 @@ export async function interpretText(
     isStructured ? searchStructured(database, query, position) : [],
   ]);
   if (!hasCriteria)
-    return { matches: rankNameMatches([...nameMatches, ...structuredMatches]), structuredQuery: undefined };
+    return {
+      matches: rankNameMatches(text, [...nameMatches, ...structuredMatches]),
+      structuredQuery: undefined,
+    };
 
   const isNamed = (words.length > 0 ? isNamedWithWords : isNamedLikeTerms)(text, query, nameMatches);
   if (isNamed || (structuredMatches.length === 0 && nameMatches.length > 0 && query.diet === undefined)) {
-    return { matches: rankNameMatches(nameMatches), structuredQuery: undefined };
+    // `Ichiran Ramen` also means the ramen shops named Ichiran. Distances from an area are not comparable.
+    const matches = area ? nameMatches : [...nameMatches, ...structuredMatches];
+    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
   }
   const namesakes = nameMatches
     .filter((match) => match.quality >= QUALITY.sameSound && (!area || isInArea(match, area)))

@@ -3,7 +3,7 @@ import { gazetteerEntries, type GazetteerEntry, type GlossaryEntry } from '../gl
 import { conceptTerms, listSpellings } from './concepts.js';
 import { buildTermIndex } from './term-matcher.js';
 
-/** `filler` carries no meaning anywhere; `particle` only after another term, as in 渋谷の or 강남역. */
+/** `filler` carries no meaning anywhere; `particle` only after an area or a concept, as in 渋谷の or 강남역. */
 export type Meaning = GlossaryEntry | GazetteerEntry | { kind: 'filler' | 'particle' };
 
 export function isArea(meaning: Meaning): meaning is GazetteerEntry {
@@ -21,11 +21,11 @@ const FILLER_WORDS = `
   near me, nearby, near, around me, around, close to me, close to, here, in, at, the, a, an, some, for, with, and,
   best, good, great, top, famous, popular, tasty, delicious, authentic, cheap, where to eat, where can i eat,
   where can i get, where is, i want, to eat, find, food, foods, place, places, spot, spots, shop, shops, restaurant,
-  restaurants, cuisine, options,
+  restaurants, cuisine, options, spicy, cozy, cosy, romantic, quiet, nice, fresh, local, lunch, dinner, tonight, open now,
   맛집, 근처, 내 근처, 주변, 내 주변, 근방, 가까운, 맛있는, 유명한, 추천, 잘하는 집, 잘하는 곳, 먹고 싶어, 식당, 음식점,
-  레스토랑, 가게, 전문점, 음식, 요리,
+  레스토랑, 가게, 전문점, 음식, 요리, 분위기, 좋은, 예쁜, 조용한, 매운, 저렴한, 가성비, 점심, 저녁, 혼밥,
   近く, 近所, 周辺, 付近, 現在地, 美味しい, おいしい, うまい, 有名, 有名な, 人気, おすすめ, オススメ, 名店, お店, 専門店,
-  食べたい, レストラン, 飲食店, グルメ, 料理`;
+  食べたい, レストラン, 飲食店, グルメ, 料理, おしゃれ, おしゃれな, 静かな, 辛い, 安い, ランチ, ディナー`;
 
 const PARTICLES = `
   station, area, city, ku, gu, dong,

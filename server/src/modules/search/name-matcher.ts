@@ -20,8 +20,10 @@ export const QUALITY = {
   exact: 1,
   qualified: 0.9,
   sameSound: 0.85,
+  qualifiedSound: 0.8,
   wholeWords: 0.7,
   postDish: 0.65,
+  wholeWordsSound: 0.6,
   prefix: 0.55,
   soundPrefix: 0.45,
   wordPrefixes: 0.42,
@@ -35,6 +37,7 @@ const MIN_PARTIAL_KEY_LENGTH = 6;
 /** Someone who writes in the name's own script knows its spelling, so a homophone is a weak match. */
 const SAME_SCRIPT_FACTOR = 0.5;
 const MAX_SEGMENT_COUNT = 12;
+const SOUND_SPAN_WORD_COUNTS = [1, 2, 3];
 
 type NameDocument = Pick<SearchDocument, 'names' | 'phoneticKeys'>;
 
@@ -91,19 +94,48 @@ function createLiteralScorer(query: string) {
   };
 }
 
-function getSoundQuality(queryKey: string, key: string): number {
-  if (key === queryKey) return queryKey.length > MIN_EXACT_KEY_LENGTH ? QUALITY.sameSound : QUALITY.prefix;
-  if (queryKey.length < MIN_PARTIAL_KEY_LENGTH) return 0;
-  if (key.startsWith(queryKey)) return QUALITY.soundPrefix;
-  return key.includes(queryKey) ? QUALITY.soundSubstring : 0;
+/** Keys have no word breaks, so this looks for the words that sound like `queryKey` in the Latin names. */
+function getWordSoundQuality(queryKey: string, names: string): number {
+  const remainders = (names.match(/^[a-z\d ]+$/gm) ?? []).flatMap((name) => {
+    const words = name.split(' ');
+    return words.flatMap((_, start) =>
+      SOUND_SPAN_WORD_COUNTS.filter(
+        (count) => buildPhoneticKey(words.slice(start, start + count).join('')) === queryKey,
+      ).map((count) => words.toSpliced(start, count).join(' ')),
+    );
+  });
+  if (remainders.length === 0) return 0;
+  return remainders.some(isQualifier) ? QUALITY.qualifiedSound : QUALITY.wholeWordsSound;
+}
+
+function getSoundQuality(queryKey: string, { names, phoneticKeys }: NameDocument): number {
+  const keys = phoneticKeys.split('\n');
+  if (keys.includes(queryKey))
+    return queryKey.length > MIN_EXACT_KEY_LENGTH ? QUALITY.sameSound : QUALITY.prefix;
+  if (queryKey.length < MIN_PARTIAL_KEY_LENGTH || !phoneticKeys.includes(queryKey)) return 0;
+  const partialQuality = keys.some((key) => key.startsWith(queryKey))
+    ? QUALITY.soundPrefix
+    : QUALITY.soundSubstring;
+  return Math.max(partialQuality, getWordSoundQuality(queryKey, names));
+}
+
+/** Katakana and Hangul add a vowel to a foreign final consonant: トソクチョン is Tosokchon. */
+function removeInsertedVowels(rawQuery: string, reading: string): string {
+  if (/\p{sc=Katakana}/u.test(rawQuery)) return reading.replace(/(?<=.[kmprs])u(?![aeiou])/g, '');
+  return /\p{sc=Hangul}/u.test(rawQuery) ? reading.replace(/(?<=[bdjkpst])eu/g, '') : reading;
 }
 
 /** The keys of the query's reading and of its English translation: 스타벅스 also finds Starbucks. */
 function listQueryKeys(rawQuery: string): string[] {
-  // The reading of a half-typed syllable, or of a script with no reading, would leave a fragment.
-  const readings = [romanizeText(rawQuery), normalizeText(translateByRules(rawQuery, 'en'))];
+  const reading = romanizeText(rawQuery);
+  const readings = [
+    reading,
+    removeInsertedVowels(rawQuery, reading),
+    normalizeText(translateByRules(rawQuery, 'en')),
+  ];
+  // A half-typed syllable has no reading, and the rest would match as if it were the whole name.
   if (/[\u1100-\u11ff]/.test(normalizeText(rawQuery))) return [];
-  const keys = readings.filter((reading) => /^[a-z\d ]+$/.test(reading)).map(buildPhoneticKey);
+  const keys = readings.filter((text) => /^[a-z\d ]+$/.test(text)).map(buildPhoneticKey);
   return [...new Set(keys)].filter((key) => key.length >= MIN_EXACT_KEY_LENGTH);
 }
 
@@ -130,13 +162,12 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
   }
 
   function getQuality(document: NameDocument): number {
+    const literalQuality = getLiteralQuality(document);
+    if (literalQuality >= QUALITY.sameSound) return literalQuality;
     const [originalName = ''] = document.names.split('\n', 1);
     const soundFactor =
       queryLanguage && isNameInLanguage(originalName, queryLanguage) ? SAME_SCRIPT_FACTOR : 1;
-    const soundQualities = document.phoneticKeys
-      .split('\n')
-      .flatMap((key) => keys.map((queryKey) => getSoundQuality(queryKey, key) * soundFactor));
-    return Math.max(getLiteralQuality(document), ...soundQualities);
+    return Math.max(literalQuality, ...keys.map((key) => getSoundQuality(key, document) * soundFactor));
   }
 
   return {

@@ -91,7 +91,8 @@ function splitParts(scanned: ScannedText): Part[] {
   for (const wordEnd of wordEnds) {
     if (wordEnd <= start) continue;
     const phrase = listTermsAt(lexicon, scanned.text, start).find(({ end }) => scanned.spaces.has(end));
-    parts.push(...(phrase ? [phrase] : splitWord(scanned, start, wordEnd)));
+    if (!phrase) parts.push(...splitWord(scanned, start, wordEnd));
+    else parts.push(isParticle(phrase) && !parts.at(-1)?.meanings[0] ? { ...phrase, meanings: [] } : phrase);
     start = phrase?.end ?? wordEnd;
   }
   return parts;

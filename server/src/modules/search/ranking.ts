@@ -1,3 +1,4 @@
+import { normalizeText } from '../../text/normalize.js';
 import { QUALITY } from './name-matcher.js';
 import { type Match, MAX_RESULT_COUNT } from './retrieval.js';
 
@@ -36,13 +37,21 @@ export function rankMatches(matches: Match[]): RankedMatch[] {
     .slice(0, MAX_RESULT_COUNT);
 }
 
-/** As `rankMatches`, except that the best few exact names outrank partial matches at any distance. */
-export function rankNameMatches(matches: Match[]): RankedMatch[] {
+/** Some shop somewhere is named 스타 or `sta`, but whoever types it is more likely halfway through a name. */
+function isShortText(text: string): boolean {
+  return /^(?:[가-힣]{1,2}|[^\p{sc=Han}가-힣]{1,3}|.)$/u.test(normalizeText(text));
+}
+
+/** As `rankMatches`, except that the best few names that equal `text` outrank partial matches at any distance. */
+export function rankNameMatches(text: string, matches: Match[]): RankedMatch[] {
+  const maxQuality = isShortText(text) ? QUALITY.wholeWords : QUALITY.exact;
   const isExact = ({ quality }: Match) => quality === QUALITY.exact || quality === QUALITY.sameSound;
   const promoted = rankMatches(matches.filter(isExact))
-    .slice(0, PROMOTED_EXACT_NAME_COUNT)
+    .slice(0, isShortText(text) ? 1 : PROMOTED_EXACT_NAME_COUNT)
     // The fraction of the score keeps their order.
     .map((match) => ({ ...match, score: Math.max(match.score, EXACT_NAME_MIN_SCORE + match.score / 100) }));
-  const others = rankMatches(matches).filter(({ id }) => !promoted.some((match) => match.id === id));
+  const others = rankMatches(
+    matches.map((match) => ({ ...match, quality: Math.min(match.quality, maxQuality) })),
+  ).filter(({ id }) => !promoted.some((match) => match.id === id));
   return [...promoted, ...others].sort(compareRanks).slice(0, MAX_RESULT_COUNT);
 }

@@ -17,10 +17,12 @@ type Search = Outcome & { correctedQuery?: string };
 const LOCAL_DISTANCE_M = 50_000;
 const MIN_FREE_FORM_LENGTH = 8;
 
-function isConvincing({ matches }: Outcome): boolean {
+function isConvincing({ matches, structuredQuery }: Outcome): boolean {
+  // Beside a dish, a word that is only part of some name is more likely a description.
+  const minLocalQuality = structuredQuery?.conceptGroups.length ? QUALITY.prefix : QUALITY.substring;
   return matches.some(
     ({ quality, distanceM }) =>
-      quality >= QUALITY.wholeWords || (quality >= QUALITY.substring && distanceM <= LOCAL_DISTANCE_M),
+      quality >= QUALITY.wholeWords || (quality >= minLocalQuality && distanceM <= LOCAL_DISTANCE_M),
   );
 }
 

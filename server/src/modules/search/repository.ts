@@ -1,0 +1,95 @@
+import { type RawBuilder, sql } from 'kysely';
+import type { Database } from '../../database/connection.js';
+import { type Position, selectDistanceM } from '../places/geometry.js';
+import { listScopeTokens, listSubcellTokens } from './grid.js';
+import { quoteToken, requireAll, requireAny } from './tokens.js';
+
+/** The most documents that one selection reads, however common its tokens are. */
+const MAX_SCANNED_COUNT = 1500;
+/** Cells are ordered by their centres, so the nearest place can be in the second or third. */
+const MAX_SCANNED_COUNT_PER_CELL = MAX_SCANNED_COUNT / 3;
+const SELECT_DOCUMENTS = sql`SELECT place_id, lat, lng, names, phonetic_keys FROM place_search_documents`;
+
+export interface Candidate extends Position {
+  id: string;
+  names: string;
+  phoneticKeys: string;
+  postCount: number;
+  isSeed: boolean;
+}
+
+export interface Selection {
+  documents: RawBuilder<unknown>;
+  limit: number;
+}
+
+/** An undefined `tsquery` matches every document, here and below. */
+export function selectWorldwide(tsquery: string | undefined) {
+  // The subquery hides the value from the planner, which would scan the table sequentially for a common token.
+  return tsquery === undefined
+    ? SELECT_DOCUMENTS
+    : sql`${SELECT_DOCUMENTS} WHERE tokens @@ (SELECT ${tsquery}::tsquery)`;
+}
+
+export function selectInScope(tsquery: string | undefined, origin: Position, level: number) {
+  const cellQuery = requireAny(listScopeTokens(origin, level).map(quoteToken));
+  return selectWorldwide(tsquery === undefined ? cellQuery : requireAll([tsquery, cellQuery]));
+}
+
+/** Reads the scope cell by cell, nearest first, so that the scan limit cuts off the far side. */
+export function selectNearestCellsFirst(tsquery: string | undefined, origin: Position, level: number) {
+  const cellQueries = listSubcellTokens(origin, level).map(quoteToken);
+  const cellQuery = tsquery === undefined ? sql`cell` : sql`cell && ${tsquery}::tsquery`;
+  return sql`
+    SELECT documents.* FROM unnest(${cellQueries}::tsquery[]) AS cell,
+    LATERAL (${SELECT_DOCUMENTS} WHERE tokens @@ (${cellQuery}) LIMIT ${sql.lit(MAX_SCANNED_COUNT_PER_CELL)}) AS documents`;
+}
+
+/**
+ * Whether each query can match by the most frequent tokens alone, which ANALYZE lists. Any other query
+ * needs a rare token, so it is cheap to run worldwide.
+ */
+export async function findCommonQueries(
+  database: Database,
+  tsqueries: (string | undefined)[],
+): Promise<boolean[]> {
+  const { rows } = await sql<{ isCommon: boolean }>`
+    SELECT tsquery IS NULL OR coalesce(tsquery @@ (
+      SELECT array_to_tsvector(most_common_elems::text::text[]) FROM pg_stats
+      WHERE schemaname = current_schema AND tablename = 'place_search_documents' AND attname = 'tokens'
+    ), false) AS is_common
+    FROM unnest(${tsqueries}::tsquery[]) AS tsquery`.execute(database);
+  return rows.map(({ isCommon }) => isCommon);
+}
+
+function selectCandidates({ documents, limit }: Selection, index: number, origin: Position | undefined) {
+  // OFFSET 0 keeps the join to one index lookup per candidate.
+  return sql`(
+    SELECT ${sql.lit(index)} AS index, nearest.*, places.*
+    FROM (
+      SELECT *, count(*) OVER () AS scanned FROM (${documents} LIMIT ${sql.lit(MAX_SCANNED_COUNT)}) AS documents
+      ORDER BY ${origin ? selectDistanceM(origin, 'documents') : sql`length(names)`}, place_id
+      LIMIT ${sql.lit(limit)}
+    ) AS nearest,
+    LATERAL (
+      SELECT id, post_count, (source = 'seed' OR merged_seed_id IS NOT NULL) AS is_seed FROM places
+      WHERE id = nearest.place_id AND is_discoverable OFFSET 0
+    ) AS places
+  )`;
+}
+
+/** The discoverable places nearest to `origin` in each selection, and whether it hit the scan limit. */
+export async function findCandidates(
+  database: Database,
+  selections: Selection[],
+  origin: Position | undefined,
+) {
+  if (selections.length === 0) return [];
+  const branches = selections.map((selection, index) => selectCandidates(selection, index, origin));
+  const { rows } = await sql<Candidate & { index: number; scanned: number }>`
+    ${sql.join(branches, sql` UNION ALL `)}`.execute(database);
+  return selections.map((_, selectionIndex) => {
+    const candidates = rows.filter(({ index }) => index === selectionIndex);
+    return { candidates, isTruncated: candidates[0]?.scanned === MAX_SCANNED_COUNT };
+  });
+}
