@@ -1,0 +1,111 @@
+import { act, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
+import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
+
+function createUniqueName() {
+  return `Member ${crypto.randomUUID().slice(0, 8)}`;
+}
+
+async function createAuthorWithPost(postFields = {}) {
+  const author = await createMember({ displayName: createUniqueName() });
+  const [place] = await listNearbyPlaces(author);
+  const post = await createPost(author, [place], { body: 'Worth the detour.', ...postFields });
+  return { author, place, post };
+}
+
+async function createFollower(author) {
+  const follower = await createMember();
+  await follower.http.put(`/follows/${author.user.id}`);
+  return follower;
+}
+
+describe('feed', () => {
+  it('fills after following a member found by name', async () => {
+    const { author } = await createAuthorWithPost();
+    await renderApp({ account: await createMember(), path: '/feed' });
+    await screen.findByText('Your feed starts with people');
+
+    await act(async () => router.push('/people'));
+    await enterText('Search by name', author.user.displayName);
+    await pressControl(`Follow: ${author.user.displayName}`);
+    await screen.findByRole('button', { name: `Following: ${author.user.displayName}` });
+    await pressControl('Back');
+
+    expect(await screen.findByText('Worth the detour.')).toBeOnTheScreen();
+  });
+
+  it("loses a member's posts after a block from the post's menu", async () => {
+    const { author } = await createAuthorWithPost();
+    await renderApp({ account: await createFollower(author), path: '/feed' });
+
+    await pressControl('More options');
+    await pressControl(`Block ${author.user.displayName}`);
+    await pressConfirmationButton('Block');
+
+    expect(await screen.findByText('Your feed starts with people')).toBeOnTheScreen();
+  });
+});
+
+describe('profile', () => {
+  it('shows followers-only posts once the viewer follows', async () => {
+    const { author } = await createAuthorWithPost({ visibility: 'followers' });
+    await renderApp({ account: await createMember(), path: `/user/${author.user.id}` });
+    await screen.findByText('No posts to show');
+
+    await pressControl(/^Follow:/);
+
+    expect(await screen.findByText('Worth the detour.')).toBeOnTheScreen();
+  });
+
+  it('sends a report with a reason', async () => {
+    const { user } = await createMember();
+    await renderApp({ account: await createMember(), path: `/user/${user.id}` });
+
+    await pressControl('More options');
+    await pressControl('Report');
+    await pressControl('Spam or ads', 'checkbox');
+    await pressControl('Send report');
+
+    expect(await screen.findByText('Thanks. We’ve received your report.')).toBeOnTheScreen();
+  });
+
+  it('saves a new bio and avatar', async () => {
+    const account = await createMember();
+    await renderApp({ account, path: '/settings/profile' });
+
+    await enterText('Bio', 'Noodles first.');
+    await pressControl('Change photo');
+    await pressControl('Choose from library');
+    await screen.findByText('Remove photo');
+    await pressControl('Save');
+
+    await screen.findByText('Profile saved');
+    expect((await account.http.get('/me')).data).toMatchObject({
+      bio: 'Noodles first.',
+      avatarUrl: expect.any(String),
+    });
+  });
+});
+
+it('approves a follow request', async () => {
+  const account = await createMember({ requiresFollowerApproval: true });
+  const follower = await createFollower(account);
+  await renderApp({ account, path: '/follow-requests' });
+
+  await pressControl(/^Approve:/);
+
+  await screen.findByText('No requests waiting');
+  expect((await follower.http.get(`/users/${account.user.id}`)).data.followState).toBe('accepted');
+});
+
+it('unblocks a member from the list in Settings', async () => {
+  const [account, { user }] = await Promise.all([createMember(), createMember()]);
+  await account.http.put(`/blocks/${user.id}`);
+  await renderApp({ account, path: '/settings/blocked' });
+
+  await pressControl(/^Unblock/);
+
+  expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+});
