@@ -15,6 +15,10 @@ function readBuildVariable(name: string, platform?: 'ios' | 'android'): string |
 
 if (process.env.EAS_BUILD_PROFILE !== 'development') readBuildVariable('EXPO_PUBLIC_API_URL');
 
+/** Share links open in the app only from an HTTPS host, which serves the association files. */
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const shareLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Platepin',
   slug: 'platepin',
@@ -32,6 +36,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'app.platepin',
     supportsTablet: false,
+    associatedDomains: shareLinkHosts.map((host) => `applinks:${host}`),
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -43,6 +48,12 @@ const config: ExpoConfig = {
       monochromeImage: './assets/images/monochrome-icon.png',
       backgroundColor: '#C2410C',
     },
+    intentFilters: shareLinkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+      category: ['BROWSABLE', 'DEFAULT'],
+    })),
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [

@@ -4,7 +4,7 @@ import { getAbsoluteUrl, getAuthorizationHeaders, uploadFormData } from './clien
 
 /** The bearer token is attached only to paths on the app's own server. */
 export function getMediaSource(url: string): { uri: string; headers?: Record<string, string> } {
-  return url.startsWith('/media/')
+  return /^\/(media|shared)\//.test(url)
     ? { uri: getAbsoluteUrl(url), headers: getAuthorizationHeaders() }
     : { uri: url };
 }

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigationState } from '@react-navigation/native';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
@@ -12,6 +13,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Header } from '@/components/ui/Header';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -42,6 +44,8 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
   const { t } = useTranslation();
   const language = useLanguage();
   const openLanguageMenu = useLanguageMenu();
+  // A visitor can come here from a share link.
+  const hasPreviousScreen = useNavigationState(({ index }) => index > 0);
   const requestCode = useRequestCode();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: initialEmail } });
   const submitEmail = form.handleSubmit(({ email }) => {
@@ -50,6 +54,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
 
   return (
     <Screen>
+      {hasPreviousScreen && <Header />}
       <ScreenBody>
         <View style={styles.brand}>
           <Image source={appIcon} accessibilityLabel="" style={styles.icon} />

@@ -5,6 +5,7 @@ import { type Content, type ContentType, useDeletePublication } from '@/api/inte
 import { useDeletePost } from '@/api/ownPosts';
 import { useAddToCollectionAction } from '@/components/collection/useAddToCollectionAction';
 import { useModerationActions } from '@/components/moderation/useModerationActions';
+import { describeAffectedRoutes } from '@/components/route/postDeletion';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { getSession } from '@/stores/sessionStore';
 import { findQueuedPost } from '@/stores/uploadQueueStore';
@@ -23,9 +24,10 @@ export function useContentMenu(
   const deletePublication = useDeletePublication();
 
   async function confirmDeletion(): Promise<void> {
+    const routeNotes = targetType === 'post' ? await describeAffectedRoutes(content.id, t) : [];
     const isConfirmed = await requestConfirmation({
       title: t(`content.delete.${targetType}.title`),
-      message: t(`content.delete.${targetType}.message`),
+      message: [t(`content.delete.${targetType}.message`), ...routeNotes].join(' '),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -47,12 +47,13 @@ function PlacePreview({ place, onClose }: { place: Place; onClose: () => void })
         <Touchable onPress={() => router.push(`/place/${place.id}`)} style={styles.fill}>
           <PlaceHeading place={place} />
         </Touchable>
-        <CloseButton onClose={onClose} />
+        <View style={styles.headerActions}>
+          <CloseButton onClose={onClose} />
+          <DirectionsButton place={place} />
+        </View>
       </View>
       {visits.length > 0 ? <VisitList visits={visits} /> : <BookmarkNote place={place} />}
-      <PlaceActions place={place}>
-        <DirectionsButton place={place} />
-      </PlaceActions>
+      <PlaceActions place={place} />
     </View>
   );
 }
@@ -116,6 +117,7 @@ const styles = StyleSheet.create({
   gutter: { paddingHorizontal: spacing.gutter },
   content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
   preview: { gap: 14, paddingHorizontal: spacing.gutter },
+  headerActions: { alignItems: 'flex-end' },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
   close: { marginTop: -spacing.sm, marginRight: -spacing.md },
 });

@@ -1,22 +1,17 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
+import { AddToRouteButton } from '@/components/route/AddToRouteButton';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 
-interface PlaceActionsProps {
-  place: Schemas['Place'];
-  /** Further buttons, before the bookmark. */
-  children?: ReactNode;
-}
-
 /** The main row of buttons, on the map's place sheet and on Place Detail. */
-export function PlaceActions({ place, children }: PlaceActionsProps): ReactElement {
+export function PlaceActions({ place }: { place: Schemas['Place'] }): ReactElement {
   const { t } = useTranslation();
   return (
     <View style={styles.row}>
@@ -24,9 +19,9 @@ export function PlaceActions({ place, children }: PlaceActionsProps): ReactEleme
         icon="add"
         label={t('place.saveAsPost')}
         onPress={() => router.push({ pathname: '/post/new', params: { placeId: place.id } })}
-        style={styles.primary}
+        style={styles.button}
       />
-      {children}
+      <AddToRouteButton place={place} style={styles.button} />
       {!isLocalPlace(place) && <BookmarkButton place={place} variant="filled" />}
     </View>
   );
@@ -34,5 +29,5 @@ export function PlaceActions({ place, children }: PlaceActionsProps): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  primary: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
 });

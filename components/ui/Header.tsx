@@ -58,7 +58,13 @@ export function TabHeader({ title, children }: { title: string; children?: React
 }
 
 /** A round back button and trailing actions over a map or photo. Render it last in a full-bleed screen. */
-export function FloatingHeader({ children }: { children?: ReactNode }): ReactElement {
+export function FloatingHeader({
+  onBackPress = navigateBack,
+  children,
+}: {
+  onBackPress?: () => void;
+  children?: ReactNode;
+}): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
@@ -67,7 +73,7 @@ export function FloatingHeader({ children }: { children?: ReactNode }): ReactEle
         variant="floating"
         icon="chevron-back"
         accessibilityLabel={t('common.back')}
-        onPress={navigateBack}
+        onPress={onBackPress}
       />
       <View style={styles.floatingActions}>{children}</View>
     </View>

@@ -39,6 +39,7 @@ interface ListRowProps extends RowLabelProps {
   /** Defined only for the options of a single choice. */
   isSelected?: boolean;
   trailingIcon?: IconName | null;
+  isDisabled?: boolean;
   onPress: () => unknown;
 }
 
@@ -46,6 +47,7 @@ export function ListRow({
   value,
   isSelected,
   trailingIcon = 'chevron-forward',
+  isDisabled,
   onPress,
   ...labelProps
 }: ListRowProps): ReactElement {
@@ -54,6 +56,7 @@ export function ListRow({
     <Touchable
       role={isOption ? 'radio' : 'button'}
       aria-checked={isSelected}
+      disabled={isDisabled}
       onPress={() => onPress()}
       style={styles.row}
     >

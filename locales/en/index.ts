@@ -24,6 +24,8 @@ import { people } from './people';
 import { feed } from './feed';
 import { notifications } from './notifications';
 import { chat } from './chat';
+import { route } from './route';
+import { share } from './share';
 
 export const en = {
   common,
@@ -52,4 +54,6 @@ export const en = {
   feed,
   notifications,
   chat,
+  route,
+  share,
 };

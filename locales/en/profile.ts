@@ -3,6 +3,7 @@ export const profile = {
   tabs: {
     diary: 'Diary',
     map: 'Map',
+    routes: 'Routes',
     collections: 'Collections',
   },
   statistics: {

@@ -3,6 +3,7 @@ export const profile = {
   tabs: {
     diary: '日記',
     map: 'マップ',
+    routes: 'コース',
     collections: 'コレクション',
   },
   statistics: {

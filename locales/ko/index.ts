@@ -26,6 +26,8 @@ import { people } from './people';
 import { feed } from './feed';
 import { notifications } from './notifications';
 import { chat } from './chat';
+import { route } from './route';
+import { share } from './share';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -54,4 +56,6 @@ export const ko: Translation<typeof en> = {
   feed,
   notifications,
   chat,
+  route,
+  share,
 };

@@ -3,6 +3,7 @@ export const profile = {
   tabs: {
     diary: '다이어리',
     map: '지도',
+    routes: '코스',
     collections: '컬렉션',
   },
   statistics: {

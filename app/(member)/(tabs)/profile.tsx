@@ -8,6 +8,8 @@ import { DiaryTab } from '@/components/diary/DiaryTab';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { OwnMapTab } from '@/components/own-map/OwnMapTab';
 import { OwnProfileHeader } from '@/components/profile/OwnProfileHeader';
+import { RouteList } from '@/components/route/RouteList';
+import { ShareMapButton } from '@/components/share/ShareMapButton';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -18,6 +20,7 @@ import { spacing } from '@/constants/theme';
 const tabComponents = {
   diary: DiaryTab,
   map: OwnMapTab,
+  routes: RouteList,
   collections: CollectionsTab,
 } satisfies Record<string, ComponentType<{ header: ReactElement }>>;
 
@@ -31,6 +34,7 @@ export default function ProfileScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('common.tabs.profile')}>
+        <ShareMapButton />
         <IconButton
           icon="settings-outline"
           accessibilityLabel={t('profile.settings')}

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,6 +7,7 @@ import { PrivacyRows } from '@/components/settings/PrivacyRows';
 import { SettingsSection } from '@/components/settings/SettingsSection';
 import { SignOutRow } from '@/components/settings/SignOutRow';
 import { Header } from '@/components/ui/Header';
+import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
 
 export default function SettingsScreen(): ReactElement {
@@ -17,6 +19,11 @@ export default function SettingsScreen(): ReactElement {
         <PreferencesSection />
         <SettingsSection title={t('people.privacy.title')}>
           <PrivacyRows />
+          <ListRow
+            icon="link-outline"
+            label={t('share.links.title')}
+            onPress={() => router.push('/settings/share-links')}
+          />
         </SettingsSection>
         <SettingsSection title={t('settings.account')}>
           <SignOutRow />

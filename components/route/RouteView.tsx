@@ -1,0 +1,91 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { MapPadding } from '@/adapters/map';
+import type { Route } from '@/api/routes';
+import type { Schemas } from '@/api/types';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
+import { TagList } from '@/components/tag/TagList';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { joinMetadata } from '@/utils/text';
+
+import { MapPanelScreen } from './MapPanelScreen';
+import { RouteMap } from './RouteMap';
+import { StopRow } from './StopRow';
+import { formatRouteSummary } from './summary';
+
+interface RouteViewProps {
+  route: Route;
+  /** Added to the line of stop count and distance. */
+  note?: string;
+  headerActions?: ReactNode;
+  onBackPress?: () => void;
+  renderStopActions: (stop: Schemas['RouteStop']) => ReactNode;
+  footer?: ReactNode;
+  /** Shown under the title. */
+  children?: ReactNode;
+}
+
+/** A route's map and stops. It needs no session. */
+export function RouteView({
+  route,
+  note,
+  renderStopActions,
+  footer,
+  children,
+  ...screenProps
+}: RouteViewProps): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [selectedPlaceId, setSelectedPlaceId] = useState<string>();
+  const { stops } = route;
+
+  const renderMap = (padding: Partial<MapPadding>): ReactElement => (
+    <RouteMap
+      stops={stops}
+      padding={padding}
+      selectedPlaceId={selectedPlaceId}
+      onStopPress={setSelectedPlaceId}
+    />
+  );
+  return (
+    <MapPanelScreen {...screenProps} renderMap={stops.length > 0 ? renderMap : undefined}>
+      <ScrollView contentContainerStyle={{ paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }}>
+        <View style={styles.introduction}>
+          <View style={styles.heading}>
+            <Text variant="headline" role="heading">
+              {route.title}
+            </Text>
+            <Text variant="caption" color="secondaryText">
+              {joinMetadata(formatRouteSummary(stops, t), note)}
+            </Text>
+          </View>
+          {children}
+          {route.description ? <Text>{route.description}</Text> : null}
+          <TagList tagIds={route.tagIds} />
+          {stops.length === 0 && <Text color="secondaryText">{t('route.noVisibleStops')}</Text>}
+        </View>
+        {stops.map((stop) => (
+          <StopRow
+            key={stop.placeId}
+            stop={stop}
+            isSelected={stop.placeId === selectedPlaceId}
+            onPress={() => setSelectedPlaceId(stop.placeId === selectedPlaceId ? undefined : stop.placeId)}
+            actions={renderStopActions(stop)}
+          />
+        ))}
+        <PlaceAttribution places={stops.map(({ place }) => place)} style={styles.attribution} />
+      </ScrollView>
+      {footer}
+    </MapPanelScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  heading: { gap: spacing.xs },
+  attribution: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

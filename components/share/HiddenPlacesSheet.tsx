@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OwnPlace } from '@/components/own-map/ownPlaces';
+import type { FilteredQuery } from '@/components/own-map/useOwnPlaces';
+import { PlaceRow } from '@/components/place/PlaceRow';
+import { isUploaded } from '@/components/route/stops';
+import { usePublishPosts } from '@/components/route/usePublishPosts';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { PagedList } from '@/components/ui/PagedList';
+import { Sheet } from '@/components/ui/Sheet';
+
+interface HiddenPlacesSheetProps {
+  query: FilteredQuery<OwnPlace>;
+  onClose: () => void;
+}
+
+/** Publishes one place's latest post at a time, because a private map may hold a home. */
+export function HiddenPlacesSheet({ query, onClose }: HiddenPlacesSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const publishPosts = usePublishPosts('public');
+
+  function renderRow({ place, visits }: OwnPlace): ReactElement {
+    const latestPost = visits.find((post) => !post.hidden && isUploaded(post));
+    const button = latestPost && (
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('route.publish.action')}
+        accessibilityLabel={t('share.publishPlace', { name: place.nameOriginal })}
+        onPress={() => publishPosts([latestPost])}
+      />
+    );
+    return <PlaceRow place={place} trailing={button} />;
+  }
+
+  return (
+    <Sheet title={t('share.hiddenTitle')} isFullHeight onClose={onClose}>
+      <PagedList
+        query={query}
+        getKey={({ place }) => place.id}
+        renderItem={renderRow}
+        emptyState={
+          <EmptyState
+            artwork="map"
+            title={t('share.nothingHidden')}
+            action={{ label: t('common.done'), onPress: onClose }}
+          />
+        }
+      />
+    </Sheet>
+  );
+}
