@@ -76,7 +76,10 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
         onMarkersPress={(ids) => selectPlaces(ids.flatMap((id) => entriesById.get(id)?.place ?? []))}
         onPress={() => selectPlaces([])}
       />
-      <Animated.View style={[styles.overlay, { paddingTop: insets.top + spacing.sm }, overlayStyle]}>
+      <Animated.View
+        pointerEvents="box-none"
+        style={[styles.overlay, { paddingTop: insets.top + spacing.sm }, overlayStyle]}
+      >
         <MapSearchBar center={camera.center} />
         <LayerChips
           layerId={layerId}
@@ -137,7 +140,7 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  overlay: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
   searchArea: { alignSelf: 'center' },
   bottomControls: {
     flexGrow: 1,

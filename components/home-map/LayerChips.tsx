@@ -13,9 +13,13 @@ interface LayerChipsProps {
 
 export function LayerChips({ layerId, isDiscoveryAvailable, onChange }: LayerChipsProps): ReactElement {
   const { t } = useTranslation();
+  // Usable chips come first, so that the selected one is never scrolled out of view.
+  const chips = isDiscoveryAvailable
+    ? layerChips
+    : [...layerChips].sort((first, second) => Number(first.isDiscovery) - Number(second.isDiscovery));
   return (
     <ChipRow>
-      {layerChips.map(({ id, icon, isDiscovery }) => (
+      {chips.map(({ id, icon, isDiscovery }) => (
         <Chip
           key={id}
           isFloating

@@ -13,6 +13,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 import { FirstPlaceHint } from './FirstPlaceHint';
 import type { MapLayer } from './layers';
@@ -51,6 +52,8 @@ function ListStatus({ layer }: { layer: MapLayer }): ReactElement | null {
 export function ResultsSheet(props: ResultsSheetProps): ReactElement {
   const { layer, listKey, index, topInset, position, onIndexChange, onPlacePress } = props;
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hasEmptyState = layer.places?.length === 0 && layer.emptyState !== null;
   const isExpanded = index === sheetIndexes.expanded;
   return (
     <MapSheet
@@ -89,7 +92,8 @@ export function ResultsSheet(props: ResultsSheetProps): ReactElement {
         data={layer.places}
         keyExtractor={(place) => place.id}
         renderItem={({ item }) => <PlaceResultRow place={item} onPress={() => onPlacePress(item)} />}
-        ListHeaderComponent={<FirstPlaceHint />}
+        ListHeaderComponent={hasEmptyState ? null : <FirstPlaceHint />}
+        style={{ backgroundColor: colors.surface }}
         ListFooterComponent={<ListStatus layer={layer} />}
         onEndReached={layer.loadMore}
         windowSize={5}

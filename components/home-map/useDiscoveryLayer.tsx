@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { type DiscoveryFilter, useNearbyPlaces, usePlaceSample } from '@/api/places';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/Button';
 
 import { createOwnEntries, type MapLayer } from './layers';
+import { SheetNotice } from './SheetNotice';
 import type { SearchArea } from './useMapCamera';
 
 const NEARBY_RADIUS_M = 3000;
@@ -39,13 +40,13 @@ export function useDiscoveryLayer({ filter, area, onShowNearby }: DiscoveryLayer
     subtitle: t(`${messageKey}.subtitle`),
     places: query.data,
     emptyState: (
-      <EmptyState
-        isCompact
+      <SheetNotice
         artwork="search"
         title={t(`${messageKey}.emptyTitle`)}
         message={t(`${messageKey}.emptyMessage`)}
-        action={isNearby ? undefined : { label: t('homeMap.showNearby'), onPress: onShowNearby }}
-      />
+      >
+        {!isNearby && <Button size="small" label={t('homeMap.showNearby')} onPress={onShowNearby} />}
+      </SheetNotice>
     ),
     error: query.error,
     refetch: () => {

@@ -65,9 +65,11 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     // The camera may move to a discovery region, which must not switch the layer.
     setChosenLayerId('own');
     setOwnFilter(filter);
+    mapCamera.searchVisibleArea();
   }
 
   function selectPlaces(places: Place[]): void {
+    isRevealRequested.current = false;
     setSelection(places);
     if (places[0]) mapCamera.showPoint(places[0]);
   }

@@ -6,7 +6,7 @@ import { usePosition } from '@/hooks/usePosition';
 import { getDistanceM } from '@/utils/geo';
 import { getOffsetCoordinate, WORLD_CAMERA } from '@/utils/viewport';
 
-const NEIGHBOURHOOD_ZOOM = 15;
+const NEIGHBOURHOOD_ZOOM = 15.5;
 const HOME_REGION_ZOOM = 13;
 /** The server's limit. */
 const MAX_RADIUS_M = 50_000;

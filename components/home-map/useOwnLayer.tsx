@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
 import { EMPTY_FILTER, type OwnMapFilter } from '@/components/own-map/filter';
-import { NoMatchState } from '@/components/own-map/NoMatchState';
 import { OwnMapFilterBar } from '@/components/own-map/OwnMapFilterBar';
 import { PickForMeChip } from '@/components/own-map/PickForMeChip';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
+import { Button } from '@/components/ui/Button';
 import { type Coordinate, getDistanceM } from '@/utils/geo';
 
 import { createOwnEntries, type MapLayer } from './layers';
+import { SheetNotice } from './SheetNotice';
 
 interface OwnLayerOptions {
   filter: OwnMapFilter;
@@ -38,7 +39,11 @@ export function useOwnLayer({ filter, center, onFilterChange, onPlacePress }: Ow
       .sort((first, second) => first.distanceM - second.distanceM)
       .map(({ place }) => place),
     // The first-place hint explains an empty map.
-    emptyState: hasPlaces ? <NoMatchState onClear={() => onFilterChange(EMPTY_FILTER)} /> : null,
+    emptyState: hasPlaces ? (
+      <SheetNotice artwork="search" title={t('ownMap.noMatch.title')} message={t('ownMap.noMatch.message')}>
+        <Button size="small" label={t('ownMap.filter.clear')} onPress={() => onFilterChange(EMPTY_FILTER)} />
+      </SheetNotice>
+    ) : null,
     // A failed refresh leaves the cached places usable.
     error: data ? null : error,
     refetch,

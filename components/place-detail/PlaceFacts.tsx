@@ -112,6 +112,6 @@ export function PlaceFacts({ place }: { place: Schemas['Place'] }): ReactElement
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', gap: spacing.md },
   fill: { flex: 1 },
-  hoursRow: { flexDirection: 'row', gap: spacing.md },
+  hoursRow: { flexDirection: 'row', gap: spacing.md, paddingVertical: 2 },
   days: { width: '40%', fontWeight: '500' },
 });

@@ -8,7 +8,6 @@ import type { PlaceSearch } from '@/api/places';
 import type { Schemas } from '@/api/types';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceResultRow } from '@/components/place/PlaceResultRow';
-import { Chip } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -17,6 +16,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 
 import { InterpretationHeader } from './InterpretationHeader';
 import { SearchResultsMap } from './SearchResultsMap';
+import { ViewToggle } from './ViewToggle';
 
 interface SearchResultsProps {
   search: PlaceSearch;
@@ -45,9 +45,7 @@ export function SearchResults({ search, onPlacePress }: SearchResultsProps): Rea
     return (
       <View style={styles.fill}>
         <SearchResultsMap places={places} area={interpretation?.area} onPlacePress={onPlacePress} />
-        <View style={[styles.toggle, { top: spacing.md }]}>
-          <Chip isFloating icon="list" label={t('search.showList')} onPress={toggleMap} />
-        </View>
+        <ViewToggle target="list" onPress={toggleMap} />
       </View>
     );
   }
@@ -60,25 +58,23 @@ export function SearchResults({ search, onPlacePress }: SearchResultsProps): Rea
     />
   );
   return (
-    <View style={styles.fill}>
-      <PagedList
-        // New results start at the top.
-        key={places[0]?.id}
-        query={query}
-        getKey={(place) => place.id}
-        renderItem={(place) => <PlaceResultRow place={place} onPress={() => onPlacePress(place)} />}
-        ListHeaderComponent={
-          interpretation && <InterpretationHeader interpretation={interpretation} onAreaPress={toggleMap} />
-        }
-        emptyState={isOutdated ? <RowsSkeleton /> : emptyState}
-        contentContainerStyle={styles.list}
-      />
-      {hasMapContent && (
-        <View style={[styles.toggle, { bottom: insets.bottom + spacing.xs }]}>
-          <Chip isFloating icon="map" label={t('search.showMap')} onPress={toggleMap} />
-          <PlaceAttribution places={places} isOverMap style={styles.attribution} />
-        </View>
-      )}
+    <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
+      <View style={styles.fill}>
+        <PagedList
+          // New results start at the top.
+          key={places[0]?.id}
+          query={query}
+          getKey={(place) => place.id}
+          renderItem={(place) => <PlaceResultRow place={place} onPress={() => onPlacePress(place)} />}
+          ListHeaderComponent={
+            interpretation && <InterpretationHeader interpretation={interpretation} onAreaPress={toggleMap} />
+          }
+          emptyState={isOutdated ? <RowsSkeleton /> : emptyState}
+          contentContainerStyle={styles.list}
+        />
+        {hasMapContent && <ViewToggle target="map" onPress={toggleMap} />}
+      </View>
+      <PlaceAttribution places={places} style={styles.attribution} />
     </View>
   );
 }
@@ -86,13 +82,5 @@ export function SearchResults({ search, onPlacePress }: SearchResultsProps): Rea
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   list: { paddingBottom: sizes.touchTarget },
-  toggle: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    alignItems: 'center',
-    gap: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  attribution: { alignSelf: 'center' },
+  attribution: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, textAlign: 'center' },
 });

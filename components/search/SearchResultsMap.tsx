@@ -9,7 +9,6 @@ import { getMarkerKind, useOwnPlacesById } from '@/components/place/useOwnPlace'
 import { useDeviceDistance } from '@/hooks/useOrigin';
 import { usePosition } from '@/hooks/usePosition';
 import { getDistanceM } from '@/utils/geo';
-import { STREET_ZOOM } from '@/utils/viewport';
 
 /** Results in other cities stay off screen; fitting them would shrink the best matches to a dot. */
 const FIT_RADIUS_M = 15_000;
@@ -22,7 +21,8 @@ function getCameraTarget(places: readonly Place[], area: Area): CameraTarget | u
   if (!center) return undefined;
   const radiusM = area?.radiusM ?? FIT_RADIUS_M;
   const closePlaces = places.filter((place) => getDistanceM(center, place) <= radiusM);
-  return closePlaces.length > 0 ? { coordinates: closePlaces } : { center, zoom: STREET_ZOOM - 2 };
+  // With nothing inside the area, the best match outside it is shown too.
+  return { coordinates: closePlaces.length > 0 ? closePlaces : [center, ...places.slice(0, 1)] };
 }
 
 interface SearchResultsMapProps {

@@ -90,5 +90,6 @@ defineScene('map error', ALEX, async ({ page, t, capture }) => {
   await page.mouse.down();
   await page.mouse.move(150, 260, { steps: 10 });
   await page.mouse.up();
+  await page.getByRole('button', { name: t('homeMap.searchArea') }).waitFor();
   await capture('map-error');
 });

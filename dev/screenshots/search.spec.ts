@@ -12,7 +12,7 @@ defineScene('search', ALEX, async ({ page, t, capture }) => {
   await field.press('Enter');
   await mapButton.waitFor();
   await capture('search-dish');
-  await field.fill('ramenn in Shibuya');
+  await field.fill('yakitroi in Shinjuku');
   await field.press('Enter');
   await capture('search-area');
   await mapButton.click();
