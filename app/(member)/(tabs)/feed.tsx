@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { FeedName } from '@/api/feed';
 import { CreateButton } from '@/components/feed/CreateButton';
 import { FeedList } from '@/components/feed/FeedList';
+import { NotificationBell } from '@/components/notification/NotificationBell';
 import { TabHeader } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
@@ -25,6 +26,7 @@ export default function FeedScreen(): ReactElement {
           accessibilityLabel={t('people.search.title')}
           onPress={() => router.push('/people')}
         />
+        <NotificationBell />
         <CreateButton />
       </TabHeader>
       <Segments
