@@ -54,7 +54,11 @@ const config: ExpoConfig = {
       data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
       category: ['BROWSABLE', 'DEFAULT'],
     })),
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+    ],
   },
   plugins: [
     'expo-router',
@@ -79,6 +83,9 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    // The module stops the app at launch unless the calendar description exists. Only iOS 16 and older prompt.
+    ['expo-calendar', { calendarPermission: englishTexts.ios.NSCalendarsUsageDescription }],
+    ['expo-notifications', { icon: './assets/images/monochrome-icon.png', color: '#C2410C' }],
     [
       'expo-splash-screen',
       {

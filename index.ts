@@ -3,11 +3,13 @@ import { createElement } from 'react';
 
 import type { Adapters } from '@/adapters';
 import { getApiUrl } from '@/adapters/native/apiUrl';
+import { deviceCalendar } from '@/adapters/native/calendar';
 import { deviceFiles } from '@/adapters/native/files';
 import { deviceImageCache } from '@/adapters/native/imageCache';
 import { GoogleMap } from '@/adapters/native/GoogleMap';
 import { deviceLocation } from '@/adapters/native/location';
 import { devicePhotos } from '@/adapters/native/photos';
+import { deviceReminders } from '@/adapters/native/reminders';
 import { secureSessionStorage } from '@/adapters/native/sessionStorage';
 import { deviceSystem } from '@/adapters/native/system';
 import { SystemDateTimePicker } from '@/components/native/SystemDateTimePicker';
@@ -22,6 +24,8 @@ const adapters: Adapters = {
   files: deviceFiles,
   imageCache: deviceImageCache,
   system: deviceSystem,
+  calendar: deviceCalendar,
+  reminders: deviceReminders,
   MapView: GoogleMap,
   PhotoViewer: ZoomablePhotoViewer,
   DateTimePicker: SystemDateTimePicker,

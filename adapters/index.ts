@@ -1,11 +1,13 @@
 import { type ComponentType, createContext, use } from 'react';
 
+import type { CalendarAdapter } from './calendar';
 import type { DateTimePickerProps } from './dateTimePicker';
 import type { FileAdapter } from './files';
 import type { ImageCacheAdapter } from './imageCache';
 import type { LocationAdapter } from './location';
 import type { MapComponent } from './map';
 import type { PhotoAdapter, PhotoViewerProps } from './photos';
+import type { ReminderAdapter } from './reminders';
 import type { SessionStorage } from './session';
 import type { SystemAdapter } from './system';
 
@@ -18,6 +20,8 @@ export interface Adapters {
   files: FileAdapter;
   imageCache: ImageCacheAdapter;
   system: SystemAdapter;
+  calendar: CalendarAdapter;
+  reminders: ReminderAdapter;
   MapView: MapComponent;
   PhotoViewer: ComponentType<PhotoViewerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;

@@ -19,7 +19,7 @@ const COORDINATE_DECIMALS = 4;
 
 export type DiscoveryFilter = 'new' | 'popular' | 'nearby';
 
-function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
+export function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
   return { lat: Number(lat.toFixed(COORDINATE_DECIMALS)), lng: Number(lng.toFixed(COORDINATE_DECIMALS)) };
 }
 

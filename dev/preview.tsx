@@ -13,6 +13,7 @@ import { browserSessionStorage, browserSystem, fakeLocation } from './stand-ins/
 import { createBrowserFiles } from './stand-ins/browserFiles';
 import { browserImageCache } from './stand-ins/browserImageCache';
 import { BrowserPhotoViewer } from './stand-ins/BrowserPhotoViewer';
+import { stubCalendar, stubReminders } from './stand-ins/browserSchedule';
 import { SchematicMap } from './stand-ins/SchematicMap';
 
 const routes = require.context('../app');
@@ -32,6 +33,8 @@ void createBrowserFiles().then((files) => {
     files,
     imageCache: browserImageCache,
     system: browserSystem,
+    calendar: stubCalendar,
+    reminders: stubReminders,
     MapView: SchematicMap,
     PhotoViewer: BrowserPhotoViewer,
     DateTimePicker: BrowserDateTimePicker,

@@ -41,6 +41,7 @@ export async function startServices(adapters: Adapters): Promise<() => void> {
     useSessionStore.subscribe(({ session }, previous) => {
       void sessionStorage.write(session);
       if (session?.userId === previous.session?.userId) return;
+      void adapters.reminders.replaceReminders([]);
       // The queue and the drafts stay in storage, for the account's next sign-in after an expired session.
       void clearQueries(previous.session?.userId);
       void loadAccountData(session?.userId, files);

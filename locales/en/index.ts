@@ -26,6 +26,7 @@ import { notifications } from './notifications';
 import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
+import { schedule } from './schedule';
 
 export const en = {
   common,
@@ -56,4 +57,5 @@ export const en = {
   chat,
   route,
   share,
+  schedule,
 };

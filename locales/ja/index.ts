@@ -28,6 +28,7 @@ import { notifications } from './notifications';
 import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
+import { schedule } from './schedule';
 
 export const ja: Translation<typeof en> = {
   common,
@@ -58,4 +59,5 @@ export const ja: Translation<typeof en> = {
   chat,
   route,
   share,
+  schedule,
 };

@@ -28,6 +28,7 @@ import { notifications } from './notifications';
 import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
+import { schedule } from './schedule';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -58,4 +59,5 @@ export const ko: Translation<typeof en> = {
   chat,
   route,
   share,
+  schedule,
 };

@@ -58,6 +58,11 @@ export function createFakeDevice({
     openedUrls: [],
     sharedTexts: [],
     settingsOpenCount: 0,
+    calendarEvents: [],
+    reminders: [],
+    reminderPermission: 'undetermined',
+    /** Set while the app listens. Call it with a meetup id to press that reminder. */
+    pressReminder: undefined,
     async setOnline(isNowOnline) {
       device.isOnline = isNowOnline;
       setApiUrl(getApiUrl());
@@ -116,6 +121,23 @@ export function createFakeDevice({
           return () => connectivityListeners.delete(listener);
         },
         interceptBackButton: () => () => {},
+      },
+      calendar: {
+        async openEventEditor(event) {
+          device.calendarEvents.push(event);
+          return 'closed';
+        },
+      },
+      reminders: {
+        getPermission: async () => device.reminderPermission,
+        requestPermission: async () => {
+          if (device.reminderPermission === 'undetermined') device.reminderPermission = 'granted';
+        },
+        replaceReminders: async (reminders) => void (device.reminders = reminders),
+        subscribeToPress(listener) {
+          device.pressReminder = listener;
+          return () => void (device.pressReminder = undefined);
+        },
       },
       MapView: FakeMap,
       PhotoViewer: FakePhotoViewer,
