@@ -8,13 +8,14 @@ import {
   type Page,
 } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
+import { withdrawRequestsBetween } from '../meetups/repository.js';
 import { mapUserSummary } from '../users/mapper.js';
 import type { UserSummary } from '../users/schemas.js';
 import { deleteFollow } from './follows.js';
 import { createSelfTargetProblem } from './problems.js';
 import { lockUserPair } from './repository.js';
 
-/** Idempotent. Ends follows in both directions; unblocking does not restore them. */
+/** Idempotent. Ends follows and meetup requests in both directions; unblocking does not restore them. */
 export async function blockUser(
   { database, clock }: Dependencies,
   blockerId: string,
@@ -37,6 +38,7 @@ export async function blockUser(
       .execute();
     await deleteFollow(transaction, blockerId, blockedId);
     await deleteFollow(transaction, blockedId, blockerId);
+    await withdrawRequestsBetween(transaction, [blockerId, blockedId], clock.now());
   });
 }
 
