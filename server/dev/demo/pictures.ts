@@ -1,7 +1,13 @@
 /** Generated pictures for demo content. The artwork is Microsoft's Fluent Emoji (MIT licence). */
+import { createHash, randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
+import { mkdir, readFile, rename } from 'node:fs/promises';
 import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
 
+const CACHE_DIRECTORY = fileURLToPath(new URL('../../node_modules/.cache/demo-pictures', import.meta.url));
 const WIDTH = 1200;
 const HEIGHT = 900;
 
@@ -42,9 +48,17 @@ function drawPlate(emoji: string, x: number, y: number, radius: number, color: s
     ${drawEmoji(emoji, x, y, radius * 1.42)}`;
 }
 
-function renderJpeg(width: number, height: number, content: string): Promise<Buffer> {
+/** Cached on disk, because a picture takes half a second and each browser test run seeds a new database. */
+async function renderJpeg(width: number, height: number, content: string): Promise<Buffer> {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">${content}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toBuffer();
+  const path = join(CACHE_DIRECTORY, `${createHash('sha256').update(svg).digest('hex')}.jpg`);
+  if (!existsSync(path)) {
+    const temporaryPath = `${path}.${randomUUID()}`;
+    await mkdir(CACHE_DIRECTORY, { recursive: true });
+    await sharp(Buffer.from(svg)).jpeg({ quality: 92 }).toFile(temporaryPath);
+    await rename(temporaryPath, path);
+  }
+  return readFile(path);
 }
 
 /**
