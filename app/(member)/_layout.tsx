@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { useCollectionSync } from '@/api/collections';
+import { useReminderSync } from '@/components/meetup/useReminders';
 import { ReportHost } from '@/components/moderation/ReportHost';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
 import { useRealtime } from '@/hooks/useRealtime';
@@ -13,6 +14,7 @@ export default function MemberLayout(): ReactElement {
   useLanguageSync();
   useRealtime();
   useCollectionSync();
+  useReminderSync();
   return (
     <>
       <Stack screenOptions={{ headerShown: false }} />

@@ -6,6 +6,7 @@ import { isLocalPlace } from '@/api/postDraft';
 import { usePlacePosts } from '@/api/posts';
 import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
+import { HostMeetupRow } from '@/components/meetup/HostMeetupRow';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { PlaceActions } from '@/components/place/PlaceActions';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
@@ -41,6 +42,7 @@ function PlaceOverview({ place }: PlaceProps): ReactElement {
       {place.isClosed && <Banner tone="warning" message={t('placeDetail.notice.closed')} />}
       <BookmarkNote place={place} />
       <LocationSection place={place} />
+      <HostMeetupRow place={place} />
       <PlaceFacts place={place} />
       <PlaceNotices place={place} />
       <PlaceAttribution places={[place]} />

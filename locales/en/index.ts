@@ -27,6 +27,7 @@ import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
 import { schedule } from './schedule';
+import { meetup } from './meetup';
 
 export const en = {
   common,
@@ -58,4 +59,5 @@ export const en = {
   route,
   share,
   schedule,
+  meetup,
 };

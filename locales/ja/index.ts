@@ -29,6 +29,7 @@ import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
 import { schedule } from './schedule';
+import { meetup } from './meetup';
 
 export const ja: Translation<typeof en> = {
   common,
@@ -60,4 +61,5 @@ export const ja: Translation<typeof en> = {
   route,
   share,
   schedule,
+  meetup,
 };

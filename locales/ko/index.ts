@@ -29,6 +29,7 @@ import { chat } from './chat';
 import { route } from './route';
 import { share } from './share';
 import { schedule } from './schedule';
+import { meetup } from './meetup';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -60,4 +61,5 @@ export const ko: Translation<typeof en> = {
   route,
   share,
   schedule,
+  meetup,
 };

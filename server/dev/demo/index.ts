@@ -6,6 +6,7 @@ import { seedDemoCollections } from './collections.js';
 import { seedDemoFollows } from './follows.js';
 import { seedDemoInteractions } from './interactions.js';
 import { seedDemoNotifications } from './notifications.js';
+import { seedDemoMeetups } from './meetups.js';
 import { seedDemoPosts } from './posts.js';
 import { seedDemoRoutes } from './routes.js';
 import { seedDemoSnaps } from './snaps.js';
@@ -22,6 +23,7 @@ const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> 
   stories: seedDemoStories,
   bookmarks: seedDemoBookmarks,
   collections: seedDemoCollections,
+  meetups: seedDemoMeetups,
   // Last, because it tidies the notifications that the others cause.
   notifications: seedDemoNotifications,
 };

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Meetup } from '@/api/meetups';
+import { Section } from '@/components/ui/Section';
+import { useTagLabels } from '@/hooks/useLabels';
+import { usePosition } from '@/hooks/usePosition';
+
+import { IconLine } from './IconLine';
+import { formatRoundedDistance } from './labels';
+
+/** One line per term of the match score. */
+export function MatchReasons({ meetup }: { meetup: Meetup }): ReactElement {
+  const { t } = useTranslation();
+  const { position } = usePosition();
+  const tags = useTagLabels()(meetup.sharedTagIds).join(', ');
+  const distance = formatRoundedDistance(meetup, t);
+  return (
+    <Section title={t('meetup.reasons.title')}>
+      <IconLine
+        icon="heart-outline"
+        text={
+          meetup.sharedTagIds.length > 0 ? t('meetup.reasons.tastes', { tags }) : t('meetup.reasons.noTastes')
+        }
+      />
+      <IconLine
+        icon="navigate-outline"
+        text={t(position ? 'meetup.reasons.distance' : 'meetup.reasons.homeDistance', { distance })}
+      />
+      <IconLine
+        icon="time-outline"
+        text={t(meetup.startsSoon ? 'meetup.reasons.soon' : 'meetup.reasons.later')}
+      />
+    </Section>
+  );
+}

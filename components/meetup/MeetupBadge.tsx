@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Meetup } from '@/api/meetups';
+import { Badge } from '@/components/ui/Badge';
+
+import { isEnded } from './labels';
+
+const STATE_TONES = { host: 'accent', accepted: 'success', requested: 'warning' } as const;
+
+/** The viewer's part in a coming meetup, or else the match. */
+export function MeetupBadge({ meetup }: { meetup: Meetup }): ReactElement | null {
+  const { t } = useTranslation();
+  const { viewerState, matchScore } = meetup;
+  if (meetup.hidden) return <Badge tone="warning" label={t('meetup.status.hidden')} />;
+  if (isEnded(meetup)) return null;
+  if (viewerState === 'host' || viewerState === 'accepted' || viewerState === 'requested') {
+    return <Badge tone={STATE_TONES[viewerState]} label={t(`meetup.state.${viewerState}`)} />;
+  }
+  return <Badge tone="success" label={t('meetup.match', { percent: Math.round(matchScore * 100) })} />;
+}

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Meetup } from '@/api/meetups';
+import { PlaceName } from '@/components/place/PlaceName';
+import { ArtworkTile } from '@/components/ui/Artwork';
+import { Card, Divider } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { getCategoryArtwork } from '@/constants/artwork';
+import { languageNames } from '@/constants/languages';
+import { spacing } from '@/constants/theme';
+import { useTagLabels } from '@/hooks/useLabels';
+import { useLanguage } from '@/hooks/useLanguage';
+import { joinMetadata } from '@/utils/text';
+import { formatZonedDateTime } from '@/utils/zonedTime';
+
+import { formatRoundedDistance, isEnded } from './labels';
+import { MeetupBadge } from './MeetupBadge';
+import { SeatsRow } from './SeatsRow';
+
+export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const tagLabels = useTagLabels()(meetup.tagIds);
+  return (
+    <Card onPress={() => router.push(`/meetup/${meetup.id}`)} style={styles.card}>
+      <View style={styles.row}>
+        <Text variant="bodyStrong" color={isEnded(meetup) ? 'secondaryText' : 'accent'} style={styles.fill}>
+          {formatZonedDateTime(meetup.startsAt, meetup.timeZone, language)}
+        </Text>
+        <MeetupBadge meetup={meetup} />
+      </View>
+      <View style={styles.row}>
+        <ArtworkTile name={getCategoryArtwork(meetup.place.categoryIds)} size={56} />
+        <View style={styles.fill}>
+          <PlaceName place={meetup.place} />
+          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+            {joinMetadata(
+              formatRoundedDistance(meetup, t),
+              languageNames[meetup.language],
+              tagLabels.join(', '),
+            )}
+          </Text>
+        </View>
+      </View>
+      <Divider />
+      <SeatsRow meetup={meetup} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fill: { flex: 1, gap: 2 },
+});

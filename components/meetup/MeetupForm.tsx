@@ -1,0 +1,137 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { applyFieldErrors } from '@/api/formErrors';
+import { limits } from '@/api/limits';
+import { useCreateMeetup } from '@/api/meetups';
+import { useTimeZoneRules } from '@/api/timeZones';
+import type { Schemas } from '@/api/types';
+import { ZonedDateTimeField } from '@/components/schedule/ZonedDateTimeField';
+import { TagPickerRow } from '@/components/tag/TagPickerRow';
+import { Button } from '@/components/ui/Button';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { Field } from '@/components/ui/Field';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Header } from '@/components/ui/Header';
+import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
+import { Segments } from '@/components/ui/Segments';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { showToast } from '@/utils/toast';
+import { convertToInstant } from '@/utils/zonedTime';
+
+import { languageOptions } from './labels';
+import { PlaceField } from './PlaceField';
+import { SeatsField } from './SeatsField';
+import { useMeetupForm } from './useMeetupForm';
+import { useReminderPermission } from './useReminders';
+import { useSafetyConfirmation } from './useSafetyConfirmation';
+
+const MAX_DAYS_AHEAD = 30;
+
+export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }): ReactElement {
+  const { t } = useTranslation();
+  const form = useMeetupForm(initialPlace);
+  const { control } = form;
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const rulesQuery = useTimeZoneRules(useWatch({ control, name: 'place' }) ?? undefined);
+  const createMeetup = useCreateMeetup();
+  const disableDiscardGuard = useDiscardGuard(isDirty);
+  const { confirmSafety, safetySheet } = useSafetyConfirmation();
+  const { requestPermission } = useReminderPermission();
+
+  function openMeetup({ id }: Schemas['MeetupDetail']): void {
+    disableDiscardGuard();
+    showToast(t('meetup.form.created'));
+    router.replace(`/meetup/${id}`);
+    void requestPermission();
+  }
+
+  const submitMeetup = form.handleSubmit(async ({ place, startsAt, ...fields }) => {
+    const rules = rulesQuery.data ?? (await rulesQuery.refetch()).data;
+    // The footer shows a failed request for the rules, and the field shows a skipped time.
+    const instant = rules && convertToInstant(startsAt, rules);
+    if (!instant || !(await confirmSafety())) return;
+    createMeetup.mutate(
+      { ...fields, placeId: place.id, startsAt: instant.toISOString() },
+      { onSuccess: openMeetup, onError: (error) => applyFieldErrors(form, error) },
+    );
+  });
+
+  return (
+    <Screen>
+      <Header leading="close" title={t('meetup.form.title')} />
+      <ScreenBody>
+        <Controller
+          control={control}
+          name="place"
+          render={({ field, fieldState }) => (
+            <PlaceField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+          )}
+        />
+        <Controller
+          control={control}
+          name="startsAt"
+          render={({ field, fieldState }) => (
+            <ZonedDateTimeField
+              label={t('meetup.form.start')}
+              hint={t('meetup.form.startHint')}
+              error={fieldState.error?.message}
+              value={field.value}
+              onChange={(value) => {
+                field.onChange(value);
+                if (createMeetup.isError) createMeetup.reset();
+              }}
+              rules={rulesQuery.data}
+              maxDaysAhead={MAX_DAYS_AHEAD}
+            />
+          )}
+        />
+        <Controller
+          control={control}
+          name="seats"
+          render={({ field }) => <SeatsField value={field.value} onChange={field.onChange} />}
+        />
+        <Controller
+          control={control}
+          name="language"
+          render={({ field }) => (
+            <Field label={t('meetup.form.language')}>
+              <Segments options={languageOptions} value={field.value} onChange={field.onChange} />
+            </Field>
+          )}
+        />
+        <Controller
+          control={control}
+          name="tagIds"
+          render={({ field }) => (
+            <TagPickerRow
+              label={t('meetup.form.tags')}
+              value={field.value}
+              onChange={field.onChange}
+              maxCount={limits.MeetupInput.tagIds.maxItems}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('meetup.form.note')}
+          placeholder={t('meetup.form.notePlaceholder')}
+          characterLimit={limits.MeetupInput.note.maxLength}
+          multiline
+        />
+      </ScreenBody>
+      <ScreenFooter>
+        <ErrorBanner error={rulesQuery.error ?? createMeetup.error} />
+        <Button
+          label={t('meetup.form.submit')}
+          isBusy={isSubmitting || createMeetup.isPending}
+          onPress={submitMeetup}
+        />
+      </ScreenFooter>
+      {safetySheet}
+    </Screen>
+  );
+}

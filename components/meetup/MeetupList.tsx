@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import type { Meetup } from '@/api/meetups';
+import type { PagedQuery } from '@/api/paging';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
+import { PagedList } from '@/components/ui/PagedList';
+import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { spacing } from '@/constants/theme';
+
+import { MeetupCard } from './MeetupCard';
+
+export function MeetupList({
+  query,
+  emptyState,
+}: {
+  query: PagedQuery<Meetup>;
+  emptyState: ReactElement;
+}): ReactElement {
+  return (
+    <>
+      <PagedList
+        query={query}
+        getKey={(meetup) => meetup.id}
+        renderItem={(meetup) => <MeetupCard meetup={meetup} />}
+        skeleton={<CardsSkeleton height={176} />}
+        emptyState={emptyState}
+      />
+      <PlaceAttribution
+        places={query.data?.map(({ place }) => place) ?? []}
+        style={{ paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs }}
+      />
+    </>
+  );
+}

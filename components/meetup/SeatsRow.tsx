@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Meetup } from '@/api/meetups';
+import { Avatar } from '@/components/ui/Avatar';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
+
+import { formatAvailability } from './labels';
+
+const SEAT_SIZE = 28;
+
+/** The host, an anonymous disc per other taken seat, an outline per free one, and the count in words. */
+export function SeatsRow({ meetup }: { meetup: Meetup }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const guestCount = meetup.seats - meetup.seatsLeft - 1;
+  return (
+    <View style={styles.row}>
+      <View aria-hidden style={styles.seats}>
+        <Avatar user={meetup.host} size={SEAT_SIZE} />
+        {Array.from({ length: meetup.seats - 1 }, (_, index) => (
+          <View key={index} style={[styles.ring, index >= guestCount && styles.behind]}>
+            <View style={[styles.seat, index < guestCount ? styles.taken : styles.free]}>
+              {index < guestCount && <Icon name="person" size={14} color="surface" />}
+            </View>
+          </View>
+        ))}
+      </View>
+      <Text variant="control" color={meetup.status === 'open' ? 'text' : 'secondaryText'}>
+        {formatAvailability(meetup, t)}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
+  seats: { flexDirection: 'row', alignItems: 'center' },
+  ring: { marginLeft: -8, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
+  behind: { zIndex: -1 },
+  seat: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SEAT_SIZE,
+    height: SEAT_SIZE,
+    borderRadius: radii.pill,
+  },
+  taken: { backgroundColor: colors.secondaryText },
+  free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
+}));

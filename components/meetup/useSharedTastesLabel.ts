@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Schemas } from '@/api/types';
+import { useTagLabels } from '@/hooks/useLabels';
+
+/** "You both like Noodles, Spicy", or undefined without a shared taste. */
+export function useSharedTastesLabel({ sharedTagIds }: Schemas['MeetupParticipant']): string | undefined {
+  const { t } = useTranslation();
+  const tags = useTagLabels()(sharedTagIds).join(', ');
+  return tags ? t('meetup.detail.sharedTastes', { tags }) : undefined;
+}
