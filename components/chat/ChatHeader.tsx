@@ -1,39 +1,55 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Header } from '@/components/ui/Header';
-import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { navigateBack } from '@/utils/navigation';
 
 export function ChatHeader({ chat }: { chat: Schemas['Chat'] | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  if (!chat?.subject) return <Header title={t('chat.title')} />;
+
+  const { type, id, name } = chat.subject;
   return (
     <View style={styles.header}>
-      <Header title={t('chat.title')}>
-        {chat && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('chat.memberCount', { memberCount: chat.memberCount })}
-            style={styles.members}
-          >
-            <Icon name="people-outline" size={18} color="secondaryText" />
-            <Text variant="control" color="secondaryText">
-              {chat.memberCount}
-            </Text>
-          </View>
-        )}
-      </Header>
+      <IconButton
+        icon="chevron-back"
+        size={26}
+        accessibilityLabel={t('common.back')}
+        onPress={navigateBack}
+      />
+      <View style={styles.titles}>
+        <Text variant="button" role="heading" numberOfLines={1} isCentered>
+          {name}
+        </Text>
+        <Text variant="label" color="secondaryText" numberOfLines={1} isCentered>
+          {t(`chat.summary.${type}`, { memberCount: chat.memberCount })}
+        </Text>
+      </View>
+      <IconButton
+        icon="information-circle-outline"
+        accessibilityLabel={t(`chat.open.${type}`)}
+        onPress={() => router.dismissTo(`/${type}/${id}`)}
+      />
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  header: { borderBottomWidth: 1, borderColor: colors.border },
-  members: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingRight: spacing.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+  },
+  titles: { flex: 1 },
 }));

@@ -1,7 +1,6 @@
 export const chat = {
   title: 'Group chat',
   titleWithUnread: 'Group chat, {{unreadCount}} unread',
-  memberCount: 'Members: {{memberCount}}',
   today: 'Today',
   yesterday: 'Yesterday',
   you: 'You',
@@ -21,5 +20,13 @@ export const chat = {
   unavailable: {
     title: 'You’re not in this chat',
     message: 'Only current members of the meetup or crew can open it.',
+  },
+  summary: {
+    meetup: 'Meetup chat · {{memberCount}} going',
+    crew: 'Crew chat · {{memberCount}} in the crew',
+  },
+  open: {
+    meetup: 'View the meetup',
+    crew: 'View the crew',
   },
 };

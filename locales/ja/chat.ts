@@ -1,7 +1,6 @@
 export const chat = {
   title: 'グループチャット',
   titleWithUnread: 'グループチャット、未読{{unreadCount}}件',
-  memberCount: 'メンバー{{memberCount}}人',
   today: '今日',
   yesterday: '昨日',
   you: '自分',
@@ -21,5 +20,13 @@ export const chat = {
   unavailable: {
     title: 'このチャットには参加していません',
     message: '食事会やクルーの現在のメンバーだけが開けます。',
+  },
+  summary: {
+    meetup: '食事会のチャット · {{memberCount}}人',
+    crew: 'クルーのチャット · {{memberCount}}人',
+  },
+  open: {
+    meetup: '食事会を見る',
+    crew: 'クルーを見る',
   },
 };

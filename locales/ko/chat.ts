@@ -1,7 +1,6 @@
 export const chat = {
   title: '그룹 채팅',
   titleWithUnread: '그룹 채팅, 읽지 않음 {{unreadCount}}개',
-  memberCount: '멤버 {{memberCount}}명',
   today: '오늘',
   yesterday: '어제',
   you: '나',
@@ -21,5 +20,13 @@ export const chat = {
   unavailable: {
     title: '참여 중인 채팅이 아니에요',
     message: '모임이나 크루의 현재 멤버만 볼 수 있어요.',
+  },
+  summary: {
+    meetup: '모임 채팅 · {{memberCount}}명',
+    crew: '크루 채팅 · {{memberCount}}명',
+  },
+  open: {
+    meetup: '모임 보기',
+    crew: '크루 보기',
   },
 };

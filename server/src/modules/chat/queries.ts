@@ -2,9 +2,11 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
+import type { Language } from '../../language.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { isChatMessageVisible, isUnblocked } from '../visibility/conditions.js';
 import type { Chat, ChatMessage, ChatMessageQuery } from './schemas.js';
+import { findChatSubject } from './subject.js';
 
 const MAX_UNREAD_COUNT = 100;
 
@@ -58,7 +60,12 @@ export async function getMessageSequence(
   return message.sequence;
 }
 
-export async function getChat(database: Database, viewerId: string, chatId: string): Promise<Chat> {
+export async function getChat(
+  database: Database,
+  viewerId: string,
+  chatId: string,
+  language: Language,
+): Promise<Chat> {
   const { lastReadSequence } = await getMembership(database, chatId, viewerId);
   const unreadMessages = database
     .selectFrom('chatMessages')
@@ -76,7 +83,7 @@ export async function getChat(database: Database, viewerId: string, chatId: stri
     ])
     .where('chatId', '=', chatId)
     .executeTakeFirstOrThrow();
-  return { id: chatId, memberCount, unreadCount };
+  return { id: chatId, subject: await findChatSubject(database, chatId, language), memberCount, unreadCount };
 }
 
 /** The items of a page are oldest first, in either direction of paging. */

@@ -13,7 +13,8 @@ export const chatRoutes = [
     access: 'member',
     params: idParamsSchema,
     response: chatSchema,
-    handler: ({ viewer, params }, { database }) => getChat(database, viewer.id, params.id),
+    handler: ({ viewer, params, language }, { database }) =>
+      getChat(database, viewer.id, params.id, language),
   }),
   defineRoute({
     operationId: 'listChatMessages',

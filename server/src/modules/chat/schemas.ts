@@ -6,6 +6,12 @@ import { userSummarySchema } from '../users/schemas.js';
 export const chatSchema = z
   .object({
     id: z.uuid(),
+    subject: z
+      .object({ type: z.enum(['meetup', 'crew']), id: z.uuid(), name: z.string() })
+      .nullable()
+      .meta({
+        description: "What owns the chat. A meetup is named by its place, in the request's language.",
+      }),
     memberCount: z.int(),
     unreadCount: z.int().meta({ description: 'At most 100.' }),
   })

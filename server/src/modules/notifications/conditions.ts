@@ -1,11 +1,16 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import {
   isCommentVisible,
+  isMeetupVisible,
   isPostVisible,
+  isRouteVisible,
   isSnapVisible,
   isStoryVisible,
   isUnblocked,
 } from '../visibility/conditions.js';
+import { KIND_NAMES, KINDS } from './kinds.js';
+
+const KINDS_OUTLASTING_SUBJECT = KIND_NAMES.filter((kind) => KINDS[kind].outlastsSubject);
 
 const recipient = sql.ref<string>('notifications.recipientId');
 
@@ -20,6 +25,8 @@ const isSubjectVisible = sql`CASE notifications.subject_type
   WHEN 'post' THEN ${hasSubject('posts', isPostVisible(recipient))}
   WHEN 'snap' THEN ${hasSubject('snaps', isSnapVisible(recipient))}
   WHEN 'story' THEN ${hasSubject('stories', isStoryVisible(recipient))}
+  WHEN 'route' THEN ${hasSubject('routes', isRouteVisible(recipient))}
+  WHEN 'meetup' THEN ${hasSubject('meetups', isMeetupVisible(recipient))}
   ELSE true
 END`;
 
@@ -37,11 +44,11 @@ const isActionCurrent = sql`CASE notifications.kind
   ELSE true
 END`;
 
-/** For a query on `notifications`. The notice of a removal outlasts what was removed. */
+/** For a query on `notifications`. */
 export function isNotificationVisible(): Expression<SqlBool> {
   return sql`(
     ${isUnblocked(recipient, 'notifications.actorId')}
-    AND (notifications.kind = 'content_removed' OR ${isSubjectVisible})
+    AND (notifications.kind = ANY(${KINDS_OUTLASTING_SUBJECT}) OR ${isSubjectVisible})
     AND ${isActionCurrent}
   )`;
 }

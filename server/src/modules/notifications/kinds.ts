@@ -11,6 +11,8 @@ interface KindDefinition {
   /** A repeat by the same actor on the same subject within a day is dropped; a later one replaces the entry. */
   isDeduplicated?: true;
   isEmailed?: true;
+  /** The entry stays when its subject is gone or no longer visible, which is often its news. */
+  outlastsSubject?: true;
 }
 
 const DEFINITIONS = {
@@ -94,6 +96,7 @@ const DEFINITIONS = {
   },
   meetup_removed: {
     category: null,
+    outlastsSubject: true,
     isEmailed: true,
     title: {
       en: 'The host removed you from a meetup',
@@ -103,6 +106,7 @@ const DEFINITIONS = {
   },
   meetup_cancelled: {
     category: null,
+    outlastsSubject: true,
     isEmailed: true,
     title: { en: 'Your meetup was cancelled', ko: '모임이 취소됐어요', ja: '食事会が中止になりました' },
   },
@@ -193,6 +197,7 @@ const DEFINITIONS = {
   },
   content_removed: {
     category: null,
+    outlastsSubject: true,
     title: {
       en: 'We removed your {content} for breaking the terms',
       ko: '약관 위반으로 내 {content} 게시가 중단됐어요',

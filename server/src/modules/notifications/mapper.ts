@@ -1,4 +1,5 @@
 import type { Language } from '../../language.js';
+import { formatNamePair } from '../places/name-pair.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { KINDS } from './kinds.js';
 import type { NotificationRow } from './queries.js';
@@ -16,13 +17,16 @@ function renderTitle({ kind, actor, subjectType }: NotificationRow, language: La
 
 function renderBody(row: NotificationRow, language: Language): string {
   if (row.placeName && row.visitDate) {
-    const namePair = new Set([row.placeName, row.placeNameTranslations?.[language] ?? row.placeName]);
+    const namePair = formatNamePair(
+      { nameOriginal: row.placeName, nameTranslations: row.placeNameTranslations ?? {} },
+      language,
+    );
     const date = new Date(row.visitDate).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
       month: 'short',
       day: 'numeric',
       timeZone: 'UTC',
     });
-    return [date, ...namePair].join(' · ');
+    return `${date} · ${namePair}`;
   }
   const characters = [...(row.excerpt ?? '').replace(/\s+/g, ' ')];
   return (

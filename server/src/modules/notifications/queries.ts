@@ -11,6 +11,7 @@ const excerpt = sql<string | null>`CASE
   WHEN subject_type = 'post' THEN (SELECT coalesce(nullif(array_to_string(dishes, ', '), ''), body) FROM posts WHERE id = subject_id)
   WHEN subject_type = 'snap' THEN (SELECT caption FROM snaps WHERE id = subject_id)
   WHEN subject_type = 'story' THEN (SELECT title FROM stories WHERE id = subject_id)
+  WHEN subject_type = 'route' THEN (SELECT title FROM routes WHERE id = subject_id)
   ELSE subject_name
 END`;
 

@@ -1,0 +1,107 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { createMeetupChat, findAppSocket, listStoredBodies, sendMessages } from '../support/chats';
+import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
+
+async function openChat(hostMessages = []) {
+  const chat = await createMeetupChat();
+  await sendMessages(chat.host, chat.chatId, hostMessages);
+  const device = await renderApp({ account: chat.guest, path: `/chat/${chat.chatId}` });
+  await screen.findByLabelText('Message');
+  await waitFor(() => expect(screen.queryByText('Connecting to the chat…')).toBeNull());
+  return { ...chat, device };
+}
+
+async function sendFromApp(body) {
+  await enterText('Message', body);
+  await pressControl('Send');
+}
+
+const waitUntilAcknowledged = () => waitFor(() => expect(screen.queryByText(/^Send(ing|s when)/)).toBeNull());
+
+it('sends a message and shows the reply live', async () => {
+  const { host, chatId } = await openChat();
+
+  await sendFromApp('안녕하세요');
+  await waitUntilAcknowledged();
+  await sendMessages(host, chatId, ['See you at seven']);
+
+  expect(await screen.findByText('See you at seven')).toBeOnTheScreen();
+  expect(await listStoredBodies(host, chatId)).toEqual(['안녕하세요', 'See you at seven']);
+});
+
+it('disables the send box offline, then catches up and keeps the draft', async () => {
+  const { host, chatId, device } = await openChat(['Before']);
+  await enterText('Message', 'Draft');
+
+  await device.setOnline(false);
+  expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
+  await sendMessages(host, chatId, ['Missed']);
+  await device.setOnline(true);
+
+  expect(await screen.findByText('Missed')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('Draft');
+});
+
+it('shows and stores a message once when the connection drops before its acknowledgement', async () => {
+  const { host, chatId } = await openChat();
+  const socket = findAppSocket();
+  socket.removeAllListeners('message');
+
+  await sendFromApp('Only once');
+  await waitFor(async () => expect(await listStoredBodies(host, chatId)).toHaveLength(1));
+  socket.terminate();
+
+  await waitUntilAcknowledged();
+  expect(screen.getAllByText('Only once')).toHaveLength(1);
+  expect(await listStoredBodies(host, chatId)).toEqual(['Only once']);
+});
+
+it('keeps a refused message, with the reason and a way to delete it', async () => {
+  const { guest, chatId } = await createMeetupChat();
+  await sendMessages(guest, chatId, Array(120).fill('Earlier'));
+  await renderApp({ account: guest, path: `/chat/${chatId}` });
+
+  await sendFromApp('One too many');
+  await screen.findByText('Not sent. Tap to retry.');
+  await pressControl(/One too many/);
+
+  expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
+  await pressControl('Delete');
+  await waitFor(() => expect(screen.queryByText('One too many')).toBeNull());
+});
+
+it('loads older messages at the top of the list', async () => {
+  await openChat(Array.from({ length: 55 }, (_, index) => `Message ${index}`));
+  const getRows = () => screen.getByTestId('messages').props.data;
+  expect(getRows()).toHaveLength(50);
+
+  await act(async () => fireEvent(screen.getByTestId('messages'), 'endReached'));
+
+  await waitFor(() => expect(getRows().at(-1).message.body).toBe('Message 0'));
+});
+
+it('marks the messages that it shows as read', async () => {
+  const { guest, chatId } = await openChat(['Hello']);
+
+  await waitFor(async () => expect((await guest.http.get(`/chats/${chatId}`)).data.unreadCount).toBe(0));
+});
+
+it("hides a member's messages after a block from the message menu", async () => {
+  await openChat(['Rude remark']);
+
+  await pressControl(/Rude remark/);
+  await pressControl('Block Hana');
+  await pressConfirmationButton('Block');
+
+  await waitFor(() => expect(screen.queryByText('Rude remark')).toBeNull());
+});
+
+it('closes the conversation when the member is removed', async () => {
+  const { host, guest, meetup } = await openChat(['Hello']);
+
+  await host.http.patch(`/meetups/${meetup.id}/members/${guest.user.id}`, { state: 'declined' });
+
+  expect(await screen.findByText('You’re not in this chat')).toBeOnTheScreen();
+});
