@@ -115,6 +115,7 @@ export function ContentScreen({
           )}
         </View>
       </KeyboardAvoidingView>
+      {cover && <View style={styles.statusBarFade} />}
       {cover && !isPastCover ? (
         <FloatingHeader>
           <ContentMenuButton {...menuProps} variant="floating" />
@@ -133,5 +134,16 @@ export function ContentScreen({
 const useStyles = createThemedStyles((colors) => ({
   fill: { flex: 1 },
   section: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
+  // Keeps the status bar legible over any photo.
+  statusBarFade: {
+    position: 'absolute',
+    top: -1,
+    left: 0,
+    right: 0,
+    height: 1,
+    opacity: 0.6,
+    boxShadow: `0 0 32px 40px ${colors.surface}`,
+    pointerEvents: 'none',
+  },
   header: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.surface },
 }));

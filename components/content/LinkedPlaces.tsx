@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { formatNamePair } from '@/utils/labels';
 import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
@@ -43,6 +44,9 @@ export function LinkedPlaces({ places }: { places: readonly Schemas['Place'][] }
           return (
             <View key={place.id} style={[styles.row, isSelected && styles.selectedRow]}>
               <Touchable
+                aria-label={
+                  isNumbered ? t('content.showOnMap', { name: formatNamePair(place, language) }) : undefined
+                }
                 // The map already shows a single place, so its row opens it.
                 onPress={
                   !isNumbered && canOpen ? openPlace : () => setSelectedId(isSelected ? null : place.id)

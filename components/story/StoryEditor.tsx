@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getProblem } from '@/api/errors';
@@ -63,6 +63,13 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
     () => setIsPreviewing(false),
   );
 
+  const headerAction = isKeyboardVisible
+    ? { label: t('common.done'), onPress: () => Keyboard.dismiss() }
+    : {
+        label: t(isPreviewing ? 'story.write' : 'story.preview'),
+        onPress: () => setIsPreviewing(!isPreviewing),
+      };
+
   const fields = (
     <>
       <Controller
@@ -117,17 +124,10 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
   return (
     <Screen>
       <Header leading="close" title={t(isNew ? 'story.newTitle' : 'story.editTitle')}>
-        <Button
-          variant="text"
-          size="small"
-          label={t(isPreviewing ? 'story.write' : 'story.preview')}
-          onPress={() => setIsPreviewing(!isPreviewing)}
-          style={styles.previewButton}
-        />
+        <Button variant="text" size="small" {...headerAction} style={styles.headerButton} />
       </Header>
       <ScreenBody style={styles.body}>{isPreviewing ? <StoryPreview form={form} /> : fields}</ScreenBody>
       <ScreenFooter>
-        <ErrorBanner error={saveStory.error} />
         {!isPreviewing && (
           <StoryToolbar
             onFormat={bodyEditor.formatSelection}
@@ -139,6 +139,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
         {/* While typing, the space above the keyboard is left to the text and the toolbar. */}
         {!isKeyboardVisible && (
           <>
+            <ErrorBanner error={saveStory.error} />
             <PublicNotice message={t('story.publicNotice')} />
             <Button
               label={t(isNew ? 'content.publish' : 'content.saveChanges')}
@@ -155,5 +156,5 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md },
-  previewButton: { paddingHorizontal: spacing.sm },
+  headerButton: { paddingHorizontal: spacing.sm },
 });

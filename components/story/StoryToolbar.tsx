@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 import type { TextFormat } from './storyEditing';
@@ -64,11 +64,11 @@ export function StoryToolbar({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // Seven touch targets fit a 320-point screen only inside a narrower gutter.
   toolbar: {
     flexDirection: 'row',
-    marginHorizontal: -14,
-    borderRadius: radii.control,
+    marginHorizontal: -spacing.gutter,
+    marginTop: -spacing.md,
+    paddingHorizontal: 6,
     backgroundColor: colors.fill,
   },
   button: { flex: 1, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },

@@ -14,9 +14,9 @@ defineScene('post detail', alex, async ({ page, t, capture, request }) => {
   const { items } = await request<Schemas['PostPage']>('GET', '/me/posts?limit=100');
   const post = items.find(({ places, commentCount }) => places.length > 1 && commentCount > 1);
   await page.goto(`/post/${post?.id}`);
-  await page.getByRole('button', { name: post?.places[1]?.nameOriginal }).first().click();
-  await page.getByText(post?.body ?? '').scrollIntoViewIfNeeded();
+  await page.getByText(post?.body ?? '').waitFor();
   await capture('post-detail');
+  await page.getByRole('button', { name: post?.places[1]?.nameOriginal }).first().click();
   await page.getByLabel(t('content.comment.add')).fill('Next time, with makgeolli.');
   await page.getByText(t('content.comment.title'), { exact: true }).evaluate((node) => node.scrollIntoView());
   await capture('post-comments');

@@ -9,6 +9,7 @@ export const content = {
   morePlaces_one: 'and {{count}} more place',
   morePlaces_other: 'and {{count}} more places',
   visited: 'Visited {{date}}',
+  showOnMap: 'Show {{name}} on the map',
   openPlace: 'Open {{name}}',
   translate: 'Translate',
   translating: 'Translating…',

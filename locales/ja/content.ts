@@ -6,6 +6,7 @@ export const content = {
   underReviewMessage: '確認中です。報告があったため、確認が終わるまであなただけに表示されます。',
   morePlaces_other: 'ほか{{count}}軒',
   visited: '{{date}}に訪問',
+  showOnMap: '{{name}}を地図で見る',
   openPlace: '{{name}}の詳細を見る',
   translate: '翻訳を見る',
   translating: '翻訳しています…',

@@ -6,6 +6,7 @@ export const content = {
   underReviewMessage: '검토 중이에요. 신고가 접수되어 확인이 끝날 때까지 나만 볼 수 있어요.',
   morePlaces_other: '외 {{count}}곳',
   visited: '{{date}} 방문',
+  showOnMap: '지도에서 {{name}} 보기',
   openPlace: '{{name}} 상세 보기',
   translate: '번역 보기',
   translating: '번역 중…',
