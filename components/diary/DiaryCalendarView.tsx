@@ -1,9 +1,10 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOwnPosts } from '@/api/ownPosts';
+import { type OwnPost, useOwnPosts } from '@/api/ownPosts';
 import { CachedList } from '@/components/offline/CachedList';
 import { PostRow } from '@/components/post/PostRow';
 import { UploadBadge } from '@/components/post/UploadStatus';
@@ -31,6 +32,8 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
   const today = useToday();
   const { data: posts, error, refetch } = useOwnPosts();
   const [chosenDate, setChosenDate] = useState<string>();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const listRef = useRef<FlashListRef<OwnPost>>(null);
   const postsByDay = groupPosts(posts ?? [], 'day');
   const postsByMonth = groupPosts(posts ?? [], 'month');
   const hasPosts = postsByDay.size > 0;
@@ -43,6 +46,12 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
   function selectMonth(month: string): void {
     const isLastMonth = month === getMonth(lastDate);
     setChosenDate(isLastMonth ? undefined : (postsByMonth.get(month)?.[0]?.visitDate ?? `${month}-01`));
+  }
+
+  function selectDay(date: string): void {
+    setChosenDate(date);
+    // The day's meals are below the fold while the profile header is in view.
+    listRef.current?.scrollToOffset({ offset: headerHeight, animated: true });
   }
 
   const selectedDay = formatDate(selectedDate, 'weekdayLong', language);
@@ -62,7 +71,7 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
         selectedDate={selectedDate}
         lastDate={lastDate}
         today={today}
-        onSelect={setChosenDate}
+        onSelect={selectDay}
       />
       <View style={styles.row}>
         <Text variant="bodyStrong" role="heading" style={styles.dayTitle}>
@@ -82,6 +91,7 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
 
   return (
     <CachedList
+      ref={listRef}
       query={{ data: posts && (postsByDay.get(selectedDate) ?? []), error, refetch }}
       getKey={({ id }) => id}
       renderItem={(post) => (
@@ -98,7 +108,7 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
       }
       ListHeaderComponent={
         <>
-          {header}
+          <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
           {hasPosts && calendar}
         </>
       }

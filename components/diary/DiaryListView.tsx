@@ -76,7 +76,8 @@ export function DiaryListView({ header, onShowCalendar }: DiaryListViewProps): R
       }
       ListHeaderComponent={
         <>
-          {header}
+          {/* A search hides the header, so that its results show above the keyboard. */}
+          {filter.text === '' && header}
           <OwnMapFilterBar
             subject="posts"
             filter={filter}

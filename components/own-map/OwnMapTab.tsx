@@ -60,7 +60,8 @@ export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
       }
       ListHeaderComponent={
         <>
-          {header}
+          {/* A search hides the header, so that its results show above the keyboard. */}
+          {filter.text === '' && header}
           {hasPlaces && (
             <OwnMapFilterBar filter={filter} onChange={setFilter}>
               <PickForMeChip filter={filter} />

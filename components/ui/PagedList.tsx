@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { type ReactElement, useState } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,6 +27,7 @@ export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
   'ListHeaderComponent' | 'numColumns' | 'getItemType' | 'contentContainerStyle'
 > {
+  ref?: Ref<FlashListRef<Item>>;
   query: ListQuery<Item>;
   getKey: (item: Item) => string;
   renderItem: (item: Item) => ReactElement;

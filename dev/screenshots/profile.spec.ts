@@ -9,6 +9,8 @@ defineScene('diary', DEMO_ACCOUNT, async ({ page, t, capture }) => {
   await page.goto('/profile');
   await page.getByRole('button', { name: t('diary.previousMonth') }).waitFor();
   await capture('profile-diary');
+  await page.getByRole('radio').first().click();
+  await capture('profile-diary-day');
   await page.getByRole('button', { name: t('diary.showList') }).click();
   await capture('profile-diary-list');
   await page.getByRole('searchbox').fill('paella');
