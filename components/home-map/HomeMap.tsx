@@ -23,7 +23,7 @@ import { LocateButton } from './LocateButton';
 import { MapNotices } from './MapNotices';
 import { MapSearchBar } from './MapSearchBar';
 import { PlaceSheet } from './PlaceSheet';
-import { COLLAPSED_HEIGHT, RESTING_HEIGHT, ResultsSheet, sheetIndexes } from './ResultsSheet';
+import { COLLAPSED_HEIGHT, ResultsSheet, sheetIndexes, useRestingHeight } from './ResultsSheet';
 import { useHomeMap } from './useHomeMap';
 
 /** The search bar and the chips. */
@@ -41,10 +41,11 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
   const hasSelection = selectedPlaces.length > 0;
 
   const [sheetIndex, setSheetIndex] = useState(sheetIndexes.resting);
-  const [placeSheetHeight, setPlaceSheetHeight] = useState(RESTING_HEIGHT);
+  const restingHeight = useRestingHeight();
+  const [placeSheetHeight, setPlaceSheetHeight] = useState(restingHeight);
   // The own-map search field is in the sheet, which must rise above the keyboard.
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && isFocused;
-  const resultsHeight = sheetIndex === sheetIndexes.collapsed ? COLLAPSED_HEIGHT : RESTING_HEIGHT;
+  const resultsHeight = sheetIndex === sheetIndexes.collapsed ? COLLAPSED_HEIGHT : restingHeight;
   const topInset = insets.top + TOP_CONTROLS_HEIGHT;
   const resultsPosition = useSharedValue(0);
   const placePosition = useSharedValue(0);

@@ -2,7 +2,7 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import type { Schemas } from '@/api/types';
@@ -21,8 +21,11 @@ import { MapSheet } from './MapSheet';
 
 export const sheetIndexes = { collapsed: 0, resting: 1, expanded: 2 };
 export const COLLAPSED_HEIGHT = 80;
-export const RESTING_HEIGHT = 280;
-const SNAP_POINTS = [COLLAPSED_HEIGHT, RESTING_HEIGHT, '100%'];
+
+/** A third of the window: about two rows, with most of a small phone left for the map. */
+export function useRestingHeight(): number {
+  return Math.max(Math.round(useWindowDimensions().height / 3), 232);
+}
 
 interface ResultsSheetProps {
   layer: MapLayer;
@@ -54,11 +57,12 @@ export function ResultsSheet(props: ResultsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasEmptyState = layer.places?.length === 0 && layer.emptyState !== null;
+  const snapPoints = [COLLAPSED_HEIGHT, useRestingHeight(), '100%'];
   const isExpanded = index === sheetIndexes.expanded;
   return (
     <MapSheet
       index={index}
-      snapPoints={SNAP_POINTS}
+      snapPoints={snapPoints}
       enableDynamicSizing={false}
       topInset={topInset}
       animatedPosition={position}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
@@ -10,13 +10,17 @@ import { AddToRouteButton } from '@/components/route/AddToRouteButton';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 
+/** On a narrower phone the icon would make the labels wrap. */
+const MIN_WIDTH_FOR_ICON = 375;
+
 /** The main row of buttons, on the map's place sheet and on Place Detail. */
 export function PlaceActions({ place }: { place: Schemas['Place'] }): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   return (
     <View style={styles.row}>
       <Button
-        icon="add"
+        icon={width >= MIN_WIDTH_FOR_ICON ? 'add' : undefined}
         label={t('place.saveAsPost')}
         onPress={() => router.push({ pathname: '/post/new', params: { placeId: place.id } })}
         style={styles.button}

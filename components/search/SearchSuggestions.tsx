@@ -22,7 +22,7 @@ import { getLabel } from '@/utils/labels';
 
 import { RecentSearches } from './RecentSearches';
 
-const COMMON_CATEGORY_IDS = [
+const SUGGESTED_CATEGORY_IDS = [
   'noodles',
   'barbecue',
   'sushi',
@@ -30,8 +30,15 @@ const COMMON_CATEGORY_IDS = [
   'chicken',
   'dumplings',
   'dessert',
+  'bakery',
+  'soup',
+  'curry',
+  'seafood',
+  'street-food',
+  'pizza',
   'bar',
 ];
+const CATEGORY_COUNT = 8;
 const EXAMPLE_KEYS = ['dish', 'area', 'diet', 'otherLanguage'] as const;
 const POPULAR_PLACE_COUNT = 5;
 
@@ -47,17 +54,20 @@ function CategoryGrid({ onSearch }: Pick<SearchSuggestionsProps, 'onSearch'>): R
   const { data: me } = useMe();
   const { data: categories } = useCategories();
   if (!categories) return null;
-  const suggestedCategories = [...new Set([...(me?.tasteTags ?? []), ...COMMON_CATEGORY_IDS])]
+  const tasteIds = SUGGESTED_CATEGORY_IDS.filter((id) => me?.tasteTags.includes(id));
+  const suggestions = [...new Set([...tasteIds, ...SUGGESTED_CATEGORY_IDS])]
     .flatMap((id) => categories.filter((category) => category.id === id))
-    .slice(0, COMMON_CATEGORY_IDS.length);
+    .slice(0, CATEGORY_COUNT)
+    // A search for a double label, such as "Soups & stews", would require both words.
+    .map(({ id, labels }) => ({ id, text: getLabel(labels, language).replace(/\s*[&·・].*/, '') }));
   return (
     <Section title={t('search.cravings')}>
       <View style={styles.grid}>
-        {suggestedCategories.map(({ id, labels }) => (
-          <Touchable key={id} onPress={() => onSearch(getLabel(labels, language))} style={styles.category}>
+        {suggestions.map(({ id, text }) => (
+          <Touchable key={id} onPress={() => onSearch(text)} style={styles.category}>
             <ArtworkTile name={getCategoryArtwork([id])} size={64} style={styles.tile} />
             <Text variant="label" isCentered>
-              {getLabel(labels, language)}
+              {text}
             </Text>
           </Touchable>
         ))}

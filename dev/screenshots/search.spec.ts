@@ -32,7 +32,7 @@ defineScene('place detail', ALEX, async ({ page, t, capture, request }) => {
   const { items } = await request<Schemas['PlaceSearchResult']>('GET', '/places/search?q=Myeongdong Kyoja');
   const path = `/place/${items[0]?.id}`;
   await page.goto(path);
-  await page.getByText(t('placeDetail.posts.title'), { exact: true }).waitFor();
+  await page.getByRole('heading', { name: t('placeDetail.posts.title'), exact: true }).waitFor();
   await capture('place');
   await page.mouse.move(160, 400);
   await page.mouse.wheel(0, 560);

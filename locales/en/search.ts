@@ -9,7 +9,7 @@ export const search = {
     title: 'Try it in any language',
     dish: 'cold noodles',
     area: 'ramen in Shibuya',
-    diet: 'halal near me',
+    diet: 'vegan near me',
     otherLanguage: '비빔밥',
   },
   popular: 'Popular nearby',

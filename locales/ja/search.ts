@@ -9,7 +9,7 @@ export const search = {
     title: 'どの言語でも検索できます',
     dish: '冷麺',
     area: '弘大 チキン',
-    diet: '近くのハラール',
+    diet: '近くのヴィーガン',
     otherLanguage: '비빔밥',
   },
   popular: '近くで人気',
