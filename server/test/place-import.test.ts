@@ -1,6 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { DAY_MS } from '../src/clock.js';
+import { mapSourceRecord } from '../src/modules/place-import/place-record.js';
 import { seedPlaces } from '../src/modules/place-import/seed.js';
+import { applyRecords, runImportTransaction } from '../src/modules/place-import/service.js';
 import { MYEONGDONG, SHIBUYA } from './support/factories/places.js';
 import { createPost } from './support/factories/posts.js';
 import { createMember, type Member } from './support/factories/users.js';
@@ -98,6 +100,16 @@ describe('a re-import', () => {
     await importAndTranslate();
     await importFeatures(server, [buildFeature('node/1', { name: '새이름' })]);
     expect((await listPlaceRows(server))[0].nameTranslations).toEqual({});
+  });
+
+  it('does not block a post at an unchanged place while it runs', async () => {
+    const { id } = await importAndTranslate();
+    const record = mapSourceRecord({ providerId: first.id, tags: first.properties, ...MYEONGDONG });
+    const post = await runImportTransaction(server.database, async (transaction) => {
+      await applyRecords(transaction, [record], { now: server.clock.now() });
+      return createPost(server, member, { places: [{ placeId: id }] });
+    });
+    expect(post.places).toMatchObject([{ id, postCount: 1 }]);
   });
 
   it('keeps the dishes of public posts searchable', async () => {

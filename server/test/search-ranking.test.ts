@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { beforeEach, describe, expect, it } from 'vitest';
+import { reindexAllPlaces } from '../src/modules/search/indexer.js';
 import { searchPlaces } from '../src/modules/search/service.js';
 import { builtInTranslator } from '../src/modules/translation/index.js';
 import { BERLIN, MYEONGDONG, SHIBUYA } from './support/factories/places.js';
@@ -87,6 +88,15 @@ describe('ranking', () => {
       cursor = page.nextCursor;
     }
     expect(names).toEqual(shops.map(({ properties }) => properties.name));
+  });
+});
+
+describe('reindexing', () => {
+  it('restores the documents of every place', async () => {
+    await importFeatures(server, buildShops('Ramen', 3));
+    await server.database.deleteFrom('placeSearchDocuments').execute();
+    await reindexAllPlaces(server.database, () => undefined);
+    expect((await search({ q: 'ramen' })).items).toHaveLength(3);
   });
 });
 

@@ -2,13 +2,10 @@
 import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { selectGeographicOrder } from '../places/geometry.js';
 import { NEW_PERIOD_MS } from '../places/service.js';
 import { indexPlaces, upsertSearchDocuments } from '../search/indexer.js';
 import { listColumns, PLACE_COLUMNS, SOURCE_COLUMNS } from './staging.js';
-
-/** Neighbouring rows share pages, so that a query of one area reads few of them. */
-const GEOGRAPHIC_ORDER = sql`
-  floor(staged.lat * 5), floor(staged.lng * 5), floor(staged.lat * 100), floor(staged.lng * 100)`;
 
 /**
  * Overwrites the places that are staged again, and reopens them. A generated translation stays while the
@@ -60,7 +57,7 @@ export async function insertMissingPlaces(transaction: Database, now: Date): Pro
       = (staged.source, staged.region_id, floor(staged.lat * 10)::int, floor(staged.lng * 10)::int)
     WHERE NOT EXISTS (SELECT FROM places WHERE provider_id = staged.provider_id)
       AND NOT EXISTS (SELECT FROM places WHERE merged_seed_id = staged.provider_id)
-    ORDER BY ${GEOGRAPHIC_ORDER}`.execute(transaction);
+    ORDER BY ${selectGeographicOrder('staged')}`.execute(transaction);
   return Number(numAffectedRows);
 }
 
@@ -72,7 +69,7 @@ export async function indexStagedPlaces(transaction: Database): Promise<void> {
     sql`
       SELECT places.id, staged.lat, staged.lng, names, phonetic_keys, tokens
       FROM staged_places AS staged JOIN places USING (provider_id)
-      WHERE NOT ${isEnriched} ORDER BY ${GEOGRAPHIC_ORDER}`,
+      WHERE NOT ${isEnriched}`,
   );
   const { rows } = await sql<{ ids: string[] }>`
     SELECT array_agg(id) AS ids FROM (

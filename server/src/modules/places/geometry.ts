@@ -28,6 +28,12 @@ export function selectDistanceM(origin: Position, table: string): RawBuilder<num
   return sql`haversine_distance_m(${origin.lat}, ${origin.lng}, ${sql.ref(`${table}.lat`)}, ${sql.ref(`${table}.lng`)})`;
 }
 
+/** Sort keys that put neighbouring rows on the same pages, so that a query of one area reads few of them. */
+export function selectGeographicOrder(table: string): RawBuilder<unknown> {
+  const [lat, lng] = [sql.ref(`${table}.lat`), sql.ref(`${table}.lng`)];
+  return sql`floor(${lat} * 5), floor(${lng} * 5), floor(${lat} * 100), floor(${lng} * 100)`;
+}
+
 export interface BoundingBox {
   centre: Position;
   latSpan: number;

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { selectGeographicOrder } from '../places/geometry.js';
 import { findPlaceRows } from '../places/repository.js';
 import type { PlaceRow } from '../places/mapper.js';
 import { buildSearchDocument } from './document.js';
@@ -31,14 +32,23 @@ export async function indexPlaces(database: Database, placeIds: readonly string[
   );
 }
 
-/** `documents` selects the columns of `place_search_documents`. An unchanged document is not rewritten. */
+/** `documents` selects the columns of `place_search_documents`. An unchanged one is neither written nor locked. */
 export async function upsertSearchDocuments(database: Database, documents: ReturnType<typeof sql>) {
   await sql`
-    INSERT INTO place_search_documents AS existing ${documents}
+    INSERT INTO place_search_documents
+    SELECT * FROM (${documents}) AS document (place_id)
+    WHERE NOT EXISTS (
+      SELECT FROM place_search_documents AS existing
+      WHERE existing.place_id = document.place_id
+        AND (existing.lat, existing.lng, existing.names, existing.phonetic_keys, existing.tokens) IS NOT DISTINCT FROM
+          (document.lat, document.lng, document.names, document.phonetic_keys, document.tokens)
+    )
+    ORDER BY ${selectGeographicOrder('document')}
     ON CONFLICT (place_id) DO UPDATE
     SET (lat, lng, names, phonetic_keys, tokens) =
-      (excluded.lat, excluded.lng, excluded.names, excluded.phonetic_keys, excluded.tokens)
-    WHERE existing IS DISTINCT FROM excluded`.execute(database);
+      (excluded.lat, excluded.lng, excluded.names, excluded.phonetic_keys, excluded.tokens)`.execute(
+    database,
+  );
 }
 
 /** Every search scans the GIN pending list, so a bulk write merges it instead of waiting for autovacuum. */
