@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { DAY_MS } from '../src/clock.js';
 import { notify } from '../src/modules/notifications/service.js';
+import { createPlace } from './support/factories/places.js';
 import { createPost, hidePost } from './support/factories/posts.js';
 import { createBlock, createMember, type Member } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
@@ -242,5 +243,76 @@ describe('the switches', () => {
       crews: false,
       outings: true,
     });
+  });
+});
+
+describe('a cancellation notice', () => {
+  async function cancelMeetup(
+    recipients: Member[],
+    actorId: string | null = null,
+    database = server.database,
+  ) {
+    const place = await createPlace(server, {
+      nameOriginal: '명동교자',
+      nameTranslations: { en: 'Myeongdong Kyoja' },
+    });
+    await notify(database, {
+      kind: 'meetup_cancelled',
+      recipientIds: recipients.map(({ id }) => id),
+      actorId,
+      subject: { type: 'meetup', id: randomUUID(), placeId: place.id, visitDate: '2027-01-12' },
+      now: server.clock.now(),
+    });
+  }
+
+  it("is emailed in the recipient's language", async () => {
+    const member = await createMember(server, { language: 'ko' });
+
+    await cancelMeetup([member]);
+
+    await server.runJobs();
+    expect(server.mailer.messages.filter(({ to }) => to === member.email)).toMatchObject([
+      { subject: '모임이 취소됐어요', text: expect.stringContaining('1월 12일 · 명동교자\n') },
+    ]);
+  });
+
+  it("outlasts the meetup and the host's account", async () => {
+    const [host, member] = [await createMember(server), await createMember(server)];
+    await cancelMeetup([member], host.id);
+
+    await server.database.deleteFrom('users').where('id', '=', host.id).execute();
+
+    expect(await listInbox(member)).toMatchObject([{ body: '12 Jan · 명동교자 · Myeongdong Kyoja' }]);
+  });
+
+  it('arrives with the meetups switch off', async () => {
+    const member = await createMember(server);
+    await member.client.patch('/me/notification-settings').send({ meetups: false });
+
+    await cancelMeetup([member]);
+
+    expect(await listInbox(member)).toHaveLength(1);
+  });
+
+  it('is not written across a block', async () => {
+    const [host, member] = [await createMember(server), await createMember(server)];
+    await createBlock(server, member, host);
+
+    await cancelMeetup([member], host.id);
+
+    expect(await listInbox(member)).toEqual([]);
+  });
+
+  it('takes three queries for any number of recipients', async () => {
+    const members = await Promise.all(Array.from({ length: 20 }, () => createMember(server)));
+    const transformResult = vi.fn(async ({ result }) => result);
+
+    await cancelMeetup(
+      members,
+      null,
+      server.database.withPlugin({ transformQuery: ({ node }) => node, transformResult }),
+    );
+
+    expect(transformResult).toHaveBeenCalledTimes(3);
   });
 });
