@@ -7,9 +7,9 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 import { createFakeDevice } from '../fakes/fakeDevice';
 
-const routes = getMockContext('./app');
-
 async function mountApp(device, path) {
+  // On Android, expo-router restores the last navigation state when it is mounted with the same context.
+  const routes = getMockContext('./app');
   render(<Root adapters={device.adapters} routes={routes} initialPath={path} />);
   await waitFor(() => expect(screen.toJSON()).not.toBeNull());
 }
