@@ -20,6 +20,7 @@ import { FollowButton } from './FollowButton';
 import {
   MemberMapTab,
   MemberPostsTab,
+  MemberRoutesTab,
   MemberSnapsTab,
   MemberStoriesTab,
   type MemberTabProps,
@@ -31,6 +32,7 @@ import { useTasteMatchLabel } from './useTasteMatchLabel';
 const tabComponents = {
   posts: MemberPostsTab,
   map: MemberMapTab,
+  routes: MemberRoutesTab,
   snaps: MemberSnapsTab,
   stories: MemberStoriesTab,
 } satisfies Record<string, ComponentType<MemberTabProps>>;

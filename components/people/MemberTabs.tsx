@@ -8,6 +8,7 @@ import { useSnaps } from '@/api/snaps';
 import { useStories } from '@/api/stories';
 import { PlacesMap } from '@/components/place/PlacesMap';
 import { PostCard } from '@/components/post/PostCard';
+import { RouteList } from '@/components/route/RouteList';
 import { SnapCard } from '@/components/snap/SnapCard';
 import { StoryCard } from '@/components/story/StoryCard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -36,6 +37,10 @@ export function MemberPostsTab({ userId, header }: MemberTabProps): ReactElement
       emptyState={<EmptyState isCompact artwork="diary" title={t('people.empty.posts')} />}
     />
   );
+}
+
+export function MemberRoutesTab({ userId, header }: MemberTabProps): ReactElement {
+  return <RouteList ownerId={userId} header={header} />;
 }
 
 export function MemberSnapsTab({ userId, header }: MemberTabProps): ReactElement {
