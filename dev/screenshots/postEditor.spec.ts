@@ -14,10 +14,10 @@ defineScene('post-editor', { email: 'alex@example.com' }, async ({ page, t, capt
   await pressButton(t('common.photo.choose'));
   await (await fileChooser).setFiles(['assets/images/icon.png', 'assets/images/icon.png']);
   await page.getByRole('radio').nth(3).click();
-  await pressButton(t('postEditor.dishes.add'));
   for (const dish of ['칼국수', 'Mandu']) {
+    await pressButton(t('postEditor.dishes.add'));
     await page.getByLabel(t('postEditor.dishes.name')).fill(dish);
-    await page.keyboard.press('Enter');
+    await page.getByLabel(t('postEditor.dishes.name')).blur();
   }
   await page
     .getByLabel(t('postEditor.body.label'))
