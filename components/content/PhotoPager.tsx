@@ -18,9 +18,13 @@ interface PhotoPagerProps {
 export function PhotoPager({ photos, onPhotoPress, style }: PhotoPagerProps): ReactElement {
   const { t } = useTranslation();
   const [scrolledIndex, setScrolledIndex] = useState(0);
+  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
   const currentIndex = Math.min(scrolledIndex, photos.length - 1);
   return (
-    <View style={[styles.pager, style]}>
+    <View
+      onLayout={({ nativeEvent: { layout } }) => setPageSize({ width: layout.width, height: layout.height })}
+      style={[styles.pager, style]}
+    >
       <ScrollView
         horizontal
         pagingEnabled
@@ -28,16 +32,15 @@ export function PhotoPager({ photos, onPhotoPress, style }: PhotoPagerProps): Re
         showsHorizontalScrollIndicator={false}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
-          setScrolledIndex(Math.max(0, Math.round(contentOffset.x / layoutMeasurement.width)))
+          setScrolledIndex(Math.max(0, Math.round(contentOffset.x / Math.max(1, layoutMeasurement.width))))
         }
-        contentContainerStyle={{ width: `${photos.length * 100}%` }}
       >
         {photos.map(({ url, thumbnailUrl, color }, index) => (
           <Touchable
             key={url}
             aria-label={t('content.photo', { position: index + 1, total: photos.length })}
             onPress={() => onPhotoPress(index)}
-            style={styles.fill}
+            style={pageSize}
           >
             {Math.abs(index - currentIndex) <= 1 && (
               <Photo

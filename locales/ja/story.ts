@@ -1,7 +1,7 @@
 export const story = {
   label: 'ストーリー',
-  newTitle: '新しいストーリー',
-  editTitle: 'ストーリーを編集',
+  newTitle: 'ストーリー作成',
+  editTitle: 'ストーリー編集',
   title: 'タイトル',
   body: '本文',
   bodyAfterPhoto: '写真{{position}}のあとの本文',
