@@ -1,10 +1,13 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { type MeetupDetail, useCancelMeetup, useRequestToJoin, useSetMemberState } from '@/api/meetups';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { spacing } from '@/constants/theme';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -64,8 +67,8 @@ function WithdrawAction({ meetup }: MeetupProps): ReactElement {
   );
 }
 
-/** The host cancels; a member leaves. */
-function ExitAction({ meetup }: MeetupProps): ReactElement {
+/** The chat, beside Cancel for the host or Leave for a member. */
+function AttendeeActions({ meetup }: MeetupProps): ReactElement {
   const { t } = useTranslation();
   const leave = useLeaveMeetup(meetup);
   const cancel = useCancelMeetup(meetup.id);
@@ -85,12 +88,16 @@ function ExitAction({ meetup }: MeetupProps): ReactElement {
   }
 
   return (
-    <Button
-      variant="secondary"
-      label={t(`meetup.${kind}.label`)}
-      isBusy={leave.isPending || cancel.isPending}
-      onPress={confirmExit}
-    />
+    <View style={styles.row}>
+      <Button
+        variant="secondary"
+        label={t(`meetup.${kind}.label`)}
+        isBusy={leave.isPending || cancel.isPending}
+        onPress={confirmExit}
+        style={styles.button}
+      />
+      {meetup.chatId && <ChatButton chatId={meetup.chatId} variant="primary" style={styles.button} />}
+    </View>
   );
 }
 
@@ -114,8 +121,13 @@ export function MeetupAction({ meetup }: MeetupProps): ReactElement {
   const { status, viewerState, joinRestriction } = meetup;
   if (status === 'cancelled') return <Banner tone="error" message={t('meetup.restriction.cancelled')} />;
   if (isAttending(meetup))
-    return status === 'done' ? <PostAction meetup={meetup} /> : <ExitAction meetup={meetup} />;
+    return status === 'done' ? <PostAction meetup={meetup} /> : <AttendeeActions meetup={meetup} />;
   if (viewerState === 'requested' && status !== 'done') return <WithdrawAction meetup={meetup} />;
   if (joinRestriction) return <Banner message={t(`meetup.restriction.${joinRestriction}`)} />;
   return <RequestAction meetup={meetup} />;
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  button: { flexGrow: 1, flexShrink: 1 },
+});

@@ -8,12 +8,21 @@ import { isEnded } from './labels';
 
 const STATE_TONES = { host: 'accent', accepted: 'success', requested: 'warning' } as const;
 
-/** The viewer's part in a coming meetup, or else the match. */
+/** Requests to answer, or the viewer's part in a coming meetup, or else the match. */
 export function MeetupBadge({ meetup }: { meetup: Meetup }): ReactElement | null {
   const { t } = useTranslation();
   const { viewerState, matchScore } = meetup;
   if (meetup.hidden) return <Badge tone="warning" label={t('meetup.status.hidden')} />;
   if (isEnded(meetup)) return null;
+  if (meetup.requestCount > 0 && meetup.status === 'open') {
+    return (
+      <Badge
+        tone="accent"
+        icon="person-add"
+        label={t('meetup.requestCount', { count: meetup.requestCount })}
+      />
+    );
+  }
   if (viewerState === 'host' || viewerState === 'accepted' || viewerState === 'requested') {
     return <Badge tone={STATE_TONES[viewerState]} label={t(`meetup.state.${viewerState}`)} />;
   }

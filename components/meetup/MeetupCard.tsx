@@ -36,7 +36,7 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
         <ArtworkTile name={getCategoryArtwork(meetup.place.categoryIds)} size={56} />
         <View style={styles.fill}>
           <PlaceName place={meetup.place} />
-          <Text variant="caption" color="secondaryText" numberOfLines={2}>
+          <Text variant="caption" color="secondaryText" numberOfLines={1}>
             {joinMetadata(
               formatRoundedDistance(meetup, t),
               languageNames[meetup.language],

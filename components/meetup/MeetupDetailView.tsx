@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MeetupDetail } from '@/api/meetups';
+import { ChatButton } from '@/components/chat/ChatButton';
 import { useModerationActions } from '@/components/moderation/useModerationActions';
 import { PlaceLocationCard } from '@/components/place/PlaceLocationCard';
 import { AddToCalendarRow } from '@/components/schedule/AddToCalendarRow';
@@ -47,6 +48,7 @@ export function MeetupDetailView({ meetup, error, onRetry }: MeetupDetailViewPro
   return (
     <Screen>
       <Header title={t('meetup.detail.title')}>
+        {!isUpcoming && meetup.chatId && <ChatButton chatId={meetup.chatId} />}
         {actions.length > 0 && (
           <IconButton
             icon="ellipsis-horizontal"

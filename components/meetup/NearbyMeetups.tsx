@@ -19,7 +19,7 @@ import { MeetupList } from './MeetupList';
 import { MeetupsMap } from './MeetupsMap';
 
 const DAY_OPTIONS = [
-  { day: undefined, labelKey: 'meetup.nearby.bestMatch' },
+  { day: undefined, labelKey: 'meetup.nearby.anyDay' },
   { day: 'today', labelKey: 'schedule.today' },
   { day: 'tomorrow', labelKey: 'schedule.tomorrow' },
   { day: 'week', labelKey: 'meetup.nearby.week' },

@@ -21,11 +21,13 @@ export function SeatsRow({ meetup }: { meetup: Meetup }): ReactElement {
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.seats}>
-        <Avatar user={meetup.host} size={SEAT_SIZE} />
+        <View style={[styles.ring, { marginLeft: -2, zIndex: meetup.seats }]}>
+          <Avatar user={meetup.host} size={SEAT_SIZE} />
+        </View>
         {Array.from({ length: meetup.seats - 1 }, (_, index) => (
-          <View key={index} style={[styles.ring, index >= guestCount && styles.behind]}>
+          <View key={index} style={[styles.ring, { zIndex: meetup.seats - 1 - index }]}>
             <View style={[styles.seat, index < guestCount ? styles.taken : styles.free]}>
-              {index < guestCount && <Icon name="person" size={14} color="surface" />}
+              {index < guestCount && <Icon name="person" size={14} color="secondaryText" />}
             </View>
           </View>
         ))}
@@ -47,7 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   seats: { flexDirection: 'row', alignItems: 'center' },
   ring: { marginLeft: -8, padding: 2, borderRadius: radii.pill, backgroundColor: colors.surface },
-  behind: { zIndex: -1 },
   seat: {
     alignItems: 'center',
     justifyContent: 'center',
@@ -55,6 +56,6 @@ const useStyles = createThemedStyles((colors) => ({
     height: SEAT_SIZE,
     borderRadius: radii.pill,
   },
-  taken: { backgroundColor: colors.secondaryText },
+  taken: { backgroundColor: colors.border },
   free: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
 }));

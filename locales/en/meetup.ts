@@ -22,7 +22,7 @@ export const meetup = {
   },
   nearby: {
     title: 'Near me',
-    bestMatch: 'Best match',
+    anyDay: 'Any day',
     week: 'Next 7 days',
     homeRegion: 'Location is off, so these are near {{region}}.',
     useLocation: 'Turn on',
@@ -72,7 +72,7 @@ export const meetup = {
   detail: {
     title: 'Meetup',
     hostedBy: 'Hosted by {{name}}',
-    language: 'In {{language}}',
+    language: 'Language: {{language}}',
     place: 'Getting there',
     members: 'At the table · {{taken}}/{{seats}}',
     membersPrivate: 'You’ll see who else is coming once the host accepts you.',
@@ -152,4 +152,6 @@ export const meetup = {
     continue: 'Continue',
     note: 'Meet at the restaurant, tell a friend where you’ll be, and never send money ahead. Meetups are for ages 18 and over.',
   },
+  requestCount_one: '{{count}} request',
+  requestCount_other: '{{count}} requests',
 };

@@ -21,7 +21,7 @@ export const meetup = {
   },
   nearby: {
     title: '近くで探す',
-    bestMatch: 'おすすめ順',
+    anyDay: 'すべて',
     week: '7日以内',
     homeRegion: '位置情報がないため、{{region}}周辺を表示しています。',
     useLocation: 'オンにする',
@@ -151,4 +151,5 @@ export const meetup = {
     continue: '続ける',
     note: 'お店で待ち合わせ、行き先を誰かに伝え、事前の送金はしないでください。参加は18歳以上に限ります。',
   },
+  requestCount_other: 'リクエスト{{count}}件',
 };

@@ -21,7 +21,7 @@ export const meetup = {
   },
   nearby: {
     title: '내 주변',
-    bestMatch: '추천순',
+    anyDay: '전체',
     week: '7일 이내',
     homeRegion: '위치를 알 수 없어 {{region}} 주변 모임을 보여 드려요.',
     useLocation: '켜기',
@@ -71,7 +71,7 @@ export const meetup = {
   detail: {
     title: '모임',
     hostedBy: '호스트 {{name}}',
-    language: '{{language}} 모임',
+    language: '사용 언어: {{language}}',
     place: '오시는 길',
     members: '함께하는 사람 · {{taken}}/{{seats}}',
     membersPrivate: '참여가 확정되면 함께하는 사람을 볼 수 있어요.',
@@ -151,4 +151,5 @@ export const meetup = {
     continue: '계속하기',
     note: '식당에서 만나고, 지인에게 행선지를 알리고, 미리 송금하지 마세요. 모임은 만 18세 이상만 참여할 수 있어요.',
   },
+  requestCount_other: '신청 {{count}}건',
 };

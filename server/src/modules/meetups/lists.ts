@@ -71,7 +71,7 @@ function selectBestMatchIds(
 
 /** Open meetups within 20 km that have not started, best match first. */
 export async function listNearbyMeetups(
-  { database, clock }: Dependencies,
+  { database, clock }: Pick<Dependencies, 'database' | 'clock'>,
   viewerId: string,
   query: NearbyMeetupQuery,
 ): Promise<Page<Meetup>> {
@@ -97,11 +97,11 @@ export async function listOwnMeetups(
   const profile = await loadMatchProfile(database, viewerId, position);
   const isUpcoming = sql`(NOT is_cancelled AND starts_at > ${getDoneCutoff(now)})`;
   const scopeConditions = {
-    upcoming: sql<boolean>`${isUpcoming} AND state IN ('accepted', 'requested')`,
+    upcoming: sql<boolean>`${isUpcoming} AND membership.state IN ('accepted', 'requested')`,
     hosting: sql<boolean>`${isUpcoming} AND host_id = ${viewerId}`,
-    joined: sql<boolean>`${isUpcoming} AND state = 'accepted' AND host_id <> ${viewerId}`,
-    requested: sql<boolean>`${isUpcoming} AND state = 'requested'`,
-    past: sql<boolean>`NOT ${isUpcoming} AND state = 'accepted'`,
+    joined: sql<boolean>`${isUpcoming} AND membership.state = 'accepted' AND host_id <> ${viewerId}`,
+    requested: sql<boolean>`${isUpcoming} AND membership.state = 'requested'`,
+    past: sql<boolean>`NOT ${isUpcoming} AND membership.state = 'accepted'`,
   };
   const direction = scope === 'past' ? 'desc' : 'asc';
   let query = selectMeetups(database, profile, now)

@@ -47,6 +47,7 @@ export function mapMeetup(row: MatchedMeetupRow, place: Place, profile: MatchPro
     hidden: row.hidden,
     chatId: row.memberState === 'accepted' ? row.chatId : null,
     viewerState: isHost ? 'host' : (row.memberState ?? 'none'),
+    requestCount: row.requestCount,
     distanceM: roundDistanceM(row.distanceM),
     matchScore: row.matchScore,
     sharedTagIds: row.tagIds.filter((tagId) => profile.tasteTags.includes(tagId)),

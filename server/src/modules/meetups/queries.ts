@@ -30,6 +30,10 @@ export function selectMeetups(database: Database, profile: MatchProfile, now: Da
       'membership.state as memberState',
       selectUserSummary('meetups.hostId').$notNull().as('host'),
       sql<boolean>`${isUnblocked(profile.viewerId, 'meetups.hostId')}`.as('isHostUnblocked'),
+      sql<number>`(
+        SELECT count(*) FROM meetup_members AS requests
+        WHERE meetups.host_id = ${profile.viewerId} AND requests.meetup_id = meetups.id AND requests.state = 'requested'
+      )`.as('requestCount'),
       distanceM.as('distanceM'),
       startsSoon.as('startsSoon'),
       score.as('matchScore'),

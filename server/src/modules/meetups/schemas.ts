@@ -53,6 +53,7 @@ const meetupSchema = z
     hidden: z.boolean().meta({ description: 'Under review; only attendees receive it.' }),
     chatId: z.uuid().nullable().meta({ description: 'Null unless the caller attends.' }),
     viewerState: z.enum(['none', 'host', ...memberStateSchema.options]),
+    requestCount: z.int().meta({ description: 'Pending requests; 0 unless the caller hosts.' }),
     distanceM: z.int().meta({ description: 'Rounded to 500 m.' }),
     matchScore: z.number(),
     sharedTagIds: z.array(z.string()).meta({ description: "The tags that are among the caller's tastes." }),

@@ -44,6 +44,7 @@ export const REPORT_TARGETS = {
     setHidden: setCommentHidden,
   },
   route: { table: 'routes', authorColumn: 'ownerId', isVisible: isRouteVisible },
+  meetup: { table: 'meetups', authorColumn: 'hostId', isVisible: isMeetupVisible },
   message: {
     table: 'chat_messages',
     authorColumn: 'authorId',
