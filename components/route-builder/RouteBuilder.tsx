@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { applyFieldErrors } from '@/api/formErrors';
 import { type Route, useSaveRoute } from '@/api/routes';
 import { useOwnPlace } from '@/components/place/useOwnPlace';
-import { createStop } from '@/components/route/stops';
+import { createStop, MIN_STOP_COUNT } from '@/components/route/stops';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -94,7 +94,11 @@ export function RouteBuilder({ route, placeId = '', onSaved }: RouteBuilderProps
           <ErrorBanner error={saveRoute.error} />
         )}
         {section === 'stops' && !hasTitle ? (
-          <Button label={t('route.builder.next')} onPress={showDetails} />
+          <Button
+            variant={stopsField.value.length < MIN_STOP_COUNT ? 'secondary' : 'primary'}
+            label={t('route.builder.next')}
+            onPress={showDetails}
+          />
         ) : (
           <Button label={t('route.builder.save')} isBusy={saveRoute.isPending} onPress={submitRoute} />
         )}

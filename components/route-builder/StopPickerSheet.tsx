@@ -96,6 +96,10 @@ export function StopPickerSheet({ stops, onChange, onClose }: StopPickerSheetPro
         {mode === 'map' && candidates?.length ? (
           <PlacesMap
             places={candidates.map(({ place }) => place)}
+            key={text}
+            initialCamera={
+              stops.length > 0 && !text ? { coordinates: stops.map(({ place }) => place) } : undefined
+            }
             getMarkerKind={(place) => (getStopIndex(place) >= 0 ? 'own' : 'nearby')}
             onPlacePress={togglePlace}
             renderDetails={renderMapHint}

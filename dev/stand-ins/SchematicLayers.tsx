@@ -61,6 +61,8 @@ interface SchematicPolylineProps extends PigeonProps {
 }
 
 export function SchematicPolyline({ points, color, latLngToPixel }: SchematicPolylineProps) {
+  // `latLngToPixel` keeps its identity when the camera moves, so a memoised line would stay behind.
+  'use no memo';
   return (
     <svg aria-hidden width="100%" height="100%" style={{ position: 'absolute', pointerEvents: 'none' }}>
       <polyline

@@ -17,6 +17,7 @@ describe('access', () => {
       'get /.well-known/apple-app-site-association',
       'get /.well-known/assetlinks.json',
       'get /categories',
+      'get /categories/:id/artwork',
       'get /health',
       'get /s/:token',
       'get /shared/:token',

@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { categories } from '../src/modules/categories/catalog.js';
 import { fitProjection } from '../src/modules/share-page/projection.js';
 import { createPlace, SHIBUYA } from './support/factories/places.js';
 import { createPost } from './support/factories/posts.js';
@@ -78,6 +79,12 @@ describe('the share page', () => {
       expect(await sharp(body).metadata()).toMatchObject({ format: 'png', width: 1200, height: 630 });
     },
   );
+
+  it('has an illustration for a place with no photo, in every category', async () => {
+    for (const { id } of categories) {
+      await server.visitor.get(`/categories/${id}/artwork`).expect(200).expect('Content-Type', 'image/webp');
+    }
+  });
 
   it('narrows the places to a region', async () => {
     const { path } = await shareMap([{}, { ...SHIBUYA, regionId: 'JP-13', nameOriginal: '風雲児' }]);

@@ -4,6 +4,9 @@ jest.mock('react-native-worklets', () => jest.requireActual('react-native-workle
 jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
+  // react-native-reorderable-list needs more than the library's mock provides.
+  useAnimatedRef: () => Object.assign(() => {}, { current: null }),
+  useComposedEventHandler: () => () => {},
 }));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),

@@ -114,10 +114,12 @@ export function Overview({ places, isRoute, language }: OverviewProps & { langua
       {markers.map((marker, index) => (
         <g key={index} className="marker">
           <Disc marker={marker} isRoute={isRoute} />
-          {(isRoute || marker.places.length > 1) && (
+          {isRoute || marker.places.length > 1 ? (
             <text x={marker.x} y={marker.y}>
               {isRoute ? index + 1 : marker.places.length}
             </text>
+          ) : (
+            <circle cx={marker.x} cy={marker.y} r="3" fill="#fff" />
           )}
         </g>
       ))}

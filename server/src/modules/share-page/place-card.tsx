@@ -8,13 +8,6 @@ import { MESSAGES } from './messages.js';
 
 const MAX_RATING = 5;
 
-// prettier-ignore
-const CATEGORY_EMOJIS: Record<string, string> = {
-  noodles: '🍜', barbecue: '🥩', sushi: '🍣', soup: '🍲', hotpot: '🥘', dumplings: '🥟', rice: '🍚', curry: '🍛',
-  chicken: '🍗', fried: '🍤', seafood: '🦀', 'street-food': '🍢', cafe: '☕', bakery: '🥐', dessert: '🍰', bar: '🍻',
-  pizza: '🍕', burger: '🍔', sandwich: '🥪', vegetarian: '🥗', japanese: '🍱', chinese: '🥡', mexican: '🌮',
-};
-
 function formatArea({ region, district }: Place, language: Language): string {
   const areas = [...new Set([region.names[language], district?.[language]])].filter(Boolean);
   return language === 'en' ? areas.reverse().join(', ') : areas.join(' ');
@@ -36,11 +29,11 @@ export function PlaceCard({
     <article className="place">
       {photo ? (
         <a href={photo.url} className="thumbnail">
-          <img src={photo.thumbnailUrl} alt={place.nameOriginal} width="84" height="84" loading="lazy" />
+          <img src={photo.thumbnailUrl} alt={place.nameOriginal} loading="lazy" />
         </a>
       ) : (
-        <span className="thumbnail" aria-hidden="true">
-          {CATEGORY_EMOJIS[category?.id ?? ''] ?? '🍽️'}
+        <span className="thumbnail artwork">
+          <img src={`/categories/${category?.id ?? 'restaurant'}/artwork`} alt="" loading="lazy" />
         </span>
       )}
       <div>

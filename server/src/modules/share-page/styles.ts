@@ -38,14 +38,15 @@ nav.chips a[aria-current] { background: var(--text); color: var(--surface); }
 summary { padding: 11px 0; color: var(--accent); font-weight: 600; cursor: pointer; }
 details .route + .route { margin-top: 12px; }
 
-.place { display: grid; grid-template-columns: 84px minmax(0, 1fr); gap: 14px; }
+.place { --thumbnail-size: 84px; display: grid; grid-template-columns: var(--thumbnail-size) minmax(0, 1fr); gap: 14px; }
 .places li { padding: 14px 0 2px; }
 .places li + li { border-top: 1px solid var(--border); }
 h3 { font-size: 15px; }
 h3 span { color: var(--secondary-text); font-weight: 500; }
 .place .caption { margin: 2px 0; }
-.thumbnail { display: grid; place-items: center; height: 84px; overflow: hidden; border-radius: 14px; background: var(--accent-tint); font-size: 40px; }
-.thumbnail img { object-fit: cover; }
+.thumbnail { display: grid; place-items: center; height: var(--thumbnail-size); border-radius: 14px; background: var(--accent-tint); }
+.thumbnail img { width: 100%; aspect-ratio: 1; border-radius: inherit; object-fit: cover; }
+.artwork img { width: 62%; border-radius: 0; }
 .rating { margin-right: 8px; color: var(--star); white-space: nowrap; }
 .rating span { color: var(--border); }
 .directions { display: flex; flex-wrap: wrap; column-gap: 12px; }
@@ -61,9 +62,11 @@ h3 span { color: var(--secondary-text); font-weight: 500; }
 .stops li:not(:last-child)::after { content: ''; position: absolute; top: 34px; bottom: 6px; left: 13px; border-left: 2px dotted var(--secondary-text); }
 .leg { padding: 4px 0 20px; }
 @media (max-width: 420px) {
-  .stops .place { grid-template-columns: 56px minmax(0, 1fr); gap: 12px; }
-  .stops .thumbnail, .stops img { width: 56px; height: 56px; font-size: 28px; }
+  h1 { font-size: 22px; line-height: 29px; }
+  .summary { font-size: 13px; line-height: 18px; }
+  .stops .place { --thumbnail-size: 56px; gap: 12px; }
 }
+@media (max-width: 380px) { .place { --thumbnail-size: 56px; gap: 12px; } }
 
 .pager { display: grid; grid-template-columns: 1fr auto 1fr; align-items: center; gap: 12px; }
 .pager .caption { grid-column: 2; }
