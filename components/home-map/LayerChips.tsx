@@ -18,7 +18,7 @@ export function LayerChips({ layerId, isDiscoveryAvailable, onChange }: LayerChi
     ? layerChips
     : [...layerChips].sort((first, second) => Number(first.isDiscovery) - Number(second.isDiscovery));
   return (
-    <ChipRow>
+    <ChipRow key={String(isDiscoveryAvailable)}>
       {chips.map(({ id, icon, isDiscovery }) => (
         <Chip
           key={id}

@@ -97,7 +97,7 @@ export function ResultsSheet(props: ResultsSheetProps): ReactElement {
         keyExtractor={(place) => place.id}
         renderItem={({ item }) => <PlaceResultRow place={item} onPress={() => onPlacePress(item)} />}
         ListHeaderComponent={hasEmptyState ? null : <FirstPlaceHint />}
-        style={{ backgroundColor: colors.surface }}
+        contentContainerStyle={{ backgroundColor: colors.surface }}
         ListFooterComponent={<ListStatus layer={layer} />}
         onEndReached={layer.loadMore}
         windowSize={5}

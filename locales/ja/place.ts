@@ -13,7 +13,7 @@ export const place = {
   linkFailed: 'リンクを開けませんでした。',
   attribution: {
     openstreetmap: '© OpenStreetMap contributors',
-    semas: '韓国小商工人市場振興公団',
+    semas: 'SEMAS',
   },
   picker: {
     title: 'お店を選ぶ',
