@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
@@ -28,6 +30,8 @@ interface ContentScreenProps {
   title?: string;
   /** Fills a fixed area that extends under the status bar. */
   cover?: ReactElement;
+  /** Darkens the cover's top edge and lightens the status bar. */
+  isCoverPhoto?: boolean;
   /** False until the server has the content. */
   isInteractive?: boolean;
   /** Follows the like button. */
@@ -41,6 +45,7 @@ export function ContentScreen({
   content,
   title,
   cover,
+  isCoverPhoto = false,
   isInteractive = true,
   footerAction,
   children,
@@ -48,6 +53,7 @@ export function ContentScreen({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const { width } = useWindowDimensions();
   const { section } = useLocalSearchParams<{ section?: string }>();
   const scrollRef = useRef<ScrollView>(null);
@@ -115,7 +121,9 @@ export function ContentScreen({
           )}
         </View>
       </KeyboardAvoidingView>
-      {cover && <View style={styles.statusBarFade} />}
+      {isCoverPhoto && !isPastCover && (
+        <View style={styles.statusBarFade}>{isFocused && <StatusBar style="light" />}</View>
+      )}
       {cover && !isPastCover ? (
         <FloatingHeader>
           <ContentMenuButton {...menuProps} variant="floating" />
@@ -141,8 +149,7 @@ const useStyles = createThemedStyles((colors) => ({
     left: 0,
     right: 0,
     height: 1,
-    opacity: 0.6,
-    boxShadow: `0 0 32px 40px ${colors.surface}`,
+    boxShadow: `0 0 56px 32px ${colors.scrim}`,
     pointerEvents: 'none',
   },
   header: { position: 'absolute', top: 0, left: 0, right: 0, backgroundColor: colors.surface },

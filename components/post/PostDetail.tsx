@@ -44,6 +44,7 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
       content={post}
       title={place?.nameOriginal}
       cover={cover}
+      isCoverPhoto={post.photos.length > 0}
       footerAction={place && <BookmarkButton place={place} />}
       isInteractive={!post.upload || post.upload.status === 'photosFailed'}
     >

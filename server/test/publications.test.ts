@@ -26,8 +26,8 @@ const KINDS = [
     load: loadSnaps,
     textField: 'caption',
     getPhoto: (snap) => snap.photo,
-    usePhoto: ({ key }) => ({ photoKey: key }),
-    usePlace: (placeId) => ({ placeId }),
+    buildPhotoFields: ({ key }) => ({ photoKey: key }),
+    buildPlaceFields: (placeId) => ({ placeId }),
   },
   {
     table: 'stories',
@@ -35,202 +35,207 @@ const KINDS = [
     load: loadStories,
     textField: 'title',
     getPhoto: (story) => story.photos[0],
-    usePhoto: ({ url }) => ({ body: `![](${url})` }),
-    usePlace: (placeId) => ({ placeIds: [placeId] }),
+    buildPhotoFields: ({ url }) => ({ body: `![](${url})` }),
+    buildPlaceFields: (placeId) => ({ placeIds: [placeId] }),
   },
 ] as const;
 
 const createHomePost = (visibility: string) =>
   createPost(server, author, { visibility, places: [{ name: 'Home kitchen', ...BERLIN }] });
 
-describe.each(KINDS)('$table', ({ table, create, load, textField, getPhoto, usePhoto, usePlace }) => {
-  const getPath = ({ id }) => `/${table}/${id}`;
-  const hideContent = ({ id }) =>
-    server.database.updateTable(table).set({ hidden: true }).where('id', '=', id).execute();
+describe.each(KINDS)(
+  '$table',
+  ({ table, create, load, textField, getPhoto, buildPhotoFields, buildPlaceFields }) => {
+    const getPath = ({ id }) => `/${table}/${id}`;
+    const hideContent = ({ id }) =>
+      server.database.updateTable(table).set({ hidden: true }).where('id', '=', id).execute();
 
-  /** The distinct statuses of every way to read or react to `content`, with 404 for its absence from the list. */
-  async function getAccessStatuses({ client }: Member, content) {
-    const responses = await Promise.all([
-      client.get(getPath(content)),
-      client.get(getPhoto(content).url),
-      client.get(getPhoto(content).thumbnailUrl),
-      client.get(`${getPath(content)}/comments`),
-      client.put(`${getPath(content)}/like`),
-      client.post(`${getPath(content)}/comments`).send({ body: 'Nice.' }),
-    ]);
-    const { body: page } = await client.get(`/${table}`).query({ authorId: author.id });
-    return [
-      ...new Set([
-        ...responses.map(({ ok, status }) => (ok ? 200 : status)),
-        page.items.length > 0 ? 200 : 404,
-      ]),
-    ];
-  }
-
-  it('are open to a stranger', async () => {
-    expect(await getAccessStatuses(reader, await create(author))).toEqual([200]);
-  });
-
-  it('do not exist for a member whom the author blocked', async () => {
-    await createBlock(server, author, reader);
-
-    expect(await getAccessStatuses(reader, await create(author))).toEqual([404]);
-  });
-
-  it('do not exist for a member who blocked the author', async () => {
-    await createBlock(server, reader, author);
-
-    expect(await getAccessStatuses(reader, await create(author))).toEqual([404]);
-  });
-
-  it('exist only for the author while under review', async () => {
-    const content = await create(author);
-
-    await hideContent(content);
-
-    expect([await getAccessStatuses(author, content), await getAccessStatuses(reader, content)]).toEqual([
-      [200],
-      [404],
-    ]);
-  });
-
-  it('need a session', async () => {
-    await server.visitor.get(getPath(await create(author))).expect(401);
-  });
-
-  it("are listed newest first across pages, by author, with everyone's in the recent list", async () => {
-    const ids = [];
-    for (const member of [author, author, reader, author]) {
-      server.clock.set(new Date(server.clock.now().getTime() + 1000));
-      ids.unshift((await create(member)).id);
+    /** The distinct statuses of every way to read or react to `content`, with 404 for its absence from the list. */
+    async function getAccessStatuses({ client }: Member, content) {
+      const responses = await Promise.all([
+        client.get(getPath(content)),
+        client.get(getPhoto(content).url),
+        client.get(getPhoto(content).thumbnailUrl),
+        client.get(`${getPath(content)}/comments`),
+        client.put(`${getPath(content)}/like`),
+        client.post(`${getPath(content)}/comments`).send({ body: 'Nice.' }),
+      ]);
+      const { body: page } = await client.get(`/${table}`).query({ authorId: author.id });
+      return [
+        ...new Set([
+          ...responses.map(({ ok, status }) => (ok ? 200 : status)),
+          page.items.length > 0 ? 200 : 404,
+        ]),
+      ];
     }
 
-    expect(await collectPagedIds(reader, `/${table}?authorId=${author.id}`)).toEqual(ids.toSpliced(1, 1));
-    expect((await collectPagedIds(reader, `/${table}`)).slice(0, 4)).toEqual(ids);
-  });
-
-  it('count likes and comments', async () => {
-    const content = await create(author);
-
-    await reader.client.put(`${getPath(content)}/like`);
-    await reader.client.post(`${getPath(content)}/comments`).send({ body: 'Nice.' });
-
-    expect((await reader.client.get(getPath(content))).body).toMatchObject({
-      likeCount: 1,
-      isLiked: true,
-      commentCount: 1,
+    it('are open to a stranger', async () => {
+      expect(await getAccessStatuses(reader, await create(author))).toEqual([200]);
     });
-  });
 
-  it('are created once when the same id is sent twice at once', async () => {
-    const id = randomUUID();
+    it('do not exist for a member whom the author blocked', async () => {
+      await createBlock(server, author, reader);
 
-    await Promise.all([create(author, { id }), create(author, { id })]);
+      expect(await getAccessStatuses(reader, await create(author))).toEqual([404]);
+    });
 
-    expect(await collectPagedIds(author, `/${table}?authorId=${author.id}`)).toEqual([id]);
-  });
+    it('do not exist for a member who blocked the author', async () => {
+      await createBlock(server, reader, author);
 
-  it("cannot be overwritten by sending another member's id", async () => {
-    const { id } = await create(author);
+      expect(await getAccessStatuses(reader, await create(author))).toEqual([404]);
+    });
 
-    const input = { id, [textField]: 'Mine now', ...usePhoto(await createPhoto(reader)) };
+    it('exist only for the author while under review', async () => {
+      const content = await create(author);
 
-    await reader.client.post(`/${table}`).send(input).expect(403);
-  });
+      await hideContent(content);
 
-  it('keep the fields that an edit leaves out', async () => {
-    const content = await create(author, usePlace((await createPlace(server)).id));
+      expect([await getAccessStatuses(author, content), await getAccessStatuses(reader, content)]).toEqual([
+        [200],
+        [404],
+      ]);
+    });
 
-    const { body } = await author.client
-      .patch(getPath(content))
-      .send({ [textField]: 'Changed' })
-      .expect(200);
+    it('need a session', async () => {
+      await server.visitor.get(getPath(await create(author))).expect(401);
+    });
 
-    expect(body).toEqual({ ...content, [textField]: 'Changed' });
-  });
+    it("are listed newest first across pages, by author, with everyone's in the recent list", async () => {
+      const ids = [];
+      for (const member of [author, author, reader, author]) {
+        server.clock.set(new Date(server.clock.now().getTime() + 1000));
+        ids.unshift((await create(member)).id);
+      }
 
-  it.each(['patch', 'delete'])("refuse another member's %s", async (method) => {
-    await reader.client[method](getPath(await create(author)))
-      .send({})
-      .expect(403);
-  });
+      expect(await collectPagedIds(reader, `/${table}?authorId=${author.id}`)).toEqual(ids.toSpliced(1, 1));
+      expect((await collectPagedIds(reader, `/${table}`)).slice(0, 4)).toEqual(ids);
+    });
 
-  it("refuse another member's photo", async () => {
-    const content = await create(author);
+    it('count likes and comments', async () => {
+      const content = await create(author);
 
-    const response = await author.client.patch(getPath(content)).send(usePhoto(await createPhoto(reader)));
+      await reader.client.put(`${getPath(content)}/like`);
+      await reader.client.post(`${getPath(content)}/comments`).send({ body: 'Nice.' });
 
-    expect(response.body).toMatchObject({ status: 422, code: 'photo_unavailable' });
-  });
-
-  it('delete the photo that an edit replaces', async () => {
-    const content = await create(author);
-
-    await author.client
-      .patch(getPath(content))
-      .send(usePhoto(await createPhoto(author)))
-      .expect(200);
-
-    await author.client.get(getPhoto(content).url).expect(404);
-  });
-
-  it('take their photo files, likes and comments with them when deleted', async () => {
-    const content = await create(author);
-    await getAccessStatuses(reader, content);
-
-    await author.client.delete(getPath(content)).expect(204);
-    await server.runJobs();
-
-    const fileNames = await readdir(server.config.MEDIA_DIRECTORY, { recursive: true });
-    expect(fileNames.filter((name) => name.includes(getPhoto(content).key))).toEqual([]);
-    for (const interactionTable of ['likes', 'comments'] as const)
-      expect(
-        await server.database
-          .selectFrom(interactionTable)
-          .selectAll()
-          .where('targetId', '=', content.id)
-          .execute(),
-      ).toEqual([]);
-  });
-
-  it('refuse a privately tapped place', async () => {
-    const [placeId] = (await createHomePost('private')).placeIds;
-
-    await author.client
-      .patch(getPath(await create(author)))
-      .send(usePlace(placeId))
-      .expect(422);
-  });
-
-  it('stop showing a tapped place when its last public post becomes private', async () => {
-    const post = await createHomePost('public');
-    const content = await create(author, usePlace(post.placeIds[0]));
-
-    await author.client.patch(`/posts/${post.id}`).send({ visibility: 'private' });
-
-    expect(JSON.stringify(content)).toContain(post.placeIds[0]);
-    expect((await reader.client.get(getPath(content)).expect(200)).text).not.toContain(post.placeIds[0]);
-  });
-
-  it('load by id in as many queries for five as for one', async () => {
-    const ids = [];
-    for (let count = 0; count < 5; count++)
-      ids.push((await create(author, usePlace((await createPlace(server)).id))).id);
-    // The first load stores the places' translations.
-    await load(server.database, reader.id, ids);
-    async function countQueries(requestedIds: string[]) {
-      let queryCount = 0;
-      const database = server.database.withPlugin({
-        transformQuery: ({ node }) => node,
-        transformResult: async ({ result }) => (queryCount++, result),
+      expect((await reader.client.get(getPath(content))).body).toMatchObject({
+        likeCount: 1,
+        isLiked: true,
+        commentCount: 1,
       });
-      expect((await load(database, reader.id, requestedIds)).map(({ id }) => id)).toEqual(requestedIds);
-      return queryCount;
-    }
+    });
 
-    expect(await countQueries(ids)).toBe(await countQueries(ids.slice(0, 1)));
-  });
-});
+    it('are created once when the same id is sent twice at once', async () => {
+      const id = randomUUID();
+
+      await Promise.all([create(author, { id }), create(author, { id })]);
+
+      expect(await collectPagedIds(author, `/${table}?authorId=${author.id}`)).toEqual([id]);
+    });
+
+    it("cannot be overwritten by sending another member's id", async () => {
+      const { id } = await create(author);
+
+      const input = { id, [textField]: 'Mine now', ...buildPhotoFields(await createPhoto(reader)) };
+
+      await reader.client.post(`/${table}`).send(input).expect(403);
+    });
+
+    it('keep the fields that an edit leaves out', async () => {
+      const content = await create(author, buildPlaceFields((await createPlace(server)).id));
+
+      const { body } = await author.client
+        .patch(getPath(content))
+        .send({ [textField]: 'Changed' })
+        .expect(200);
+
+      expect(body).toEqual({ ...content, [textField]: 'Changed' });
+    });
+
+    it.each(['patch', 'delete'])("refuse another member's %s", async (method) => {
+      await reader.client[method](getPath(await create(author)))
+        .send({})
+        .expect(403);
+    });
+
+    it("refuse another member's photo", async () => {
+      const content = await create(author);
+
+      const response = await author.client
+        .patch(getPath(content))
+        .send(buildPhotoFields(await createPhoto(reader)));
+
+      expect(response.body).toMatchObject({ status: 422, code: 'photo_unavailable' });
+    });
+
+    it('delete the photo that an edit replaces', async () => {
+      const content = await create(author);
+
+      await author.client
+        .patch(getPath(content))
+        .send(buildPhotoFields(await createPhoto(author)))
+        .expect(200);
+
+      await author.client.get(getPhoto(content).url).expect(404);
+    });
+
+    it('take their photo files, likes and comments with them when deleted', async () => {
+      const content = await create(author);
+      await getAccessStatuses(reader, content);
+
+      await author.client.delete(getPath(content)).expect(204);
+      await server.runJobs();
+
+      const fileNames = await readdir(server.config.MEDIA_DIRECTORY, { recursive: true });
+      expect(fileNames.filter((name) => name.includes(getPhoto(content).key))).toEqual([]);
+      for (const interactionTable of ['likes', 'comments'] as const)
+        expect(
+          await server.database
+            .selectFrom(interactionTable)
+            .selectAll()
+            .where('targetId', '=', content.id)
+            .execute(),
+        ).toEqual([]);
+    });
+
+    it('refuse a privately tapped place', async () => {
+      const [placeId] = (await createHomePost('private')).placeIds;
+
+      await author.client
+        .patch(getPath(await create(author)))
+        .send(buildPlaceFields(placeId))
+        .expect(422);
+    });
+
+    it('stop showing a tapped place when its last public post becomes private', async () => {
+      const post = await createHomePost('public');
+      const content = await create(author, buildPlaceFields(post.placeIds[0]));
+
+      await author.client.patch(`/posts/${post.id}`).send({ visibility: 'private' });
+
+      expect(JSON.stringify(content)).toContain(post.placeIds[0]);
+      expect((await reader.client.get(getPath(content)).expect(200)).text).not.toContain(post.placeIds[0]);
+    });
+
+    it('load by id in as many queries for five as for one', async () => {
+      const ids = [];
+      for (let count = 0; count < 5; count++)
+        ids.push((await create(author, buildPlaceFields((await createPlace(server)).id))).id);
+      // The first load stores the places' translations.
+      await load(server.database, reader.id, ids);
+      async function countQueries(requestedIds: string[]) {
+        let queryCount = 0;
+        const database = server.database.withPlugin({
+          transformQuery: ({ node }) => node,
+          transformResult: async ({ result }) => (queryCount++, result),
+        });
+        expect((await load(database, reader.id, requestedIds)).map(({ id }) => id)).toEqual(requestedIds);
+        return queryCount;
+      }
+
+      expect(await countQueries(ids)).toBe(await countQueries(ids.slice(0, 1)));
+    });
+  },
+);
 
 describe('a snap', () => {
   it('takes a caption of 150 code points', async () => {
