@@ -58,9 +58,9 @@ export function DetailRows({ control }: PostFieldProps): ReactElement {
   const visibility = useController({ control, name: 'visibility' }).field;
   return (
     <View style={{ marginTop: -spacing.md }}>
+      <VisibilityRow value={visibility.value} onChange={visibility.onChange} />
       <TagPickerRow value={tags.value} onChange={tags.onChange} maxCount={postLimits.tagIds.maxItems} />
       <VisitDateRow control={control} />
-      <VisibilityRow value={visibility.value} onChange={visibility.onChange} />
     </View>
   );
 }
