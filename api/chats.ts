@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  notifyManager,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { getSession } from '@/stores/sessionStore';
 
@@ -6,10 +12,11 @@ import { fetchMissedMessages, getHistoryKey, mergeMessages } from './chatHistory
 import { removeOutgoingMessage, resendOutgoingMessages, setOutgoingError } from './chatOutbox';
 import { callApi } from './client';
 import { invalidateQueries, queryClient } from './queryClient';
-import { reconnectSocket, type ServerFrame } from './socket';
+import { sendFrame, type ServerFrame } from './socket';
 import type { Schemas } from './types';
 
 const SUMMARIES_KEY = ['chats', 'summaries'];
+const REJOIN_DELAY_MS = 5000;
 
 function invalidateSummary(chatId: string): void {
   void queryClient.invalidateQueries({ queryKey: [...SUMMARIES_KEY, chatId] });
@@ -17,6 +24,16 @@ function invalidateSummary(chatId: string): void {
 
 function reloadHistory(chatId: string): void {
   void queryClient.invalidateQueries({ queryKey: getHistoryKey(chatId) });
+}
+
+/** Joining again also repeats the fetch of missed messages. */
+function scheduleRejoin(chatId: string): void {
+  setTimeout(() => sendFrame({ type: 'join', chatId }), REJOIN_DELAY_MS);
+}
+
+/** Queued behind the history's update, so that no render lacks both copies of the message. */
+function acknowledgeMessage(clientMessageId: string): void {
+  notifyManager.schedule(() => removeOutgoingMessage(clientMessageId));
 }
 
 export function useChat(chatId: string): UseQueryResult<Schemas['Chat']> {
@@ -44,12 +61,11 @@ export function handleChatFrame(frame: ServerFrame): void {
       resendOutgoingMessages();
       return void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
     case 'joined':
-      // A new connection joins again, which repeats the fetch.
-      return void fetchMissedMessages(frame.chatId).catch(reconnectSocket);
+      return void fetchMissedMessages(frame.chatId).catch(() => scheduleRejoin(frame.chatId));
     case 'message':
       mergeMessages(frame.chatId, [frame]);
       if (frame.userId !== userId) invalidateSummary(frame.chatId);
-      else if (frame.clientMessageId) removeOutgoingMessage(frame.clientMessageId);
+      else if (frame.clientMessageId) acknowledgeMessage(frame.clientMessageId);
       return;
     case 'unread_change':
       return invalidateSummary(frame.chatId);
@@ -62,7 +78,7 @@ export function handleChatFrame(frame: ServerFrame): void {
       return void invalidateQueries('meetups', 'crews', 'outings');
     case 'error':
       if (frame.clientMessageId) setOutgoingError(frame.clientMessageId, frame.message);
-      else if (frame.status >= 500) reconnectSocket();
+      else if (frame.chatId && frame.status >= 500) scheduleRejoin(frame.chatId);
       if (frame.chatId && frame.status === 404) invalidateSummary(frame.chatId);
   }
 }

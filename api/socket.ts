@@ -13,12 +13,14 @@ export type ServerFrame = Schemas['ServerFrame'];
 
 interface Connection {
   send: (frame: Schemas['ClientFrame']) => void;
-  reconnect: () => void;
   /** True from the server's `ready` frame until the socket closes. */
   isReady: boolean;
 }
 
-const useConnectionStore = create<{ connection: Connection | null }>()(() => ({ connection: null }));
+const useConnectionStore = create<{ connection: Connection | null; restartCount: number }>()(() => ({
+  connection: null,
+  restartCount: 0,
+}));
 
 export function useIsSocketReady(): boolean {
   return useConnectionStore(({ connection }) => connection?.isReady ?? false);
@@ -30,9 +32,13 @@ export function sendFrame(frame: Schemas['ClientFrame']): void {
   if (connection?.isReady) connection.send(frame);
 }
 
-/** Restarts the backoff. */
-export function reconnectSocket(): void {
-  useConnectionStore.getState().connection?.reconnect();
+/** Asks for a new socket at once. The library's own `reconnect()` waits for the current backoff to end. */
+export function restartSocket(): void {
+  useConnectionStore.setState(({ restartCount }) => ({ restartCount: restartCount + 1 }));
+}
+
+export function useSocketRestartCount(): number {
+  return useConnectionStore(({ restartCount }) => restartCount);
 }
 
 interface SocketOptions {
@@ -53,7 +59,6 @@ export function openSocket({ token, language, onFrame, onSessionEnd }: SocketOpt
     connectionTimeout: RESPONSE_TIMEOUT_MS,
     maxEnqueuedMessages: 0,
   });
-  const reconnect = (): void => socket.reconnect();
   let responseTimer: ReturnType<typeof setTimeout> | undefined;
 
   function clearResponseTimer(): void {
@@ -62,15 +67,20 @@ export function openSocket({ token, language, onFrame, onSessionEnd }: SocketOpt
   }
 
   // The server answers every frame, so silence means that the network dropped the connection unannounced.
+  function startResponseTimer(): void {
+    responseTimer ??= setTimeout(() => socket.reconnect(), RESPONSE_TIMEOUT_MS);
+  }
+
   function send(frame: Schemas['ClientFrame']): void {
-    responseTimer ??= setTimeout(reconnect, RESPONSE_TIMEOUT_MS);
+    startResponseTimer();
     socket.send(JSON.stringify(frame));
   }
 
   function setIsReady(isReady: boolean): void {
-    useConnectionStore.setState({ connection: { send, reconnect, isReady } });
+    useConnectionStore.setState({ connection: { send, isReady } });
   }
 
+  socket.onopen = startResponseTimer;
   socket.onmessage = ({ data }: { data: string }) => {
     const frame = JSON.parse(data) as ServerFrame;
     clearResponseTimer();
@@ -88,6 +98,7 @@ export function openSocket({ token, language, onFrame, onSessionEnd }: SocketOpt
   return () => {
     clearInterval(pingTimer);
     clearResponseTimer();
+    socket.onopen = null;
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();

@@ -5,7 +5,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { handleChatFrame } from '@/api/chats';
 import { refreshNotifications } from '@/api/notifications';
 import { invalidateQueries, queryClient } from '@/api/queryClient';
-import { openSocket, type ServerFrame } from '@/api/socket';
+import { openSocket, type ServerFrame, useSocketRestartCount } from '@/api/socket';
 import { setSession, useSessionStore } from '@/stores/sessionStore';
 import { showNotificationToast } from '@/utils/toast';
 
@@ -35,8 +35,9 @@ export function useRealtime(): void {
   const language = useLanguage();
   const isOnline = useIsOnline();
   const isForeground = useSyncExternalStore(subscribeToFocus, () => focusManager.isFocused());
+  const restartCount = useSocketRestartCount();
   useEffect(() => {
     if (!token || !isOnline || !isForeground) return undefined;
     return openSocket({ token, language, onFrame: handleFrame, onSessionEnd: handleSessionEnd });
-  }, [token, language, isOnline, isForeground]);
+  }, [token, language, isOnline, isForeground, restartCount]);
 }

@@ -11,7 +11,8 @@ export function showErrorToast(message: string): void {
 export function showNotificationToast(title: string, body: string, onOpen: () => void): void {
   Toast.show({
     type: 'notification',
-    text1: body ? `${title}\n${body}` : title,
+    text1: title,
+    text2: body,
     onPress: () => {
       Toast.hide();
       onOpen();

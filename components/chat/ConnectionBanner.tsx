@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { reconnectSocket } from '@/api/socket';
+import { restartSocket } from '@/api/socket';
 import { Banner } from '@/components/ui/Banner';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
@@ -12,7 +12,7 @@ export function ConnectionBanner(): ReactElement {
     <Banner
       icon="sync"
       message={t('chat.connecting')}
-      action={{ label: t('common.retry'), onPress: reconnectSocket }}
+      action={{ label: t('common.retry'), onPress: restartSocket }}
     />
   ) : (
     <Banner tone="warning" icon="cloud-offline-outline" message={t('chat.offline')} />

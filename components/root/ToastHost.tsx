@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { NotificationToast } from '@/components/notification/NotificationToast';
 import { Banner } from '@/components/ui/Banner';
 import { floatingShadow, spacing } from '@/constants/theme';
-import { i18n } from '@/locales';
 
 const styles = StyleSheet.create({
   toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, boxShadow: floatingShadow },
@@ -17,16 +17,8 @@ const toastConfig: ToastConfig = {
     isVisible && text1 ? (
       <Banner tone="inverse" icon="checkmark-circle" message={text1} style={styles.toast} />
     ) : null,
-  notification: ({ text1, isVisible, onPress }) =>
-    isVisible && text1 ? (
-      <Banner
-        tone="inverse"
-        icon="notifications"
-        message={text1}
-        action={{ label: i18n.t('notifications.view'), onPress }}
-        style={styles.toast}
-      />
-    ) : null,
+  notification: ({ text1, text2, isVisible, onPress }) =>
+    isVisible && text1 ? <NotificationToast title={text1} body={text2} onPress={onPress} /> : null,
   error: ({ text1, isVisible }) =>
     isVisible && text1 ? <Banner tone="error" message={text1} style={styles.toast} /> : null,
 };

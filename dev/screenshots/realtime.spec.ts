@@ -90,12 +90,13 @@ defineScene('chat', createNewAccount(), async (context) => {
     await page.getByText(t('chat.sending')).waitFor({ state: 'hidden' });
   }
 
+  const toast = page.getByTestId('toastAnimatedContainer').getByRole('button');
   await page.goto(`/chat/${chatId}`);
   await page.getByText(t('chat.empty.title')).waitFor();
   await page.getByText(t('chat.connecting')).waitFor({ state: 'hidden' });
   await admitGuest(jiwoo);
   await admitGuest(aoi);
-  await page.getByRole('button', { name: t('notifications.view'), exact: true }).waitFor();
+  await toast.waitFor();
   await capture('chat-empty');
 
   await sendOwnMessage('Welcome, both! I’ve booked a table under Robin.');
@@ -104,7 +105,7 @@ defineScene('chat', createNewAccount(), async (context) => {
   await jiwoo.sendMessage(chatId, '거기 줄이 길어서 10분쯤 일찍 가는 게 좋아요. 제가 먼저 가서 기다릴게요.');
   await aoi.sendMessage(chatId, '辛いものは少し苦手ですが、挑戦してみます 🌶️');
   await sendOwnMessage('Perfect. See you at exit 3.');
-  await page.getByRole('button', { name: t('notifications.view'), exact: true }).waitFor({ state: 'hidden' });
+  await toast.waitFor({ state: 'hidden' });
   await capture('chat');
   await page.getByText('다 잘 먹어요!').click();
   await capture('chat-message-menu');

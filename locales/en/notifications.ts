@@ -2,7 +2,6 @@ export const notifications = {
   title: 'Notifications',
   titleWithUnread: 'Notifications, {{unreadCount}} unread',
   unread: 'Unread',
-  view: 'View',
   empty: {
     title: 'No notifications yet',
     message: 'Likes, comments and news from your meetups and crews will appear here.',

@@ -2,7 +2,6 @@ export const notifications = {
   title: 'お知らせ',
   titleWithUnread: 'お知らせ、未読{{unreadCount}}件',
   unread: '未読',
-  view: '見る',
   empty: {
     title: 'お知らせはまだありません',
     message: 'いいねやコメント、食事会やクルーの最新情報がここに届きます。',

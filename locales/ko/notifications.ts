@@ -2,7 +2,6 @@ export const notifications = {
   title: '알림',
   titleWithUnread: '알림, 읽지 않음 {{unreadCount}}개',
   unread: '읽지 않음',
-  view: '보기',
   empty: {
     title: '아직 알림이 없어요',
     message: '좋아요와 댓글, 모임과 크루 소식이 여기에 모여요.',

@@ -282,7 +282,7 @@ describe('a cancellation notice', () => {
 
     await server.database.deleteFrom('users').where('id', '=', host.id).execute();
 
-    expect(await listInbox(member)).toMatchObject([{ body: '12 Jan · 명동교자 · Myeongdong Kyoja' }]);
+    expect(await listInbox(member)).toMatchObject([{ body: 'Jan 12 · 명동교자 · Myeongdong Kyoja' }]);
   });
 
   it('arrives with the meetups switch off', async () => {

@@ -8,7 +8,7 @@ async function openChat(hostMessages = []) {
   await sendMessages(chat.host, chat.chatId, hostMessages);
   const device = await renderApp({ account: chat.guest, path: `/chat/${chat.chatId}` });
   await screen.findByLabelText('Message');
-  await waitFor(() => expect(screen.queryByText('Connecting to the chat…')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Connecting to the chat…')).not.toBeOnTheScreen());
   return { ...chat, device };
 }
 
@@ -17,7 +17,8 @@ async function sendFromApp(body) {
   await pressControl('Send');
 }
 
-const waitUntilAcknowledged = () => waitFor(() => expect(screen.queryByText(/^Send(ing|s when)/)).toBeNull());
+const waitUntilAcknowledged = () =>
+  waitFor(() => expect(screen.queryByText(/^Send(ing|s when)/)).not.toBeOnTheScreen());
 
 it('sends a message and shows the reply live', async () => {
   const { host, chatId } = await openChat();
@@ -69,7 +70,7 @@ it('keeps a refused message, with the reason and a way to delete it', async () =
 
   expect(await screen.findByText(/Too many tries/)).toBeOnTheScreen();
   await pressControl('Delete');
-  await waitFor(() => expect(screen.queryByText('One too many')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('One too many')).not.toBeOnTheScreen());
 });
 
 it('loads older messages at the top of the list', async () => {
@@ -88,6 +89,27 @@ it('marks the messages that it shows as read', async () => {
   await waitFor(async () => expect((await guest.http.get(`/chats/${chatId}`)).data.unreadCount).toBe(0));
 });
 
+it("counts live messages on the meetup's chat button", async () => {
+  const { host, guest, meetup, chatId } = await createMeetupChat();
+  await renderApp({ account: guest, path: `/meetup/${meetup.id}` });
+  await screen.findByRole('button', { name: 'Group chat' });
+
+  await sendMessages(host, chatId, ['Hello', 'Anyone here?']);
+
+  expect(await screen.findByRole('button', { name: 'Group chat, 2 unread' })).toBeOnTheScreen();
+});
+
+it('reports a message from its menu', async () => {
+  await openChat(['Buy followers']);
+
+  await pressControl(/Buy followers/);
+  await pressControl('Report');
+  await pressControl('Spam or ads', 'checkbox');
+  await pressControl('Send report');
+
+  expect(await screen.findByText(/We’ve received your report/)).toBeOnTheScreen();
+});
+
 it("hides a member's messages after a block from the message menu", async () => {
   await openChat(['Rude remark']);
 
@@ -95,7 +117,7 @@ it("hides a member's messages after a block from the message menu", async () => 
   await pressControl('Block Hana');
   await pressConfirmationButton('Block');
 
-  await waitFor(() => expect(screen.queryByText('Rude remark')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Rude remark')).not.toBeOnTheScreen());
 });
 
 it('closes the conversation when the member is removed', async () => {

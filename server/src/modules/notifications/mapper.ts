@@ -21,7 +21,7 @@ function renderBody(row: NotificationRow, language: Language): string {
       { nameOriginal: row.placeName, nameTranslations: row.placeNameTranslations ?? {} },
       language,
     );
-    const date = new Date(row.visitDate).toLocaleDateString(language === 'en' ? 'en-GB' : language, {
+    const date = new Date(row.visitDate).toLocaleDateString(language, {
       month: 'short',
       day: 'numeric',
       timeZone: 'UTC',
