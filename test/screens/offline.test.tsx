@@ -37,7 +37,7 @@ it('marks a post written offline as Pending, and uploads it on reconnect', async
 
   await device.setOnline(true);
 
-  await waitFor(() => expect(screen.queryByText('Pending')).toBeNull());
+  await waitFor(() => expect(screen.queryAllByText('Pending').length).toBe(0));
   expect(await listServerPosts(account)).toMatchObject([
     { places: [{ nameOriginal: 'Night stall' }], photos: [{}] },
   ]);
