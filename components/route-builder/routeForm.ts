@@ -22,11 +22,12 @@ export type RouteFormValues = z.infer<typeof routeFormSchema>;
 export function createFormValues(route: Route | undefined, addedStop: Stop | undefined): RouteFormValues {
   const { title = '', description = '', tagIds = [], visibility = 'private', stops = [] } = route ?? {};
   const savedStops = stops.map(({ postId, place }) => ({ postId, place }));
+  const isAppended = addedStop && !stops.some(({ placeId }) => placeId === addedStop.place.id);
   return {
     title,
     description,
     tagIds,
     visibility,
-    stops: addedStop ? [...savedStops, addedStop] : savedStops,
+    stops: isAppended ? [...savedStops, addedStop] : savedStops,
   };
 }

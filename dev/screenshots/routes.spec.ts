@@ -65,7 +65,7 @@ defineScene('share sheets', ALEX, async (context) => {
   await page.getByRole('button', { name: t('share.review'), exact: true }).click();
   await capture('share-hidden-places');
   await page.goto('/settings/share-links');
-  await page.getByText(t('share.links.map')).waitFor();
+  await page.getByText('A Saturday in old Seoul').waitFor();
   await capture('share-links');
 });
 

@@ -161,10 +161,13 @@ describe('route detail', () => {
 });
 
 describe('Add to route', () => {
-  it('opens the post editor for a place with no post, and then adds the place to a route', async () => {
+  it.each([
+    ['Place Detail', '/place/'],
+    ['the map', '/?focusPlaceId='],
+  ])('on %s asks for a post first, and then adds the place to a route', async (_screenName, pathPrefix) => {
     const { account, posts, places } = await createMemberWithPosts([{}, {}]);
     await createRoute(account, posts);
-    await renderApp({ account, path: `/place/${places[2].id}` });
+    await renderApp({ account, path: pathPrefix + places[2].id });
 
     await pressControl('Add to route');
     await pressConfirmationButton('Write a post');

@@ -84,7 +84,7 @@ describe('sharing a route', () => {
 
     await pressControl('Publish');
     await pressConfirmationButton('Publish');
-    await waitFor(() => expect(screen.queryByText(/stays? hidden/)).toBeNull());
+    await waitFor(() => expect(screen.queryByText(/stays? hidden/)).not.toBeOnTheScreen());
     await pressControl('Make route public');
     await pressControl('Copy link');
 

@@ -11,6 +11,9 @@ export default function PlaceScreen(): ReactElement {
   const query = usePlace(id);
   // A place on the member's map opens from the cache: offline, and before its post is uploaded.
   const cachedPlace = useOwnPlace(id)?.place;
-  if (cachedPlace) return <PlaceDetail place={query.data ?? cachedPlace} />;
-  return <QueryScreen query={query}>{(place) => <PlaceDetail place={place} />}</QueryScreen>;
+  // One tree for both sources, so that the screen keeps its state when the place joins the member's map.
+  const source = cachedPlace
+    ? { data: query.data ?? cachedPlace, error: null, refetch: query.refetch }
+    : query;
+  return <QueryScreen query={source}>{(place) => <PlaceDetail place={place} />}</QueryScreen>;
 }
