@@ -1,6 +1,7 @@
 import type { Route } from './http/route.js';
 import { appLinkRoutes } from './modules/app-links/router.js';
 import { authRoutes } from './modules/auth/router.js';
+import { bookmarkImportRoutes } from './modules/bookmark-imports/router.js';
 import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
 import { chatRoutes } from './modules/chat/router.js';
@@ -8,6 +9,7 @@ import { collectionRoutes } from './modules/collections/router.js';
 import { feedRoutes } from './modules/feed/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
+import { mapExportRoutes } from './modules/map-export/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { meetupRoutes } from './modules/meetups/router.js';
 import { notificationRoutes } from './modules/notifications/router.js';
@@ -50,6 +52,8 @@ export const routes: Route[] = [
   ...tagRoutes,
   ...categoryRoutes,
   ...bookmarkRoutes,
+  ...bookmarkImportRoutes,
+  ...mapExportRoutes,
   ...collectionRoutes,
   ...routeRoutes,
   ...shareLinkRoutes,

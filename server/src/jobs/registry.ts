@@ -1,4 +1,5 @@
 import { deleteExpiredCodesJob } from '../modules/auth/jobs.js';
+import { deleteExpiredImportsJob, importBookmarksJob } from '../modules/bookmark-imports/jobs.js';
 import { deleteExpiredUploadsJob, deleteMediaFilesJob } from '../modules/media/jobs.js';
 import { sendPostPromptsJob } from '../modules/meetups/notifications.js';
 import {
@@ -23,4 +24,6 @@ export const jobs: Job[] = [
   decaySaveCountsJob,
   sendPostPromptsJob,
   translatePlaceNamesJob,
+  importBookmarksJob,
+  deleteExpiredImportsJob,
 ];

@@ -29,7 +29,7 @@ function createLimitProblem(): Problem {
 }
 
 /** Takes the lock of the revision triggers before any bookmark's row lock, which prevents deadlocks. */
-async function lockBookmarks(transaction: Database, userId: string): Promise<void> {
+export async function lockBookmarks(transaction: Database, userId: string): Promise<void> {
   await transaction.selectFrom('users').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
 }
 

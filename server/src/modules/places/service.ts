@@ -71,6 +71,8 @@ export async function reverseGeocode(database: Database, position: Position) {
 
 interface TappedPlace extends Position {
   name: string;
+  address?: string;
+  isApproximate?: boolean;
   createdBy: string;
   now: Date;
 }
@@ -78,7 +80,7 @@ interface TappedPlace extends Position {
 /** Returns the id of a new place, which search and nearby list only while a public post uses it. */
 export async function createTappedPlace(
   database: Database,
-  { name, lat, lng, createdBy, now }: TappedPlace,
+  { name, lat, lng, address, isApproximate, createdBy, now }: TappedPlace,
 ): Promise<string> {
   const id = randomUUID();
   const { region, district } = await reverseGeocode(database, { lat, lng });
@@ -92,6 +94,8 @@ export async function createTappedPlace(
       nameOriginal: name,
       lat,
       lng,
+      address,
+      isApproximate,
       regionId: region.id,
       district,
       firstSeenAt: now,

@@ -1,0 +1,86 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { addMilliseconds, DAY_MS } from '../../clock.js';
+import type { Database } from '../../database/connection.js';
+import { Problem } from '../../http/problem.js';
+import { defineJob, defineScheduledJob, enqueueJob, type Job } from '../../jobs/job.js';
+import { insertBookmarks, lockBookmarks } from '../bookmarks/service.js';
+import { createRowMatcher, type ImportRow, type RowMatch } from './matching.js';
+
+const BATCH_SIZE = 200;
+const RETENTION_MS = 30 * DAY_MS;
+
+/** Bookmarks the matched rows, and records each row's outcome. */
+export async function saveMatches(
+  transaction: Database,
+  userId: string,
+  matches: { row: ImportRow; match: RowMatch }[],
+  now: Date,
+): Promise<void> {
+  const bookmarks = matches.flatMap(({ row, match }) =>
+    'placeId' in match ? { ...match, note: row.note } : [],
+  );
+  const addedIds = new Set(await insertBookmarks(transaction, userId, bookmarks, now));
+  const outcomes = matches.map(({ row, match }) => {
+    // Deleting the id makes a second row for the same place a duplicate.
+    const outcome =
+      'reason' in match ? match.reason : addedIds.delete(match.placeId) ? 'imported' : 'duplicate';
+    return { import_id: row.importId, row_number: row.rowNumber, outcome };
+  });
+  await sql`
+    UPDATE bookmark_import_rows AS stored SET outcome = result.outcome
+    FROM jsonb_populate_recordset(NULL::bookmark_import_rows, ${JSON.stringify(outcomes)}) AS result
+    WHERE (stored.import_id, stored.row_number) = (result.import_id, result.row_number)`.execute(transaction);
+}
+
+async function setStatus(
+  database: Database,
+  importId: string,
+  status: 'completed' | 'failed',
+): Promise<void> {
+  await database.updateTable('bookmarkImports').set({ status }).where('id', '=', importId).execute();
+}
+
+/** One batch a run, so that a long import neither holds a worker nor loses progress in a restart. */
+export const importBookmarksJob: Job<{ importId: string; userId: string }> = defineJob({
+  name: 'import_bookmarks',
+  payload: z.object({ importId: z.uuid(), userId: z.uuid() }),
+  async run({ importId, userId }, { database, clock }) {
+    try {
+      await database.transaction().execute(async (transaction) => {
+        // Two imports of one file at once would otherwise each create its private places.
+        await lockBookmarks(transaction, userId);
+        const rows = await transaction
+          .selectFrom('bookmarkImportRows')
+          .selectAll()
+          .where('importId', '=', importId)
+          .where('outcome', '=', 'pending')
+          .orderBy('rowNumber')
+          .limit(BATCH_SIZE)
+          .execute();
+        if (rows.length === 0) return setStatus(transaction, importId, 'completed');
+
+        const matchRow = await createRowMatcher(transaction, userId, rows, clock.now());
+        const matches = [];
+        for (const row of rows) matches.push({ row, match: await matchRow(row) });
+        await saveMatches(transaction, userId, matches, clock.now());
+        await enqueueJob(transaction, importBookmarksJob, { importId, userId });
+      });
+    } catch (error) {
+      // The bookmark limit is the only refusal. Any other error is retried.
+      if (!(error instanceof Problem)) throw error;
+      await setStatus(database, importId, 'failed');
+    }
+  },
+});
+
+export const deleteExpiredImportsJob = defineScheduledJob(
+  'delete_expired_bookmark_imports',
+  '40 3 * * *',
+  async ({ database, clock }) => {
+    await database
+      .deleteFrom('bookmarkImports')
+      .where('createdAt', '<', addMilliseconds(clock.now(), -RETENTION_MS))
+      .execute();
+  },
+);

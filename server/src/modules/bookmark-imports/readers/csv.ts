@@ -1,0 +1,129 @@
+import { parse } from 'csv-parse/sync';
+import { normalizeText } from '../../../text/normalize.js';
+import { assertRowCount, createFileProblem, MAX_ROW_COUNT, parseOrRefuse } from '../problems.js';
+import { readUrlLocation, readUrlName } from './maps-url.js';
+import { createLocation, type SavedPlace } from './saved-place.js';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_PREAMBLE_ROW_COUNT = 20;
+
+/** Takeout translates its header into the account's language. */
+const COLUMN_LABELS = {
+  name: [
+    'title',
+    'name',
+    'place',
+    '제목',
+    '이름',
+    '장소',
+    'タイトル',
+    '名前',
+    '店名',
+    'titel',
+    'titre',
+    'título',
+    'titolo',
+    '标题',
+    '標題',
+    'ชื่อ',
+    'tiêu đề',
+    'judul',
+  ],
+  note: [
+    'note',
+    'notes',
+    'description',
+    '메모',
+    '설명',
+    'メモ',
+    '説明',
+    'notiz',
+    'nota',
+    '备注',
+    '筆記',
+    'หมายเหตุ',
+    'ghi chú',
+    'catatan',
+  ],
+  comment: ['comment', '댓글', 'コメント', 'kommentar', 'commentaire', 'comentario'],
+  address: ['address', '주소', '住所'],
+  url: ['url', 'link', 'google maps url', '링크', 'リンク', '网址', '網址'],
+  lat: ['latitude', 'lat', '위도', '緯度'],
+  lng: ['longitude', 'lng', 'lon', '경도', '経度'],
+};
+
+type Columns = Record<keyof typeof COLUMN_LABELS, number>;
+
+/** Each column's index, or -1. Undefined when `cells` is not a header row. */
+function findColumns(cells: string[]): Columns | undefined {
+  const labels = cells.map(normalizeText);
+  const columns = Object.fromEntries(
+    Object.entries(COLUMN_LABELS).map(([column, knownLabels]) => [
+      column,
+      labels.findIndex((label) => knownLabels.some((knownLabel) => normalizeText(knownLabel) === label)),
+    ]),
+  ) as Columns;
+  // Takeout's order is the same in every language.
+  if (columns.name < 0 && columns.url === 2) return { ...columns, name: 0, note: 1 };
+  return columns.name >= 0 && (columns.url >= 0 || (columns.lat >= 0 && columns.lng >= 0))
+    ? columns
+    : undefined;
+}
+
+function parseRecords(
+  text: string,
+  delimiter: string,
+  maxRecordCount: number,
+  isLenient: boolean,
+): string[][] {
+  return parse(text, {
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    to: maxRecordCount,
+    ltrim: true,
+    relax_column_count: true,
+    relax_quotes: true,
+    skip_records_with_empty_values: true,
+    skip_records_with_error: isLenient,
+  });
+}
+
+function findHeader(text: string) {
+  for (const delimiter of DELIMITERS) {
+    const records = parseRecords(text.slice(0, 20_000), delimiter, MAX_PREAMBLE_ROW_COUNT, true);
+    if (records.some(findColumns)) return { delimiter, columns: records.map(findColumns).find(Boolean) };
+  }
+  return undefined;
+}
+
+function readRecord(cells: string[], columns: Columns): SavedPlace {
+  const getCell = (column: keyof Columns) => cells[columns[column]]?.trim() ?? '';
+  return {
+    name: getCell('name') || readUrlName(getCell('url')),
+    note: [getCell('note'), getCell('comment')].filter(Boolean).join('\n'),
+    address: getCell('address'),
+    location: createLocation(getCell('lat'), getCell('lng')) ?? readUrlLocation(getCell('url')),
+  };
+}
+
+/** A Takeout list, or any table with a name and a position. Rows above the header are ignored. */
+export function readCsv(text: string): SavedPlace[] {
+  const { delimiter, columns } = findHeader(text) ?? {};
+  if (!delimiter || !columns) {
+    throw createFileProblem(
+      'header_missing',
+      `None of the first ${MAX_PREAMBLE_ROW_COUNT} rows is a known header.`,
+    );
+  }
+  const records = parseOrRefuse('CSV', () =>
+    parseRecords(text, delimiter, MAX_PREAMBLE_ROW_COUNT + MAX_ROW_COUNT + 1, false),
+  );
+  const headerIndex = records.findIndex(findColumns);
+  const dataRecords = records.slice(headerIndex + 1);
+  assertRowCount(dataRecords.length);
+  // Lists that were pasted together repeat the header.
+  const headerLine = records[headerIndex]?.join();
+  return dataRecords
+    .filter((cells) => cells.join() !== headerLine)
+    .map((cells) => readRecord(cells, columns));
+}

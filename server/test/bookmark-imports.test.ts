@@ -1,0 +1,167 @@
+import { describe, expect, it } from 'vitest';
+import { BERLIN, createPlace, MYEONGDONG } from './support/factories/places.js';
+import { createPost } from './support/factories/posts.js';
+import { createMember } from './support/factories/users.js';
+import { setUpTestServer } from './support/server.js';
+
+const server = setUpTestServer();
+
+/** About 110 m. */
+const BLOCK_DEGREES = 0.001;
+
+function buildList(...rows) {
+  const lines = rows.map(
+    ({ name, lat, lng }) => `${name},A note,${lat ? `"https://maps.google.com/?q=${lat},${lng}"` : ''}`,
+  );
+  return ['Title,Note,URL', ...lines].join('\n');
+}
+
+function uploadList(member, content) {
+  return member.client.post('/bookmark-imports').attach('file', Buffer.from(content), 'list.csv');
+}
+
+async function runImport(member, content) {
+  const { body } = await uploadList(member, content).expect(202);
+  await server.runJobs();
+  return (await member.client.get(`/bookmark-imports/${body.id}`).expect(200)).body;
+}
+
+async function listBookmarks(member) {
+  return (await member.client.get('/bookmarks').expect(200)).body.items;
+}
+
+describe('an import', () => {
+  const threeRows = buildList({ name: 'Kiosk', ...BERLIN }, { name: 'Lost one' }, { name: 'Lost two' });
+
+  it('counts one imported and two that need a location', async () => {
+    expect(await runImport(await createMember(server), threeRows)).toMatchObject({
+      status: 'completed',
+      rowCount: 3,
+      importedCount: 1,
+      unresolvedRows: [
+        { name: 'Lost one', reason: 'no_location' },
+        { name: 'Lost two', reason: 'no_location' },
+      ],
+    });
+  });
+
+  it('adds nothing the second time', async () => {
+    const member = await createMember(server);
+    await runImport(member, threeRows);
+
+    expect(await runImport(member, threeRows)).toMatchObject({ importedCount: 0, duplicateCount: 1 });
+  });
+
+  it('continues past one batch', async () => {
+    const rows = Array.from({ length: 201 }, (_, index) => ({ name: `Stall ${index}`, ...BERLIN }));
+
+    expect(await runImport(await createMember(server), buildList(...rows))).toMatchObject({
+      importedCount: 201,
+    });
+  });
+
+  it('matches an indexed place by its romanised name and position', async () => {
+    const member = await createMember(server);
+    const place = await createPlace(server, { nameOriginal: '을지면옥' });
+
+    await runImport(
+      member,
+      buildList({ name: 'Euljimyeonok', lat: place.lat + BLOCK_DEGREES, lng: place.lng }),
+    );
+
+    expect(await listBookmarks(member)).toMatchObject([{ placeId: place.id, note: 'A note' }]);
+  });
+
+  it('does not choose between two namesakes nearby', async () => {
+    await createPlace(server, { nameOriginal: '쌍둥이식당', lat: MYEONGDONG.lat + BLOCK_DEGREES });
+    await createPlace(server, { nameOriginal: '쌍둥이식당', lat: MYEONGDONG.lat - BLOCK_DEGREES / 2 });
+
+    const result = await runImport(
+      await createMember(server),
+      buildList({ name: '쌍둥이식당', ...MYEONGDONG }),
+    );
+
+    expect(result.unresolvedRows).toMatchObject([{ reason: 'several_matches' }]);
+  });
+
+  it('keeps an unmatched place from other members', async () => {
+    const [member, stranger] = await Promise.all([createMember(server), createMember(server)]);
+    await runImport(member, buildList({ name: 'Our flat', ...BERLIN }));
+    const [{ placeId }] = await listBookmarks(member);
+
+    await stranger.client.get(`/places/${placeId}`).expect(404);
+  });
+
+  it('is not shown to another member', async () => {
+    const { id } = await runImport(await createMember(server), threeRows);
+
+    await (await createMember(server)).client.get(`/bookmark-imports/${id}`).expect(404);
+  });
+
+  it('refuses a file over 10 MB', async () => {
+    await uploadList(await createMember(server), Buffer.alloc(10 * 2 ** 20 + 1, 'a')).expect(413);
+  });
+});
+
+describe('an unresolved row', () => {
+  it('becomes a bookmark with its note at the chosen place', async () => {
+    const [member, place] = await Promise.all([createMember(server), createPlace(server)]);
+    const { id } = await runImport(member, buildList({ name: 'Lost' }));
+
+    await member.client.put(`/bookmark-imports/${id}/rows/1`).send({ placeId: place.id }).expect(204);
+
+    expect(await listBookmarks(member)).toMatchObject([{ placeId: place.id, note: 'A note' }]);
+  });
+
+  it('cannot be resolved by another member', async () => {
+    const { id } = await runImport(await createMember(server), buildList({ name: 'Lost' }));
+
+    await (
+      await createMember(server)
+    ).client
+      .put(`/bookmark-imports/${id}/rows/1`)
+      .send({ placeId: null })
+      .expect(404);
+  });
+});
+
+describe.each(['geojson', 'kml'])('a .%s export', (extension) => {
+  const note = '<b>Tom & Jerry\'s</b> "special"\n=1+1';
+
+  async function exportMap(member) {
+    return (await member.client.get(`/me/map.${extension}`).buffer().expect(200)).text;
+  }
+
+  it('restores visited and bookmarked places with their notes', async () => {
+    const [member, place, newAccount] = await Promise.all([
+      createMember(server),
+      createPlace(server),
+      createMember(server),
+    ]);
+    await member.client.put(`/bookmarks/${place.id}`).send({ note }).expect(200);
+    await createPost(server, member, { visibility: 'private', places: [{ name: 'A <&> kiosk', ...BERLIN }] });
+
+    await runImport(newAccount, await exportMap(member));
+
+    expect(await listBookmarks(newAccount)).toEqual(
+      expect.arrayContaining([
+        expect.objectContaining({ placeId: place.id, note }),
+        expect.objectContaining({
+          place: expect.objectContaining({ nameOriginal: 'A <&> kiosk', ...BERLIN }),
+        }),
+      ]),
+    );
+  });
+
+  it("does not give another account the exporter's private place", async () => {
+    const [member, otherAccount] = await Promise.all([createMember(server), createMember(server)]);
+    const post = await createPost(server, member, {
+      visibility: 'private',
+      places: [{ name: 'Home', ...BERLIN }],
+    });
+
+    await runImport(otherAccount, await exportMap(member));
+
+    await otherAccount.client.get(`/places/${post.placeIds[0]}`).expect(404);
+  });
+});

@@ -1,0 +1,120 @@
+import { strToU8, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import { readSavedPlaces } from '../src/modules/bookmark-imports/readers/index.js';
+import { readUrlLocation } from '../src/modules/bookmark-imports/readers/maps-url.js';
+
+const POINT_URL = 'https://www.google.com/maps/place/x/data=!3d37.57!4d126.98';
+const EXPECTED_PLACE = {
+  name: '국수집',
+  note: 'Go early',
+  location: { lat: 37.57, lng: 126.98, accuracy: 'exact' },
+};
+const KML = `<?xml version="1.0"?><kml xmlns="http://www.opengis.net/kml/2.2"><Document><Folder>
+  <Placemark><name>국수집</name><description><![CDATA[<b>Go</b> early]]></description>
+    <Point><coordinates>126.98,37.57,0</coordinates></Point></Placemark>
+  <Placemark><name>Walk</name><LineString><coordinates>1,1 2,2</coordinates></LineString></Placemark>
+</Folder></Document></kml>`;
+
+function buildGeoJson(coordinates, properties) {
+  const feature = { type: 'Feature', geometry: { type: 'Point', coordinates }, properties };
+  return JSON.stringify({ type: 'FeatureCollection', features: [feature] });
+}
+
+function readFile(content) {
+  return readSavedPlaces(Buffer.from(content));
+}
+
+function getRefusalCode(content) {
+  try {
+    return readFile(content);
+  } catch (problem) {
+    return problem.options.code;
+  }
+}
+
+describe('the same place', () => {
+  it.each([
+    ['a Takeout list', `Title,Note,URL\n국수집,Go early,${POINT_URL}\n`],
+    ['a BOM and CRLF', `\uFEFFTitle,Note,URL\r\n국수집,Go early,${POINT_URL}\r\n`],
+    ['semicolons', `sep=;\nTitle;Note;URL\n국수집;Go early;${POINT_URL}`],
+    ['tabs', `Title\tNote\tURL\n국수집\tGo early\t${POINT_URL}`],
+    ['a Korean header', `제목,메모,URL\n국수집,Go early,${POINT_URL}`],
+    ['a Japanese header', `タイトル,メモ,URL\n국수집,Go early,${POINT_URL}`],
+    ['a header in an unlisted language', `Otsikko,Muistiinpano,URL\n국수집,Go early,${POINT_URL}`],
+    [
+      'a title row and empty rows',
+      `Seoul, the "best" of\n\nTitle,Note,URL\n,,\n국수집,Go early,${POINT_URL}\n\n`,
+    ],
+    ['decomposed Hangul', `Title,Note,URL\n${'국수집'.normalize('NFD')},Go early,${POINT_URL}`],
+    ['decimal commas', 'Name;Note;Latitude;Longitude\n국수집;Go early;37,57;126,98'],
+    ['Mapstr GeoJSON', buildGeoJson([126.98, 37.57], { name: '국수집', userComment: 'Go early' })],
+    ['KML', KML],
+    ['KMZ', zipSync({ 'doc.kml': strToU8(KML) })],
+    [
+      'GPX',
+      `<gpx xmlns="http://www.topografix.com/GPX/1/1"><wpt lat="37.57" lon="126.98"><name>국수집</name><desc>Go early</desc></wpt>
+        <trk><trkseg><trkpt lat="1" lon="1"/><trkpt lat="2" lon="2"/></trkseg></trk></gpx>`,
+    ],
+  ])('is read from %s', (_format, content) => {
+    expect(readFile(content)).toMatchObject([EXPECTED_PLACE]);
+  });
+});
+
+describe('Takeout JSON', () => {
+  it.each([
+    ['old', { Title: 'Shop', Location: { 'Business Name': 'Shop', Address: '1 Road' } }],
+    ['new', { location: { name: 'Shop', address: '1 Road' } }],
+  ])('gives the name and address in the %s layout', (_layout, properties) => {
+    expect(readFile(buildGeoJson([126.98, 37.57], properties))).toMatchObject([
+      { name: 'Shop', address: '1 Road' },
+    ]);
+  });
+
+  it('takes the position of a row at [0, 0] from its URL', () => {
+    const content = buildGeoJson([0, 0], { google_maps_url: 'http://maps.google.com/?q=37.57,126.98' });
+
+    expect(readFile(content)[0].location).toEqual(EXPECTED_PLACE.location);
+  });
+});
+
+describe('readUrlLocation', () => {
+  it.each([
+    ['/maps/search/37.57,126.98', 'exact'],
+    ['/maps?q=37.57%2C126.98', 'exact'],
+    ['/maps/place/x/@1.1,2.2,17z/data=!3d37.57!4d126.98', 'exact'],
+    ['/maps/place/x/@37.57,126.98,17z', 'approximate'],
+    ['/maps/place/x/@37.57,126.98,12z', 'hint'],
+  ])('reads %s as %s', (path, accuracy) => {
+    expect(readUrlLocation(`https://www.google.com${path}`)).toEqual({ lat: 37.57, lng: 126.98, accuracy });
+  });
+
+  it('reads a feature id as a hint near the place', () => {
+    expect(
+      readUrlLocation('https://www.google.com/maps/place/x/data=!4m2!3m1!1s0x357ca2f000000001:0x1'),
+    ).toEqual({
+      lat: expect.closeTo(37.56, 1),
+      lng: expect.closeTo(126.98, 1),
+      accuracy: 'hint',
+    });
+  });
+
+  it('does not read a street address as a point', () => {
+    expect(readUrlLocation('https://maps.google.com/?q=12,+34th+Street')).toBeUndefined();
+  });
+});
+
+it.each([
+  ['unsupported_encoding', 'a legacy encoding', Buffer.from([0xc1, 0xa6, 0xb8, 0xf1, 0x2c])],
+  ['header_missing', 'a table with no known header', 'a,b\n1,2'],
+  ['damaged_file', 'truncated JSON', '{"features": ['],
+  ['damaged_file', 'truncated KML', KML.slice(0, 200)],
+  ['damaged_file', 'an unclosed quote', `Title,Note,URL\nShop,"Go early,${POINT_URL}\nOther,,`],
+  ['unsupported_file', 'a web page', '<html><body/></html>'],
+  ['unsupported_archive', 'a workbook', zipSync({ 'xl/workbook.xml': strToU8('<a/>') })],
+  ['linked_map', 'a link to an online map', '<kml><Document><NetworkLink/></Document></kml>'],
+  ['no_places', 'an empty file', ''],
+  ['too_many_rows', '10,001 rows', `Title,Note,URL\n${'Shop,,\n'.repeat(10_001)}`],
+  ['file_too_large', 'an archive of 11 MB unpacked', zipSync({ 'doc.kml': new Uint8Array(11 * 2 ** 20) })],
+])('answers %s to %s', (expectedCode, _description, content) => {
+  expect(getRefusalCode(content)).toBe(expectedCode);
+});
