@@ -31,7 +31,7 @@ function Grid({ width, height }: Size) {
   return (
     <>
       <pattern id="grid" width="30" height="30" patternUnits="userSpaceOnUse">
-        <path className="grid" d="M0 15h30M15 0v30" stroke="#fff" stroke-width="1.5" />
+        <path className="grid" d="M0 15h30M15 0v30" stroke="#fff" strokeWidth="1.5" />
       </pattern>
       <rect className="land" width={width} height={height} fill={LAND_COLOR} />
       <rect width={width} height={height} fill="url(#grid)" />
@@ -60,8 +60,8 @@ function createDrawing({ places, isRoute }: OverviewProps, size: Size) {
           points={points.map(({ x, y }) => `${x},${y}`).join(' ')}
           fill="none"
           stroke={BRAND_COLOR}
-          stroke-width="4"
-          stroke-linejoin="round"
+          strokeWidth="4"
+          strokeLinejoin="round"
         />
       )}
     </>
@@ -81,7 +81,7 @@ function Disc({ marker, isRoute }: { marker: Marker; isRoute: boolean }) {
       r={getRadius(marker, isRoute)}
       fill={BRAND_COLOR}
       stroke="#fff"
-      stroke-width="2.5"
+      strokeWidth="2.5"
     />
   );
 }
