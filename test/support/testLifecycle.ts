@@ -1,3 +1,5 @@
+import http from 'node:http';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
 
@@ -5,6 +7,9 @@ import { queryClient } from '@/api/queryClient';
 import { useOverlayStore } from '@/stores/overlayStore';
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// After a long render, Node would reuse an idle connection that the server has closed, and fail the request.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 // Responses of the real server arrive outside any act() scope, so React has to schedule their updates itself.
 beforeEach(() => {
