@@ -1,0 +1,203 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { addDays, addMinutes, subHours } from 'date-fns';
+
+import { queryClient } from '@/api/queryClient';
+
+import { createMember, listNearbyPlaces, positions } from '../support/accounts';
+import { addAttendee, addRequester, createMeetup } from '../support/meetups';
+import {
+  enterText,
+  pressConfirmationButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+
+const getSeoulClock = (instant) => addMinutes(instant, 540).toISOString().slice(0, 16);
+
+async function openForm() {
+  const account = await createMember();
+  const [place] = await listNearbyPlaces(account);
+  await renderApp({ account, path: `/place/${place.id}` });
+  await pressControl('Host a meetup here');
+  return account;
+}
+
+async function pickStart(wallClock) {
+  for (const name of [/^Date:/, /^Time:/]) {
+    await pressControl(name);
+    await enterText('Picker value', wallClock);
+  }
+}
+
+async function confirmSafety() {
+  await pressControl('I’m 18 or over', 'checkbox');
+  await pressControl('Continue');
+}
+
+async function openAsAttendee(meetup) {
+  const account = await addAttendee(meetup);
+  const device = await renderApp({ account, path: meetup.path });
+  await pressControl('Remind me 2 hours before');
+  await waitFor(() => expect(device.reminders).toHaveLength(1));
+  return device;
+}
+
+describe('creating a meetup', () => {
+  it('states the 1-hour minimum for a start in 30 minutes', async () => {
+    const account = await openForm();
+    await pickStart(getSeoulClock(addMinutes(new Date(), 30)));
+
+    await pressControl('Create meetup');
+    await confirmSafety();
+
+    expect(await screen.findAllByText('Choose a time at least 1 hour from now.')).not.toEqual([]);
+    expect((await account.http.get('/me/meetups')).data.items).toEqual([]);
+  });
+
+  it("saves the entered time in the place's zone", async () => {
+    const account = await openForm();
+    const date = getSeoulClock(addDays(new Date(), 5)).slice(0, 10);
+    await pickStart(`${date}T19:00`);
+
+    await pressControl('Create meetup');
+    await confirmSafety();
+
+    expect(await screen.findByRole('button', { name: 'Cancel meetup' })).toBeOnTheScreen();
+    expect((await account.http.get('/me/meetups')).data.items).toMatchObject([
+      { startsAt: `${date}T10:00:00.000Z` },
+    ]);
+  });
+});
+
+describe('a meetup', () => {
+  it('becomes full when the host accepts the last seat, and blocks further requests', async () => {
+    const meetup = await createMeetup({ seats: 3 });
+    await addAttendee(meetup);
+    await addRequester(meetup, 'Second');
+    const device = await renderApp({ account: meetup.host, path: meetup.path });
+
+    await pressControl('Accept Second');
+
+    expect(await screen.findByText('Full')).toBeOnTheScreen();
+    const { token, user } = await createMember();
+    device.session = { token, userId: user.id, isOnboarded: true };
+    await restartApp(device, meetup.path);
+    expect(await screen.findByText('This meetup is full.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Request to join' })).toBeNull();
+  });
+
+  it('asks for the age confirmation only before the first request', async () => {
+    const meetup = await createMeetup();
+    await renderApp({ account: await createMember(), path: meetup.path });
+    await pressControl('Request to join');
+    await confirmSafety();
+    await pressControl('Withdraw request');
+
+    await pressControl('Request to join');
+
+    expect(await screen.findByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
+  });
+
+  it('opens the calendar with its start and time zone', async () => {
+    const meetup = await createMeetup();
+    const device = await renderApp({ account: meetup.host, path: meetup.path });
+
+    await pressControl('Add to calendar');
+
+    expect(device.calendarEvents).toMatchObject([
+      { startDate: new Date(meetup.startsAt), timeZone: 'Asia/Seoul' },
+    ]);
+  });
+
+  it('opens the post editor with its place and date once it is done', async () => {
+    const meetup = await createMeetup();
+    await renderApp({ account: meetup.host, path: meetup.path });
+    await screen.findByRole('button', { name: 'Cancel meetup' });
+    // The shared server runs on the real clock, so its response is aged here.
+    const pastFields = { status: 'done', localDate: '2026-03-14' };
+    await act(async () =>
+      queryClient.setQueriesData(
+        { queryKey: ['meetups', 'detail'] },
+        (detail) => detail && { ...detail, ...pastFields },
+      ),
+    );
+
+    await pressControl('Post this meal');
+
+    expect(await screen.findByRole('button', { name: 'Visited' })).toHaveTextContent(/Mar 14, 2026/);
+    expect(screen.getByText(new RegExp(meetup.place.nameOriginal))).toBeOnTheScreen();
+  });
+});
+
+describe('reminders', () => {
+  it('schedules one 2 hours before an accepted meetup', async () => {
+    const meetup = await createMeetup();
+
+    const device = await openAsAttendee(meetup);
+
+    expect(device.reminders).toMatchObject([
+      { meetupId: meetup.id, date: subHours(new Date(meetup.startsAt), 2) },
+    ]);
+  });
+
+  it('removes it when the member leaves', async () => {
+    const device = await openAsAttendee(await createMeetup());
+
+    await pressControl('Leave meetup');
+    await pressConfirmationButton('Leave meetup');
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+
+  it('removes it when the host cancels', async () => {
+    const meetup = await createMeetup();
+    const device = await openAsAttendee(meetup);
+
+    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+
+  it('opens the meetup when it is pressed', async () => {
+    const meetup = await createMeetup({ note: 'Meet at the gate' });
+    const device = await renderApp({ account: meetup.host, path: '/settings' });
+    await waitFor(() => expect(device.pressReminder).toBeDefined());
+
+    await act(async () => device.pressReminder(meetup.id));
+
+    expect(await screen.findByText('Meet at the gate')).toBeOnTheScreen();
+  });
+
+  it('removes it on sign-out', async () => {
+    const device = await openAsAttendee(await createMeetup());
+    await restartApp(device, '/settings');
+
+    await pressControl('Sign out');
+    await pressConfirmationButton('Sign out');
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+});
+
+describe('the Meetups tab', () => {
+  it('lists the home region without location permission', async () => {
+    await createMeetup();
+
+    await renderApp({
+      account: await createMember(),
+      path: '/meetups',
+      position: positions.berlin,
+      permission: 'denied',
+    });
+
+    expect(await screen.findByText('Location is off, so these are near Seoul.')).toBeOnTheScreen();
+    expect(await screen.findAllByText(/\d+% match/)).not.toEqual([]);
+  });
+
+  it('offers a retry while offline', async () => {
+    await renderApp({ account: await createMember(), path: '/meetups', isOnline: false });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+});
