@@ -5,15 +5,20 @@ import storageLimits from './constants/storageLimits.json';
 import englishTexts from './locales/en/native.json';
 
 /** An EAS build without one of these variables would install and then fail on the phone. */
-function readBuildVariable(name: string, platform?: 'ios' | 'android'): string | undefined {
-  const { EAS_BUILD_PLATFORM, [name]: value } = process.env;
-  if (!value && EAS_BUILD_PLATFORM && (platform ?? EAS_BUILD_PLATFORM) === EAS_BUILD_PLATFORM) {
-    throw new Error(`${name} must be set for this ${EAS_BUILD_PLATFORM} build. See docs/phone-builds.md.`);
+function requireForBuild(
+  name: string,
+  value: string | undefined,
+  platform?: 'ios' | 'android',
+): string | undefined {
+  const buildPlatform = process.env.EAS_BUILD_PLATFORM;
+  if (!value && buildPlatform && (platform ?? buildPlatform) === buildPlatform) {
+    throw new Error(`${name} must be set for this ${buildPlatform} build. See docs/phone-builds.md.`);
   }
   return value;
 }
 
-if (process.env.EAS_BUILD_PROFILE !== 'development') readBuildVariable('EXPO_PUBLIC_API_URL');
+if (process.env.EAS_BUILD_PROFILE !== 'development')
+  requireForBuild('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
 
 /** Share links open in the app only from an HTTPS host, which serves the association files. */
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -98,8 +103,16 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        iosGoogleMapsApiKey: readBuildVariable('GOOGLE_MAPS_IOS_API_KEY', 'ios'),
-        androidGoogleMapsApiKey: readBuildVariable('GOOGLE_MAPS_ANDROID_API_KEY', 'android'),
+        iosGoogleMapsApiKey: requireForBuild(
+          'GOOGLE_MAPS_IOS_API_KEY',
+          process.env.GOOGLE_MAPS_IOS_API_KEY,
+          'ios',
+        ),
+        androidGoogleMapsApiKey: requireForBuild(
+          'GOOGLE_MAPS_ANDROID_API_KEY',
+          process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+          'android',
+        ),
       },
     ],
   ],

@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import type { Adapters } from '@/adapters';
 import { getApiUrl } from '@/adapters/native/apiUrl';
 import { deviceCalendar } from '@/adapters/native/calendar';
+import { deviceDocuments } from '@/adapters/native/documents';
 import { deviceFiles } from '@/adapters/native/files';
 import { deviceImageCache } from '@/adapters/native/imageCache';
 import { GoogleMap } from '@/adapters/native/GoogleMap';
@@ -22,6 +23,7 @@ const adapters: Adapters = {
   location: deviceLocation,
   photos: devicePhotos,
   files: deviceFiles,
+  documents: deviceDocuments,
   imageCache: deviceImageCache,
   system: deviceSystem,
   calendar: deviceCalendar,

@@ -2,6 +2,7 @@ import { type ComponentType, createContext, use } from 'react';
 
 import type { CalendarAdapter } from './calendar';
 import type { DateTimePickerProps } from './dateTimePicker';
+import type { DocumentAdapter } from './documents';
 import type { FileAdapter } from './files';
 import type { ImageCacheAdapter } from './imageCache';
 import type { LocationAdapter } from './location';
@@ -18,6 +19,7 @@ export interface Adapters {
   location: LocationAdapter;
   photos: PhotoAdapter;
   files: FileAdapter;
+  documents: DocumentAdapter;
   imageCache: ImageCacheAdapter;
   system: SystemAdapter;
   calendar: CalendarAdapter;

@@ -10,6 +10,7 @@ import { i18n } from '@/locales';
 import { mountDevPanel } from './devPanel';
 import { BrowserDateTimePicker } from './stand-ins/BrowserDateTimePicker';
 import { browserSessionStorage, browserSystem, fakeLocation } from './stand-ins/browserDevice';
+import { browserDocuments } from './stand-ins/browserDocuments';
 import { createBrowserFiles } from './stand-ins/browserFiles';
 import { browserImageCache } from './stand-ins/browserImageCache';
 import { BrowserPhotoViewer } from './stand-ins/BrowserPhotoViewer';
@@ -31,6 +32,7 @@ void createBrowserFiles().then((files) => {
     location: fakeLocation,
     photos: devicePhotos,
     files,
+    documents: browserDocuments,
     imageCache: browserImageCache,
     system: browserSystem,
     calendar: stubCalendar,

@@ -7,6 +7,7 @@ import type { SharedValue } from 'react-native-reanimated';
 
 import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
+import { FriendRatings } from '@/components/people/FriendRatings';
 import { DirectionsButton } from '@/components/place/DirectionsButton';
 import { PlaceActions } from '@/components/place/PlaceActions';
 import { PlaceHeading } from '@/components/place/PlaceHeading';
@@ -52,6 +53,7 @@ function PlacePreview({ place, onClose }: { place: Place; onClose: () => void })
           <DirectionsButton place={place} />
         </View>
       </View>
+      <FriendRatings place={place} />
       {visits.length > 0 ? <VisitList visits={visits} /> : <BookmarkNote place={place} />}
       <PlaceActions place={place} />
     </View>

@@ -12,6 +12,8 @@ import { layerChips, type LayerId, type MapEntry, type MapLayer } from './layers
 import { indexEntries, resolveSelection } from './selection';
 import { useDiscoveryLayer } from './useDiscoveryLayer';
 import { useFocusParams } from './useFocusParams';
+import { useFriendsLayer } from './useFriendsLayer';
+import { useLayerParam } from './useLayerParam';
 import { type MapCamera, useMapCamera } from './useMapCamera';
 import { useOwnLayer } from './useOwnLayer';
 
@@ -75,7 +77,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
   }
 
   const discoveryLayer = useDiscoveryLayer({
-    filter: layerId === 'own' ? undefined : layerId,
+    filter: layerId === 'own' || layerId === 'friends' ? undefined : layerId,
     area: mapCamera.area,
     onShowNearby: () => chooseLayer('nearby'),
   });
@@ -85,7 +87,9 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     onFilterChange: changeOwnFilter,
     onPlacePress: (place) => selectPlaces([place]),
   });
-  const layer = layerId === 'own' ? ownLayer : discoveryLayer;
+  const friendsLayer = useFriendsLayer(layerId === 'friends' ? mapCamera.area : undefined);
+  const layers: Partial<Record<LayerId, MapLayer>> = { own: ownLayer, friends: friendsLayer };
+  const layer = layers[layerId] ?? discoveryLayer;
 
   // After a chip or a filter, the camera goes to the first results if they are out of view.
   const firstPlaceId = layer.places?.[0]?.id;
@@ -102,6 +106,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
   });
   useEffect(() => revealResults(), [layerId, firstPlaceId, layer.places?.length, revealResults]);
 
+  useLayerParam(chooseLayer);
   useFocusParams((point, place) => {
     isRevealRequested.current = false;
     setOwnFilter(EMPTY_FILTER);

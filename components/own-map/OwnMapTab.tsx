@@ -55,6 +55,7 @@ export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
             title={t('ownMap.empty.title')}
             message={t('ownMap.empty.message')}
             action={{ label: t('ownMap.findPlaces'), onPress: () => router.push('/search') }}
+            secondaryAction={{ label: t('transfer.import.title'), onPress: () => router.push('/import') }}
           />
         )
       }

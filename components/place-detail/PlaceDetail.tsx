@@ -8,6 +8,7 @@ import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
 import { HostMeetupRow } from '@/components/meetup/HostMeetupRow';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
+import { FriendRatings } from '@/components/people/FriendRatings';
 import { PlaceActions } from '@/components/place/PlaceActions';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceHeading } from '@/components/place/PlaceHeading';
@@ -40,6 +41,7 @@ function PlaceOverview({ place }: PlaceProps): ReactElement {
       <OfflineBanner />
       <PlaceHeading place={place} isLarge />
       {place.isClosed && <Banner tone="warning" message={t('placeDetail.notice.closed')} />}
+      <FriendRatings place={place} isExpanded />
       <BookmarkNote place={place} />
       <LocationSection place={place} />
       <HostMeetupRow place={place} />

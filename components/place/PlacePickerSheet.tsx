@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDeviceDistance, useOrigin } from '@/hooks/useOrigin';
+import type { Coordinate } from '@/utils/geo';
 
 import { PlaceAttribution } from './PlaceAttribution';
 import { PlaceRow } from './PlaceRow';
@@ -27,6 +28,9 @@ interface PlacePickerSheetProps {
   onClose: () => void;
   /** Searched by name on the phone when the server is unreachable. */
   offlinePlaces?: readonly Place[];
+  initialText?: string;
+  /** Where to search. Defaults to the member's position. */
+  center?: Coordinate;
 }
 
 function filterByName(places: readonly Place[], text: string): Place[] {
@@ -40,10 +44,17 @@ function filterByName(places: readonly Place[], text: string): Place[] {
 }
 
 /** Suggests nearby places until the user types, then searches. */
-export function PlacePickerSheet({ onPick, onClose, offlinePlaces }: PlacePickerSheetProps): ReactElement {
+export function PlacePickerSheet({
+  onPick,
+  onClose,
+  offlinePlaces,
+  initialText = '',
+  center,
+}: PlacePickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
-  const { origin } = useOrigin();
+  const [text, setText] = useState(initialText);
+  const { origin: memberOrigin } = useOrigin();
+  const origin = center ?? memberOrigin;
   const addDistance = useDeviceDistance();
   const isOnline = useIsOnline();
   const nearbyQuery = useNearbyPlaces(origin);

@@ -28,6 +28,7 @@ import { route } from './route';
 import { share } from './share';
 import { schedule } from './schedule';
 import { meetup } from './meetup';
+import { transfer } from './transfer';
 
 export const en = {
   common,
@@ -60,4 +61,5 @@ export const en = {
   share,
   schedule,
   meetup,
+  transfer,
 };

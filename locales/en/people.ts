@@ -80,7 +80,6 @@ export const people = {
     ateHere_one: '{{count}} person you follow ate here',
     ateHere_other: '{{count}} people you follow ate here',
     layer: {
-      chip: 'Friends',
       title: 'Where friends ate',
       subtitle: 'From people you follow',
       emptyTitle: 'No friends’ places here',

@@ -78,7 +78,6 @@ export const people = {
   friends: {
     ateHere_other: 'フォロー中の{{count}}人が行きました',
     layer: {
-      chip: 'フォロー中',
       title: 'フォロー中の人が行ったお店',
       subtitle: 'フォロー中の人の投稿から',
       emptyTitle: 'この付近にはまだ投稿がありません',

@@ -30,6 +30,7 @@ import { route } from './route';
 import { share } from './share';
 import { schedule } from './schedule';
 import { meetup } from './meetup';
+import { transfer } from './transfer';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -62,4 +63,5 @@ export const ko: Translation<typeof en> = {
   share,
   schedule,
   meetup,
+  transfer,
 };

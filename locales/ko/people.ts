@@ -78,7 +78,6 @@ export const people = {
   friends: {
     ateHere_other: '팔로우하는 {{count}}명이 다녀갔어요',
     layer: {
-      chip: '친구',
       title: '친구들이 다녀간 곳',
       subtitle: '팔로우하는 사람들의 기록',
       emptyTitle: '이 근처에는 친구들의 기록이 없어요',

@@ -22,6 +22,8 @@ interface ServerOptions {
 /** Starts HTTP, WebSocket and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
 export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
   const httpServer = createServer(app).listen(port, host);
+  // Longer than the 60 s for which load balancers keep an idle connection, so that none reuses a closed one.
+  httpServer.keepAliveTimeout = 65_000;
   await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on port ${port} (PORT): ${error.code}`);
   });

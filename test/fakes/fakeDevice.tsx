@@ -4,7 +4,7 @@ import { Pressable, TextInput } from 'react-native';
 
 import { setApiUrl } from '@/api/client';
 
-import { positions } from '../support/accounts';
+import { createHttpClient, positions } from '../support/accounts';
 import { FakeMap } from './FakeMap';
 
 /** A valid 1×1 JPEG. */
@@ -57,6 +57,10 @@ export function createFakeDevice({
     cachedImagePaths: new Set(),
     openedUrls: [],
     sharedTexts: [],
+    /** `{ name, text }` of what the next file picker returns. */
+    pickedDocument: undefined,
+    /** `{ fileName, bytes }` of each file handed to the share sheet. */
+    sharedFiles: [],
     settingsOpenCount: 0,
     calendarEvents: [],
     reminders: [],
@@ -121,6 +125,18 @@ export function createFakeDevice({
           return () => connectivityListeners.delete(listener);
         },
         interceptBackButton: () => () => {},
+      },
+      documents: {
+        async pick() {
+          const { name, text } = device.pickedDocument;
+          const uri = `file:///cache/${name}`;
+          fileContents.set(uri, Buffer.from(text));
+          return { uri, name, mimeType: 'application/octet-stream', byteCount: text.length };
+        },
+        async shareDownload({ url, headers, fileName }) {
+          const { data } = await createHttpClient().get(url, { headers, responseType: 'arraybuffer' });
+          device.sharedFiles.push({ fileName, bytes: Buffer.from(data) });
+        },
       },
       calendar: {
         async openEventEditor(event) {

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
@@ -108,4 +108,14 @@ it('unblocks a member from the list in Settings', async () => {
   await pressControl(/^Unblock/);
 
   expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+});
+
+it("shows a friend's place and rating on the map", async () => {
+  const { author } = await createAuthorWithPost();
+  await renderApp({ account: await createFollower(author) });
+
+  await pressControl('Friends', 'checkbox');
+  fireEvent.press(await screen.findByTestId('map-marker-friend'));
+
+  expect(await screen.findByText('1 person you follow ate here')).toBeOnTheScreen();
 });

@@ -26,6 +26,11 @@ export default function SettingsScreen(): ReactElement {
           />
         </SettingsSection>
         <SettingsSection title={t('settings.account')}>
+          <ListRow
+            icon="swap-vertical-outline"
+            label={t('transfer.title')}
+            onPress={() => router.push('/import')}
+          />
           <SignOutRow />
         </SettingsSection>
       </ScreenBody>

@@ -1,0 +1,54 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { useAdapters } from '@/adapters';
+import type { LocalFile } from '@/adapters/files';
+
+import { callApi, uploadFormData } from './client';
+import { type PagedQuery, usePagedQuery } from './paging';
+import { invalidateQueries } from './queryClient';
+import type { Schemas } from './types';
+
+const PROGRESS_INTERVAL_MS = 700;
+
+export function useBookmarkImports(): PagedQuery<Schemas['BookmarkImportSummary']> {
+  return usePagedQuery({
+    queryKey: ['bookmarkImports'],
+    fetchPage: (cursor, signal) => callApi('get', '/bookmark-imports', { query: { cursor }, signal }),
+  });
+}
+
+/** Polls while the import runs, and refreshes the bookmarks once it has stopped. */
+export function useBookmarkImport(id: string): UseQueryResult<Schemas['BookmarkImport']> {
+  return useQuery({
+    queryKey: ['bookmarkImport', id],
+    async queryFn({ signal }) {
+      const bookmarkImport = await callApi('get', '/bookmark-imports/{id}', { path: { id }, signal });
+      if (bookmarkImport.status !== 'running') void invalidateQueries('bookmarks', 'bookmarkImports');
+      return bookmarkImport;
+    },
+    refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_INTERVAL_MS,
+  });
+}
+
+export function useStartImport(): UseMutationResult<Schemas['BookmarkImport'], Error, LocalFile> {
+  const { files } = useAdapters();
+  return useMutation({
+    mutationFn: async (file) => uploadFormData('/bookmark-imports', await files.createFormData(file)),
+    meta: { hasInlineError: true },
+    onSuccess: () => void invalidateQueries('bookmarkImports'),
+  });
+}
+
+/** A null `placeId` skips the row. */
+export function useResolveRow(
+  id: string,
+): UseMutationResult<undefined, Error, { rowNumber: number; placeId: string | null }> {
+  return useMutation({
+    mutationFn: ({ rowNumber, placeId }) =>
+      callApi('put', '/bookmark-imports/{id}/rows/{rowNumber}', {
+        path: { id, rowNumber },
+        body: { placeId },
+      }),
+    onSuccess: () => invalidateQueries('bookmarkImport'),
+  });
+}

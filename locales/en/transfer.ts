@@ -1,0 +1,60 @@
+export const transfer = {
+  title: 'Import and export',
+  import: {
+    title: 'Bring your saved places',
+    message: 'They become private want-to-go pins on your map.',
+    choose: 'Choose a file',
+    tooLarge: 'Choose a file of up to 10 MB.',
+  },
+  sources: {
+    takeout: {
+      name: 'Google Maps',
+      steps:
+        'In Google Takeout, export “Saved” or “Maps (your places)”, unzip it and choose a CSV or JSON file.',
+    },
+    myMaps: {
+      name: 'Google My Maps',
+      steps: 'Export the map as KML or KMZ.',
+    },
+    other: {
+      name: 'Mapstr and other apps',
+      steps: 'Export as GeoJSON or GPX.',
+    },
+  },
+  recent: 'Recent imports',
+  export: {
+    title: 'Export your map',
+    geojson: {
+      label: 'Export as GeoJSON',
+      description: 'Visited and want-to-go places, with notes',
+    },
+    kml: {
+      label: 'Export as KML',
+      description: 'For Google My Maps and Google Earth',
+    },
+    preparing: 'Preparing the file…',
+  },
+  progress: {
+    title: 'Finding your places…',
+    count: '{{processedCount}} of {{rowCount}}',
+  },
+  result: {
+    imported: '{{importedCount}} imported',
+    unresolved_one: '{{count}} needs a location',
+    unresolved_other: '{{count}} need a location',
+    duplicates: '{{duplicateCount}} already on your map',
+    failed:
+      'The import stopped because your want-to-go list is full. Remove some places and import the file again.',
+    showMap: 'See them on my map',
+  },
+  row: {
+    find: 'Find',
+    skip: 'Skip {{name}}',
+    unnamed: 'Row {{rowNumber}}',
+  },
+  reasons: {
+    no_location: 'The file doesn’t say exactly where this is',
+    no_name: 'The file gives it no name',
+    several_matches: 'Several places nearby have this name',
+  },
+};

@@ -1,0 +1,57 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
+import { pressControl, renderApp } from '../support/renderApp';
+
+const TAKEOUT_LIST = [
+  'Title,Note,URL',
+  'Kiosk,,"https://maps.google.com/?q=52.52,13.405"',
+  '명동교자,,https://maps.google.com/?cid=1',
+  'Lost,,',
+].join('\n');
+
+async function importFile(text) {
+  const device = await renderApp({ account: await createMember(), path: '/import' });
+  device.pickedDocument = { name: 'list.csv', text };
+  await pressControl('Choose a file');
+}
+
+it('counts the imported rows and those that need a location', async () => {
+  await importFile(TAKEOUT_LIST);
+
+  expect(await screen.findByText('1 imported, 2 need a location')).toBeOnTheScreen();
+});
+
+it('resolves a row by search', async () => {
+  await importFile(TAKEOUT_LIST);
+
+  await pressControl('Find: 명동교자');
+  await pressControl(/^명동교자.*Seoul/);
+
+  expect(await screen.findByText('2 imported, 1 needs a location')).toBeOnTheScreen();
+});
+
+it('shows the imported place on the map', async () => {
+  await importFile(TAKEOUT_LIST);
+
+  await pressControl('See them on my map');
+
+  expect(await screen.findByTestId('map-marker-bookmark')).toBeOnTheScreen();
+});
+
+it('names the cause when a file cannot be read', async () => {
+  await importFile('{"features": [');
+
+  expect(await screen.findByText(/damaged or cut short/)).toBeOnTheScreen();
+});
+
+it('hands the exported map to the share sheet', async () => {
+  const account = await createMember();
+  const [place] = await listNearbyPlaces(account);
+  await createPost(account, [place]);
+  const device = await renderApp({ account, path: '/import' });
+
+  await pressControl(/Export as KML/);
+
+  await waitFor(() => expect(device.sharedFiles[0]?.bytes.toString()).toContain(place.nameOriginal));
+});
