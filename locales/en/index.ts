@@ -29,6 +29,7 @@ import { share } from './share';
 import { schedule } from './schedule';
 import { meetup } from './meetup';
 import { transfer } from './transfer';
+import { account } from './account';
 
 export const en = {
   common,
@@ -62,4 +63,5 @@ export const en = {
   schedule,
   meetup,
   transfer,
+  account,
 };

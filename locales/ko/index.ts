@@ -31,6 +31,7 @@ import { share } from './share';
 import { schedule } from './schedule';
 import { meetup } from './meetup';
 import { transfer } from './transfer';
+import { account } from './account';
 
 export const ko: Translation<typeof en> = {
   common,
@@ -64,4 +65,5 @@ export const ko: Translation<typeof en> = {
   schedule,
   meetup,
   transfer,
+  account,
 };

@@ -6,13 +6,17 @@ import { bookmarkRoutes } from './modules/bookmarks/router.js';
 import { categoryRoutes } from './modules/categories/router.js';
 import { chatRoutes } from './modules/chat/router.js';
 import { collectionRoutes } from './modules/collections/router.js';
+import { crewSpotRoutes } from './modules/crew-spots/router.js';
+import { crewRoutes } from './modules/crews/router.js';
 import { feedRoutes } from './modules/feed/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
+import { legalRoutes } from './modules/legal/router.js';
 import { mapExportRoutes } from './modules/map-export/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { meetupRoutes } from './modules/meetups/router.js';
 import { notificationRoutes } from './modules/notifications/router.js';
+import { outingRoutes } from './modules/outings/router.js';
 import { peopleRoutes } from './modules/people/router.js';
 import { placeSampleRoutes } from './modules/place-sample/router.js';
 import { placeRoutes } from './modules/places/router.js';
@@ -59,10 +63,14 @@ export const routes: Route[] = [
   ...shareLinkRoutes,
   ...sharePageRoutes,
   ...appLinkRoutes,
+  ...legalRoutes,
   ...peopleRoutes,
   ...visitRoutes,
   ...feedRoutes,
   ...reportRoutes,
   ...meetupRoutes,
+  ...crewRoutes,
+  ...crewSpotRoutes,
+  ...outingRoutes,
   ...timeZoneRoutes,
 ];

@@ -19,6 +19,8 @@ describe('access', () => {
       'get /categories',
       'get /categories/:id/artwork',
       'get /health',
+      'get /legal-documents/:id',
+      'get /legal/:id',
       'get /s/:token',
       'get /shared/:token',
       'get /shared/:token/media/:key',
