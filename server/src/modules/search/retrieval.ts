@@ -17,6 +17,12 @@ const SECONDARY_CANDIDATE_COUNT = 40;
 /** Verification and closures remove some candidates. */
 const CANDIDATE_MARGIN_FACTOR = 1.25;
 
+/** A scope's area over that of the one before. A level that would not fill the list at this rate is skipped. */
+const SCOPE_AREA_FACTOR = 16;
+
+/** From this level on, a scope spans over 3,000 km. */
+const FIRST_DISTANT_LEVEL = WORLD_LEVEL - 1;
+
 export interface Clause {
   /** Undefined matches every place. */
   tsquery: string | undefined;
@@ -66,7 +72,10 @@ async function runClauses(
 async function searchScope(database: Database, clauses: Clause[], origin: Position, level: number) {
   const searchByCell = (someClauses: Clause[]) =>
     runClauses(database, someClauses, origin, (tsquery) => selectNearestCellsFirst(tsquery, origin, level));
-  if (level === WORLD_LEVEL) return searchByCell(clauses.filter(({ isSecondary }) => !isSecondary));
+  if (level >= FIRST_DISTANT_LEVEL) {
+    // A scope this large is slow to read at once, and only a primary match of some text or concept is relevant in it.
+    return searchByCell(clauses.filter(({ tsquery, isSecondary }) => tsquery !== undefined && !isSecondary));
+  }
 
   const retrievals = await runClauses(database, clauses, origin, (tsquery) =>
     selectInScope(tsquery, origin, level),
@@ -79,11 +88,15 @@ async function searchScope(database: Database, clauses: Clause[], origin: Positi
 async function searchOutwards(database: Database, clauses: Clause[], origin: Position) {
   const retrievalsByClause = new Map<Clause, Retrieval>();
   let openClauses = clauses;
-  for (let level = FIRST_SCOPE_LEVEL; level <= WORLD_LEVEL && openClauses.length > 0; level++) {
+  for (let level = FIRST_SCOPE_LEVEL; level <= WORLD_LEVEL && openClauses.length > 0;) {
     const retrievals = await searchScope(database, openClauses, origin, level);
     for (const retrieval of retrievals) retrievalsByClause.set(retrieval.clause, retrieval);
     if (retrievals.some((retrieval) => isFull(retrieval) && !retrieval.clause.isSecondary)) break;
     openClauses = retrievals.filter((retrieval) => !isFull(retrieval)).map(({ clause }) => clause);
+    const isSparse = retrievals.every(
+      ({ candidates }) => candidates.length < MAX_RESULT_COUNT / SCOPE_AREA_FACTOR,
+    );
+    level += isSparse && level + 2 <= WORLD_LEVEL ? 2 : 1;
   }
   return [...retrievalsByClause.values()];
 }
