@@ -77,6 +77,12 @@ describe('Takeout JSON', () => {
   });
 });
 
+it('keeps a feature whose geometry type is unknown', () => {
+  const content = buildGeoJson([126.98, 37.57], { name: 'Shop' }).replace('Point', 'POINT');
+
+  expect(readFile(content)).toMatchObject([{ name: 'Shop' }]);
+});
+
 describe('readUrlLocation', () => {
   it.each([
     ['/maps/search/37.57,126.98', 'exact'],

@@ -3,6 +3,9 @@ import { assertRowCount, createFileProblem } from '../problems.js';
 import { readUrlLocation, readUrlName } from './maps-url.js';
 import { createLocation, type SavedPlace } from './saved-place.js';
 
+/** Any other feature is a place, and is listed for the user when it has no usable point. */
+const LINE_AND_AREA_TYPES = ['LineString', 'MultiLineString', 'Polygon', 'MultiPolygon'];
+
 const recordSchema = z.record(z.string(), z.unknown()).catch({});
 const featureSchema = z
   .object({
@@ -69,6 +72,6 @@ export function readGeoJson(document: unknown): SavedPlace[] {
   assertRowCount(features.length);
   return features
     .map((feature) => featureSchema.parse(feature))
-    .filter(({ geometry }) => !geometry || geometry.type === 'Point')
+    .filter(({ geometry }) => !LINE_AND_AREA_TYPES.includes(geometry?.type ?? ''))
     .map(readFeature);
 }
