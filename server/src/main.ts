@@ -6,6 +6,7 @@ import { createDatabase, createPool } from './database/connection.js';
 import { assertDatabaseMigrated } from './database/migrate.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
+import { prepareMediaDirectory } from './modules/media/storage.js';
 import { createSocketPushGateway } from './modules/notifications/push-gateway.js';
 import { createTranslator } from './modules/translation/index.js';
 import { startServer, waitForShutdownSignal } from './server.js';
@@ -13,6 +14,7 @@ import { startServer, waitForShutdownSignal } from './server.js';
 await runCommand(async () => {
   const config = readEnvironment(environmentSchema);
   await assertDatabaseMigrated(config.DATABASE_URL);
+  await prepareMediaDirectory(config.MEDIA_DIRECTORY);
 
   const logger = createLogger('info');
   const pool = createPool(config.DATABASE_URL, logger);

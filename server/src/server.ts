@@ -28,7 +28,7 @@ export async function startServer({ app, port, host, pool, dependencies }: Serve
     throw new OperatorError(`Cannot listen on port ${port} (PORT): ${error.code}`);
   });
   const realtimeServer = await startRealtimeServer(httpServer, pool, dependencies);
-  const worker = await startWorker(pool, dependencies);
+  const worker = startWorker(pool, dependencies);
 
   async function stop(): Promise<void> {
     // Keep-alive connections then close as soon as their current response is sent.

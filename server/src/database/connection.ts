@@ -46,9 +46,9 @@ export async function withClient<Result>(
   }
 }
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), then Node's socket errors.
+// SQLSTATE 08 (connection), 40 (deadlock), 53 (resources), 57P (shutdown) and 25006 (standby), then Node's socket errors.
 const UNAVAILABLE_CODE =
-  /^(08|53|57P|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
+  /^(08|40|53|57P|25006|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|EHOSTUNREACH)/;
 // `pg` gives these errors no code.
 const UNAVAILABLE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
@@ -58,4 +58,9 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   return (
     ('code' in error && UNAVAILABLE_CODE.test(String(error.code))) || UNAVAILABLE_MESSAGE.test(error.message)
   );
+}
+
+/** True when a row was deleted between the check that it exists and the write that references it. */
+export function isForeignKeyViolation(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === '23503';
 }

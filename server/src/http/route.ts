@@ -2,6 +2,7 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 import type { Dependencies } from '../dependencies.js';
 import type { Language } from '../language.js';
+import type { RateLimit } from '../modules/rate-limits/service.js';
 import { parseInput } from './validation.js';
 
 /** The signed-in user who makes a request. */
@@ -24,6 +25,8 @@ interface RouteMetadata {
   access: Access;
   /** Writes are refused until onboarding is complete, unless this is set. */
   isAllowedBeforeOnboarding?: true;
+  /** Counted per member, before an upload is read. */
+  rateLimit?: RateLimit;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;

@@ -1,9 +1,28 @@
+import { readFile, rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import type { Request, Response } from 'express';
 import multer from 'multer';
+import PQueue from 'p-queue';
 import { createFieldProblem, Problem } from './problem.js';
 
 export const MEGABYTE = 1024 * 1024;
+
+/** Uploads wait on disk and only this many are in memory, so memory does not grow with their number. */
+const handlerQueue = new PQueue({ concurrency: 2 });
+
+export function createStorageProblem(cause: unknown): Problem {
+  return new Problem({
+    status: 503,
+    code: 'storage_unavailable',
+    detail: 'The server cannot write the file to its disk.',
+    message: {
+      en: "We can't save files right now. Try again later.",
+      ko: '지금은 파일을 저장할 수 없어요. 나중에 다시 시도해 주세요.',
+      ja: '現在ファイルを保存できません。しばらくしてからもう一度お試しください。',
+    },
+    cause,
+  });
+}
 
 function createMissingFileProblem(): Problem {
   return createFieldProblem(
@@ -31,14 +50,40 @@ function createFileSizeProblem(maxBytes: number): Problem {
   });
 }
 
-/** Buffers the multipart part `file` in memory, for `getUploadedFile`. */
-export async function receiveUpload(request: Request, response: Response, maxBytes: number): Promise<void> {
+/** Writes the multipart part `file` to the system's temporary directory. */
+async function receiveFile(request: Request, response: Response, maxBytes: number) {
+  // multer reads the whole body before it reports a limit. The margin is for the multipart framing.
+  if (Number(request.headers['content-length']) > maxBytes + MEGABYTE) throw createFileSizeProblem(maxBytes);
   const limits = { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 };
+  const parser = multer({ storage: multer.diskStorage({}), limits, defParamCharset: 'utf8' });
   try {
-    await promisify(multer({ limits, defParamCharset: 'utf8' }).single('file'))(request, response);
+    await promisify(parser.single('file'))(request, response);
   } catch (error) {
-    const isTooLarge = error instanceof multer.MulterError && error.code === 'LIMIT_FILE_SIZE';
-    throw isTooLarge ? createFileSizeProblem(maxBytes) : createMissingFileProblem();
+    const { code, syscall } = error as NodeJS.ErrnoException;
+    if (code === 'LIMIT_FILE_SIZE') throw createFileSizeProblem(maxBytes);
+    throw syscall === 'open' || syscall === 'write'
+      ? createStorageProblem(error)
+      : createMissingFileProblem();
+  }
+  return getUploadedFile(request);
+}
+
+/** Receives the multipart part `file`, and runs `handler` while `getUploadedFile` holds its content. */
+export async function withUpload<Result>(
+  request: Request,
+  response: Response,
+  maxBytes: number,
+  handler: () => Promise<Result>,
+): Promise<Result> {
+  const file = await receiveFile(request, response, maxBytes);
+  try {
+    return await handlerQueue.add(async () => {
+      file.buffer = await readFile(file.path);
+      return handler();
+    });
+  } finally {
+    delete request.file;
+    await rm(file.path, { force: true });
   }
 }
 

@@ -11,9 +11,11 @@ import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
+import { releaseAbandonedJobsJob } from './recovery.js';
 
 export const jobs: Job[] = [
   // One line per job.
+  releaseAbandonedJobsJob,
   deleteExpiredCodesJob,
   deleteExpiredRateLimitsJob,
   deleteExpiredUploadsJob,

@@ -1,3 +1,5 @@
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
@@ -8,6 +10,8 @@ import {
 import type pg from 'pg';
 import type { Dependencies } from '../dependencies.js';
 import { jobs } from './registry.js';
+
+const RESTART_DELAY_MS = 1000;
 
 export function createWorkerOptions(pgPool: pg.Pool, dependencies: Dependencies): RunnerOptions {
   const { logger } = dependencies;
@@ -23,13 +27,44 @@ export function createWorkerOptions(pgPool: pg.Pool, dependencies: Dependencies)
   };
 }
 
-/** Runs queued and scheduled jobs. With several servers, each job runs on one of them. */
-export function startWorker(pgPool: pg.Pool, dependencies: Dependencies): Promise<Runner> {
+function startRunner(pgPool: pg.Pool, dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createWorkerOptions(pgPool, dependencies),
     concurrency: 2,
+    // With batching, a failure to store a job's outcome stops the runner. Without, it is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
     ),
   });
+}
+
+/**
+ * Runs queued and scheduled jobs until `stop`, and restarts the runner after a database outage has ended it.
+ * With several servers, each job runs on one of them.
+ */
+export function startWorker(pgPool: pg.Pool, dependencies: Dependencies) {
+  const controller = new AbortController();
+  const stopRequest = once(controller.signal, 'abort');
+
+  async function superviseRunner(): Promise<void> {
+    while (!controller.signal.aborted) {
+      try {
+        const runner = await startRunner(pgPool, dependencies);
+        await Promise.race([runner.promise, stopRequest]);
+        if (controller.signal.aborted) return await runner.stop();
+      } catch (err) {
+        dependencies.logger.warn({ err }, 'Job runner failed');
+      }
+      await Promise.race([setTimeout(RESTART_DELAY_MS), stopRequest]);
+    }
+  }
+
+  const supervision = superviseRunner();
+  return {
+    stop(): Promise<void> {
+      controller.abort();
+      return supervision;
+    },
+  };
 }

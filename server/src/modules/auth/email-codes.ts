@@ -1,8 +1,10 @@
 import { randomInt } from 'node:crypto';
 import { addMilliseconds, DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.js';
+import type { Config } from '../../config.js';
+import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createSignature } from '../../signature.js';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
+import { consumeRateLimit, type RateLimit, refundRateLimit } from '../rate-limits/service.js';
 import { createExpiredCodeProblem, createIncorrectCodeProblem } from './problems.js';
 
 export const CODE_LIFETIME_MINUTES = 10;
@@ -13,24 +15,39 @@ const IP_LIMIT: RateLimit = { name: 'codes_per_ip_hour', maxRequests: 200, windo
 const HOURLY_LIMIT: RateLimit = { name: 'codes_per_email_hour', maxRequests: 5, windowMs: HOUR_MS };
 const DAILY_LIMIT: RateLimit = { name: 'codes_per_email_day', maxRequests: 15, windowMs: DAY_MS };
 
+function hashEmail(config: Config, email: string): string {
+  return createSignature(config, 'email', email);
+}
+
 function hashCredentials({ config }: Dependencies, email: string, code: string) {
   return {
-    emailHash: createSignature(config, 'email', email),
+    emailHash: hashEmail(config, email),
     codeHash: createSignature(config, 'email_code', `${email}\n${code}`),
   };
 }
 
-/** Returns a new code for `email`, which replaces any earlier one. */
+/**
+ * Passes a new code to `deliverCode`, and then lets it replace any earlier one. A failed delivery keeps the
+ * earlier code and counts against `ipAddress` only.
+ */
 export async function issueEmailCode(
   dependencies: Dependencies,
   email: string,
   ipAddress: string,
-): Promise<string> {
+  deliverCode: (code: string) => Promise<void>,
+): Promise<void> {
   await consumeRateLimit(dependencies, IP_LIMIT, ipAddress);
   await consumeRateLimit(dependencies, HOURLY_LIMIT, email);
   await consumeRateLimit(dependencies, DAILY_LIMIT, email);
 
   const code = String(randomInt(1_000_000)).padStart(6, '0');
+  try {
+    await deliverCode(code);
+  } catch (error) {
+    for (const limit of [HOURLY_LIMIT, DAILY_LIMIT]) await refundRateLimit(dependencies, limit, email);
+    throw error;
+  }
+
   const row = {
     ...hashCredentials(dependencies, email, code),
     attemptCount: 0,
@@ -41,7 +58,6 @@ export async function issueEmailCode(
     .values(row)
     .onConflict((conflict) => conflict.column('emailHash').doUpdateSet(row))
     .execute();
-  return code;
 }
 
 /** Spends one attempt, and throws a 422 unless `code` is the live code of `email`. A code works once. */
@@ -71,4 +87,8 @@ export async function redeemEmailCode(
     .where('codeHash', '=', codeHash)
     .executeTakeFirstOrThrow();
   if (numDeletedRows === 0n) throw createExpiredCodeProblem();
+}
+
+export async function deleteEmailCode(database: Database, config: Config, email: string): Promise<void> {
+  await database.deleteFrom('emailCodes').where('emailHash', '=', hashEmail(config, email)).execute();
 }

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../clock.js';
 import { chronologicalPageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
@@ -14,6 +15,7 @@ export const bookmarkImportRoutes = [
     method: 'post',
     path: '/bookmark-imports',
     access: 'member',
+    rateLimit: { name: 'imports_per_user_hour', maxRequests: 60, windowMs: HOUR_MS },
     maxUploadBytes: MAX_FILE_MEGABYTES * MEGABYTE,
     status: 202,
     response: importSchema,

@@ -1,28 +1,23 @@
-import { HOUR_MS } from '../../clock.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { lockBookmarks } from '../bookmarks/service.js';
 import { findVisiblePlaceIds } from '../posts/post-places.js';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { importBookmarksJob, saveMatches } from './jobs.js';
 import { getImport } from './queries.js';
 import { cleanText, readSavedPlaces } from './readers/index.js';
 import { type BookmarkImport, UNRESOLVED_REASONS } from './schemas.js';
 
-const IMPORT_LIMIT: RateLimit = { name: 'imports_per_user_hour', maxRequests: 60, windowMs: HOUR_MS };
 const MAX_FILE_NAME_LENGTH = 100;
 // PostgreSQL takes 65,535 parameters a statement.
 const INSERT_BATCH_SIZE = 2000;
 
 /** Reads the whole file before it stores anything, then leaves the matching to a job. */
 export async function startImport(
-  dependencies: Dependencies,
+  { database, clock }: Dependencies,
   userId: string,
   file: { originalname: string; buffer: Buffer },
 ): Promise<BookmarkImport> {
-  const { database, clock } = dependencies;
-  await consumeRateLimit(dependencies, IMPORT_LIMIT, userId);
   const places = readSavedPlaces(file.buffer);
   const fileName = cleanText(file.originalname, MAX_FILE_NAME_LENGTH);
 

@@ -1,6 +1,8 @@
+import { HOUR_MS } from '../../clock.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { defineRoute } from '../../http/route.js';
 import { getUploadedFile, MEGABYTE } from '../../http/upload.js';
+import { isPhotoInQueue } from '../moderation/queue.js';
 import { canViewMedia } from './access.js';
 import { mediaParamsSchema, photoSchema } from './schemas.js';
 import { sendPhoto, storePhoto } from './service.js';
@@ -17,8 +19,11 @@ function definePhotoRoute(
     params: mediaParamsSchema,
     contentType: 'image/jpeg',
     async handler({ viewer, params, response }, dependencies) {
-      if (!(await canViewMedia(dependencies.database, viewer.id, params.key)))
-        throw createNotFoundProblem('photo');
+      const { database } = dependencies;
+      const isAllowed =
+        (await canViewMedia(database, viewer.id, params.key)) ||
+        (viewer.role === 'curator' && (await isPhotoInQueue(database, params.key)));
+      if (!isAllowed) throw createNotFoundProblem('photo');
       await sendPhoto(dependencies, response, params.key, variant);
     },
   });
@@ -32,6 +37,7 @@ export const mediaRoutes = [
     path: '/media',
     access: 'member',
     isAllowedBeforeOnboarding: true,
+    rateLimit: { name: 'uploads_per_user_hour', maxRequests: 600, windowMs: HOUR_MS },
     maxUploadBytes: 15 * MEGABYTE,
     status: 201,
     response: photoSchema,

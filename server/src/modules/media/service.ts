@@ -1,34 +1,37 @@
 import { randomBytes } from 'node:crypto';
 import { promisify } from 'node:util';
 import type { Response } from 'express';
-import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.js';
+import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
-import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
+import { createStorageProblem } from '../../http/upload.js';
 import { processImage } from './image.js';
 import { mapPhoto } from './mapper.js';
 import type { Photo } from './schemas.js';
-import { getMediaPath, type MediaVariant, writeMediaFiles } from './storage.js';
+import { deleteMediaFiles, getMediaPath, type MediaVariant, writeMediaFiles } from './storage.js';
 
 const UNATTACHED_LIFETIME_MS = 7 * DAY_MS;
-const UPLOAD_LIMIT: RateLimit = { name: 'uploads_per_user_hour', maxRequests: 600, windowMs: HOUR_MS };
 
 export async function storePhoto(
-  dependencies: Dependencies,
+  { database, clock, config }: Dependencies,
   ownerId: string,
   content: Buffer,
 ): Promise<Photo> {
-  const { database, clock, config } = dependencies;
-  await consumeRateLimit(dependencies, UPLOAD_LIMIT, ownerId);
   const { files, ...image } = await processImage(content);
   const key = randomBytes(16).toString('hex');
 
-  // The row comes first: if writing fails, its expiry removes the partial files.
+  // The row comes first: if the process is killed while it writes, the row's expiry removes the partial files.
   await database
     .insertInto('media')
     .values({ ...image, key, ownerId, expiresAt: addMilliseconds(clock.now(), UNATTACHED_LIFETIME_MS) })
     .execute();
-  await writeMediaFiles(config.MEDIA_DIRECTORY, key, files);
+  try {
+    await writeMediaFiles(config.MEDIA_DIRECTORY, key, files);
+  } catch (error) {
+    // Frees the space at once. If that fails too, the row's expiry does.
+    await deleteMediaFiles(config.MEDIA_DIRECTORY, key).catch(() => undefined);
+    throw createStorageProblem(error);
+  }
   return mapPhoto({ ...image, key });
 }
 

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../clock.js';
 import { chronologicalPageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
@@ -21,6 +22,8 @@ export const postRoutes = [
     method: 'post',
     path: '/posts',
     access: 'member',
+    // High enough for an upload queue that held the posts of a long trip.
+    rateLimit: { name: 'posts_per_user_hour', maxRequests: 600, windowMs: HOUR_MS },
     body: postInputSchema,
     status: 201,
     response: postSchema,

@@ -1,5 +1,7 @@
 import { sql } from 'kysely';
 import { addMilliseconds, MINUTE_MS } from '../../clock.js';
+import type { Config } from '../../config.js';
+import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { Problem } from '../../http/problem.js';
 import { createSignature } from '../../signature.js';
@@ -8,6 +10,10 @@ export interface RateLimit {
   name: string;
   maxRequests: number;
   windowMs: number;
+}
+
+function getKeyPrefix(config: Config, subject: string): string {
+  return `${createSignature(config, 'rate_limit', subject)}:`;
 }
 
 function createRateLimitProblem(limit: RateLimit, remainingMs: number): Problem {
@@ -44,7 +50,7 @@ export async function consumeRateLimit(
   const counter = await database
     .insertInto('rateLimits')
     .values({
-      key: createSignature(config, limit.name, subject),
+      key: getKeyPrefix(config, subject) + limit.name,
       requestCount: 1,
       resetsAt: addMilliseconds(now, limit.windowMs),
     })
@@ -59,4 +65,21 @@ export async function consumeRateLimit(
   if (counter.requestCount > limit.maxRequests) {
     throw createRateLimitProblem(limit, counter.resetsAt.getTime() - now.getTime());
   }
+}
+
+/** Undoes one `consumeRateLimit`, for a request that failed through no fault of `subject`. */
+export async function refundRateLimit(
+  { database, config }: Dependencies,
+  limit: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .updateTable('rateLimits')
+    .set({ requestCount: sql`greatest(request_count - 1, 0)` })
+    .where('key', '=', createSignature(config, limit.name, subject))
+    .execute();
+}
+
+export async function deleteRateLimits(database: Database, config: Config, subject: string): Promise<void> {
+  await database.deleteFrom('rateLimits').where('key', '^@', getKeyPrefix(config, subject)).execute();
 }
