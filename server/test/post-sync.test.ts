@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { replaceSyncEpoch } from '../src/database/sync-epoch.js';
 import { createPost, hidePost } from './support/factories/posts.js';
 import { createMember, type Member } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
@@ -25,7 +26,13 @@ describe('GET /me/posts/changes', () => {
     await createPost(server, author);
     const { syncToken } = await getChanges();
 
-    expect(await getChanges(syncToken)).toEqual({ items: [], deletedIds: [], hasMore: false, syncToken });
+    expect(await getChanges(syncToken)).toEqual({
+      isReset: false,
+      items: [],
+      deletedIds: [],
+      hasMore: false,
+      syncToken,
+    });
   });
 
   it.each([
@@ -59,6 +66,15 @@ describe('GET /me/posts/changes', () => {
     await author.client.delete(`/posts/${post.id}`);
 
     expect(await getChanges(syncToken)).toMatchObject({ items: [], deletedIds: [post.id] });
+  });
+
+  it('starts over after a restore has replaced the sync epoch', async () => {
+    const post = await createPost(server, author);
+    const { syncToken } = await getChanges();
+
+    await replaceSyncEpoch(server.database);
+
+    expect(await getChanges(syncToken)).toMatchObject({ isReset: true, items: [{ id: post.id }] });
   });
 
   it('misses nothing when it is polled during concurrent writes', async () => {

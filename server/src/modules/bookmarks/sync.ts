@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
+import { getSyncEpoch } from '../../database/sync-epoch.js';
 import { encodeCursor } from '../../http/pagination.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import { loadBookmarks } from './queries.js';
@@ -8,10 +9,10 @@ import type { BookmarkChanges, BookmarkChangesQuery } from './schemas.js';
 const CHANGES_PER_PAGE = 250;
 
 /**
- * Identifies the set of the user's bookmarks whose place is no longer visible. Another user's post,
- * follow or block changes that set without a revision.
+ * Identifies what changes without a revision: the sync epoch, and the set of the user's bookmarks whose
+ * place another user's post, follow or block has hidden.
  */
-async function computeHiddenDigest(database: Database, userId: string): Promise<string> {
+async function computeStateDigest(database: Database, userId: string): Promise<string> {
   const rows = await database
     .selectFrom('bookmarks')
     .innerJoin('places', 'places.id', 'bookmarks.placeId')
@@ -23,6 +24,7 @@ async function computeHiddenDigest(database: Database, userId: string): Promise<
     .orderBy('bookmarks.placeId')
     .execute();
   return createHash('sha256')
+    .update(await getSyncEpoch(database))
     .update(rows.map(({ placeId }) => placeId).join())
     .digest('base64url');
 }
@@ -46,14 +48,14 @@ function findRevisions(database: Database, userId: string, revision: number, lim
     .execute();
 }
 
-/** What changed since a sync token, which holds the last revision received and the digest of hidden bookmarks. */
+/** What changed since a sync token, which holds the last revision received and the state digest. */
 export async function listBookmarkChanges(
   database: Database,
   userId: string,
   { since }: BookmarkChangesQuery,
 ): Promise<BookmarkChanges> {
-  const hiddenDigest = await computeHiddenDigest(database, userId);
-  const isReset = since?.[1] !== hiddenDigest;
+  const stateDigest = await computeStateDigest(database, userId);
+  const isReset = since?.[1] !== stateDigest;
   const lastRevision = isReset ? 0 : since[0];
 
   const rows = await findRevisions(database, userId, lastRevision, CHANGES_PER_PAGE + 1);
@@ -65,7 +67,7 @@ export async function listBookmarkChanges(
     isReset,
     items,
     deletedPlaceIds: changedIds.filter((placeId) => !presentIds.has(placeId)),
-    syncToken: encodeCursor([changes.at(-1)?.revision ?? lastRevision, hiddenDigest]),
+    syncToken: encodeCursor([changes.at(-1)?.revision ?? lastRevision, stateDigest]),
     hasMore: rows.length > CHANGES_PER_PAGE,
   };
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { getSyncEpoch } from '../../database/sync-epoch.js';
 import {
   type ChronologicalPageQuery,
   createPage,
@@ -83,21 +84,24 @@ export async function listPlacePosts(
   return { items: await mapPostRows(database, items), nextCursor };
 }
 
-/** What changed among the viewer's own posts since a sync token, which holds the last revision received. */
+/** What changed among the viewer's own posts since a sync token, which holds the last revision received and its epoch. */
 export async function listPostChanges(
   database: Database,
   viewerId: string,
   { since, limit }: PostChangesQuery,
 ): Promise<PostChanges> {
-  const [lastRevision] = since ?? [0];
+  const epoch = await getSyncEpoch(database);
+  const isReset = since !== undefined && since[1] !== epoch;
+  const lastRevision = since && !isReset ? since[0] : 0;
   const rows = await findRevisions(database, viewerId, lastRevision, limit + 1);
   const changes = rows.slice(0, limit);
   const getIds = (isDeleted: boolean) =>
     changes.filter((row) => row.isDeleted === isDeleted).map(({ id }) => id);
   return {
+    isReset,
     items: await loadPosts(database, viewerId, getIds(false)),
     deletedIds: getIds(true),
-    syncToken: encodeCursor([changes.at(-1)?.revision ?? lastRevision]),
+    syncToken: encodeCursor([changes.at(-1)?.revision ?? lastRevision, epoch]),
     hasMore: rows.length > limit,
   };
 }

@@ -84,7 +84,7 @@ export const diaryQuerySchema = createPageQuerySchema(
 export type DiaryQuery = z.output<typeof diaryQuerySchema>;
 
 export const postChangesQuerySchema = z.object({
-  since: createCursorSchema(z.tuple([z.int().min(0)]))
+  since: createCursorSchema(z.tuple([z.int().min(0), z.string()]))
     .optional()
     .meta({ description: 'The last `syncToken`. Omit it to receive every post.' }),
   limit: limitSchema,
@@ -93,6 +93,9 @@ export type PostChangesQuery = z.output<typeof postChangesQuerySchema>;
 
 export const postChangesSchema = z
   .object({
+    isReset: z.boolean().meta({
+      description: 'The token predates a database restore, so the changes start over from the first post.',
+    }),
     items: z.array(postSchema).meta({ description: 'Posts created or changed since the token.' }),
     deletedIds: z.array(z.uuid()),
     syncToken: z.string().meta({ description: 'Store it with the posts, and send it as `since` next time.' }),
