@@ -1,4 +1,6 @@
 import type { Route } from './http/route.js';
+import { accountDeletionRoutes } from './modules/account-deletion/router.js';
+import { accountExportRoutes } from './modules/account-export/router.js';
 import { appLinkRoutes } from './modules/app-links/router.js';
 import { authRoutes } from './modules/auth/router.js';
 import { bookmarkImportRoutes } from './modules/bookmark-imports/router.js';
@@ -8,16 +10,21 @@ import { chatRoutes } from './modules/chat/router.js';
 import { collectionRoutes } from './modules/collections/router.js';
 import { crewSpotRoutes } from './modules/crew-spots/router.js';
 import { crewRoutes } from './modules/crews/router.js';
+import { curatorActionRoutes } from './modules/curator-actions/router.js';
 import { feedRoutes } from './modules/feed/router.js';
+import { festivalRoutes } from './modules/festivals/router.js';
+import { galleryRoutes } from './modules/galleries/router.js';
 import { healthRoutes } from './modules/health/router.js';
 import { commentRoutes } from './modules/interactions/router.js';
 import { legalRoutes } from './modules/legal/router.js';
 import { mapExportRoutes } from './modules/map-export/router.js';
 import { mediaRoutes } from './modules/media/router.js';
 import { meetupRoutes } from './modules/meetups/router.js';
+import { moderationRoutes } from './modules/moderation/router.js';
 import { notificationRoutes } from './modules/notifications/router.js';
 import { outingRoutes } from './modules/outings/router.js';
 import { peopleRoutes } from './modules/people/router.js';
+import { placeCorrectionRoutes } from './modules/place-corrections/router.js';
 import { placeSampleRoutes } from './modules/place-sample/router.js';
 import { placeRoutes } from './modules/places/router.js';
 import { postTranslationRoutes } from './modules/post-translations/router.js';
@@ -40,6 +47,8 @@ export const routes: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...userRoutes,
+  ...accountExportRoutes,
+  ...accountDeletionRoutes,
   ...mediaRoutes,
   ...postRoutes,
   ...postTranslationRoutes,
@@ -73,4 +82,9 @@ export const routes: Route[] = [
   ...crewSpotRoutes,
   ...outingRoutes,
   ...timeZoneRoutes,
+  ...galleryRoutes,
+  ...festivalRoutes,
+  ...moderationRoutes,
+  ...placeCorrectionRoutes,
+  ...curatorActionRoutes,
 ];

@@ -16,5 +16,10 @@ export async function findChatSubject(
     .where('chatId', '=', chatId)
     .executeTakeFirst();
   if (meetup) return { type: 'meetup', id: meetup.id, name: formatNamePair(meetup, language) };
-  return null;
+  const crew = await database
+    .selectFrom('crews')
+    .select(['id', 'name'])
+    .where('chatId', '=', chatId)
+    .executeTakeFirst();
+  return crew ? { type: 'crew', id: crew.id, name: crew.name } : null;
 }

@@ -8,7 +8,7 @@ import { listTimeline, selectFollowingAuthorIds } from './timeline.js';
 export const feedRoutes = [
   defineRoute({
     operationId: 'listFollowingFeed',
-    summary: 'List what the caller and the people they follow shared, newest first',
+    summary: 'List what the caller, the people they follow and their crew mates shared, newest first',
     method: 'get',
     path: '/feed/following',
     access: 'member',

@@ -44,9 +44,11 @@ export async function listTimeline(
   return { items: await loadFeedItems(database, viewerId, items), nextCursor };
 }
 
-/** The authors of the Following feed: the viewer and those whom the viewer follows. */
+/** The authors of the Following feed: the viewer, those whom the viewer follows, and the viewer's crew mates. */
 export function selectFollowingAuthorIds(viewerId: string): RawBuilder<unknown> {
   return sql`
     SELECT ${viewerId}::uuid
-    UNION SELECT followee_id FROM follows WHERE follower_id = ${viewerId} AND state = 'accepted'`;
+    UNION SELECT followee_id FROM follows WHERE follower_id = ${viewerId} AND state = 'accepted'
+    UNION SELECT mates.user_id FROM crew_members AS own JOIN crew_members AS mates USING (crew_id)
+    WHERE own.user_id = ${viewerId} AND own.state = 'active' AND mates.state = 'active'`;
 }

@@ -109,11 +109,3 @@ export function createLateStartProblem(): Problem {
     ja: '30日以内の日時を選んでください。',
   });
 }
-
-export function createUnlistedPlaceProblem(placeId: string): Problem {
-  return createFieldProblem('placeId', `The place ${placeId} is missing, closed or not publicly indexed.`, {
-    en: 'Choose a place that is open and that everyone can find in search.',
-    ko: '누구나 검색할 수 있는 영업 중인 장소를 선택해 주세요.',
-    ja: '誰でも検索できる営業中のお店を選んでください。',
-  });
-}

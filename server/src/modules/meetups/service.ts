@@ -4,15 +4,11 @@ import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
 import { createChat } from '../chat/membership.js';
+import { getDiscoverablePosition } from '../places/discoverable.js';
 import { getLocalDate } from '../time-zones/service.js';
 import { getMeetup } from './detail.js';
 import { notifyAboutMeetup } from './notifications.js';
-import {
-  createEarlyStartProblem,
-  createLateStartProblem,
-  createRestrictionProblem,
-  createUnlistedPlaceProblem,
-} from './problems.js';
+import { createEarlyStartProblem, createLateStartProblem, createRestrictionProblem } from './problems.js';
 import {
   hasClash,
   listMemberIds,
@@ -41,13 +37,7 @@ export async function createMeetup(
 
   const meetupId = await database.transaction().execute(async (transaction) => {
     await lockSchedule(transaction, hostId);
-    const position = await transaction
-      .selectFrom('places')
-      .select(['lat', 'lng'])
-      .where((eb) => eb.and({ id: input.placeId, isDiscoverable: true }))
-      .forKeyShare()
-      .executeTakeFirst();
-    if (!position) throw createUnlistedPlaceProblem(input.placeId);
+    const position = await getDiscoverablePosition(transaction, input.placeId);
     if (await hasClash(transaction, hostId, startsAt)) throw createRestrictionProblem('clash');
 
     const meetup = await transaction

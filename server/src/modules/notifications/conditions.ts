@@ -1,12 +1,15 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import {
   isCommentVisible,
+  isCrewVisible,
   isMeetupVisible,
+  isOutingVisible,
+  isPlaceVisible,
   isPostVisible,
   isRouteVisible,
   isSnapVisible,
   isStoryVisible,
-  isUnblocked,
+  isUserAvailable,
 } from '../visibility/conditions.js';
 import { KIND_NAMES, KINDS } from './kinds.js';
 
@@ -26,7 +29,10 @@ const isSubjectVisible = sql`CASE notifications.subject_type
   WHEN 'snap' THEN ${hasSubject('snaps', isSnapVisible(recipient))}
   WHEN 'story' THEN ${hasSubject('stories', isStoryVisible(recipient))}
   WHEN 'route' THEN ${hasSubject('routes', isRouteVisible(recipient))}
+  WHEN 'place' THEN ${hasSubject('places', isPlaceVisible(recipient))}
   WHEN 'meetup' THEN ${hasSubject('meetups', isMeetupVisible(recipient))}
+  WHEN 'crew' THEN ${hasSubject('crews', isCrewVisible(recipient))}
+  WHEN 'outing' THEN ${hasSubject('outings', isOutingVisible(recipient))}
   ELSE true
 END`;
 
@@ -47,7 +53,7 @@ END`;
 /** For a query on `notifications`. */
 export function isNotificationVisible(): Expression<SqlBool> {
   return sql`(
-    ${isUnblocked(recipient, 'notifications.actorId')}
+    ${isUserAvailable(recipient, 'notifications.actorId')}
     AND (notifications.kind = ANY(${KINDS_OUTLASTING_SUBJECT}) OR ${isSubjectVisible})
     AND ${isActionCurrent}
   )`;

@@ -7,6 +7,7 @@ import { setPostHidden } from '../posts/service.js';
 import {
   isChatMessageVisible,
   isCommentVisible,
+  isCrewVisible,
   isMeetupVisible,
   isPostVisible,
   isRouteVisible,
@@ -45,6 +46,7 @@ export const REPORT_TARGETS = {
   },
   route: { table: 'routes', authorColumn: 'ownerId', isVisible: isRouteVisible },
   meetup: { table: 'meetups', authorColumn: 'hostId', isVisible: isMeetupVisible },
+  crew: { table: 'crews', authorColumn: 'ownerId', isVisible: isCrewVisible },
   message: {
     table: 'chat_messages',
     authorColumn: 'authorId',

@@ -18,6 +18,18 @@ export function isUnblocked(viewerId: ViewerId, userColumn: string): Condition {
   )`;
 }
 
+/** True also when `userColumn` is null, as for the comment of a deleted account. */
+export function isUnsuspended(userColumn: string): Condition {
+  return sql`NOT EXISTS (
+    SELECT FROM users AS suspended WHERE suspended.id = ${sql.ref(userColumn)} AND suspended.suspended_at IS NOT NULL
+  )`;
+}
+
+/** Whether the user in `userColumn` exists for the viewer: not suspended, and with no block on either side. */
+export function isUserAvailable(viewerId: ViewerId, userColumn: string): Condition {
+  return sql`(${isUnblocked(viewerId, userColumn)} AND ${isUnsuspended(userColumn)})`;
+}
+
 /** Whether the viewer is an accepted follower of the user in `userColumn`. */
 export function isFollowing(viewerId: ViewerId, userColumn: string): Condition {
   return sql`EXISTS (
@@ -41,7 +53,7 @@ export function isContentVisible(viewerId: ViewerId, columns: ContentColumns): C
     OR (
       NOT ${sql.ref(columns.hidden)}
       AND (${visibility} = 'public' OR (${visibility} = 'followers' AND ${isFollowing(viewerId, columns.author)}))
-      AND ${isUnblocked(viewerId, columns.author)}
+      AND ${isUserAvailable(viewerId, columns.author)}
     )
   )`;
 }
@@ -57,7 +69,7 @@ export function isPostVisible(viewerId: ViewerId): Condition {
 
 /** For a query on `posts`: whether the post counts towards figures and lists that everyone sees. */
 export function isPostPublic(): Condition {
-  return sql`(posts.visibility = 'public' AND NOT posts.hidden)`;
+  return sql`(posts.visibility = 'public' AND NOT posts.hidden AND ${isUnsuspended('posts.authorId')})`;
 }
 
 /** For a query on `routes`. Each stop also needs `isPostVisible`. */
@@ -107,14 +119,14 @@ export function isChatMessageVisible(viewerId: ViewerId): Condition {
 
 /** For a query on `users`. An account has no profile until it is onboarded. */
 export function isUserVisible(viewerId: string): Condition {
-  return sql`(users.is_onboarded AND ${isUnblocked(viewerId, 'users.id')})`;
+  return sql`(users.is_onboarded AND ${isUserAvailable(viewerId, 'users.id')})`;
 }
 
 /** For a query on `meetups`: whether a stranger may see it. Its place may have closed or become private. */
 export function isMeetupListed(viewerId: ViewerId): Condition {
   return sql`(
     NOT meetups.hidden
-    AND ${isUnblocked(viewerId, 'meetups.hostId')}
+    AND ${isUserAvailable(viewerId, 'meetups.hostId')}
     AND NOT EXISTS (SELECT FROM places WHERE places.id = meetups.place_id AND NOT places.is_discoverable)
   )`;
 }
@@ -127,5 +139,41 @@ export function isMeetupVisible(viewerId: ViewerId): Condition {
       WHERE viewers.meetup_id = meetups.id AND viewers.user_id = ${viewerId} AND viewers.state = 'accepted'
     )
     OR ${isMeetupListed(viewerId)}
+  )`;
+}
+
+/** Whether the user is an active member of the crew in `crewColumn`. Only members see inside a crew. */
+export function isCrewMember(userId: ViewerId, crewColumn: string): Condition {
+  return sql`EXISTS (
+    SELECT FROM crew_members AS viewers
+    WHERE viewers.crew_id = ${sql.ref(crewColumn)} AND viewers.user_id = ${userId} AND viewers.state = 'active'
+  )`;
+}
+
+/** For a query on `crews`: whether the viewer may see its card. Members always do, so that they can leave. */
+export function isCrewVisible(viewerId: ViewerId): Condition {
+  return sql`(
+    ${isCrewMember(viewerId, 'crews.id')} OR (NOT crews.hidden AND ${isUserAvailable(viewerId, 'crews.ownerId')})
+  )`;
+}
+
+/** `isPlaceVisible` for the place in `placeColumn`. A tapped place can become private after it is shared. */
+export function isLinkedPlaceVisible(viewerId: ViewerId, placeColumn: string): Condition {
+  return sql`EXISTS (SELECT FROM places WHERE places.id = ${sql.ref(placeColumn)} AND ${isPlaceVisible(viewerId)})`;
+}
+
+/**
+ * For a query on `outings`. A block with the creator hides it, except from the owner, who manages it, and from
+ * a member who has already replied.
+ */
+export function isOutingVisible(viewerId: ViewerId): Condition {
+  return sql`(
+    ${isCrewMember(viewerId, 'outings.crewId')}
+    AND ${isLinkedPlaceVisible(viewerId, 'outings.placeId')}
+    AND (
+      ${isUserAvailable(viewerId, 'outings.creatorId')}
+      OR EXISTS (SELECT FROM crews AS owned WHERE owned.id = outings.crew_id AND owned.owner_id = ${viewerId})
+      OR EXISTS (SELECT FROM outing_rsvps WHERE outing_id = outings.id AND user_id = ${viewerId})
+    )
   )`;
 }
