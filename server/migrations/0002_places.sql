@@ -27,7 +27,7 @@ CREATE TABLE places (
 
   name_original text NOT NULL,
   name_translations jsonb NOT NULL DEFAULT '{}',
-  -- For each language in name_translations: 'source', 'seed', 'rules' or 'model'.
+  -- For each language in name_translations: 'curator', 'source', 'seed', 'rules' or 'model'.
   translation_origins jsonb NOT NULL DEFAULT '{}',
   alternate_names text[] NOT NULL DEFAULT '{}',
   branch text,

@@ -19,6 +19,10 @@ const COLUMN_TYPES = {
   'places.source': "'openstreetmap' | 'semas' | 'imported' | 'seed' | 'user'",
   'places.name_translations': 'Generated<Partial<LabelMap>>',
   'places.district': 'LabelMap | null',
+  'galleries.titles': 'LabelMap',
+  'galleries.descriptions': 'LabelMap',
+  'festivals.names': 'LabelMap',
+  'festivals.description': 'LabelMap',
 };
 
 async function generateTypes(databaseUrl: string): Promise<string> {

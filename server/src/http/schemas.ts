@@ -67,3 +67,9 @@ export const timestampSchema = z.iso.datetime();
 export const calendarDateSchema = z.iso
   .date()
   .refine((date) => date >= '1900-01-01', 'Date is before 1900-01-01');
+
+/** A curator's text in each language. `min` applies to English, the fallback for an empty translation. */
+export function createLabelMapInputSchema({ min = 0, max }: { min?: number; max: number }) {
+  const translationSchema = createTextSchema({ max });
+  return z.object({ en: createTextSchema({ min, max }), ko: translationSchema, ja: translationSchema });
+}

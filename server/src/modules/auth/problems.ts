@@ -1,3 +1,4 @@
+import type { Config } from '../../config.js';
 import { Problem } from '../../http/problem.js';
 import type { LabelMap } from '../../language.js';
 
@@ -19,6 +20,20 @@ export function createExpiredCodeProblem(): Problem {
     en: 'This code no longer works. Request a new one.',
     ko: '더 이상 사용할 수 없는 코드예요. 새 코드를 받아 주세요.',
     ja: 'このコードは使えません。新しいコードをリクエストしてください。',
+  });
+}
+
+export function createSuspendedProblem({ PUBLIC_URL }: Config): Problem {
+  const deletionUrl = new URL('/account-deletion', PUBLIC_URL).href;
+  return new Problem({
+    status: 403,
+    code: 'account_suspended',
+    detail: 'A curator has suspended the account.',
+    message: {
+      en: `This account is suspended for breaking the terms. To appeal, contact support. You can still delete the account at ${deletionUrl}`,
+      ko: `약관 위반으로 이용이 정지된 계정이에요. 이의가 있으면 고객 지원에 문의해 주세요. 계정 삭제는 여기에서 할 수 있어요: ${deletionUrl}`,
+      ja: `規約違反のため、このアカウントは利用停止中です。異議がある場合はサポートにご連絡ください。アカウントの削除はこちらから行えます: ${deletionUrl}`,
+    },
   });
 }
 

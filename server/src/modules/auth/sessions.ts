@@ -24,6 +24,7 @@ export async function findViewer({ database }: Dependencies, token: string): Pro
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['users.id', 'users.role', 'users.isOnboarded', 'sessions.id as sessionId'])
     .where('sessions.tokenHash', '=', hashToken(token))
+    .where('users.suspendedAt', 'is', null)
     .executeTakeFirst();
   return viewer ?? null;
 }

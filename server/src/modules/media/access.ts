@@ -1,13 +1,13 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.js';
-import { isPostVisible, isSnapVisible, isStoryVisible, isUnblocked } from '../visibility/conditions.js';
+import { isPostVisible, isSnapVisible, isStoryVisible, isUserAvailable } from '../visibility/conditions.js';
 
 /**
  * What a photo can be attached to, and for each type whether a viewer may see the target in
  * `media_attachments.target_id`. A new kind of content with photos adds one entry.
  */
 const TARGET_CONDITIONS = {
-  avatar: (viewerId) => isUnblocked(viewerId, 'mediaAttachments.targetId'),
+  avatar: (viewerId) => isUserAvailable(viewerId, 'mediaAttachments.targetId'),
   post: (viewerId) =>
     sql`EXISTS (SELECT FROM posts WHERE posts.id = media_attachments.target_id AND ${isPostVisible(viewerId)})`,
   snap: (viewerId) =>

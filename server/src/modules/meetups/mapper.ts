@@ -16,7 +16,7 @@ export function mapMember({ meetupId, userId, state, updatedAt }: Selectable<Mee
 
 /** Across a block, attendees still see each other's name, so that they can decide whether to go. */
 export function mapParticipant(row: ParticipantRow, { tasteTags }: MatchProfile): Participant {
-  const profile = row.isUnblocked ? row : { avatarKey: null, bio: null, tasteTags: [] };
+  const profile = row.isAvailable ? row : { avatarKey: null, bio: null, tasteTags: [] };
   return {
     ...mapMember(row),
     user: mapUserSummary({ id: row.userId, displayName: row.displayName, avatarKey: profile.avatarKey }),
@@ -31,7 +31,7 @@ export function mapMeetup(row: MatchedMeetupRow, place: Place, profile: MatchPro
   return {
     id: row.id,
     hostId: row.hostId,
-    host: mapUserSummary({ ...row.host, avatarKey: row.isHostUnblocked ? row.host.avatarKey : null }),
+    host: mapUserSummary({ ...row.host, avatarKey: row.isHostAvailable ? row.host.avatarKey : null }),
     placeId: row.placeId,
     place,
     startsAt: row.startsAt.toISOString(),
@@ -41,7 +41,7 @@ export function mapMeetup(row: MatchedMeetupRow, place: Place, profile: MatchPro
     seats: row.seats,
     seatsLeft: row.seats - row.attendeeCount,
     tagIds: row.tagIds,
-    note: isHost || (row.isHostUnblocked && !row.hidden) ? row.note : '',
+    note: isHost || (row.isHostAvailable && !row.hidden) ? row.note : '',
     language: row.language,
     status: getStatus(row, now),
     hidden: row.hidden,

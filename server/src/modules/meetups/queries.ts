@@ -5,7 +5,7 @@ import type { MatchProfile } from '../matching/profile.js';
 import { selectMeetupScore } from '../matching/score.js';
 import { selectDistanceM } from '../places/geometry.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isMeetupVisible, isUnblocked } from '../visibility/conditions.js';
+import { isMeetupVisible, isUserAvailable } from '../visibility/conditions.js';
 
 const SOON_MS = 48 * HOUR_MS;
 
@@ -29,7 +29,7 @@ export function selectMeetups(database: Database, profile: MatchProfile, now: Da
     .select([
       'membership.state as memberState',
       selectUserSummary('meetups.hostId').$notNull().as('host'),
-      sql<boolean>`${isUnblocked(profile.viewerId, 'meetups.hostId')}`.as('isHostUnblocked'),
+      sql<boolean>`${isUserAvailable(profile.viewerId, 'meetups.hostId')}`.as('isHostAvailable'),
       sql<number>`(
         SELECT count(*) FROM meetup_members AS requests
         WHERE meetups.host_id = ${profile.viewerId} AND requests.meetup_id = meetups.id AND requests.state = 'requested'
@@ -54,7 +54,7 @@ export function selectParticipants(database: Database, viewerId: string, meetupI
       'users.avatarKey',
       'users.bio',
       'users.tasteTags',
-      sql<boolean>`${isUnblocked(viewerId, 'users.id')}`.as('isUnblocked'),
+      sql<boolean>`${isUserAvailable(viewerId, 'users.id')}`.as('isAvailable'),
       sql<boolean>`EXISTS (SELECT FROM blocks WHERE blocker_id = ${viewerId} AND blocked_id = users.id)`.as(
         'isBlocked',
       ),

@@ -204,6 +204,56 @@ const DEFINITIONS = {
       ja: '規約違反のため、あなたの{content}の掲載を停止しました',
     },
   },
+  report_upheld: {
+    category: null,
+    title: {
+      en: 'Thanks for your report. We took action',
+      ko: '신고해 주셔서 고마워요. 확인 후 조치했어요',
+      ja: 'ご報告ありがとうございます。確認のうえ対応しました',
+    },
+  },
+  report_dismissed: {
+    category: null,
+    title: {
+      en: 'We reviewed your report and found no breach of the terms',
+      ko: '신고 내용을 검토했지만 약관 위반은 확인되지 않았어요',
+      ja: 'ご報告を確認しましたが、規約違反は認められませんでした',
+    },
+  },
+  account_suspended: {
+    category: null,
+    isEmailed: true,
+    title: {
+      en: 'Your account is suspended for breaking the terms',
+      ko: '약관 위반으로 계정 이용이 정지됐어요',
+      ja: '規約違反のため、アカウントを利用停止にしました',
+    },
+  },
+  suspension_lifted: {
+    category: null,
+    isEmailed: true,
+    title: {
+      en: 'Your suspension is lifted, and you can sign in again',
+      ko: '이용 정지가 해제돼 다시 로그인할 수 있어요',
+      ja: '利用停止を解除しました。再びログインできます',
+    },
+  },
+  suggestion_accepted: {
+    category: null,
+    title: {
+      en: 'Thanks! Your correction is on the map',
+      ko: '고마워요! 제안한 수정 내용이 반영됐어요',
+      ja: 'ありがとうございます。ご提案の修正を反映しました',
+    },
+  },
+  suggestion_declined: {
+    category: null,
+    title: {
+      en: "We couldn't confirm your correction",
+      ko: '제안한 수정 내용을 확인하지 못했어요',
+      ja: 'ご提案の修正は確認できませんでした',
+    },
+  },
 } as const satisfies Record<string, KindDefinition>;
 
 export type NotificationKind = keyof typeof DEFINITIONS;

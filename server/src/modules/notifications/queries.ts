@@ -12,6 +12,7 @@ const excerpt = sql<string | null>`CASE
   WHEN subject_type = 'snap' THEN (SELECT caption FROM snaps WHERE id = subject_id)
   WHEN subject_type = 'story' THEN (SELECT title FROM stories WHERE id = subject_id)
   WHEN subject_type = 'route' THEN (SELECT title FROM routes WHERE id = subject_id)
+  WHEN subject_type = 'place' THEN (SELECT name_original FROM places WHERE id = subject_id)
   ELSE subject_name
 END`;
 

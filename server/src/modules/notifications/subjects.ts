@@ -12,6 +12,8 @@ export const SUBJECT_LABELS = {
   meetup: { en: 'meetup', ko: '모임', ja: '食事会' },
   crew: { en: 'crew', ko: '크루', ja: 'クルー' },
   outing: { en: 'outing', ko: '나들이', ja: 'お出かけ' },
+  place: { en: 'place', ko: '장소', ja: 'お店' },
+  report: { en: 'report', ko: '신고', ja: '報告' },
 } satisfies Record<string, LabelMap>;
 
 export type SubjectType = keyof typeof SUBJECT_LABELS;

@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { matchesSearchName } from '../../text/name-search.js';
-import { isUnblocked, isUserVisible } from '../visibility/conditions.js';
+import { isUserAvailable, isUserVisible } from '../visibility/conditions.js';
 import { mapPerson, selectPeople } from './repository.js';
 import type { Person, PersonSearchQuery, Profile } from './schemas.js';
 
@@ -13,7 +13,7 @@ const SUGGESTION_SOURCE_ENTRY_COUNT = 300;
 export async function getProfile(database: Database, viewerId: string, userId: string): Promise<Profile> {
   const selectFollowCount = (ownColumn: string, otherColumn: string) => sql<number>`(
     SELECT count(*) FROM follows
-    WHERE ${sql.ref(ownColumn)} = users.id AND state = 'accepted' AND ${isUnblocked(viewerId, otherColumn)}
+    WHERE ${sql.ref(ownColumn)} = users.id AND state = 'accepted' AND ${isUserAvailable(viewerId, otherColumn)}
   )`;
   const row = await selectPeople(database, viewerId)
     .select([

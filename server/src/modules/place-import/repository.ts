@@ -7,21 +7,44 @@ import { NEW_PERIOD_MS } from '../places/service.js';
 import { indexPlaces, upsertSearchDocuments } from '../search/indexer.js';
 import { listColumns, PLACE_COLUMNS, SOURCE_COLUMNS } from './staging.js';
 
+const POSITION_COLUMNS = ['lat', 'lng', 'isApproximate', 'regionId', 'district'] as const;
+
+/** Replaces staged values with those that curators have set, so that an import never undoes a correction. */
+async function applyCorrections(transaction: Database): Promise<void> {
+  const selectPositionColumn = (column: string) =>
+    sql`CASE WHEN corrections.lat IS NULL THEN ${sql.ref(`staged.${column}`)} ELSE ${sql.ref(`places.${column}`)} END`;
+  await sql`
+    UPDATE staged_places AS staged SET
+      name_original = coalesce(corrections.name_original, staged.name_original),
+      name_translations = staged.name_translations || corrections.name_translations,
+      translation_origins = staged.translation_origins || (
+        SELECT coalesce(jsonb_object_agg(language, 'curator'::text), '{}')
+        FROM jsonb_object_keys(corrections.name_translations) AS language
+      ),
+      (${listColumns(POSITION_COLUMNS)}) = (${sql.join(POSITION_COLUMNS.map(selectPositionColumn))})
+    FROM place_corrections AS corrections JOIN places ON places.id = corrections.place_id
+    WHERE places.provider_id = staged.provider_id`.execute(transaction);
+}
+
 /**
- * Overwrites the places that are staged again, and reopens them. A generated translation stays while the
- * name is unchanged, unless the source now has its own. Returns the number of places that changed.
+ * Overwrites the places that are staged again, and reopens them unless a curator closed them.
+ * A generated translation stays while the name is unchanged, unless the source now has its own.
+ * Returns the number of places that changed.
  */
 export async function updateExistingPlaces(transaction: Database, providerIds?: string[]): Promise<number> {
+  await applyCorrections(transaction);
   const { numAffectedRows } = await sql`
     UPDATE places
     SET (${listColumns(SOURCE_COLUMNS)}) = (${listColumns(SOURCE_COLUMNS, 'staged')}),
-      name_translations = staged.merged_translations, translation_origins = staged.merged_origins, is_closed = false
+      name_translations = staged.merged_translations, translation_origins = staged.merged_origins,
+      is_closed = staged.remains_closed
     FROM (
-      SELECT staged.*,
+      SELECT staged.*, coalesce(corrections.is_closed, false) AS remains_closed,
         (existing.name_translations - outdated.languages) || staged.name_translations AS merged_translations,
         (existing.translation_origins - outdated.languages) || staged.translation_origins AS merged_origins
       FROM staged_places AS staged
-      JOIN places AS existing USING (provider_id),
+      JOIN places AS existing USING (provider_id)
+      LEFT JOIN place_corrections AS corrections ON corrections.place_id = existing.id,
       LATERAL (
         SELECT coalesce(array_agg(key), '{}') AS languages FROM jsonb_each_text(existing.translation_origins)
         WHERE value IN ('source', staged.source) OR existing.name_original <> staged.name_original
@@ -30,7 +53,7 @@ export async function updateExistingPlaces(transaction: Database, providerIds?: 
     ) AS staged
     WHERE places.provider_id = staged.provider_id
       AND (${listColumns(SOURCE_COLUMNS, 'places')}, places.name_translations, places.translation_origins, is_closed)
-        IS DISTINCT FROM (${listColumns(SOURCE_COLUMNS, 'staged')}, merged_translations, merged_origins, false)
+        IS DISTINCT FROM (${listColumns(SOURCE_COLUMNS, 'staged')}, merged_translations, merged_origins, remains_closed)
   `.execute(transaction);
   return Number(numAffectedRows);
 }
@@ -61,9 +84,11 @@ export async function insertMissingPlaces(transaction: Database, now: Date): Pro
   return Number(numAffectedRows);
 }
 
-/** A staged document lacks what posts and a merged seed place contribute, so those places are rebuilt. */
+/** A staged document lacks what posts, a merged seed place and corrections contribute, so those places are rebuilt. */
 export async function indexStagedPlaces(transaction: Database): Promise<void> {
-  const isEnriched = sql`(places.post_count > 0 OR places.merged_seed_id IS NOT NULL)`;
+  const isEnriched = sql`(
+    places.post_count > 0 OR places.merged_seed_id IS NOT NULL OR places.id IN (SELECT place_id FROM place_corrections)
+  )`;
   await upsertSearchDocuments(
     transaction,
     sql`
@@ -90,6 +115,7 @@ export async function closeMissingPlaces(
     UPDATE places SET is_closed = true
     WHERE NOT is_closed AND region_id IN (${regionIds})
       AND source IN (SELECT source FROM staged_places WHERE region_id IN (${regionIds}))
+      AND id NOT IN (SELECT place_id FROM place_corrections AS corrections WHERE NOT corrections.is_closed)
       AND provider_id <> ALL(${retainedProviderIds})
       AND NOT EXISTS (SELECT FROM staged_places AS staged WHERE staged.provider_id = places.provider_id)
   `.execute(transaction);

@@ -38,7 +38,7 @@ async function absorbSeedPlace(transaction: Database, seed: MergeCandidate, reco
   await sql`
     WITH seed AS (DELETE FROM places WHERE id = ${seed.id} RETURNING *),
     sourced AS (
-      SELECT ARRAY(SELECT key FROM jsonb_each_text(translation_origins) WHERE value = 'source') AS languages
+      SELECT ARRAY(SELECT key FROM jsonb_each_text(translation_origins) WHERE value IN ('source', 'curator')) AS languages
       FROM places WHERE id = ${record.id}
     )
     UPDATE places SET merged_seed_id = seed.provider_id,

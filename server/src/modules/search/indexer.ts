@@ -9,7 +9,7 @@ const REINDEX_BATCH_SIZE = 2000;
 
 function selectGivenTranslations({ nameTranslations, translationOrigins }: PlaceRow) {
   const givenLanguages = Object.entries(translationOrigins ?? {})
-    .filter(([, origin]) => origin === 'source' || origin === 'seed')
+    .filter(([, origin]) => origin === 'source' || origin === 'seed' || origin === 'curator')
     .map(([language]) => language);
   return Object.fromEntries(
     Object.entries(nameTranslations).filter(([language]) => givenLanguages.includes(language)),

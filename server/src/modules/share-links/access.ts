@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isPostPublic, isRouteVisible, isUnblocked } from '../visibility/conditions.js';
+import { isPostPublic, isRouteVisible, isUserAvailable } from '../visibility/conditions.js';
 import { createLinkUnavailableProblem } from './problems.js';
 import { tokenSchema } from './schemas.js';
 
@@ -19,7 +19,7 @@ export async function openShareLink(database: Database, viewerId: string | null,
       ),
     ])
     .where('token', '=', token)
-    .where(isUnblocked(viewerId, 'shareLinks.ownerId'))
+    .where(isUserAvailable(viewerId, 'shareLinks.ownerId'))
     .executeTakeFirst();
   if (!link) throw createLinkUnavailableProblem(404);
   if (!link.active || !link.isTargetPublic) throw createLinkUnavailableProblem(410);

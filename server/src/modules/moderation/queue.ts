@@ -1,0 +1,110 @@
+import { sql } from 'kysely';
+import type { Database } from '../../database/connection.js';
+import { createPage, getChronologicalKeys, type Page } from '../../http/pagination.js';
+import { mapPhoto } from '../media/mapper.js';
+import { mapUserSummary } from '../users/mapper.js';
+import { selectUserSummary } from '../users/repository.js';
+import { isUnsuspended } from '../visibility/conditions.js';
+import type { ReportedItem, ReportQueueQuery } from './schemas.js';
+import { selectReportTarget, type TargetRow } from './targets.js';
+
+const MAX_NOTE_COUNT = 5;
+
+interface QueueRow
+  extends
+    TargetRow,
+    Pick<ReportedItem, 'targetType' | 'targetId' | 'isAuthorSuspended' | 'reasons' | 'notes'> {
+  id: string;
+  createdAt: Date;
+  author: Parameters<typeof mapUserSummary>[0] | null;
+  photos: Parameters<typeof mapPhoto>[0][];
+}
+
+const isSameTarget = sql`(other.target_id, other.target_type) = (reports.target_id, reports.target_type)`;
+const isSameStatus = sql`(other.resolved_at IS NULL) = (reports.resolved_at IS NULL)`;
+
+/** Each condition selects one report per target, whose index then pages the queue. */
+const QUEUES = {
+  open: {
+    direction: sql`ASC`,
+    cursorOperator: sql`>`,
+    condition: sql`reports.resolved_at IS NULL AND NOT EXISTS (
+      SELECT FROM reports AS other WHERE ${isSameTarget}
+        AND other.resolved_at IS NULL AND (other.created_at, other.id) < (reports.created_at, reports.id)
+    )`,
+  },
+  hidden: {
+    direction: sql`DESC`,
+    cursorOperator: sql`<`,
+    condition: sql`reports.resolved_at IS NOT NULL AND target.hidden AND NOT EXISTS (
+      SELECT FROM reports AS other WHERE ${isSameTarget}
+        AND (other.resolved_at IS NULL OR (other.created_at, other.id) > (reports.created_at, reports.id))
+    )`,
+  },
+};
+
+function mapReportedItem(row: QueueRow): ReportedItem {
+  return {
+    targetType: row.targetType,
+    targetId: row.targetId,
+    author: row.author && mapUserSummary(row.author),
+    isAuthorSuspended: row.isAuthorSuspended,
+    content: row.isPrivate ? null : { title: row.title, text: row.text, photos: row.photos.map(mapPhoto) },
+    hidden: row.hidden,
+    reportCount: row.reasons.reduce((total, { count }) => total + count, 0),
+    reasons: row.reasons,
+    notes: row.notes,
+    reportedAt: row.createdAt.toISOString(),
+  };
+}
+
+export async function listReportedItems(
+  database: Database,
+  { status, cursor, limit }: ReportQueueQuery,
+): Promise<Page<ReportedItem>> {
+  const { condition, direction, cursorOperator } = QUEUES[status];
+  const { rows } = await sql<QueueRow>`
+    SELECT reports.id, reports.created_at, reports.target_type, reports.target_id, target.*,
+      ${selectUserSummary('target.authorId')} AS author,
+      NOT ${isUnsuspended('target.authorId')} AS is_author_suspended,
+      to_json(ARRAY(
+        SELECT media FROM media_attachments AS attachments JOIN media ON media.key = media_key
+        WHERE attachments.target_id = reports.target_id
+          AND attachments.target_type = CASE reports.target_type WHEN 'user' THEN 'avatar' ELSE reports.target_type END
+        ORDER BY position
+      )) AS photos,
+      to_json(ARRAY(
+        SELECT json_build_object('reason', reason, 'count', count(*)) FROM reports AS other
+        WHERE ${isSameTarget} AND ${isSameStatus} GROUP BY reason ORDER BY count(*) DESC, reason
+      )) AS reasons,
+      ARRAY(
+        SELECT body FROM reports AS other WHERE ${isSameTarget} AND ${isSameStatus} AND body <> ''
+        ORDER BY created_at DESC LIMIT ${MAX_NOTE_COUNT}
+      ) AS notes
+    FROM reports, ${selectReportTarget()} AS target
+    WHERE ${condition}
+      AND ${cursor ? sql`(reports.created_at, reports.id) ${cursorOperator} (${sql.join(cursor)})` : sql`true`}
+    ORDER BY reports.created_at ${direction}, reports.id ${direction}
+    LIMIT ${limit + 1}`.execute(database);
+  const { items, nextCursor } = createPage(rows, limit, getChronologicalKeys);
+  return { items: items.map(mapReportedItem), nextCursor };
+}
+
+export async function countOpenReportedItems(database: Database): Promise<number> {
+  const { rows } = await sql<{ itemCount: number }>`
+    SELECT count(*) AS item_count FROM reports, ${selectReportTarget()} AS target
+    WHERE ${QUEUES.open.condition}`.execute(database);
+  return rows[0]?.itemCount ?? 0;
+}
+
+/** Whether a curator may load the photo: an avatar, or part of a queued item that is not private. */
+export async function isPhotoInQueue(database: Database, key: string): Promise<boolean> {
+  const { rows } = await sql`
+    SELECT 1 FROM media_attachments AS attachments
+    WHERE media_key = ${key} AND (attachments.target_type = 'avatar' OR EXISTS (
+      SELECT FROM reports, ${selectReportTarget()} AS target
+      WHERE (reports.target_id, reports.target_type) = (attachments.target_id, attachments.target_type)
+        AND (reports.resolved_at IS NULL OR target.hidden) AND NOT target.is_private
+    ))`.execute(database);
+  return rows.length > 0;
+}
