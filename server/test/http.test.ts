@@ -16,6 +16,7 @@ describe('access', () => {
     expect(operations.sort()).toEqual([
       'get /.well-known/apple-app-site-association',
       'get /.well-known/assetlinks.json',
+      'get /account-deletion',
       'get /categories',
       'get /categories/:id/artwork',
       'get /health',
@@ -27,6 +28,7 @@ describe('access', () => {
       'get /shared/:token/media/:key/thumbnail',
       'get /shared/:token/preview.png',
       'get /tags',
+      'post /account-deletion',
       'post /auth/request',
       'post /auth/verify',
     ]);

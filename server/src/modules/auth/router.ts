@@ -1,7 +1,8 @@
 import { defineRoute } from '../../http/route.js';
 import { redeemEmailCode } from './email-codes.js';
+import { createSignInMail } from './mail.js';
 import { codeRequestSchema, codeVerificationSchema, sessionSchema } from './schemas.js';
-import { sendSignInCode, signIn } from './service.js';
+import { sendEmailCode, signIn } from './service.js';
 import { revokeSession, revokeUserSessions } from './sessions.js';
 
 export const authRoutes = [
@@ -13,7 +14,9 @@ export const authRoutes = [
     access: 'visitor',
     body: codeRequestSchema,
     handler: ({ body, request, language }, dependencies) =>
-      sendSignInCode(dependencies, body.email, request.ip ?? '', language),
+      sendEmailCode(dependencies, body.email, request.ip ?? '', (code) =>
+        createSignInMail(body.email, code, language),
+      ),
   }),
   defineRoute({
     operationId: 'verifyCode',

@@ -98,9 +98,9 @@ export const PRIVACY: DocumentSource = {
           ja: '設定から、プロフィールの修正、データのダウンロード、アカウントの削除ができます。ウェブからも削除できます。削除はすぐに行われ、元に戻せません。',
         },
         {
-          en: 'Your comments, reports you made, curator records, crews that still have members, and places you added that others use remain, with no link to you.',
-          ko: '작성한 댓글과 신고, 큐레이터 처리 내역, 멤버가 남아 있는 크루, 다른 회원이 쓰고 있는 직접 추가한 장소는 회원과의 연결 없이 남습니다.',
-          ja: 'コメント、行った通報、キュレーターの対応記録、メンバーが残っているクルー、他の人が使っている追加済みのお店は、お客様と結び付かない形で残ります。',
+          en: 'Your comments, reports you made, curator records, crews that still have members and their outings, and places you added that others use remain, with no link to you.',
+          ko: '작성한 댓글과 신고, 큐레이터 처리 내역, 멤버가 남아 있는 크루와 그 나들이, 다른 회원이 쓰고 있는 직접 추가한 장소는 회원과의 연결 없이 남습니다.',
+          ja: 'コメント、行った通報、キュレーターの対応記録、メンバーが残っているクルーとそのお出かけ、他の人が使っている追加済みのお店は、お客様と結び付かない形で残ります。',
         },
       ],
       links: [
