@@ -16,4 +16,6 @@ export interface DocumentAdapter {
   pick: () => Promise<PickedDocument | null>;
   /** Streams a response to a temporary file and opens the system share sheet for it. */
   shareDownload: (download: Download) => Promise<void>;
+  /** Deletes the temporary files of earlier downloads. */
+  clearDownloads: () => void;
 }

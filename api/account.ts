@@ -5,6 +5,7 @@ import { getSession, getSignedInUserId, setSession } from '@/stores/sessionStore
 
 import { eraseAccountData } from './accountData';
 import { callApi } from './client';
+import { getErrorStatus } from './errors';
 import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
@@ -60,5 +61,34 @@ export function useSignOut(): UseMutationResult<void, Error, void> {
       await callApi('post', '/auth/sign-out').catch(() => undefined);
       await eraseAccountData(userId, adapters);
     },
+  });
+}
+
+export function useSignOutAllDevices(): UseMutationResult<void, Error, void> {
+  const adapters = useAdapters();
+  return useMutation({
+    mutationFn: async () => {
+      const userId = getSignedInUserId();
+      await callApi('post', '/auth/sign-out-all');
+      await eraseAccountData(userId, adapters);
+    },
+  });
+}
+
+export function useDeleteAccount(onSuccess: () => void): UseMutationResult<void, Error, void> {
+  const adapters = useAdapters();
+  return useMutation({
+    mutationFn: async () => {
+      const userId = getSignedInUserId();
+      await callApi('delete', '/me').catch(async (error: unknown) => {
+        // A retry gets a 401 when the first request succeeded but its response was lost.
+        if (getErrorStatus(error) === 401) await eraseAccountData(userId, adapters);
+        throw error;
+      });
+      await eraseAccountData(userId, adapters);
+    },
+    meta: { hasInlineError: true },
+    // The screen has unmounted by then, so a callback passed to `mutate` would not run.
+    onSuccess,
   });
 }

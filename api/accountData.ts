@@ -41,12 +41,16 @@ export async function loadAccountData(userId: string | undefined, files: FileAda
   );
 }
 
-/** Ends the session, and deletes the account's cache, upload queue, drafts, photo files and cached images. */
-export async function eraseAccountData(userId: string, { files, imageCache }: Adapters): Promise<void> {
+/** Ends the session, and deletes the account's cache, upload queue, drafts, photos and downloads. */
+export async function eraseAccountData(
+  userId: string,
+  { files, imageCache, documents }: Adapters,
+): Promise<void> {
   setSession(null);
   await Promise.all([
     runStorageOperation(async () => removeKeys(await listKeys(getAccountKey(userId, '')))),
     removePhotoFiles(files, userId),
     imageCache.clear(),
   ]);
+  documents.clearDownloads();
 }

@@ -9,6 +9,7 @@ import { z } from 'zod';
 
 import { useRequestCode } from '@/api/account';
 import appIcon from '@/assets/images/icon.png';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -83,6 +84,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
           returnKeyType="send"
           onSubmitEditing={() => submitEmail()}
         />
+        <LegalLinks />
       </ScreenBody>
       <ScreenFooter>
         <ErrorBanner error={requestCode.error} />

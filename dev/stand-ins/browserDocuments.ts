@@ -10,4 +10,5 @@ export const browserDocuments: DocumentAdapter = {
     const href = URL.createObjectURL(await response.blob());
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
   },
+  clearDownloads: () => undefined,
 };

@@ -8,9 +8,7 @@ export const account = {
   about: {
     title: 'About',
     support: 'Contact support',
-    version: 'Version {{version}}',
   },
-  editProfile: 'Edit profile',
   data: 'Your data',
   download: {
     label: 'Download my data',
@@ -25,7 +23,7 @@ export const account = {
   deletion: {
     label: 'Delete account',
     title: 'Delete your account?',
-    message: '{{email}} is deleted at once, and cannot be restored.',
+    message: 'The account of {{email}} is deleted at once, and cannot be restored.',
     content: {
       title: 'Your map and content are deleted',
       message:
@@ -38,7 +36,8 @@ export const account = {
     },
     retained: {
       title: 'Some things stay, without your name',
-      message: 'Your comments, reports you made, and places you added that others use.',
+      message:
+        'Your comments, reports you made, crew outings you planned, and places you added that others use.',
     },
     acknowledgement: 'I understand that this cannot be undone',
     submit: 'Delete my account',

@@ -8,9 +8,7 @@ export const account = {
   about: {
     title: 'アプリについて',
     support: 'お問い合わせ',
-    version: 'バージョン {{version}}',
   },
-  editProfile: 'プロフィールを編集',
   data: 'データ',
   download: {
     label: 'データをダウンロード',
@@ -38,7 +36,7 @@ export const account = {
     },
     retained: {
       title: '一部は名前なしで残ります',
-      message: 'コメント、行った通報、他の人が使っている追加済みのお店は残ります。',
+      message: 'コメント、行った通報、企画したお出かけ、他の人が使っている追加済みのお店は残ります。',
     },
     acknowledgement: '元に戻せないことを理解しました',
     submit: 'アカウントを削除する',

@@ -8,9 +8,7 @@ export const account = {
   about: {
     title: '앱 정보',
     support: '문의하기',
-    version: '버전 {{version}}',
   },
-  editProfile: '프로필 수정',
   data: '내 데이터',
   download: {
     label: '내 데이터 내려받기',
@@ -37,7 +35,7 @@ export const account = {
     },
     retained: {
       title: '일부는 이름 없이 남아요',
-      message: '작성한 댓글과 신고, 다른 회원이 쓰고 있는 직접 추가한 장소는 남아요.',
+      message: '작성한 댓글과 신고, 크루 나들이, 다른 회원이 쓰고 있는 직접 추가한 장소는 남아요.',
     },
     acknowledgement: '되돌릴 수 없다는 점을 확인했어요',
     submit: '내 계정 삭제하기',

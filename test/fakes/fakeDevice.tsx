@@ -137,6 +137,7 @@ export function createFakeDevice({
           const { data } = await createHttpClient().get(url, { headers, responseType: 'arraybuffer' });
           device.sharedFiles.push({ fileName, bytes: Buffer.from(data) });
         },
+        clearDownloads: () => void device.sharedFiles.splice(0),
       },
       calendar: {
         async openEventEditor(event) {

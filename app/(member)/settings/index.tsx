@@ -2,10 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AboutSection } from '@/components/settings/AboutSection';
+import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
+import { EditProfileCard } from '@/components/settings/EditProfileCard';
 import { PreferencesSection } from '@/components/settings/PreferencesSection';
 import { PrivacyRows } from '@/components/settings/PrivacyRows';
 import { SettingsSection } from '@/components/settings/SettingsSection';
-import { SignOutRow } from '@/components/settings/SignOutRow';
+import { SignOutRows } from '@/components/settings/SignOutRows';
 import { Header } from '@/components/ui/Header';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen, ScreenBody } from '@/components/ui/Screen';
@@ -16,6 +19,7 @@ export default function SettingsScreen(): ReactElement {
     <Screen>
       <Header title={t('settings.title')} />
       <ScreenBody>
+        <EditProfileCard />
         <PreferencesSection />
         <SettingsSection title={t('people.privacy.title')}>
           <PrivacyRows />
@@ -25,14 +29,24 @@ export default function SettingsScreen(): ReactElement {
             onPress={() => router.push('/settings/share-links')}
           />
         </SettingsSection>
-        <SettingsSection title={t('settings.account')}>
+        <SettingsSection title={t('account.data')}>
           <ListRow
             icon="swap-vertical-outline"
             label={t('transfer.title')}
             onPress={() => router.push('/import')}
           />
-          <SignOutRow />
+          <DownloadDataRow />
         </SettingsSection>
+        <SettingsSection title={t('settings.account')}>
+          <SignOutRows />
+          <ListRow
+            icon="trash-outline"
+            label={t('account.deletion.label')}
+            isDestructive
+            onPress={() => router.push('/settings/delete-account')}
+          />
+        </SettingsSection>
+        <AboutSection />
       </ScreenBody>
     </Screen>
   );

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useMe, useSignOut, useSignOutAllDevices } from '@/api/account';
+import { ListRow } from '@/components/ui/ListRow';
+import { requestConfirmation } from '@/stores/overlayStore';
+import { useUploadQueueStore } from '@/stores/uploadQueueStore';
+
+export function SignOutRows(): ReactElement {
+  const { t } = useTranslation();
+  const { data: me } = useMe();
+  const signOut = useSignOut();
+  const signOutAllDevices = useSignOutAllDevices();
+
+  async function confirmSignOut(
+    messageKey: 'settings.signOut' | 'account.signOutAll',
+    onConfirm: () => void,
+  ): Promise<void> {
+    const count = useUploadQueueStore.getState().posts.length;
+    const isConfirmed = await requestConfirmation({
+      title: t(`${messageKey}.title`),
+      message: count > 0 ? t('offline.signOut', { count }) : t(`${messageKey}.message`),
+      confirmLabel: t('settings.signOut.label'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onConfirm();
+  }
+
+  return (
+    <>
+      <ListRow
+        icon="log-out-outline"
+        label={t('settings.signOut.label')}
+        description={me?.email}
+        trailingIcon={null}
+        onPress={() => confirmSignOut('settings.signOut', signOut.mutate)}
+      />
+      <ListRow
+        icon="phone-portrait-outline"
+        label={t('account.signOutAll.label')}
+        trailingIcon={null}
+        isDisabled={signOutAllDevices.isPending}
+        onPress={() => confirmSignOut('account.signOutAll', signOutAllDevices.mutate)}
+      />
+    </>
+  );
+}
