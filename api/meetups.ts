@@ -1,11 +1,10 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { Language } from '@/constants/languages';
-import type { Coordinate } from '@/utils/geo';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
-import { roundCoordinate } from './places';
+import { type DeviceLocation, getPositionQuery } from './places';
 import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
 
@@ -18,16 +17,7 @@ export interface MeetupFilter {
   language?: Language;
 }
 
-/** From `usePosition`. Without a position, the server measures from the home region. */
-interface DeviceLocation {
-  position: Coordinate | undefined;
-  isPending: boolean;
-}
-
 const MAX_PAGE_SIZE = 100;
-
-const getPositionQuery = ({ position }: DeviceLocation): Partial<Coordinate> =>
-  position ? roundCoordinate(position) : {};
 
 /** The map shows one page, so it asks for the largest. */
 export function useNearbyMeetups(

@@ -23,6 +23,16 @@ export function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
   return { lat: Number(lat.toFixed(COORDINATE_DECIMALS)), lng: Number(lng.toFixed(COORDINATE_DECIMALS)) };
 }
 
+/** From `usePosition`. Without a position, the server measures from the home region. */
+export interface DeviceLocation {
+  position: Coordinate | undefined;
+  isPending: boolean;
+}
+
+export function getPositionQuery({ position }: DeviceLocation): Partial<Coordinate> {
+  return position ? roundCoordinate(position) : {};
+}
+
 export function usePlace(id: string | undefined): UseQueryResult<Schemas['Place']> {
   return useQuery({
     queryKey: ['places', 'detail', id],

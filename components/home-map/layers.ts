@@ -7,7 +7,7 @@ import type { OwnPlace } from '@/components/own-map/ownPlaces';
 import { getMarkerKind } from '@/components/place/useOwnPlace';
 import type { IconName } from '@/constants/icons';
 
-export type LayerId = DiscoveryFilter | 'own' | 'friends';
+export type LayerId = DiscoveryFilter | 'own' | 'friends' | 'crew';
 
 /** In display order. A discovery layer works only in the regions that the place index covers. */
 export const layerChips: { id: LayerId; icon: IconName; isDiscovery: boolean }[] = [
@@ -16,6 +16,7 @@ export const layerChips: { id: LayerId; icon: IconName; isDiscovery: boolean }[]
   { id: 'nearby', icon: 'navigate', isDiscovery: true },
   { id: 'own', icon: 'bookmark', isDiscovery: false },
   { id: 'friends', icon: 'people', isDiscovery: false },
+  { id: 'crew', icon: 'flag', isDiscovery: false },
 ];
 
 export interface MapEntry {

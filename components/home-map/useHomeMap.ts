@@ -10,6 +10,7 @@ import { type Coordinate, getDistanceM } from '@/utils/geo';
 
 import { layerChips, type LayerId, type MapEntry, type MapLayer } from './layers';
 import { indexEntries, resolveSelection } from './selection';
+import { useCrewLayer } from './useCrewLayer';
 import { useDiscoveryLayer } from './useDiscoveryLayer';
 import { useFocusParams } from './useFocusParams';
 import { useFriendsLayer } from './useFriendsLayer';
@@ -31,6 +32,8 @@ interface HomeMapState {
   entriesById: ReadonlyMap<string, MapEntry>;
   /** Several when they share a point. */
   selectedPlaces: Place[];
+  /** Counts the places that other screens have opened the map on, as after a save. */
+  focusCount: number;
   chooseLayer: (layerId: LayerId) => void;
   selectPlaces: (places: Place[]) => void;
 }
@@ -47,6 +50,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
   const [chosenLayerId, setChosenLayerId] = useState<LayerId>('nearby');
   const [ownFilter, setOwnFilter] = useState(EMPTY_FILTER);
   const [selection, setSelection] = useState<Place[]>([]);
+  const [focusCount, setFocusCount] = useState(0);
   const isRevealRequested = useRef(false);
 
   const isOnline = useIsOnline();
@@ -77,7 +81,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
   }
 
   const discoveryLayer = useDiscoveryLayer({
-    filter: layerId === 'own' || layerId === 'friends' ? undefined : layerId,
+    filter: layerId === 'own' || layerId === 'friends' || layerId === 'crew' ? undefined : layerId,
     area: mapCamera.area,
     onShowNearby: () => chooseLayer('nearby'),
   });
@@ -88,7 +92,12 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     onPlacePress: (place) => selectPlaces([place]),
   });
   const friendsLayer = useFriendsLayer(layerId === 'friends' ? mapCamera.area : undefined);
-  const layers: Partial<Record<LayerId, MapLayer>> = { own: ownLayer, friends: friendsLayer };
+  const crewLayer = useCrewLayer(layerId === 'crew', () => chooseLayer('crew'));
+  const layers: Partial<Record<LayerId, MapLayer>> = {
+    own: ownLayer,
+    friends: friendsLayer,
+    crew: crewLayer,
+  };
   const layer = layers[layerId] ?? discoveryLayer;
 
   // After a chip or a filter, the camera goes to the first results if they are out of view.
@@ -111,6 +120,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     isRevealRequested.current = false;
     setOwnFilter(EMPTY_FILTER);
     setSelection(place ? [place] : []);
+    setFocusCount((count) => count + 1);
     mapCamera.searchAround(point);
   });
 
@@ -123,6 +133,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     isDiscoveryAvailable,
     entriesById,
     selectedPlaces: resolveSelection(selection, entriesById),
+    focusCount,
     chooseLayer,
     selectPlaces,
   };

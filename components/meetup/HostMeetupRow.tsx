@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 
-/** Renders nothing for a place that search does not list, where the server would refuse a meetup. */
-export function HostMeetupRow({ place }: { place: Schemas['Place'] }): ReactElement | null {
+/** For a place that everyone can find; the server refuses any other. */
+export function HostMeetupRow({ place }: { place: Schemas['Place'] }): ReactElement {
   const { t } = useTranslation();
-  if (place.isClosed || (place.source === 'user' && place.postCount === 0)) return null;
   return (
     <ListRow
       icon="people-outline"

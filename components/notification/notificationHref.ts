@@ -8,6 +8,7 @@ export function getNotificationHref({ kind, subject, meal }: Schemas['Notificati
   if (kind === 'content_removed' || type === 'comment' || type === 'message') return undefined;
   if (kind === 'follow_request') return '/follow-requests';
   if (kind === 'meetup_post_prompt' && meal) return { pathname: '/post/new', params: meal };
+  if (kind === 'crew_request') return `/crew/${id}?section=members`;
   if (kind === 'comment') return `/${type}/${id}?section=comments`;
   return `/${type}/${id}`;
 }

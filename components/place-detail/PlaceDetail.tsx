@@ -6,6 +6,7 @@ import { isLocalPlace } from '@/api/postDraft';
 import { usePlacePosts } from '@/api/posts';
 import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
+import { ShareToCrewRow } from '@/components/crew-spot/ShareToCrewRow';
 import { HostMeetupRow } from '@/components/meetup/HostMeetupRow';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { FriendRatings } from '@/components/people/FriendRatings';
@@ -36,6 +37,7 @@ interface PlaceProps {
 function PlaceOverview({ place }: PlaceProps): ReactElement {
   const { t } = useTranslation();
   const visits = useOwnPlace(place.id)?.visits ?? [];
+  const isDiscoverable = !place.isClosed && (place.source !== 'user' || place.postCount > 0);
   return (
     <View style={styles.overview}>
       <OfflineBanner />
@@ -44,7 +46,12 @@ function PlaceOverview({ place }: PlaceProps): ReactElement {
       <FriendRatings place={place} isExpanded />
       <BookmarkNote place={place} />
       <LocationSection place={place} />
-      <HostMeetupRow place={place} />
+      {isDiscoverable && (
+        <View>
+          <HostMeetupRow place={place} />
+          <ShareToCrewRow place={place} />
+        </View>
+      )}
       <PlaceFacts place={place} />
       <PlaceNotices place={place} />
       <PlaceAttribution places={[place]} />

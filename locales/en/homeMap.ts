@@ -21,6 +21,7 @@ export const homeMap = {
       emptyTitle: 'No places within 3 km',
       emptyMessage: 'Move the map, or search for a dish or an area.',
     },
+    crew: { chip: 'Crew spots' },
     friends: { chip: 'Friends' },
     own: {
       chip: 'My map',

@@ -30,6 +30,8 @@ import { schedule } from './schedule';
 import { meetup } from './meetup';
 import { transfer } from './transfer';
 import { account } from './account';
+import { crew } from './crew';
+import { outing } from './outing';
 
 export const en = {
   common,
@@ -64,4 +66,6 @@ export const en = {
   meetup,
   transfer,
   account,
+  crew,
+  outing,
 };

@@ -21,6 +21,7 @@ export const homeMap = {
       emptyTitle: '3 km以内にお店がありません',
       emptyMessage: '地図を動かすか、料理やエリアで検索してください。',
     },
+    crew: { chip: 'クルー' },
     friends: { chip: 'フォロー中' },
     own: {
       chip: 'マイマップ',

@@ -32,6 +32,8 @@ import { schedule } from './schedule';
 import { meetup } from './meetup';
 import { transfer } from './transfer';
 import { account } from './account';
+import { crew } from './crew';
+import { outing } from './outing';
 
 export const ja: Translation<typeof en> = {
   common,
@@ -66,4 +68,6 @@ export const ja: Translation<typeof en> = {
   meetup,
   transfer,
   account,
+  crew,
+  outing,
 };

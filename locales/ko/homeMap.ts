@@ -21,6 +21,7 @@ export const homeMap = {
       emptyTitle: '3 km 안에 장소가 없어요',
       emptyMessage: '지도를 옮기거나 음식, 지역을 검색해 보세요.',
     },
+    crew: { chip: '크루 맛집' },
     friends: { chip: '친구' },
     own: {
       chip: '내 지도',

@@ -37,6 +37,7 @@ export default function TabLayout(): ReactElement {
       <Tabs.Screen name="index" options={createTabOptions(t('common.tabs.map'), 'map')} />
       <Tabs.Screen name="feed" options={createTabOptions(t('feed.title'), 'albums')} />
       <Tabs.Screen name="meetups" options={createTabOptions(t('meetup.title'), 'restaurant')} />
+      <Tabs.Screen name="crews" options={createTabOptions(t('crew.title'), 'people')} />
       <Tabs.Screen name="profile" options={createTabOptions(t('common.tabs.profile'), 'person')} />
     </Tabs>
   );

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Crew } from '@/api/crews';
+import { Badge } from '@/components/ui/Badge';
+
+/** What needs the viewer's attention, or their part in the crew, or else the match. */
+export function CrewBadge({ crew }: { crew: Crew }): ReactElement {
+  const { t } = useTranslation();
+  if (crew.hidden) return <Badge tone="warning" label={t('meetup.status.hidden')} />;
+  if (crew.requestCount > 0) {
+    return (
+      <Badge tone="accent" icon="person-add" label={t('meetup.requestCount', { count: crew.requestCount })} />
+    );
+  }
+  if (crew.isOwner) return <Badge tone="accent" label={t('crew.owner')} />;
+  if (crew.viewerState === 'active') return <Badge label={t('crew.state.active')} />;
+  if (crew.viewerState === 'pending') return <Badge tone="warning" label={t('crew.state.pending')} />;
+  if (crew.isFull) return <Badge label={t('crew.state.full')} />;
+  return <Badge tone="success" label={t('meetup.match', { percent: Math.round(crew.matchScore * 100) })} />;
+}
