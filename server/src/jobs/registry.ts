@@ -8,6 +8,7 @@ import {
   pushNotificationsJob,
 } from '../modules/notifications/jobs.js';
 import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
+import { deleteUnusedPlacesJob } from '../modules/places/unused.js';
 import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
@@ -26,6 +27,7 @@ export const jobs: Job[] = [
   decaySaveCountsJob,
   sendPostPromptsJob,
   translatePlaceNamesJob,
+  deleteUnusedPlacesJob,
   importBookmarksJob,
   deleteExpiredImportsJob,
 ];

@@ -20,7 +20,8 @@ function translateMissingNames({ nameOriginal, nameTranslations, countryCode }: 
 }
 
 /**
- * Fills the missing translations of `rows` by rules, caches them, and records them for the model job.
+ * Fills the missing translations of `rows` by rules and caches them. Only discoverable places are queued
+ * for the model job, because the name of a private tapped place must not leave the server.
  * A locked row is skipped, so a read never waits for an import or for another request.
  */
 export async function completeTranslations(database: Database, rows: PlaceRow[]): Promise<PlaceRow[]> {
@@ -36,7 +37,7 @@ export async function completeTranslations(database: Database, rows: PlaceRow[])
   if (updates.length > 0) {
     await sql`
       WITH locked AS (
-        SELECT updates.*
+        SELECT updates.*, places.is_discoverable
         FROM jsonb_to_recordset(${JSON.stringify(updates)})
           AS updates (id uuid, name text, translations jsonb, origins jsonb)
         JOIN places ON places.id = updates.id AND places.name_original = updates.name
@@ -49,13 +50,28 @@ export async function completeTranslations(database: Database, rows: PlaceRow[])
         FROM locked WHERE places.id = locked.id
       )
       INSERT INTO place_translation_requests (place_id, language)
-      SELECT id, jsonb_object_keys(origins) FROM locked
+      SELECT id, jsonb_object_keys(origins) FROM locked WHERE is_discoverable
       ON CONFLICT DO NOTHING`.execute(database);
   }
   return completions.map(({ row, translations }) => ({
     ...row,
     nameTranslations: { ...translations, ...row.nameTranslations },
   }));
+}
+
+/** Queues or dequeues the tapped places among `placeIds`. Call it after their `postCount` has changed. */
+export async function refreshTranslationRequests(transaction: Database, placeIds: string[]): Promise<void> {
+  await sql`
+    WITH tapped AS (
+      SELECT id, is_discoverable, translation_origins FROM places
+      WHERE id = ANY(${placeIds}::uuid[]) AND source = 'user'
+    ), dequeued AS (
+      DELETE FROM place_translation_requests WHERE place_id IN (SELECT id FROM tapped WHERE NOT is_discoverable)
+    )
+    INSERT INTO place_translation_requests (place_id, language)
+    SELECT id, language FROM tapped, jsonb_each_text(translation_origins) AS origins (language, origin)
+    WHERE is_discoverable AND origin = 'rules'
+    ON CONFLICT DO NOTHING`.execute(transaction);
 }
 
 interface TranslationRequest {

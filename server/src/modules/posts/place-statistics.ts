@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import { defineScheduledJob } from '../../jobs/job.js';
+import { refreshTranslationRequests } from '../places/name-translations.js';
 import { DIET_IDS } from '../places/schemas.js';
 import { indexPlaces } from '../search/indexer.js';
 import { isPostPublic } from '../visibility/conditions.js';
@@ -62,6 +63,7 @@ export async function refreshPlaceStatistics(
       END
     WHERE id = ANY(${placeIds}::uuid[])`.execute(transaction);
   await indexPlaces(transaction, [...new Set(placeIds)]);
+  await refreshTranslationRequests(transaction, placeIds);
 }
 
 /** Removes posts from `saveCount7d` as they leave its window. */
