@@ -1,33 +1,10 @@
 import fc from 'fast-check';
 
-import type { Camera, Coordinate, PlaceMarker } from '@/adapters/map';
-import { buildMarkerLayers, getPressedIds, getVisibleMarkers } from '@/components/map/markerLayers';
+import type { PlaceMarker } from '@/adapters/map';
+import { buildMarkerLayers, getPressedIds } from '@/components/map/markerLayers';
+import { buildMarker, buildSpiral, layout, seoul, showMarkers } from '@/test/support/markers';
 import { containsCoordinate } from '@/utils/geo';
-import { getViewport, NO_PADDING } from '@/utils/viewport';
-
-const layout = { width: 390, height: 844, padding: NO_PADDING };
-const seoul = { lat: 37.5665, lng: 126.978 };
-
-function buildMarker(id: string, coordinate: Coordinate, kind: PlaceMarker['kind'] = 'own'): PlaceMarker {
-  return { id, coordinate, kind, artwork: 'noodles', accessibilityLabel: id };
-}
-
-/** Returns markers on a sunflower spiral, which fills a disc of `radiusDegrees` evenly. */
-function buildSpiral(count: number, radiusDegrees: number, kind: PlaceMarker['kind'] = 'own'): PlaceMarker[] {
-  return Array.from({ length: count }, (_, index) => {
-    const radius = radiusDegrees * Math.sqrt(index / count);
-    const angle = index * 2.39996;
-    return buildMarker(
-      `${kind}-${index}`,
-      { lat: seoul.lat + radius * Math.sin(angle), lng: seoul.lng + radius * Math.cos(angle) },
-      kind,
-    );
-  });
-}
-
-function showMarkers(layers: ReturnType<typeof buildMarkerLayers>, camera: Camera, selectedId?: string) {
-  return getVisibleMarkers(layers, getViewport(camera, layout), { selectedId, getClusterLabel: String });
-}
+import { getViewport } from '@/utils/viewport';
 
 function sumCounts(visibleMarkers: ReturnType<typeof showMarkers>): number {
   return visibleMarkers.reduce((sum, { marker }) => sum + (marker.kind === 'cluster' ? marker.count : 1), 0);
