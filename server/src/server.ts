@@ -24,6 +24,8 @@ export async function startServer({ app, port, host, pool, dependencies }: Serve
   const httpServer = createServer(app).listen(port, host);
   // Longer than the 60 s for which load balancers keep an idle connection, so that none reuses a closed one.
   httpServer.keepAliveTimeout = 65_000;
+  // Closes a connection whose client has stopped reading its response or sending its request.
+  httpServer.timeout = 120_000;
   await once(httpServer, 'listening').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(`Cannot listen on port ${port} (PORT): ${error.code}`);
   });

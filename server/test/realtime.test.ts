@@ -1,10 +1,10 @@
 import { once } from 'node:events';
-import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { EVENT_CHANNEL } from '../src/database/events.js';
 import { createSession } from '../src/modules/auth/sessions.js';
 import { HEARTBEAT_INTERVAL_MS } from '../src/modules/realtime/server.js';
+import { startDatabaseProxy } from './support/database-faults.js';
 import { createChatPair, createMessages, fetchMessages, getBodies } from './support/factories/chats.js';
 import { createPost } from './support/factories/posts.js';
 import { createMember, type Member } from './support/factories/users.js';
@@ -17,29 +17,6 @@ async function arrangeSocket(options = {}) {
   const member = await createMember(server);
   const instance = await startInstance(server);
   return { member, instance, client: await connectSocket(instance, member, options) };
-}
-
-/** A TCP proxy to the test's database. To a client, `stop` and `start` look like a restart of PostgreSQL. */
-async function startDatabaseProxy() {
-  const target = new URL(server.databaseUrl);
-  const streams = new Set<Socket>();
-  const proxy = createServer((incoming) => {
-    const outgoing = connect(Number(target.port || 5432), target.hostname);
-    for (const stream of [incoming, outgoing]) streams.add(stream.on('error', () => stream.destroy()));
-    incoming.pipe(outgoing).pipe(incoming);
-  });
-  await once(proxy.listen(0, '127.0.0.1'), 'listening');
-  const { port } = proxy.address() as AddressInfo;
-  const stop = () => {
-    proxy.close();
-    for (const stream of streams) stream.destroy();
-  };
-  onTestFinished(stop);
-  return {
-    url: Object.assign(new URL(target), { host: `127.0.0.1:${port}` }).href,
-    stop,
-    start: () => once(proxy.listen(port, '127.0.0.1'), 'listening'),
-  };
 }
 
 describe('the handshake', () => {
@@ -193,7 +170,7 @@ describe('a server instance', () => {
 
   it('closes its sockets during a database outage, and delivers again afterwards', async () => {
     const { chatId, sender, receiver } = await createChatPair(server);
-    const proxy = await startDatabaseProxy();
+    const proxy = await startDatabaseProxy(server.databaseUrl);
     const instance = await startInstance(server, proxy.url);
     const client = await connectSocket(instance, receiver);
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
+import type { AddressInfo } from 'node:net';
 import { runOnce } from 'graphile-worker';
 import supertest from 'supertest';
 import { beforeAll, beforeEach } from 'vitest';
@@ -43,6 +44,7 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     ...fakes,
     dependencies,
     databaseUrl,
+    url: `http://127.0.0.1:${(httpServer.address() as AddressInfo).port}`,
     logLines,
     /** A client with no session. */
     visitor: supertest(httpServer),

@@ -76,7 +76,7 @@ export async function refundRateLimit(
   await database
     .updateTable('rateLimits')
     .set({ requestCount: sql`greatest(request_count - 1, 0)` })
-    .where('key', '=', createSignature(config, limit.name, subject))
+    .where('key', '=', getKeyPrefix(config, subject) + limit.name)
     .execute();
 }
 
