@@ -7,7 +7,7 @@ import { AverageRating } from '@/components/ui/Rating';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
-/** The members' rating, the note and who added the spot, as lines of a place row. */
+/** The members' rating, the note and who added the spot. The caller spaces the lines. */
 export function SpotDetails({ spot }: { spot: CrewSpot }): ReactElement {
   const { t } = useTranslation();
   return (

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import { type CrewSpot, useRemoveSpot } from '@/api/crewSpots';
 import { PlaceRow } from '@/components/place/PlaceRow';
+import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { spacing } from '@/constants/theme';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -55,7 +57,7 @@ export function SpotRow({ spot, isOwner }: { spot: CrewSpot; isOwner: boolean })
   }
 
   return (
-    <>
+    <Card style={{ gap: spacing.xs, marginHorizontal: spacing.gutter, marginBottom: spacing.md }}>
       <PlaceRow
         place={place}
         onPress={() => router.push(`/place/${placeId}`)}
@@ -68,9 +70,9 @@ export function SpotRow({ spot, isOwner }: { spot: CrewSpot; isOwner: boolean })
             onPress={openMenu}
           />
         }
-      >
-        <SpotDetails spot={spot} />
-      </PlaceRow>
+        style={{ paddingHorizontal: 0, paddingTop: 0, marginRight: -spacing.sm }}
+      />
+      <SpotDetails spot={spot} />
       {editedSpot && (
         <ShareSpotSheet
           place={editedSpot.place}
@@ -79,6 +81,6 @@ export function SpotRow({ spot, isOwner }: { spot: CrewSpot; isOwner: boolean })
           onClose={() => setEditedSpot(undefined)}
         />
       )}
-    </>
+    </Card>
   );
 }

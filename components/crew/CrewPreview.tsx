@@ -55,12 +55,12 @@ export function CrewPreview({ crew }: { crew: Crew }): ReactElement {
     <Screen isFullBleed>
       <CrewTopBar crew={crew} />
       <ScreenBody style={{ paddingHorizontal: 0, paddingTop: 0, gap: spacing.md }}>
-        <CrewOverview crew={crew} />
-        <PersonRow user={crew.owner} caption={t('crew.owner')}>
-          <View>
+        <CrewOverview crew={crew}>
+          <View style={{ flexDirection: 'row' }}>
             <CrewBadge crew={crew} />
           </View>
-        </PersonRow>
+        </CrewOverview>
+        <PersonRow user={crew.owner} caption={t('crew.owner')} />
         <Divider />
         <EmptyState
           isCompact

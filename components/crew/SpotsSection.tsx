@@ -34,7 +34,7 @@ export function SpotsSection({ crew, header }: CrewSectionProps): ReactElement {
           <>
             {header}
             {spots.length > 0 && (
-              <View style={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.xs }}>
+              <View style={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.md }}>
                 <Section
                   title={t('crew.spots.count', { count: spots.length })}
                   action={{

@@ -3,7 +3,10 @@ import type { Dependencies } from '../../src/dependencies.js';
 import { seedDemoAccounts } from './accounts.js';
 import { seedDemoBookmarks } from './bookmarks.js';
 import { seedDemoCollections } from './collections.js';
-import { seedDemoFollows } from './follows.js';
+import { seedDemoFollowRequests, seedDemoFollows } from './follows.js';
+import { seedDemoCrews } from './crews.js';
+import { seedDemoCuration } from './curation.js';
+import { seedDemoExplore } from './explore.js';
 import { seedDemoInteractions } from './interactions.js';
 import { seedDemoNotifications } from './notifications.js';
 import { seedDemoMeetups } from './meetups.js';
@@ -16,6 +19,7 @@ import { seedDemoStories } from './stories.js';
 const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> = {
   accounts: seedDemoAccounts,
   follows: seedDemoFollows,
+  followRequests: seedDemoFollowRequests,
   posts: seedDemoPosts,
   interactions: seedDemoInteractions,
   routes: seedDemoRoutes,
@@ -24,6 +28,9 @@ const DEMO_SEEDS: Record<string, (dependencies: Dependencies) => Promise<void>> 
   bookmarks: seedDemoBookmarks,
   collections: seedDemoCollections,
   meetups: seedDemoMeetups,
+  crews: seedDemoCrews,
+  explore: seedDemoExplore,
+  curation: seedDemoCuration,
   // Last, because it tidies the notifications that the others cause.
   notifications: seedDemoNotifications,
 };

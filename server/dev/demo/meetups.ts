@@ -1,10 +1,9 @@
-import { addMilliseconds, DAY_MS } from '../../src/clock.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import type { Language } from '../../src/language.js';
 import { requestToJoin, updateMember } from '../../src/modules/meetups/membership.js';
 import { createMeetup } from '../../src/modules/meetups/service.js';
 import { type DemoHandle, getDemoUserId } from './accounts.js';
-import { getSeedPlaceId, rewindClock } from './support.js';
+import { getSeedPlaceId, getSeoulTimestamp, rewindClock } from './support.js';
 
 interface DemoMeetup {
   host: DemoHandle;
@@ -43,15 +42,12 @@ async function seedMeetup(dependencies: Dependencies, demo: DemoMeetup): Promise
     requested = [],
     ...fields
   } = demo;
-  const seoulDate = addMilliseconds(dependencies.clock.now(), (dayOffset + 9 / 24) * DAY_MS)
-    .toISOString()
-    .slice(0, 10);
   const earlier = rewindClock(dependencies, { days: Math.max(0, -dayOffset) + 2 });
   const hostId = await getDemoUserId(dependencies, host);
   const { id: meetupId } = await createMeetup(earlier, hostId, {
     ...fields,
     placeId: await getSeedPlaceId(dependencies, place),
-    startsAt: `${seoulDate}T${time}:00+09:00`,
+    startsAt: getSeoulTimestamp(dependencies, dayOffset, time),
   });
   for (const handle of [...accepted, ...requested]) {
     const userId = await getDemoUserId(dependencies, handle);

@@ -26,3 +26,11 @@ export async function getSeedPlaceId({ database }: Dependencies, slug: string): 
     .executeTakeFirstOrThrow(() => new Error(`data/seed-places has no place ${seedId}`));
   return place.id;
 }
+
+/** `time` on the day that is `dayOffset` days from today, in Seoul and Tokyo. */
+export function getSeoulTimestamp({ clock }: Dependencies, dayOffset: number, time: string): string {
+  const date = addMilliseconds(clock.now(), dayOffset * DAY_MS + 9 * HOUR_MS)
+    .toISOString()
+    .slice(0, 10);
+  return `${date}T${time}:00+09:00`;
+}
