@@ -11,10 +11,14 @@ const socketSchemas = {
   ChatMessageInput: chatMessageInputSchema,
 };
 
+/** zod-openapi skips its `override` beside a `$ref`, where this flag would forbid every property. */
+const omitClosedFlag = (key: string, value: unknown) =>
+  key === 'additionalProperties' && value === false ? undefined : value;
+
 await runCommand(() =>
   writeGeneratedFile(
     'openapi.json',
-    `${JSON.stringify(createOpenApiDocument(routes, socketSchemas), null, 2)}\n`,
+    `${JSON.stringify(createOpenApiDocument(routes, socketSchemas), omitClosedFlag, 2)}\n`,
     'openapi',
   ),
 );

@@ -21,6 +21,14 @@ function getResponseContent({ response, contentType }: Route) {
   return response && { 'application/json': { schema: response } };
 }
 
+/** A web page also reports its errors as a page. */
+function getErrorContent({ contentType }: Route) {
+  return {
+    'application/problem+json': { schema: problemSchema },
+    ...(contentType === 'text/html' && { [contentType]: { schema: binarySchema } }),
+  };
+}
+
 function createOperation(route: Route): ZodOpenApiOperationObject {
   const requestContent = getRequestContent(route);
   return {
@@ -34,7 +42,7 @@ function createOperation(route: Route): ZodOpenApiOperationObject {
     requestBody: requestContent && { required: true, content: requestContent },
     responses: {
       [getSuccessStatus(route)]: { description: 'Success', content: getResponseContent(route) },
-      default: { description: 'Problem', content: { 'application/problem+json': { schema: problemSchema } } },
+      default: { description: 'Problem', content: getErrorContent(route) },
     },
   };
 }

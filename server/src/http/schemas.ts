@@ -52,8 +52,11 @@ export const idParamsSchema = z.object({ id: uuidSchema });
 /** The id of a tag, category or region. */
 export const referenceIdSchema = z.string().regex(/^[\w~+-]{1,40}$/);
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL's arithmetic raises an underflow error for a value such as 1e-320. The threshold is 0.1 mm. */
+const flushToZero = (degrees: number) => (Math.abs(degrees) < 1e-9 ? 0 : degrees);
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinateSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export const coordinateQuerySchema = z.object({
   lat: createQueryNumberSchema(latitudeSchema),
