@@ -24,6 +24,8 @@ const subjectRootKeys: Record<Notification['subject']['type'], string[]> = {
   meetup: ['meetups'],
   crew: ['crews'],
   outing: ['outings', 'crews'],
+  place: ['places'],
+  report: [],
 };
 
 export function invalidateSubjects(notifications: Notification[]): void {

@@ -9,14 +9,12 @@ import { EMPTY_FILTER } from '@/components/own-map/filter';
 import { NoMatchState } from '@/components/own-map/NoMatchState';
 import { OwnMapFilterBar } from '@/components/own-map/OwnMapFilterBar';
 import { useFilteredPosts } from '@/components/own-map/useOwnPlaces';
-import { PostRow } from '@/components/post/PostRow';
+import { SelectablePostRow } from '@/components/post/SelectablePostRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
-import { Touchable } from '@/components/ui/Touchable';
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { toggleItem } from '@/utils/arrays';
 import { formatDay } from '@/utils/format';
@@ -68,31 +66,14 @@ export function PostPickerSheet({
             <EmptyState isCompact artwork="diary" title={t('diary.empty.title')} />
           )
         }
-        renderItem={(post) => {
-          const isSelected = selectedIds.includes(post.id);
-          return (
-            <PostRow
-              post={post}
-              caption={formatDay(post.visitDate, language)}
-              onPress={() => togglePost(post.id)}
-              trailing={
-                <Touchable
-                  role="checkbox"
-                  aria-checked={isSelected}
-                  aria-label={post.places[0]?.nameOriginal}
-                  onPress={() => togglePost(post.id)}
-                  style={styles.checkbox}
-                >
-                  <Icon
-                    name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
-                    size={26}
-                    color={isSelected ? 'accent' : 'secondaryText'}
-                  />
-                </Touchable>
-              }
-            />
-          );
-        }}
+        renderItem={(post) => (
+          <SelectablePostRow
+            post={post}
+            caption={formatDay(post.visitDate, language)}
+            isSelected={selectedIds.includes(post.id)}
+            onToggle={() => togglePost(post.id)}
+          />
+        )}
       />
       <View style={styles.footer}>
         <ErrorBanner error={error} />
@@ -107,11 +88,5 @@ export function PostPickerSheet({
 }
 
 const styles = StyleSheet.create({
-  checkbox: {
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-  },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md },
 });

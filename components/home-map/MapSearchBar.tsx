@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { ExploreButton } from '@/components/explore/ExploreButton';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -25,6 +26,7 @@ export function MapSearchBar({ center: { lat, lng } }: { center: Coordinate }): 
           {t('place.search.placeholder')}
         </Text>
       </Touchable>
+      <ExploreButton />
     </View>
   );
 }

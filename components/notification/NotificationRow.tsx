@@ -34,6 +34,10 @@ const pictures: Record<KindPrefix<Notification['kind']>, { icon: IconName; artwo
   crew: { icon: 'people', artwork: 'bento' },
   outing: { icon: 'calendar', artwork: 'map' },
   content: { icon: 'shield-checkmark', artwork: 'lock' },
+  report: { icon: 'flag', artwork: 'mail' },
+  account: { icon: 'shield-checkmark', artwork: 'warning' },
+  suspension: { icon: 'shield-checkmark', artwork: 'people' },
+  suggestion: { icon: 'create', artwork: 'location' },
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {

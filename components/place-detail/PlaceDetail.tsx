@@ -10,6 +10,7 @@ import { ShareToCrewRow } from '@/components/crew-spot/ShareToCrewRow';
 import { HostMeetupRow } from '@/components/meetup/HostMeetupRow';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { FriendRatings } from '@/components/people/FriendRatings';
+import { CorrectionRow } from '@/components/place-correction/CorrectionRow';
 import { PlaceActions } from '@/components/place/PlaceActions';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceHeading } from '@/components/place/PlaceHeading';
@@ -54,6 +55,7 @@ function PlaceOverview({ place }: PlaceProps): ReactElement {
       )}
       <PlaceFacts place={place} />
       <PlaceNotices place={place} />
+      <CorrectionRow place={place} />
       <PlaceAttribution places={[place]} />
       {visits.length > 0 && (
         <Section title={t('place.visits')}>

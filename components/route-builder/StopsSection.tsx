@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList, { reorderItems } from 'react-native-reorderable-list';
 
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
@@ -11,13 +10,14 @@ import { formatRouteSummary } from '@/components/route/summary';
 import { Banner } from '@/components/ui/Banner';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useReorderGesture } from '@/components/ui/ReorderHandle';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { formatDistance } from '@/utils/format';
 import { findShortestOrder, getLegDistancesM, getPathDistanceM } from '@/utils/routePath';
 import { showToast } from '@/utils/toast';
 
-import { DRAG_DELAY_MS, DraggableStopRow } from './DraggableStopRow';
+import { DraggableStopRow } from './DraggableStopRow';
 import { StopPickerSheet } from './StopPickerSheet';
 
 /** The first stop is fixed, so fewer have only one order. */
@@ -38,8 +38,7 @@ function StopList({
   onAddPress,
 }: StopsSectionProps & { onAddPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  // Delayed, so that it does not capture the stack's back swipe.
-  const [panGesture] = useState(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20));
+  const panGesture = useReorderGesture();
   const [optimization, setOptimization] = useState<{
     previousStops: Stop[];
     savedM: number;

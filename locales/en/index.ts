@@ -32,6 +32,9 @@ import { transfer } from './transfer';
 import { account } from './account';
 import { crew } from './crew';
 import { outing } from './outing';
+import { correction } from './correction';
+import { explore } from './explore';
+import { curator } from './curator';
 
 export const en = {
   common,
@@ -68,4 +71,7 @@ export const en = {
   account,
   crew,
   outing,
+  correction,
+  explore,
+  curator,
 };

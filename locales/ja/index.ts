@@ -34,6 +34,9 @@ import { transfer } from './transfer';
 import { account } from './account';
 import { crew } from './crew';
 import { outing } from './outing';
+import { correction } from './correction';
+import { explore } from './explore';
+import { curator } from './curator';
 
 export const ja: Translation<typeof en> = {
   common,
@@ -70,4 +73,7 @@ export const ja: Translation<typeof en> = {
   account,
   crew,
   outing,
+  correction,
+  explore,
+  curator,
 };

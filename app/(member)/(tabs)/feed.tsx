@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FeedName } from '@/api/feed';
+import { ExploreButton } from '@/components/explore/ExploreButton';
 import { CreateButton } from '@/components/feed/CreateButton';
 import { FeedList } from '@/components/feed/FeedList';
 import { NotificationBell } from '@/components/notification/NotificationBell';
@@ -20,6 +21,7 @@ export default function FeedScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title={t('feed.title')}>
+        <ExploreButton />
         <IconButton
           icon="person-add-outline"
           size={22}

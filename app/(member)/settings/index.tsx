@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CuratorSettingsSection } from '@/components/curator/CuratorSettingsSection';
 import { AboutSection } from '@/components/settings/AboutSection';
 import { DownloadDataRow } from '@/components/settings/DownloadDataRow';
 import { EditProfileCard } from '@/components/settings/EditProfileCard';
@@ -20,6 +21,7 @@ export default function SettingsScreen(): ReactElement {
       <Header title={t('settings.title')} />
       <ScreenBody>
         <EditProfileCard />
+        <CuratorSettingsSection />
         <PreferencesSection />
         <SettingsSection title={t('people.privacy.title')}>
           <PrivacyRows />

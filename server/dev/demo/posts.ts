@@ -10,9 +10,14 @@ import { KOREAN_POSTS } from './content/posts-ko.js';
 import { drawMeal } from './pictures.js';
 import { createDemoId, getSeedPlaceId, rewindClock } from './support.js';
 
+/** `key` is the author's handle and the first place, such as `alex fuunji`. */
+export function getDemoPostId(key: string): string {
+  return createDemoId(`post ${key}`);
+}
+
 export const DEMO_POSTS = [...ENGLISH_POSTS, ...KOREAN_POSTS, ...JAPANESE_POSTS].map((post, index) => ({
   ...post,
-  id: createDemoId(`post ${post.author} ${post.places[0]}`),
+  id: getDemoPostId(`${post.author} ${post.places[0]}`),
   hoursAgo: post.daysAgo * 24 + 2 + (index % 5),
 }));
 

@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ReportQueueStatus } from '@/api/curation';
+import type { Schemas } from '@/api/types';
+import { IconLine } from '@/components/meetup/IconLine';
+import { Byline } from '@/components/people/Byline';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/Chip';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
+import { formatTimeAgo } from '@/utils/format';
+import { joinMetadata } from '@/utils/text';
+
+import { ReportActions } from './ReportActions';
+import { ReportedContent } from './ReportedContent';
+
+interface ReportCardProps {
+  item: Schemas['ReportedItem'];
+  status: ReportQueueStatus;
+}
+
+export function ReportCard({ item, status }: ReportCardProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  return (
+    <Card style={styles.card}>
+      <View style={styles.heading}>
+        <Text variant="button" role="heading" style={styles.title}>
+          {joinMetadata(
+            t(`curator.targets.${item.targetType}`),
+            t('curator.reports.count', { count: item.reportCount }),
+          )}
+        </Text>
+        {item.hidden && <Badge tone="warning" icon="eye-off-outline" label={t('curator.reports.hidden')} />}
+        <Text variant="caption" color="secondaryText">
+          {formatTimeAgo(item.reportedAt, language)}
+        </Text>
+      </View>
+      {item.author ? (
+        <Byline
+          user={item.author}
+          note={item.isAuthorSuspended ? t('curator.reports.suspended') : undefined}
+        />
+      ) : (
+        <Text variant="caption" color="secondaryText">
+          {t('curator.deletedAccount')}
+        </Text>
+      )}
+      <ReportedContent content={item.content} />
+      <ChipGroup>
+        {item.reasons.map(({ reason, count }) => (
+          <Badge
+            key={reason}
+            tone="error"
+            label={joinMetadata(t(`moderation.reasons.${reason}`), String(count))}
+          />
+        ))}
+      </ChipGroup>
+      {[...new Set(item.notes)].map((note) => (
+        <IconLine key={note} icon="chatbox-ellipses-outline" text={note} />
+      ))}
+      <ReportActions item={item} status={status} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  title: { flexGrow: 1 },
+});

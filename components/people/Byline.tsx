@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Schemas } from '@/api/types';
+import { Avatar } from '@/components/ui/Avatar';
+import { Text } from '@/components/ui/Text';
+import { spacing } from '@/constants/theme';
+import { joinMetadata } from '@/utils/text';
+
+/** A small, unpressable credit line, for use inside a control. */
+export function Byline({ user, note }: { user: Schemas['UserSummary']; note?: string }): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Avatar user={user} size={20} />
+      <Text variant="captionStrong" color="secondaryText" numberOfLines={1} style={styles.text}>
+        {joinMetadata(user.displayName, note)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+export const explore = {
+  title: '見つける',
+  seeAll: 'すべて見る',
+  galleries: {
+    title: 'ギャラリー',
+    featured: '注目のギャラリー',
+    label: 'ギャラリー',
+    postCount_other: '{{count}}件の投稿',
+    emptyTitle: '最初のギャラリーを準備中です',
+    emptyMessage: 'キュレーターが公開投稿から選びます。次はあなたの投稿かもしれません。',
+    noPosts: '表示できる投稿がありません',
+    showMap: '地図で見る',
+  },
+  festivals: {
+    title: 'フードフェス',
+    region: '地域',
+    upcoming: 'すべて',
+    ongoing: '開催中',
+    ended: '終了',
+    emptyTitle: '予定されているフェスはまだありません',
+    emptyMessage: '日程が決まり次第、ここに掲載します。',
+    noMatchTitle: '条件に合うフェスはありません',
+    clearFilters: '条件をクリア',
+    dayCount_other: '{{count}}日間',
+    nearby: '近くのお店',
+    noNearby: '近くのお店はまだ登録されていません',
+  },
+  stories: {
+    title: 'みんなの食のストーリー',
+    emptyTitle: 'ストーリーはまだありません',
+    write: '最初のストーリーを書く',
+  },
+};

@@ -1,0 +1,33 @@
+export const explore = {
+  title: '둘러보기',
+  seeAll: '전체 보기',
+  galleries: {
+    title: '갤러리',
+    featured: '추천 갤러리',
+    label: '갤러리',
+    postCount_other: '기록 {{count}}개',
+    emptyTitle: '첫 갤러리를 준비하고 있어요',
+    emptyMessage: '큐레이터가 공개 기록 중에서 골라요. 다음은 내 기록일지도 몰라요.',
+    noPosts: '지금은 볼 수 있는 기록이 없어요',
+    showMap: '지도로 보기',
+  },
+  festivals: {
+    title: '음식 축제',
+    region: '지역',
+    upcoming: '전체',
+    ongoing: '진행 중',
+    ended: '종료',
+    emptyTitle: '아직 예정된 축제가 없어요',
+    emptyMessage: '일정이 확정되면 여기에 올라와요.',
+    noMatchTitle: '조건에 맞는 축제가 없어요',
+    clearFilters: '필터 초기화',
+    dayCount_other: '{{count}}일간',
+    nearby: '근처 맛집',
+    noNearby: '아직 근처에 등록된 곳이 없어요',
+  },
+  stories: {
+    title: '식탁에서 온 스토리',
+    emptyTitle: '아직 스토리가 없어요',
+    write: '첫 스토리 쓰기',
+  },
+};
