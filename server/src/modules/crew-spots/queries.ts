@@ -5,7 +5,7 @@ import { getJoinedCrew } from '../crews/repository.js';
 import { loadPlaces } from '../places/repository.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isLinkedPlaceVisible, isPostVisible, isUnblocked } from '../visibility/conditions.js';
+import { isLinkedPlaceVisible, isPostVisible, isUserAvailable } from '../visibility/conditions.js';
 import type { Spot } from './schemas.js';
 
 /** By place id. */
@@ -41,7 +41,7 @@ export async function listSpots(
     .selectAll()
     .select([
       selectUserSummary('crewSpots.addedBy').$notNull().as('author'),
-      sql<boolean>`${isUnblocked(viewerId, 'crewSpots.addedBy')}`.as('isAuthorUnblocked'),
+      sql<boolean>`${isUserAvailable(viewerId, 'crewSpots.addedBy')}`.as('isAuthorAvailable'),
       sql<number>`(SELECT count(*) FROM ${votes})`.as('voteCount'),
       sql<boolean>`EXISTS (SELECT FROM ${votes} AND user_id = ${viewerId})`.as('isViewerVote'),
     ])
@@ -68,8 +68,8 @@ export async function listSpots(
       crewId,
       placeId: place.id,
       place,
-      addedBy: row.isAuthorUnblocked ? mapUserSummary(row.author) : null,
-      note: row.isAuthorUnblocked ? row.note : '',
+      addedBy: row.isAuthorAvailable ? mapUserSummary(row.author) : null,
+      note: row.isAuthorAvailable ? row.note : '',
       averageRating: ratings.get(place.id)?.averageRating ?? null,
       ratingCount: ratings.get(place.id)?.ratingCount ?? 0,
       voteCount: row.voteCount,

@@ -4,23 +4,23 @@ import { type ChronologicalPageQuery, createPage, type Page } from '../../http/p
 import type { FeedItem } from '../feed/schemas.js';
 import { listTimeline } from '../feed/timeline.js';
 import { mapUserSummary } from '../users/mapper.js';
-import { isUnblocked } from '../visibility/conditions.js';
+import { isUserAvailable } from '../visibility/conditions.js';
 import { assertOwner, type CrewRow, getJoinedCrew } from './repository.js';
 import type { CrewMember, MemberQuery } from './schemas.js';
 
 /** Across a block, only the owner sees a member, and only an active one, so that removal stays possible. */
 function selectMembers(database: Database, viewerId: string, crew: CrewRow) {
-  const isUnblockedMember = isUnblocked(viewerId, 'users.id');
+  const isAvailableMember = isUserAvailable(viewerId, 'users.id');
   return database
     .selectFrom('crewMembers')
     .innerJoin('users', 'users.id', 'crewMembers.userId')
     .selectAll('crewMembers')
     .select([
       'users.displayName',
-      sql<string | null>`CASE WHEN ${isUnblockedMember} THEN users.avatar_key END`.as('avatarKey'),
+      sql<string | null>`CASE WHEN ${isAvailableMember} THEN users.avatar_key END`.as('avatarKey'),
     ])
     .where('crewId', '=', crew.id)
-    .where(sql<boolean>`(${isUnblockedMember} OR (${crew.ownerId === viewerId} AND state = 'active'))`);
+    .where(sql<boolean>`(${isAvailableMember} OR (${crew.ownerId === viewerId} AND state = 'active'))`);
 }
 
 function mapMember(row: InferResult<ReturnType<typeof selectMembers>>[number], crew: CrewRow): CrewMember {

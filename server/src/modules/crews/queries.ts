@@ -10,7 +10,7 @@ import { type Position, selectDistanceM } from '../places/geometry.js';
 import { getRegion } from '../regions/catalog.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isCrewMember, isCrewVisible, isUnblocked } from '../visibility/conditions.js';
+import { isCrewMember, isCrewVisible, isUserAvailable } from '../visibility/conditions.js';
 import { MAX_MEMBER_COUNT } from './repository.js';
 import type { Crew, CrewQuery } from './schemas.js';
 
@@ -38,7 +38,7 @@ function selectCrews(database: Database, profile: MatchProfile) {
     .select(['users.id', 'users.displayName', 'users.avatarKey'])
     .where(sql<boolean>`crew_members.crew_id = crews.id AND membership.state = 'active'`)
     .where('crewMembers.state', '=', 'active')
-    .where(isUnblocked(viewerId, 'users.id'))
+    .where(isUserAvailable(viewerId, 'users.id'))
     .orderBy('crewMembers.updatedAt')
     .orderBy('crewMembers.userId')
     .limit(PREVIEW_MEMBER_COUNT);
@@ -51,12 +51,12 @@ function selectCrews(database: Database, profile: MatchProfile) {
       'membership.state as memberState',
       'membership.updatedAt as memberSince',
       selectUserSummary('crews.ownerId').$notNull().as('owner'),
-      sql<boolean>`${isUnblocked(viewerId, 'crews.ownerId')}`.as('isOwnerUnblocked'),
+      sql<boolean>`${isUserAvailable(viewerId, 'crews.ownerId')}`.as('isOwnerAvailable'),
       jsonArrayFrom(previewMembers).as('previewMembers'),
       sql<number>`(
         SELECT count(*) FROM crew_members AS requests
         WHERE crews.owner_id = ${viewerId} AND requests.crew_id = crews.id AND requests.state = 'pending'
-          AND ${isUnblocked(viewerId, 'requests.userId')}
+          AND ${isUserAvailable(viewerId, 'requests.userId')}
       )`.as('requestCount'),
       selectDistanceM(profile.origin, 'regions').as('distanceM'),
       selectScore(profile).as('matchScore'),
@@ -67,7 +67,7 @@ function mapCrew(row: InferResult<ReturnType<typeof selectCrews>>[number], viewe
   return {
     id: row.id,
     ownerId: row.ownerId,
-    owner: mapUserSummary({ ...row.owner, avatarKey: row.isOwnerUnblocked ? row.owner.avatarKey : null }),
+    owner: mapUserSummary({ ...row.owner, avatarKey: row.isOwnerAvailable ? row.owner.avatarKey : null }),
     name: row.name,
     description: row.description,
     tagIds: row.tagIds,

@@ -12,7 +12,7 @@ import type { Place } from '../places/schemas.js';
 import { getTimeZone } from '../time-zones/service.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isOutingVisible, isUnblocked } from '../visibility/conditions.js';
+import { isOutingVisible, isUserAvailable } from '../visibility/conditions.js';
 import type { Outing, OutingDetail, OutingQuery, RsvpResponse } from './schemas.js';
 import { getStatus } from './status.js';
 
@@ -23,7 +23,7 @@ function selectVisibleRsvps(database: Database, viewerId: string) {
     .selectFrom('outingRsvps')
     .innerJoin('users', 'users.id', 'outingRsvps.userId')
     .select(['users.id', 'users.displayName', 'users.avatarKey', 'response'])
-    .where(isUnblocked(viewerId, 'users.id'))
+    .where(isUserAvailable(viewerId, 'users.id'))
     .orderBy('outingRsvps.updatedAt')
     .orderBy('users.id');
 }
@@ -44,7 +44,7 @@ function selectOutings(database: Database, viewerId: string) {
       'crews.name as crewName',
       'crews.ownerId',
       selectUserSummary('outings.creatorId').as('creator'),
-      sql<boolean>`${isUnblocked(viewerId, 'outings.creatorId')}`.as('isCreatorUnblocked'),
+      sql<boolean>`${isUserAvailable(viewerId, 'outings.creatorId')}`.as('isCreatorAvailable'),
       countRsvps('yes').as('yesCount'),
       countRsvps('no').as('noCount'),
       countRsvps('maybe').as('maybeCount'),
@@ -65,7 +65,7 @@ function mapOuting(row: OutingRow, place: Place, viewerId: string, now: Date): O
     id: row.id,
     crewId: row.crewId,
     crewName: row.crewName,
-    creator: row.creator && row.isCreatorUnblocked ? mapUserSummary(row.creator) : null,
+    creator: row.creator && row.isCreatorAvailable ? mapUserSummary(row.creator) : null,
     title: row.title,
     placeId: row.placeId,
     place,
