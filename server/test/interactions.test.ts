@@ -80,15 +80,42 @@ describe('comments', () => {
 
     await (await createMember(server)).client.delete(`/comments/${comment.id}`).expect(403);
   });
+});
 
-  it('are not shown across a block', async () => {
-    const blockedMember = await createMember(server);
+describe.each([
+  ['blocked by the viewer', (viewer) => createBlock(server, viewer, reader)],
+  ['who blocked the viewer', (viewer) => createBlock(server, reader, viewer)],
+  ["blocked by the post's author", () => createBlock(server, author, reader)],
+  ["who blocked the post's author", () => createBlock(server, reader, author)],
+])('a member %s', (_name, createBlockFor) => {
+  let viewer: Member;
+  beforeEach(async () => {
+    viewer = await createMember(server);
     await sendComment(reader);
-
-    await createBlock(server, reader, blockedMember);
-
-    expect(await collectPagedIds(blockedMember, `/posts/${postId}/comments`)).toEqual([]);
+    await reader.client.put(`/posts/${postId}/like`);
+    await createBlockFor(viewer);
   });
+
+  it('is left out of the comments', async () => {
+    expect(await collectPagedIds(viewer, `/posts/${postId}/comments`)).toEqual([]);
+  });
+
+  it('is left out of the counts', async () => {
+    expect(await getPost(viewer)).toMatchObject({ likeCount: 0, commentCount: 0 });
+  });
+
+  it('is left out of the response to a like', async () => {
+    await viewer.client.put(`/posts/${postId}/like`).expect(200, { isLiked: true, likeCount: 1 });
+  });
+});
+
+it('counts a member for everyone who is no party to their block', async () => {
+  await sendComment(reader);
+  await reader.client.put(`/posts/${postId}/like`);
+
+  await createBlock(server, reader, await createMember(server));
+
+  expect(await getPost(author)).toMatchObject({ likeCount: 1, commentCount: 1 });
 });
 
 describe('deleting a post', () => {

@@ -9,6 +9,7 @@ import { createPost } from './support/factories/posts.js';
 import { createSnap, createStory } from './support/factories/publications.js';
 import { createBlock, createMember, type Member } from './support/factories/users.js';
 import { collectPagedIds } from './support/pagination.js';
+import { countQueries } from './support/query-count.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
@@ -216,23 +217,23 @@ describe.each(KINDS)(
       expect((await reader.client.get(getPath(content)).expect(200)).text).not.toContain(post.placeIds[0]);
     });
 
+    it('load in the order of the requested ids', async () => {
+      const [first, second, third] = [await create(author), await create(author), await create(author)];
+      const ids = [second.id, third.id, first.id];
+
+      expect((await load(server.database, reader.id, ids)).map(({ id }) => id)).toEqual(ids);
+    });
+
     it('load by id in as many queries for five as for one', async () => {
       const ids = [];
       for (let count = 0; count < 5; count++)
         ids.push((await create(author, buildPlaceFields((await createPlace(server)).id))).id);
       // The first load stores the places' translations.
       await load(server.database, reader.id, ids);
-      async function countQueries(requestedIds: string[]) {
-        let queryCount = 0;
-        const database = server.database.withPlugin({
-          transformQuery: ({ node }) => node,
-          transformResult: async ({ result }) => (queryCount++, result),
-        });
-        expect((await load(database, reader.id, requestedIds)).map(({ id }) => id)).toEqual(requestedIds);
-        return queryCount;
-      }
 
-      expect(await countQueries(ids)).toBe(await countQueries(ids.slice(0, 1)));
+      const singleQueryCount = await countQueries(server, (database) => load(database, reader.id, [ids[0]]));
+
+      expect(await countQueries(server, (database) => load(database, reader.id, ids))).toBe(singleQueryCount);
     });
   },
 );

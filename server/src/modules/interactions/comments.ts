@@ -13,7 +13,7 @@ import { notify } from '../notifications/service.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
-import { isCommentVisible } from '../visibility/conditions.js';
+import { isCommentVisible, isUnblocked } from '../visibility/conditions.js';
 import type { Comment } from './schemas.js';
 import { adjustCounter, getVisibleTarget, lockTarget, type Target, type TargetType } from './targets.js';
 
@@ -41,7 +41,7 @@ function mapComment(row: CommentRow, viewerId: string, targetAuthorId: string): 
   };
 }
 
-/** Oldest first. */
+/** Oldest first. A block between a comment's author and the content's author hides the comment from everyone. */
 export async function listComments(
   database: Database,
   viewerId: string,
@@ -52,6 +52,7 @@ export async function listComments(
   let query = selectComments(database, viewerId)
     .where('targetType', '=', target.type)
     .where('targetId', '=', target.id)
+    .where(isUnblocked(authorId, 'comments.authorId'))
     .orderBy('createdAt')
     .orderBy('id')
     .limit(limit + 1);

@@ -1,16 +1,9 @@
-import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { notify } from '../notifications/service.js';
+import { selectLikeCount } from './counts.js';
 import type { LikeState } from './schemas.js';
-import { adjustCounter, getVisibleTarget, lockTarget, type Target, type TargetType } from './targets.js';
-
-/** An expression for `.select()`: whether the viewer likes the target in `idColumn`. */
-export function selectIsLiked(viewerId: string | null, type: TargetType, idColumn: string) {
-  return sql<boolean>`EXISTS (
-    SELECT FROM likes WHERE target_id = ${sql.ref(idColumn)} AND target_type = ${type} AND user_id = ${viewerId}
-  )`;
-}
+import { adjustCounter, getVisibleTarget, lockTarget, type Target, TARGET_TYPES } from './targets.js';
 
 async function insertLike(
   transaction: Database,
@@ -43,7 +36,7 @@ export function setLike(
 ): Promise<LikeState> {
   return database.transaction().execute(async (transaction) => {
     await lockTarget(transaction, target);
-    const { authorId, likeCount } = await getVisibleTarget(transaction, viewerId, target);
+    const { authorId } = await getVisibleTarget(transaction, viewerId, target);
     const delta = isLiked
       ? await insertLike(transaction, viewerId, target, clock.now())
       : -(await deleteLike(transaction, viewerId, target));
@@ -57,6 +50,11 @@ export function setLike(
         now: clock.now(),
       });
     }
-    return { isLiked, likeCount: likeCount + delta };
+    const { likeCount } = await transaction
+      .selectFrom(TARGET_TYPES[target.type].table)
+      .select(selectLikeCount(viewerId, target.type).as('likeCount'))
+      .where('id', '=', target.id)
+      .executeTakeFirstOrThrow();
+    return { isLiked, likeCount };
   });
 }

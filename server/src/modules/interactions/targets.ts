@@ -25,7 +25,7 @@ export async function getVisibleTarget(database: Database, viewerId: string, tar
   const { table, isVisible } = TARGET_TYPES[target.type];
   const row = await database
     .selectFrom(table)
-    .select(['authorId', 'likeCount'])
+    .select('authorId')
     .where('id', '=', target.id)
     .where(isVisible(viewerId))
     .executeTakeFirst();

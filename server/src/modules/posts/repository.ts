@@ -1,7 +1,7 @@
 import { type InferResult, type Insertable, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Posts } from '../../database/schema.js';
-import { selectIsLiked } from '../interactions/likes.js';
+import { selectInteractionColumns } from '../interactions/counts.js';
 import { selectPhotos } from '../media/attachments.js';
 import { selectUserSummary } from '../users/repository.js';
 import { isPostVisible } from '../visibility/conditions.js';
@@ -14,7 +14,7 @@ export function selectVisiblePosts(database: Database, viewerId: string | null) 
     .select([
       selectUserSummary('posts.authorId').$notNull().as('author'),
       selectPhotos('post', 'posts.id').as('photos'),
-      selectIsLiked(viewerId, 'post', 'posts.id').as('isLiked'),
+      ...selectInteractionColumns(viewerId, 'post'),
       sql<string[]>`ARRAY(SELECT place_id FROM post_places WHERE post_id = posts.id ORDER BY position)`.as(
         'placeIds',
       ),

@@ -1,19 +1,21 @@
 import { mapUserSummary } from '../users/mapper.js';
 import type { Publication } from './schemas.js';
 
-type PublicationRow = Omit<Publication, 'author' | 'createdAt' | 'updatedAt'> & {
+interface PublicationRow extends Pick<Publication, 'id' | 'authorId' | 'isLiked' | 'hidden'> {
+  visibleLikeCount: number;
+  visibleCommentCount: number;
   author: Parameters<typeof mapUserSummary>[0];
   createdAt: Date;
   updatedAt: Date;
-};
+}
 
 export function mapPublication(row: PublicationRow): Publication {
   return {
     id: row.id,
     authorId: row.authorId,
     author: mapUserSummary(row.author),
-    likeCount: row.likeCount,
-    commentCount: row.commentCount,
+    likeCount: row.visibleLikeCount,
+    commentCount: row.visibleCommentCount,
     isLiked: row.isLiked,
     hidden: row.hidden,
     createdAt: row.createdAt.toISOString(),

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
-import { selectIsLiked } from '../interactions/likes.js';
+import { selectInteractionColumns } from '../interactions/counts.js';
 import { selectPhotos } from '../media/attachments.js';
 import { mapPhoto } from '../media/mapper.js';
 import { loadPlaces } from '../places/repository.js';
@@ -24,7 +24,7 @@ export async function loadSnaps(database: Database, viewerId: string | null, ids
       'places.id as publicPlaceId',
       selectUserSummary('snaps.authorId').$notNull().as('author'),
       selectPhotos('snap', 'snaps.id').as('photos'),
-      selectIsLiked(viewerId, 'snap', 'snaps.id').as('isLiked'),
+      ...selectInteractionColumns(viewerId, 'snap'),
     ])
     .where('snaps.id', '=', sql<string>`ANY(${ids}::uuid[])`)
     .where(isSnapVisible(viewerId))

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
-import { selectIsLiked } from '../interactions/likes.js';
+import { selectInteractionColumns } from '../interactions/counts.js';
 import { selectPhotos } from '../media/attachments.js';
 import { mapPhoto } from '../media/mapper.js';
 import { loadPlaces } from '../places/repository.js';
@@ -27,7 +27,7 @@ export async function loadStories(
     .select([
       selectUserSummary('stories.authorId').$notNull().as('author'),
       selectPhotos('story', 'stories.id').as('photos'),
-      selectIsLiked(viewerId, 'story', 'stories.id').as('isLiked'),
+      ...selectInteractionColumns(viewerId, 'story'),
       sql<string[]>`ARRAY(
         SELECT places.id FROM story_places JOIN places ON places.id = story_places.place_id
         WHERE story_id = stories.id AND ${isPlaceVisible(null)} ORDER BY story_places.position

@@ -2,7 +2,7 @@
  * Who may see what, as SQL conditions for `.where()`. Every read path uses these and no rule of its own.
  * `viewerId` is null for a visitor. A row that fails its condition is answered like a missing one.
  */
-import { type Expression, sql, type SqlBool } from 'kysely';
+import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
 
 type Condition = Expression<SqlBool>;
 
@@ -28,6 +28,17 @@ export function isUnsuspended(userColumn: string): Condition {
 /** Whether the user in `userColumn` exists for the viewer: not suspended, and with no block on either side. */
 export function isUserAvailable(viewerId: ViewerId, userColumn: string): Condition {
   return sql`(${isUnblocked(viewerId, userColumn)} AND ${isUnsuspended(userColumn)})`;
+}
+
+/**
+ * The users whose likes and comments on the content of `authorId` do not exist for the viewer. A block with the
+ * author removes them for every viewer, because the author could no longer see or delete such a comment.
+ */
+export function selectExcludedUserIds(viewerId: ViewerId, authorId: ViewerId): RawBuilder<string> {
+  return sql`
+    SELECT blocked_id FROM blocks WHERE blocker_id IN (${viewerId}, ${authorId})
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id IN (${viewerId}, ${authorId})
+    UNION ALL SELECT suspended.id FROM users AS suspended WHERE suspended.suspended_at IS NOT NULL`;
 }
 
 /** Whether the viewer is an accepted follower of the user in `userColumn`. */

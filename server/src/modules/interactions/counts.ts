@@ -1,0 +1,34 @@
+import { type RawBuilder, sql } from 'kysely';
+import { selectExcludedUserIds } from '../visibility/conditions.js';
+import { TARGET_TYPES, type TargetType } from './targets.js';
+
+/** The stored counter, minus the likes of the few users whom `selectExcludedUserIds` returns. */
+export function selectLikeCount(viewerId: string | null, type: TargetType): RawBuilder<number> {
+  const table = sql.table(TARGET_TYPES[type].table);
+  return sql`${table}.like_count - (
+    SELECT count(*) FROM likes
+    WHERE target_id = ${table}.id AND target_type = ${type}
+      AND user_id IN (${selectExcludedUserIds(viewerId, sql`${table}.author_id`)})
+  )`;
+}
+
+function selectCommentCount(viewerId: string | null, type: TargetType): RawBuilder<number> {
+  const table = sql.table(TARGET_TYPES[type].table);
+  return sql`${table}.comment_count - (
+    SELECT count(*) FROM comments
+    WHERE target_id = ${table}.id AND target_type = ${type} AND NOT comments.hidden
+      AND comments.author_id IN (${selectExcludedUserIds(viewerId, sql`${table}.author_id`)})
+  )`;
+}
+
+/** Columns for a query on the table of `type`: its likes and comments as the viewer sees them. */
+export function selectInteractionColumns(viewerId: string | null, type: TargetType) {
+  const table = sql.table(TARGET_TYPES[type].table);
+  return [
+    sql<boolean>`EXISTS (
+      SELECT FROM likes WHERE target_id = ${table}.id AND target_type = ${type} AND user_id = ${viewerId}
+    )`.as('isLiked'),
+    selectLikeCount(viewerId, type).as('visibleLikeCount'),
+    selectCommentCount(viewerId, type).as('visibleCommentCount'),
+  ] as const;
+}
