@@ -2,12 +2,11 @@ import { create } from 'zustand';
 
 import type { Schemas } from '@/api/types';
 
-export interface ModerationTarget {
-  targetType: Schemas['ReportTargetType'];
-  targetId: string;
-  /** Null for content whose author's account is deleted. */
-  author: Pick<Schemas['UserSummary'], 'id' | 'displayName'> | null;
-}
+export type ReportTarget = Pick<Schemas['ReportInput'], 'targetType' | 'targetId'>;
 
 /** The target of the open report sheet. */
-export const useReportStore = create<{ target: ModerationTarget | null }>()(() => ({ target: null }));
+export const useReportStore = create<{ target: ReportTarget | null }>()(() => ({ target: null }));
+
+export function openReportSheet(target: ReportTarget): void {
+  useReportStore.setState({ target });
+}

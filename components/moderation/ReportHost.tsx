@@ -14,7 +14,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { i18n } from '@/locales';
-import { type ModerationTarget, useReportStore } from '@/stores/reportStore';
+import { type ReportTarget, useReportStore } from '@/stores/reportStore';
 import { showToast } from '@/utils/toast';
 import { createTextSchema } from '@/utils/validation';
 
@@ -29,7 +29,7 @@ function closeReportSheet(): void {
   useReportStore.setState({ target: null });
 }
 
-function ReportSheet({ targetType, targetId }: ModerationTarget): ReactElement {
+function ReportSheet({ targetType, targetId }: ReportTarget): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
   const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { body: '' } });
@@ -79,7 +79,7 @@ function ReportSheet({ targetType, targetId }: ModerationTarget): ReactElement {
   );
 }
 
-/** Shows the report sheet that `useModerationActions` opens. */
+/** Shows the report sheet that `openReportSheet` opens. */
 export function ReportHost(): ReactElement | null {
   const target = useReportStore((state) => state.target);
   // A sign-out unmounts the host.

@@ -1,10 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useSetBlocked } from '@/api/moderation';
+import type { Schemas } from '@/api/types';
 import { type MenuAction, requestConfirmation } from '@/stores/overlayStore';
-import { type ModerationTarget, useReportStore } from '@/stores/reportStore';
+import { openReportSheet, type ReportTarget } from '@/stores/reportStore';
 import { getSession } from '@/stores/sessionStore';
 import { showToast } from '@/utils/toast';
+
+interface ModerationTarget extends ReportTarget {
+  /** Null for content whose author's account is deleted. */
+  author: Pick<Schemas['UserSummary'], 'id' | 'displayName'> | null;
+}
 
 /**
  * Returns a function from a target to its Report and Block menu actions; none for the member's own content.
@@ -33,13 +39,12 @@ export function useModerationActions(): (target: ModerationTarget, onBlocked?: (
     );
   }
 
-  return (target, onBlocked) => {
-    const { author } = target;
+  return ({ author, ...target }, onBlocked) => {
     if (author?.id === getSession()?.userId) return [];
     const reportAction: MenuAction = {
       label: t('moderation.report.label'),
       icon: 'flag-outline',
-      onPress: () => useReportStore.setState({ target }),
+      onPress: () => openReportSheet(target),
     };
     if (!author) return [reportAction];
     return [

@@ -12,6 +12,8 @@ interface QueryScreenProps<Data> {
   query: Pick<UseQueryResult<Data>, 'data' | 'error'> & { refetch: () => unknown };
   title?: string;
   skeleton?: ReactElement;
+  /** Shown in the header when the resource is unavailable. */
+  unavailableAction?: ReactElement;
   /** Renders the whole screen, header included. */
   children: (data: Data) => ReactElement;
 }
@@ -21,13 +23,15 @@ export function QueryScreen<Data>({
   query,
   title,
   skeleton,
+  unavailableAction,
   children,
 }: QueryScreenProps<Data>): ReactElement {
+  const isUnavailable = isUnavailableError(query.error);
   // Cached data outlives a failed refresh, unless the server says that it is no longer visible.
-  if (query.data !== undefined && !isUnavailableError(query.error)) return children(query.data);
+  if (query.data !== undefined && !isUnavailable) return children(query.data);
   return (
     <Screen>
-      <Header title={title} />
+      <Header title={title}>{isUnavailable && unavailableAction}</Header>
       {query.error ? (
         <ErrorState error={query.error} onRetry={query.refetch} />
       ) : (

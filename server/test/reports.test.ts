@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createPost } from './support/factories/posts.js';
 import { createSnap, createStory } from './support/factories/publications.js';
 import { createRoute, createStopPosts } from './support/factories/routes.js';
-import { createMember } from './support/factories/users.js';
+import { createBlock, createMember } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
@@ -79,6 +79,13 @@ it('never hides an account', async () => {
   const reporter = await reportConcurrently(3, 'user', user.id);
 
   await reporter.client.get(`/users/${user.id}`).expect(200);
+});
+
+it('accepts a report of a member who has blocked the reporter', async () => {
+  const [user, reporter] = await Promise.all([createMember(server), createMember(server)]);
+  await createBlock(server, user, reporter);
+
+  await sendReport(reporter, 'user', user.id).expect(201);
 });
 
 it('answers 404 for a comment on a post that the reporter may not see', async () => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useBlockedUsers, useSetBlocked } from '@/api/moderation';
+import { ReportUserButton } from '@/components/moderation/ReportUserButton';
 import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -20,6 +21,7 @@ export default function BlockedUsersScreen(): ReactElement {
         getKey={(user) => user.id}
         renderItem={(user) => (
           <PersonRow user={user} onPress={null}>
+            <ReportUserButton userId={user.id} />
             <Button
               size="small"
               variant="secondary"

@@ -13,7 +13,6 @@ import {
   isRouteVisible,
   isSnapVisible,
   isStoryVisible,
-  isUserVisible,
 } from '../visibility/conditions.js';
 
 interface ReportTargetDefinition {
@@ -53,7 +52,8 @@ export const REPORT_TARGETS = {
     isVisible: isChatMessageVisible,
     setHidden: setChatMessageHidden,
   },
-  user: { table: 'users', authorColumn: 'id', isVisible: isUserVisible },
+  // Blocks are ignored here, or a member could evade reports by blocking those whom they harass.
+  user: { table: 'users', authorColumn: 'id', isVisible: () => sql<SqlBool>`users.is_onboarded` },
 } satisfies Record<string, ReportTargetDefinition>;
 
 export type ReportTargetType = keyof typeof REPORT_TARGETS;
