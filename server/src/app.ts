@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
 import type { Dependencies } from './dependencies.js';
@@ -15,6 +16,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(createRequestLogger(dependencies.logger));
   // Requests are authorised by token, never by cookie, so another origin gains nothing by embedding a response.
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(compression());
   app.use(express.json({ limit: '256kb' }));
   app.use(createRouter(routes, dependencies, findViewer));
   app.use((_request, _response, next) => next(createNotFoundProblem('operation')));

@@ -261,3 +261,10 @@ describe('photos by token', () => {
     await server.visitor.get(`/shared/${token}/media/${photo.key}`).expect(404);
   });
 });
+
+it('compresses a shared map, which holds every pin in one response', async () => {
+  const owner = await createMember(server);
+  await createStopPosts(server, owner);
+
+  await getShared(await createShareLink(owner)).expect('Content-Encoding', 'gzip');
+});
