@@ -11,10 +11,12 @@ import type { Schemas } from './types';
 
 type Snap = Schemas['Snap'];
 
-export function useSnap(id: string): UseQueryResult<Snap> {
+/** `listedSnap` is shown until the response arrives. */
+export function useSnap(id: string, listedSnap?: Snap): UseQueryResult<Snap> {
   return useQuery({
     queryKey: ['snaps', 'detail', id],
     queryFn: ({ signal }) => callApi('get', '/snaps/{id}', { path: { id }, signal }),
+    placeholderData: listedSnap,
   });
 }
 

@@ -28,10 +28,15 @@ import { formatTimeAgo } from '@/utils/format';
 import { formatNamePair } from '@/utils/labels';
 import { navigateBack } from '@/utils/navigation';
 
+import { type SnapNavigation, SnapPager } from './SnapPager';
+
 const BACKDROP_BLUR_RADIUS = 40;
 
 /** The whole photo over a blurred copy of itself, with its author above and its caption below. */
-export function SnapViewer({ snap }: { snap: Schemas['Snap'] }): ReactElement {
+export function SnapViewer({
+  snap,
+  ...navigation
+}: SnapNavigation & { snap: Schemas['Snap'] }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const styles = useStyles();
@@ -61,9 +66,11 @@ export function SnapViewer({ snap }: { snap: Schemas['Snap'] }): ReactElement {
           </View>
         </AuthorRow>
       </View>
-      <Touchable aria-label={t('snap.zoom')} onPress={() => openPhoto(0)} style={styles.photo}>
-        <Photo url={snap.photo.url} contentFit="contain" style={styles.photo} />
-      </Touchable>
+      <SnapPager {...navigation}>
+        <Touchable aria-label={t('snap.zoom')} onPress={() => openPhoto(0)} style={styles.photo}>
+          <Photo url={snap.photo.url} contentFit="contain" style={styles.photo} />
+        </Touchable>
+      </SnapPager>
       <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
         {snap.hidden && <ReviewNotice />}
         {snap.caption !== '' && (

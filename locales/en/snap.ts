@@ -13,5 +13,7 @@ export const snap = {
   saved: 'Snap updated',
   label: 'Snap by {{name}}',
   zoom: 'Zoom in on the photo',
+  previous: 'Previous snap',
+  next: 'Next snap',
   kind: 'Snap',
 };

@@ -13,5 +13,7 @@ export const snap = {
   saved: 'スナップを更新しました',
   label: '{{name}}さんのスナップ',
   zoom: '写真を拡大',
+  previous: '前のスナップ',
+  next: '次のスナップ',
   kind: 'スナップ',
 };

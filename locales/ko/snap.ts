@@ -13,5 +13,7 @@ export const snap = {
   saved: '스냅을 수정했어요',
   label: '{{name}} 님의 스냅',
   zoom: '사진 크게 보기',
+  previous: '이전 스냅',
+  next: '다음 스냅',
   kind: '스냅',
 };
