@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import { type ContentTarget, useCreateComment } from '@/api/interactions';
 import { limits } from '@/api/limits';
-import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { MessageInput } from '@/components/ui/MessageInput';
+import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { useCommentDraft } from '@/stores/commentDraftStore';
 import { createTextSchema } from '@/utils/validation';
@@ -21,11 +21,10 @@ interface CommentComposerProps {
   children?: ReactNode;
 }
 
-/** Only the button sends: Return adds a line, so confirming an IME conversion never submits. */
 export function CommentComposer({ target, onSent, children }: CommentComposerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { colors } = useTheme();
   const { text, setText, removeSentText } = useCommentDraft(target.targetId);
   const createComment = useCreateComment(target);
   const isEmpty = text.trim() === '';
@@ -62,24 +61,14 @@ export function CommentComposer({ target, onSent, children }: CommentComposerPro
 
   return (
     <View style={styles.composer}>
-      <Field
+      <MessageInput
+        label={t('content.comment.add')}
+        value={text}
+        onChange={setText}
         error={validationMessage ?? (createComment.error ? getErrorMessage(createComment.error) : undefined)}
       >
-        <View style={styles.row}>
-          <TextInput
-            multiline
-            aria-label={t('content.comment.add')}
-            placeholder={t('content.comment.add')}
-            placeholderTextColor={colors.secondaryText}
-            selectionColor={colors.accent}
-            keyboardAppearance={scheme}
-            value={text}
-            onChangeText={setText}
-            style={[styles.input, text === '' && styles.emptyInput]}
-          />
-          {renderAction()}
-        </View>
-      </Field>
+        {renderAction()}
+      </MessageInput>
     </View>
   );
 }
@@ -92,22 +81,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderColor: colors.border,
   },
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  input: {
-    flex: 1,
-    minWidth: 0,
-    minHeight: sizes.touchTarget,
-    maxHeight: 120,
-    marginRight: spacing.sm,
-    paddingHorizontal: 14,
-    paddingTop: 11,
-    paddingBottom: 11,
-    borderRadius: radii.control,
-    fontSize: 16,
-    color: colors.text,
-    backgroundColor: colors.fill,
-  },
-  emptyInput: { height: sizes.touchTarget },
   sendButton: { marginRight: spacing.xs },
   spinner: { width: sizes.touchTarget + spacing.xs, height: sizes.touchTarget },
 }));

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import type { PagedQuery } from '@/api/paging';
 import { useUserPlaces, useUserPosts } from '@/api/people';
 import { useSnaps } from '@/api/snaps';
 import { useStories } from '@/api/stories';
@@ -25,50 +26,60 @@ export interface MemberTabProps {
   header: ReactElement;
 }
 
-export function MemberPostsTab({ userId, header }: MemberTabProps): ReactElement {
+const emptyArtworks = { posts: 'diary', snaps: 'camera', stories: 'story' } as const;
+
+interface ContentListProps<Item> {
+  kind: keyof typeof emptyArtworks;
+  query: PagedQuery<Item>;
+  header: ReactElement;
+  renderItem: (item: Item) => ReactElement;
+}
+
+function ContentList<Item extends { id: string }>({
+  kind,
+  header,
+  ...listProps
+}: ContentListProps<Item>): ReactElement {
   const { t } = useTranslation();
   return (
     <PagedList
-      query={useUserPosts(userId)}
+      {...listProps}
       ListHeaderComponent={header}
-      getKey={(post) => post.id}
-      renderItem={(post) => <PostCard post={post} />}
+      getKey={(item) => item.id}
       skeleton={<CardsSkeleton height={260} />}
-      emptyState={<EmptyState isCompact artwork="diary" title={t('people.empty.posts')} />}
+      emptyState={<EmptyState isCompact artwork={emptyArtworks[kind]} title={t(`people.empty.${kind}`)} />}
+    />
+  );
+}
+
+export function MemberPostsTab({ userId, header }: MemberTabProps): ReactElement {
+  const query = useUserPosts(userId);
+  return (
+    <ContentList kind="posts" query={query} header={header} renderItem={(post) => <PostCard post={post} />} />
+  );
+}
+
+export function MemberSnapsTab({ userId, header }: MemberTabProps): ReactElement {
+  const query = useSnaps(userId);
+  return (
+    <ContentList kind="snaps" query={query} header={header} renderItem={(snap) => <SnapCard snap={snap} />} />
+  );
+}
+
+export function MemberStoriesTab({ userId, header }: MemberTabProps): ReactElement {
+  const query = useStories(userId);
+  return (
+    <ContentList
+      kind="stories"
+      query={query}
+      header={header}
+      renderItem={(story) => <StoryCard story={story} />}
     />
   );
 }
 
 export function MemberRoutesTab({ userId, header }: MemberTabProps): ReactElement {
   return <RouteList ownerId={userId} header={header} />;
-}
-
-export function MemberSnapsTab({ userId, header }: MemberTabProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <PagedList
-      query={useSnaps(userId)}
-      ListHeaderComponent={header}
-      getKey={(snap) => snap.id}
-      renderItem={(snap) => <SnapCard snap={snap} />}
-      skeleton={<CardsSkeleton height={260} />}
-      emptyState={<EmptyState isCompact artwork="camera" title={t('people.empty.snaps')} />}
-    />
-  );
-}
-
-export function MemberStoriesTab({ userId, header }: MemberTabProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <PagedList
-      query={useStories(userId)}
-      ListHeaderComponent={header}
-      getKey={(story) => story.id}
-      renderItem={(story) => <StoryCard story={story} />}
-      skeleton={<CardsSkeleton height={260} />}
-      emptyState={<EmptyState isCompact artwork="story" title={t('people.empty.stories')} />}
-    />
-  );
 }
 
 export function MemberMapTab({ userId, header }: MemberTabProps): ReactElement {
