@@ -1,4 +1,6 @@
 import type { Dependencies } from '../../src/dependencies.js';
+import { followUser } from '../../src/modules/people/follows.js';
+import { updateUser } from '../../src/modules/users/service.js';
 import { DEMO_HANDLES, type DemoHandle, getDemoUserId } from './accounts.js';
 import { rewindClock } from './support.js';
 
@@ -12,6 +14,21 @@ const FOLLOWEES: Record<DemoHandle, DemoHandle[]> = {
   mei: ['alex', 'niran', 'yuki', 'minseo'],
   niran: ['mei', 'alex', 'haruto'],
 };
+
+const FOLLOW_REQUESTS: [follower: DemoHandle, followee: DemoHandle][] = [
+  ['haruto', 'alex'],
+  ['niran', 'minseo'],
+  ['jiho', 'yuki'],
+];
+
+export async function seedDemoFollowRequests(dependencies: Dependencies): Promise<void> {
+  for (const [follower, followee] of FOLLOW_REQUESTS) {
+    const followerId = await getDemoUserId(dependencies, follower);
+    const followeeId = await getDemoUserId(dependencies, followee);
+    await updateUser(dependencies, followeeId, { requiresFollowerApproval: true });
+    await followUser(rewindClock(dependencies, { hours: 2 }), followerId, followeeId);
+  }
+}
 
 export async function seedDemoFollows(dependencies: Dependencies): Promise<void> {
   for (const follower of DEMO_HANDLES) {
