@@ -6,7 +6,7 @@ import { addChatMember, removeChatMember } from '../chat/membership.js';
 import { isCrewMember, isCrewVisible } from '../visibility/conditions.js';
 
 export type CrewRow = Selectable<Crews>;
-export type MemberRow = Selectable<CrewMembers>;
+type MemberRow = Selectable<CrewMembers>;
 
 /** Also a check constraint on `crews.member_count`. */
 export const MAX_MEMBER_COUNT = 200;

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
+
+import { createMember } from '../support/accounts';
+import { addCrewMember, createCrew, createOuting, shareSpot } from '../support/crews';
+import {
+  enterText,
+  pressConfirmationButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+
+function switchAccount(device, { token, user }, path) {
+  device.session = { token, userId: user.id, isOnboarded: true };
+  return restartApp(device, path);
+}
+
+describe('a crew', () => {
+  it('opens with its owner as the only member once it is created', async () => {
+    await renderApp({ account: await createMember(), path: '/crews' });
+    await pressControl('Create');
+    await enterText('Name', 'Dumpling League');
+
+    await pressControl('Create crew');
+
+    expect(await screen.findByRole('heading', { name: 'Dumpling League' })).toBeOnTheScreen();
+    expect(screen.getByText('1 member · Seoul')).toBeOnTheScreen();
+  });
+
+  it('is found by name and shows its sections after joining', async () => {
+    const name = `노포 ${randomUUID().slice(0, 8)}`;
+    await createCrew({ name });
+    await renderApp({ account: await createMember(), path: '/crews' });
+    await enterText('Search crews by name', name);
+    await pressControl(new RegExp(name));
+
+    await pressControl('Join crew');
+
+    expect(await screen.findByRole('tab', { name: 'Outings' })).toBeOnTheScreen();
+  });
+
+  it('lists a requester as a member once the owner approves', async () => {
+    const crew = await createCrew({ joinMode: 'approval' });
+    await addCrewMember(crew);
+    await renderApp({ account: crew.owner, path: crew.path });
+    await pressControl('Review');
+
+    await pressControl('Approve Mate');
+
+    expect(await screen.findByRole('button', { name: 'Options for Mate' })).toBeOnTheScreen();
+  });
+
+  it('closes its content on the open screen of a removed member', async () => {
+    const crew = await createCrew();
+    const member = await addCrewMember(crew);
+    await createOuting(crew);
+    await renderApp({ account: member, path: `${crew.path}?section=outings` });
+    await screen.findByText('Mandu night');
+
+    await crew.owner.http.delete(`/crews/${crew.id}/members/${member.user.id}`);
+
+    expect(await screen.findByText('Members only')).toBeOnTheScreen();
+    expect(screen.queryByText('Mandu night')).toBeNull();
+  });
+});
+
+describe('an outing', () => {
+  it('shows its creator and the member who replies yes a count of 1', async () => {
+    const crew = await createCrew();
+    const [creator, guest] = [await addCrewMember(crew), await addCrewMember(crew)];
+    const path = `${crew.path}?section=outings`;
+    await shareSpot(crew);
+    const device = await renderApp({ account: creator, path });
+    await pressControl('Plan an outing');
+    await enterText('Title', 'Friday noodles');
+    await pressControl(new RegExp(crew.place.nameOriginal));
+    await pressControl('Create outing');
+    await screen.findByRole('heading', { name: 'Friday noodles' });
+    await switchAccount(device, guest, path);
+
+    await pressControl('Going', 'radio');
+
+    expect(await screen.findByText('1 going')).toBeOnTheScreen();
+    await switchAccount(device, creator, path);
+    expect(await screen.findByText('1 going')).toBeOnTheScreen();
+  });
+
+  it('takes no replies once it is cancelled', async () => {
+    const crew = await createCrew();
+    await renderApp({ account: crew.owner, path: `/outing/${(await createOuting(crew)).id}` });
+    await pressControl('More options');
+    await pressControl('Cancel outing');
+
+    await pressConfirmationButton('Cancel outing');
+
+    expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
+    expect(screen.queryByRole('radio', { name: 'Going' })).toBeNull();
+  });
+});
+
+describe('a spot', () => {
+  it('is shared with a note from Place Detail', async () => {
+    const crew = await createCrew();
+    const device = await renderApp({ account: crew.owner, path: `/place/${crew.place.id}` });
+    await pressControl('Share to crew');
+    await pressControl(/Test crew/);
+    await enterText('Note (optional)', 'Ask for extra kimchi');
+
+    await pressControl('Share');
+
+    await screen.findByText('Shared with your crew');
+    await restartApp(device, `${crew.path}?section=spots`);
+    expect(await screen.findByText('Ask for extra kimchi')).toBeOnTheScreen();
+  });
+
+  it('is offered for the next outing once it leads the vote', async () => {
+    const crew = await createCrew();
+    await shareSpot(crew);
+    await renderApp({ account: crew.owner, path: `${crew.path}/vote` });
+    await pressControl(new RegExp(crew.place.nameOriginal), 'radio');
+
+    await pressControl('Plan an outing at the top spot');
+
+    expect(await screen.findByRole('button', { name: 'Change' })).toBeOnTheScreen();
+  });
+
+  it('is listed in the crew layer of the Home Map', async () => {
+    const crew = await createCrew();
+    await shareSpot(crew);
+    await renderApp({ account: crew.owner });
+
+    await pressControl('Crew spots', 'checkbox');
+
+    expect(await screen.findByText('1 spot')).toBeOnTheScreen();
+    expect(screen.getByText('Test crew')).toBeOnTheScreen();
+  });
+});
