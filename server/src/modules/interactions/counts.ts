@@ -1,23 +1,27 @@
 import { type RawBuilder, sql } from 'kysely';
-import { selectExcludedUserIds } from '../visibility/conditions.js';
+import { isInteractionBlocked, isUnsuspended } from '../visibility/conditions.js';
 import { TARGET_TYPES, type TargetType } from './targets.js';
 
-/** The stored counter, minus the likes of the few users whom `selectExcludedUserIds` returns. */
+/** The stored counter, minus the likes that a block removes for the viewer. */
 export function selectLikeCount(viewerId: string | null, type: TargetType): RawBuilder<number> {
   const table = sql.table(TARGET_TYPES[type].table);
   return sql`${table}.like_count - (
     SELECT count(*) FROM likes
     WHERE target_id = ${table}.id AND target_type = ${type}
-      AND user_id IN (${selectExcludedUserIds(viewerId, sql`${table}.author_id`)})
+      AND ${isInteractionBlocked(viewerId, sql`${table}.author_id`, 'likes.userId')}
   )`;
 }
 
+/** The stored counter, which excludes hidden comments, minus those of blocked and suspended users. */
 function selectCommentCount(viewerId: string | null, type: TargetType): RawBuilder<number> {
   const table = sql.table(TARGET_TYPES[type].table);
   return sql`${table}.comment_count - (
     SELECT count(*) FROM comments
     WHERE target_id = ${table}.id AND target_type = ${type} AND NOT comments.hidden
-      AND comments.author_id IN (${selectExcludedUserIds(viewerId, sql`${table}.author_id`)})
+      AND (
+        ${isInteractionBlocked(viewerId, sql`${table}.author_id`, 'comments.authorId')}
+        OR NOT ${isUnsuspended('comments.authorId')}
+      )
   )`;
 }
 

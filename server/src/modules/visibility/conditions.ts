@@ -2,7 +2,7 @@
  * Who may see what, as SQL conditions for `.where()`. Every read path uses these and no rule of its own.
  * `viewerId` is null for a visitor. A row that fails its condition is answered like a missing one.
  */
-import { type Expression, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 
 type Condition = Expression<SqlBool>;
 
@@ -31,14 +31,15 @@ export function isUserAvailable(viewerId: ViewerId, userColumn: string): Conditi
 }
 
 /**
- * The users whose likes and comments on the content of `authorId` do not exist for the viewer. A block with the
- * author removes them for every viewer, because the author could no longer see or delete such a comment.
+ * Whether a block removes the likes and comments of the user in `userColumn` from the content of `authorId`.
+ * A block with the author does so for every viewer, because the author could no longer delete such a comment.
+ * The array makes the query start from the few blocks, not from the content's many likes.
  */
-export function selectExcludedUserIds(viewerId: ViewerId, authorId: ViewerId): RawBuilder<string> {
-  return sql`
+export function isInteractionBlocked(viewerId: ViewerId, authorId: ViewerId, userColumn: string): Condition {
+  return sql`(${sql.ref(userColumn)} = ANY(ARRAY(
     SELECT blocked_id FROM blocks WHERE blocker_id IN (${viewerId}, ${authorId})
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id IN (${viewerId}, ${authorId})
-    UNION ALL SELECT suspended.id FROM users AS suspended WHERE suspended.suspended_at IS NOT NULL`;
+  )))`;
 }
 
 /** Whether the viewer is an accepted follower of the user in `userColumn`. */
