@@ -12,7 +12,12 @@ pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
-  const pool = new pg.Pool({ connectionString: databaseUrl, connectionTimeoutMillis: 10_000 });
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: 10_000,
+    // The visibility conditions inflate cost estimates, and compiling a plan takes longer than running it.
+    options: '-c jit=off',
+  });
   // Without these listeners, a connection that the server closes would terminate the process.
   const logError = (err: Error) => logger.warn({ err }, 'Database connection lost');
   pool.on('error', logError);
