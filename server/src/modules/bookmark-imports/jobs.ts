@@ -5,9 +5,9 @@ import type { Database } from '../../database/connection.js';
 import { Problem } from '../../http/problem.js';
 import { defineJob, defineScheduledJob, enqueueJob, type Job } from '../../jobs/job.js';
 import { insertBookmarks, lockBookmarks } from '../bookmarks/service.js';
-import { createRowMatcher, type ImportRow, type RowMatch } from './matching.js';
+import { type ImportRow, matchRows, type RowMatch } from './matching.js';
 
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 const RETENTION_MS = 30 * DAY_MS;
 
 /** Bookmarks the matched rows, and records each row's outcome. */
@@ -60,9 +60,9 @@ export const importBookmarksJob: Job<{ importId: string; userId: string }> = def
           .execute();
         if (rows.length === 0) return setStatus(transaction, importId, 'completed');
 
-        const matchRow = await createRowMatcher(transaction, userId, rows, clock.now());
-        const matches = [];
-        for (const row of rows) matches.push({ row, match: await matchRow(row) });
+        // A statement has one subquery a row. Their summed cost can trigger JIT compilation, which is slower.
+        await sql`SET LOCAL jit = off`.execute(transaction);
+        const matches = await matchRows(transaction, userId, rows, clock.now());
         await saveMatches(transaction, userId, matches, clock.now());
         await enqueueJob(transaction, importBookmarksJob, { importId, userId });
       });

@@ -49,12 +49,15 @@ function selectWithinBox({ centre, latSpan, lngSpan }: BoundingBox, criteria: Ne
 }
 
 /** Discoverable places within `radiusM` of `centre`, by popularity if asked, then by distance. */
-export async function findNearbyRows(database: Database, criteria: NearbyCriteria): Promise<NearbyRow[]> {
+export function selectNearbyRows(criteria: NearbyCriteria): RawBuilder<NearbyRow> {
   const selections = getBoundingBoxes(criteria.centre, criteria.radiusM).map((box) =>
     selectWithinBox(box, criteria),
   );
-  const { rows } = await sql<NearbyRow>`
+  return sql`
     SELECT * FROM (${sql.join(selections, sql` UNION `)}) AS nearby
-    ORDER BY popularity DESC, distance_m, id LIMIT ${criteria.limit}`.execute(database);
-  return rows;
+    ORDER BY popularity DESC, distance_m, id LIMIT ${criteria.limit}`;
+}
+
+export async function findNearbyRows(database: Database, criteria: NearbyCriteria): Promise<NearbyRow[]> {
+  return (await selectNearbyRows(criteria).execute(database)).rows;
 }

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { type RawBuilder, sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -7,8 +8,8 @@ import { createNotFoundProblem } from '../../http/problem.js';
 import { locateRegion } from '../regions/locator.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import type { Position } from './geometry.js';
-import { findNearbyRows } from './nearby.js';
-import { findPlaceRows, loadPlaceList } from './repository.js';
+import { findNearbyRows, selectNearbyRows } from './nearby.js';
+import { loadPlaceList } from './repository.js';
 import type { NearbyQuery, Place } from './schemas.js';
 
 export const NEW_PERIOD_MS = 30 * DAY_MS;
@@ -54,22 +55,29 @@ export async function listNearbyPlaces(
   return { ...page, items: await loadPlaceList(database, ids, centre) };
 }
 
-/** The region at `position`, and the district of the nearest indexed place in that region. */
-export async function reverseGeocode(database: Database, position: Position) {
-  const region = locateRegion(position.lat, position.lng);
-  const nearbyRows = await findNearbyRows(database, {
-    centre: position,
+/** The district of the nearest indexed place in the same region. */
+function selectDistrict(centre: Position, regionId: string): RawBuilder<Place['district']> {
+  const nearbyRows = selectNearbyRows({
+    centre,
     radiusM: DISTRICT_LOOKUP_RADIUS_M,
     limit: DISTRICT_LOOKUP_PLACE_COUNT,
   });
-  const ids = nearbyRows.map(({ id }) => id);
-  const neighbour = (await findPlaceRows(database, ids))
-    .filter((row) => row.district && row.regionId === region.id && row.source !== 'user')
-    .sort((first, second) => ids.indexOf(first.id) - ids.indexOf(second.id))[0];
-  return { region, district: neighbour?.district ?? null };
+  return sql`(
+    SELECT district FROM (${nearbyRows}) AS neighbours JOIN places USING (id)
+    WHERE district IS NOT NULL AND region_id = ${regionId} AND source <> 'user'
+    ORDER BY distance_m, id LIMIT 1
+  )`;
 }
 
-interface TappedPlace extends Position {
+export async function reverseGeocode(database: Database, position: Position) {
+  const region = locateRegion(position.lat, position.lng);
+  const { district } = await database
+    .selectNoFrom(selectDistrict(position, region.id).as('district'))
+    .executeTakeFirstOrThrow();
+  return { region, district };
+}
+
+export interface TappedPlace extends Position {
   name: string;
   address?: string;
   isApproximate?: boolean;
@@ -77,29 +85,35 @@ interface TappedPlace extends Position {
   now: Date;
 }
 
-/** Returns the id of a new place, which search and nearby list only while a public post uses it. */
-export async function createTappedPlace(
+/** Inserts places, keyed by id, which search and nearby list only while a public post uses them. */
+export async function insertTappedPlaces(
   database: Database,
-  { name, lat, lng, address, isApproximate, createdBy, now }: TappedPlace,
-): Promise<string> {
-  const id = randomUUID();
-  const { region, district } = await reverseGeocode(database, { lat, lng });
-  await database
-    .insertInto('places')
-    .values({
+  places: Map<string, TappedPlace>,
+): Promise<void> {
+  if (places.size === 0) return;
+  const values = [...places].map(([id, { name, lat, lng, address, isApproximate, createdBy, now }]) => {
+    const regionId = locateRegion(lat, lng).id;
+    return {
       id,
       providerId: `user/${id}`,
-      source: 'user',
+      source: 'user' as const,
       createdBy,
       nameOriginal: name,
       lat,
       lng,
       address,
       isApproximate,
-      regionId: region.id,
-      district,
+      regionId,
+      district: selectDistrict({ lat, lng }, regionId),
       firstSeenAt: now,
-    })
-    .execute();
+    };
+  });
+  await database.insertInto('places').values(values).execute();
+}
+
+/** Returns the id of the new place. */
+export async function createTappedPlace(database: Database, place: TappedPlace): Promise<string> {
+  const id = randomUUID();
+  await insertTappedPlaces(database, new Map([[id, place]]));
   return id;
 }

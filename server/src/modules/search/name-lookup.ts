@@ -20,30 +20,43 @@ interface NameLookup {
   minQuality: number;
 }
 
-/** The indexed places near `centre` that have one of `names`: best match first, then nearest. */
-export async function findPlacesByName(
-  database: Database,
-  { names, centre, radiusM, minQuality }: NameLookup,
-): Promise<NameMatch[]> {
-  const matchers = names.map(createNameMatcher);
+interface Candidate {
+  lookupIndex: number;
+  placeId: string;
+  names: string;
+  phoneticKeys: string;
+  distanceM: number;
+}
+
+type NameMatcher = ReturnType<typeof createNameMatcher>;
+
+function selectCandidates({ centre, radiusM }: NameLookup, matchers: NameMatcher[], lookupIndex: number) {
   const tsquery = requireAll([
     requireAny(matchers.flatMap(({ exactTsquery, literalTsquery }) => [exactTsquery, literalTsquery])),
     requireAny(listScopeTokens(centre, FIRST_SCOPE_LEVEL).map(quoteToken)),
   ]);
-  const distanceM = selectDistanceM(centre, 'placeSearchDocuments');
-  const candidates = await database
-    .selectFrom('placeSearchDocuments')
-    .select(['placeId', 'names', 'phoneticKeys', distanceM.as('distanceM')])
-    .where(sql<boolean>`tokens @@ ${tsquery}::tsquery`)
-    .where(distanceM, '<=', radiusM)
-    .orderBy(distanceM)
-    .execute();
-  return candidates
-    .map((candidate) => ({
-      id: candidate.placeId,
-      distanceM: candidate.distanceM,
-      quality: Math.max(...matchers.map(({ getQuality }) => getQuality(candidate))),
-    }))
-    .filter(({ quality }) => quality >= minQuality)
-    .sort((first, second) => second.quality - first.quality);
+  const distanceM = selectDistanceM(centre, 'documents');
+  return sql`
+    SELECT ${sql.lit(lookupIndex)} AS lookup_index, place_id, names, phonetic_keys, ${distanceM} AS distance_m
+    FROM place_search_documents AS documents
+    WHERE tokens @@ ${tsquery}::tsquery AND ${distanceM} <= ${radiusM}`;
+}
+
+/** For each lookup, the indexed places near `centre` that have one of `names`: best match first, then nearest. */
+export async function findPlacesByName(database: Database, lookups: NameLookup[]): Promise<NameMatch[][]> {
+  if (lookups.length === 0) return [];
+  const queries = lookups.map((lookup) => ({ lookup, matchers: lookup.names.map(createNameMatcher) }));
+  const selections = queries.map(({ lookup, matchers }, index) => selectCandidates(lookup, matchers, index));
+  const { rows } = await sql<Candidate>`${sql.join(selections, sql` UNION ALL `)}`.execute(database);
+  return queries.map(({ lookup, matchers }, index) =>
+    rows
+      .filter(({ lookupIndex }) => lookupIndex === index)
+      .map((candidate) => ({
+        id: candidate.placeId,
+        distanceM: candidate.distanceM,
+        quality: Math.max(...matchers.map(({ getQuality }) => getQuality(candidate))),
+      }))
+      .filter(({ quality }) => quality >= lookup.minQuality)
+      .sort((first, second) => second.quality - first.quality || first.distanceM - second.distanceM),
+  );
 }

@@ -13,12 +13,14 @@ export async function findSameShops(database: Database, placeId: string): Promis
     .select(['names', 'places.lat', 'places.lng', 'categoryIds'])
     .where('placeId', '=', placeId)
     .executeTakeFirstOrThrow();
-  const matches = await findPlacesByName(database, {
-    names: place.names.split('\n'),
-    centre: place,
-    radiusM: MAX_DISTANCE_M,
-    // A market's name is part of the names of its stalls.
-    minQuality: place.categoryIds[0] === 'market' ? QUALITY.exact : QUALITY.sameSound,
-  });
+  const [matches = []] = await findPlacesByName(database, [
+    {
+      names: place.names.split('\n'),
+      centre: place,
+      radiusM: MAX_DISTANCE_M,
+      // A market's name is part of the names of its stalls.
+      minQuality: place.categoryIds[0] === 'market' ? QUALITY.exact : QUALITY.sameSound,
+    },
+  ]);
   return matches.map(({ id }) => id).filter((id) => id !== placeId);
 }
