@@ -115,3 +115,30 @@ describe('a tapped place', () => {
     expect(await isListedNearby(post.placeIds[0], 'new')).toBe(true);
   });
 });
+
+describe('a place with more than 200 posts', () => {
+  async function createPopularPlace() {
+    const post = await createPost(server, author);
+    const [placeId] = post.placeIds;
+    await server.database.updateTable('places').set({ postCount: 201 }).where('id', '=', placeId).execute();
+    return { placeId, post };
+  }
+
+  it('counts a new post in a job', async () => {
+    const { placeId } = await createPopularPlace();
+    await createPost(server, author, { places: [{ placeId }] });
+    expect(await getPlace(placeId)).toMatchObject({ postCount: 201 });
+
+    await server.runJobs();
+
+    expect(await getPlace(placeId)).toMatchObject({ postCount: 2 });
+  });
+
+  it('drops a post that is made private at once', async () => {
+    const { placeId, post } = await createPopularPlace();
+
+    await editPost(post.id, { visibility: 'private' });
+
+    expect(await getPlace(placeId)).toMatchObject(NO_POSTS);
+  });
+});

@@ -7,6 +7,8 @@ export interface Job<Payload = unknown> {
   name: string;
   /** A cron expression in UTC, for a job that runs on a schedule. */
   schedule?: string;
+  /** Jobs of one queue run one at a time, so those that wait for another service hold only one worker slot. */
+  queueName?: string;
   payload: z.ZodType<Payload>;
   /** Must be idempotent: a job that throws is retried with exponential backoff. */
   run(payload: Payload, dependencies: Dependencies): Promise<void>;
@@ -20,8 +22,15 @@ export function defineScheduledJob(
   name: string,
   schedule: string,
   run: (dependencies: Dependencies) => Promise<void>,
+  { queueName }: Pick<Job, 'queueName'> = {},
 ): Job {
-  return { name, schedule, payload: z.unknown(), run: (_payload, dependencies) => run(dependencies) };
+  return {
+    name,
+    schedule,
+    queueName,
+    payload: z.unknown(),
+    run: (_payload, dependencies) => run(dependencies),
+  };
 }
 
 /**
@@ -36,7 +45,8 @@ export async function enqueueJob<Payload>(
 ): Promise<void> {
   await sql`
     SELECT graphile_worker.add_job(
-      ${job.name}, ${JSON.stringify(payload)}::json, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
+      ${job.name}, ${JSON.stringify(payload)}::json,
+      queue_name => ${job.queueName ?? null}, run_at => ${runAt ?? null}, job_key => ${jobKey ?? null}
     )`.execute(database);
 }
 
@@ -47,6 +57,6 @@ export async function enqueueJobs<Payload>(
   payloads: Payload[],
 ): Promise<void> {
   await sql`
-    SELECT graphile_worker.add_job(${job.name}, payload)
+    SELECT graphile_worker.add_job(${job.name}, payload, queue_name => ${job.queueName ?? null})
     FROM json_array_elements(${JSON.stringify(payloads)}::json) AS payload`.execute(database);
 }

@@ -9,7 +9,7 @@ import {
 } from '../modules/notifications/jobs.js';
 import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { deleteUnusedPlacesJob } from '../modules/places/unused.js';
-import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
+import { decaySaveCountsJob, refreshPlaceStatisticsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import type { Job } from './job.js';
 import { releaseAbandonedJobsJob } from './recovery.js';
@@ -25,6 +25,7 @@ export const jobs: Job[] = [
   pushNotificationsJob,
   emailNotificationJob,
   decaySaveCountsJob,
+  refreshPlaceStatisticsJob,
   sendPostPromptsJob,
   translatePlaceNamesJob,
   deleteUnusedPlacesJob,

@@ -12,6 +12,8 @@ import type { Dependencies } from '../dependencies.js';
 import { jobs } from './registry.js';
 
 const RESTART_DELAY_MS = 1000;
+/** More than there are named queues, so that a slow mail server or model delays no push. */
+export const WORKER_CONCURRENCY = 4;
 
 export function createWorkerOptions(pgPool: pg.Pool, dependencies: Dependencies): RunnerOptions {
   const { logger } = dependencies;
@@ -30,11 +32,13 @@ export function createWorkerOptions(pgPool: pg.Pool, dependencies: Dependencies)
 function startRunner(pgPool: pg.Pool, dependencies: Dependencies): Promise<Runner> {
   return run({
     ...createWorkerOptions(pgPool, dependencies),
-    concurrency: 2,
+    concurrency: WORKER_CONCURRENCY,
     // With batching, a failure to store a job's outcome stops the runner. Without, it is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
-      jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
+      jobs.flatMap(({ name, schedule, queueName }) =>
+        schedule ? [{ task: name, match: schedule, options: { queueName } }] : [],
+      ),
     ),
   });
 }

@@ -30,6 +30,7 @@ async function loadDeliveries(database: Database, ids: string[]) {
 /** One job per email, so that a retry repeats neither a push nor another recipient's email. */
 export const emailNotificationJob = defineJob({
   name: 'email_notification',
+  queueName: 'mail',
   payload: z.object({ id: z.uuid() }),
   async run({ id }, { database, mailer }) {
     for (const { recipient, title, body } of await loadDeliveries(database, [id])) {

@@ -128,4 +128,5 @@ export const translatePlaceNamesJob = defineScheduledJob(
       if (!results.includes(true)) return;
     }
   },
+  { queueName: 'model' },
 );

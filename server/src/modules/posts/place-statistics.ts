@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
+import { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
-import { defineScheduledJob } from '../../jobs/job.js';
+import { defineJob, defineScheduledJob, enqueueJob } from '../../jobs/job.js';
 import { refreshTranslationRequests } from '../places/name-translations.js';
 import { DIET_IDS } from '../places/schemas.js';
 import { indexPlaces } from '../search/indexer.js';
@@ -9,6 +10,8 @@ import { isPostPublic } from '../visibility/conditions.js';
 
 const SAVE_WINDOW_MS = 7 * DAY_MS;
 const MAX_DISHES_PER_PLACE = 30;
+/** Recomputing reads every post at a place, which is too slow for a request above this count. */
+const MAX_IMMEDIATE_POST_COUNT = 200;
 const DECAY_BATCH_SIZE = 200;
 
 const publicPostsAtPlace = sql`
@@ -64,6 +67,40 @@ export async function refreshPlaceStatistics(
     WHERE id = ANY(${placeIds}::uuid[])`.execute(transaction);
   await indexPlaces(transaction, [...new Set(placeIds)]);
   await refreshTranslationRequests(transaction, placeIds);
+}
+
+export const refreshPlaceStatisticsJob = defineJob({
+  name: 'refresh_place_statistics',
+  payload: z.object({ placeId: z.uuid() }),
+  run: ({ placeId }, { database, clock }) =>
+    database
+      .transaction()
+      .execute((transaction) => refreshPlaceStatistics(transaction, [placeId], clock.now())),
+});
+
+/**
+ * As `refreshPlaceStatistics` for the places of a new post, but leaves those with many posts to a job.
+ * A delay is safe only here: after any other change, a place could show what is no longer public.
+ */
+export async function countNewPost(transaction: Database, placeIds: string[], now: Date): Promise<void> {
+  const popularRows = await transaction
+    .selectFrom('places')
+    .select('id')
+    .where('id', 'in', placeIds)
+    .where('postCount', '>', MAX_IMMEDIATE_POST_COUNT)
+    .orderBy('id')
+    .execute();
+  const popularIds = popularRows.map(({ id }) => id);
+  const otherIds = placeIds.filter((id) => !popularIds.includes(id));
+  await refreshPlaceStatistics(transaction, otherIds, now);
+  for (const placeId of popularIds) {
+    await enqueueJob(
+      transaction,
+      refreshPlaceStatisticsJob,
+      { placeId },
+      { jobKey: `statistics:${placeId}` },
+    );
+  }
 }
 
 /** Removes posts from `saveCount7d` as they leave its window. */

@@ -5,7 +5,7 @@ import { createForbiddenProblem, createNotFoundProblem } from '../../http/proble
 import { assertTagsExist } from '../../http/references.js';
 import { deleteInteractions } from '../interactions/targets.js';
 import { deleteAttachments, setAttachments } from '../media/attachments.js';
-import { refreshPlaceStatistics } from './place-statistics.js';
+import { countNewPost, refreshPlaceStatistics } from './place-statistics.js';
 import { type PostIdentity, setPostPlaces } from './post-places.js';
 import { createFutureVisitProblem, createIdConflictProblem, createPostDeletedProblem } from './problems.js';
 import { getPost } from './queries.js';
@@ -32,7 +32,7 @@ async function validateFields(
   if (tagIds) await assertTagsExist(database, tagIds, 'tagIds');
 }
 
-/** Writes the photos and places that `fields` holds, and updates the places that the post affects. */
+/** Writes the photos and places that `fields` holds. */
 async function saveRelations(
   transaction: Database,
   post: PostIdentity,
@@ -46,13 +46,7 @@ async function saveRelations(
       { keys: fields.photoKeys, ownerId: post.authorId, now },
     );
   }
-  const previousPlaceIds = await getPostPlaceIds(transaction, post.id);
   if (fields.places) await setPostPlaces(transaction, post, fields.places, now);
-  await refreshPlaceStatistics(
-    transaction,
-    [...previousPlaceIds, ...(await getPostPlaceIds(transaction, post.id))],
-    now,
-  );
 }
 
 /** Idempotent: when the author has already created `input.id`, returns that post unchanged. */
@@ -87,6 +81,7 @@ export async function createPost(
 
     await validateFields(transaction, input, now);
     await saveRelations(transaction, post, input, now);
+    await countNewPost(transaction, await getPostPlaceIds(transaction, id), now);
   });
   return getPost(database, authorId, id);
 }
@@ -108,7 +103,10 @@ export async function updatePost(
       .set({ dishes, rating, body, tagIds, visitDate, visibility, updatedAt: now })
       .where('id', '=', postId)
       .execute();
+    const previousPlaceIds = await getPostPlaceIds(transaction, postId);
     await saveRelations(transaction, post, update, now);
+    const placeIds = await getPostPlaceIds(transaction, postId);
+    await refreshPlaceStatistics(transaction, [...previousPlaceIds, ...placeIds], now);
   });
   return getPost(database, viewerId, postId);
 }
