@@ -1,21 +1,10 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { deleteUnusedPlaces } from '../places/unused.js';
 import { refreshPlaceStatistics } from '../posts/place-statistics.js';
 import { isPostPublic } from '../visibility/conditions.js';
 
 const REFRESH_BATCH_SIZE = 2000;
-
-/** A row in one of these keeps a tapped place. A notification does so to name a cancelled meetup's place. */
-const PLACE_USAGE_TABLES = [
-  'post_places',
-  'bookmarks',
-  'snaps',
-  'story_places',
-  'meetups',
-  'crew_spots',
-  'outings',
-  'notifications',
-];
 
 interface AffectedPlaces {
   /** Tapped by the user, or tapped by a deleted account and kept for the user. */
@@ -44,13 +33,7 @@ export async function updateAffectedPlaces(
   { tappedIds, countedIds }: AffectedPlaces,
   now: Date,
 ): Promise<void> {
-  const isUnused = PLACE_USAGE_TABLES.map(
-    (table) => sql`NOT EXISTS (SELECT FROM ${sql.table(table)} WHERE place_id = places.id)`,
-  );
-  await sql`
-    DELETE FROM places WHERE id = ANY(${tappedIds}::uuid[]) AND ${sql.join(isUnused, sql` AND `)}`.execute(
-    transaction,
-  );
+  await deleteUnusedPlaces(transaction, tappedIds);
   for (let offset = 0; offset < countedIds.length; offset += REFRESH_BATCH_SIZE) {
     await refreshPlaceStatistics(transaction, countedIds.slice(offset, offset + REFRESH_BATCH_SIZE), now);
   }
