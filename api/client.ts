@@ -84,6 +84,7 @@ export async function uploadFormData<P extends PathWith<'post'>>(
   const startStallTimer = (): ReturnType<typeof setTimeout> =>
     setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
   let stallTimer = startStallTimer();
+  let isSettled = false;
   try {
     return await sendRequest({
       method: 'post',
@@ -94,11 +95,14 @@ export async function uploadFormData<P extends PathWith<'post'>>(
       timeout: 0,
       signal: controller.signal,
       onUploadProgress: () => {
+        // axios throttles these events, so the last one can follow the response.
+        if (isSettled) return;
         clearTimeout(stallTimer);
         stallTimer = startStallTimer();
       },
     });
   } finally {
+    isSettled = true;
     clearTimeout(stallTimer);
   }
 }
