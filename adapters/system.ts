@@ -6,6 +6,8 @@ export interface SystemAdapter {
   playHaptic: (kind: 'light' | 'success') => void;
   /** Calls `listener` with the current state and on each change. Returns the unsubscribe function. */
   subscribeToConnectivity: (listener: (isOnline: boolean) => void) => () => void;
+  /** True on mobile data and on a personal hotspot. */
+  isConnectionMetered: () => Promise<boolean>;
   /** Routes Android's back button to `listener`. Returns the unsubscribe function. */
   interceptBackButton: (listener: () => void) => () => void;
 }

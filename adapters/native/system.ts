@@ -19,6 +19,7 @@ export const deviceSystem: SystemAdapter = {
   },
   subscribeToConnectivity: (listener) =>
     NetInfo.addEventListener((state) => listener(state.isConnected !== false)),
+  isConnectionMetered: async () => (await NetInfo.fetch()).details?.isConnectionExpensive === true,
   interceptBackButton(listener) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       listener();

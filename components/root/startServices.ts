@@ -14,7 +14,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 /** Restores settings, the session and its offline data, and connects the stores to the device. Resolves to the teardown. */
 export async function startServices(adapters: Adapters): Promise<() => void> {
-  const { apiUrl, files, imageCache, sessionStorage, system } = adapters;
+  const { apiUrl, files, sessionStorage, system } = adapters;
   setApiUrl(apiUrl);
   // A keystore entry that cannot be decrypted, as after a device restore, means signed out.
   const [storedSession] = await Promise.all([
@@ -37,7 +37,7 @@ export async function startServices(adapters: Adapters): Promise<() => void> {
     startPersistingQueries(),
     system.subscribeToConnectivity((isOnline) => onlineManager.setOnline(isOnline)),
     startUploadWorker(files),
-    startThumbnailPrefetch(imageCache),
+    startThumbnailPrefetch(adapters),
     useSessionStore.subscribe(({ session }, previous) => {
       void sessionStorage.write(session);
       if (session?.userId === previous.session?.userId) return;

@@ -34,6 +34,7 @@ export const browserSystem: SystemAdapter = {
     listener(navigator.onLine);
     return () => controller.abort();
   },
+  isConnectionMetered: async () => false,
   interceptBackButton(listener) {
     const controller = new AbortController();
     addEventListener('keydown', (event) => event.key === 'Escape' && listener(), controller);

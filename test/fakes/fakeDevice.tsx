@@ -50,6 +50,7 @@ export function createFakeDevice({
     position,
     permission,
     isOnline,
+    isMetered: false,
     fileContents,
     /** What the next photo picker returns. */
     pickedPhotos: [{ uri: 'file:///library/photo.heic', byteCount: 1000 }],
@@ -124,6 +125,7 @@ export function createFakeDevice({
           listener(device.isOnline);
           return () => connectivityListeners.delete(listener);
         },
+        isConnectionMetered: async () => device.isMetered,
         interceptBackButton: () => () => {},
       },
       documents: {
