@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { getLabel } from '@/utils/labels';
 import { ChoiceChip } from './ChoiceChip';
 import type { OwnMapFilter } from './filter';
 import { isWantToGo } from './ownPlaces';
+import { precomputeSearchTexts } from './searchText';
 import { countPlacesByRegion, countPlacesByTag } from './statistics';
 import { useOwnPlaces } from './useOwnPlaces';
 
@@ -45,6 +46,7 @@ export function OwnMapFilterBar({
   const language = useLanguage();
   const { data: tags } = useTags();
   const { data: allEntries } = useOwnPlaces();
+  useEffect(() => precomputeSearchTexts(allEntries ?? []), [allEntries]);
   const entries = (allEntries ?? []).filter((entry) => subject === 'places' || !isWantToGo(entry));
 
   const ratingOptions = MIN_RATINGS.map((rating) => ({

@@ -1,9 +1,10 @@
 import type { Bookmark } from '@/api/bookmarks';
 import type { OwnPost } from '@/api/ownPosts';
 import type { Schemas } from '@/api/types';
-import { buildSearchPatterns, buildSearchText } from '@/utils/textSearch';
+import { buildSearchPatterns } from '@/utils/textSearch';
 
 import { getPlaceTagIds, isWantToGo, type OwnPlace } from './ownPlaces';
+import { getSearchText, type Label } from './searchText';
 
 export interface OwnMapFilter {
   text: string;
@@ -19,36 +20,7 @@ export function isFilterActive({ text, ...choices }: OwnMapFilter): boolean {
   return text.trim() !== '' || Object.values(choices).some(Boolean);
 }
 
-/** A tag or a category. */
-type Label = Pick<Schemas['Tag'], 'id' | 'labels'>;
 type Place = Schemas['Place'];
-type Searchable = Place | OwnPost | Bookmark | Label;
-
-function getSearchFields(item: Searchable): (string | null | undefined)[] {
-  if ('labels' in item) return Object.values(item.labels);
-  if ('note' in item) return [item.note];
-  if ('dishes' in item) return [...item.dishes, item.body];
-  const labelMaps = [
-    item.nameTranslations,
-    item.region.names,
-    item.district,
-    ...item.cuisines.map(({ labels }) => labels),
-  ];
-  return [
-    item.nameOriginal,
-    item.branch,
-    ...labelMaps.flatMap((labels) => Object.values<string>(labels ?? {})),
-  ];
-}
-
-// Cached objects are immutable, so each is normalised once instead of on every keystroke.
-const searchTexts = new WeakMap<Searchable, string>();
-
-function getSearchText(item: Searchable): string {
-  const text = searchTexts.get(item) ?? buildSearchText(getSearchFields(item));
-  searchTexts.set(item, text);
-  return text;
-}
 
 /** Tests a place together with one visit to it, its bookmark, or both. `status` is left to the caller. */
 function createMatcher(

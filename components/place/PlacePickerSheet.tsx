@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { isConnectionError } from '@/api/errors';
 import { useNearbyPlaces, usePlaceSearch } from '@/api/places';
 import type { Schemas } from '@/api/types';
+import { getSearchText } from '@/components/own-map/searchText';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -16,6 +17,7 @@ import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDeviceDistance, useOrigin } from '@/hooks/useOrigin';
 import type { Coordinate } from '@/utils/geo';
+import { buildSearchPatterns } from '@/utils/textSearch';
 
 import { PlaceAttribution } from './PlaceAttribution';
 import { PlaceRow } from './PlaceRow';
@@ -26,20 +28,18 @@ interface PlacePickerSheetProps {
   /** The caller closes the sheet. */
   onPick: (place: Place) => void;
   onClose: () => void;
-  /** Searched by name on the phone when the server is unreachable. */
+  /** Searched on the phone when the server is unreachable. */
   offlinePlaces?: readonly Place[];
   initialText?: string;
   /** Where to search. Defaults to the member's position. */
   center?: Coordinate;
 }
 
-function filterByName(places: readonly Place[], text: string): Place[] {
-  const normalizeName = (name: string): string => name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+function filterPlaces(places: readonly Place[], text: string): Place[] {
+  const patterns = buildSearchPatterns(text);
   const distinctPlaces = new Map(places.map((place) => [place.id, place])).values();
-  return [...distinctPlaces].filter(({ nameOriginal, nameTranslations }) =>
-    [nameOriginal, ...Object.values(nameTranslations)].some((name) =>
-      normalizeName(name).includes(normalizeName(text)),
-    ),
+  return [...distinctPlaces].filter((place) =>
+    patterns.every((pattern) => pattern.test(getSearchText(place))),
   );
 }
 
@@ -63,7 +63,7 @@ export function PlacePickerSheet({
   const query = isSearching ? search.query : nearbyQuery;
   const isOffline = offlinePlaces !== undefined && (!isOnline || isConnectionError(query.error));
   const offlineMatches = isOffline
-    ? filterByName(offlinePlaces, text)
+    ? filterPlaces(offlinePlaces, text)
         .map(addDistance)
         .sort((first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0))
     : [];
