@@ -13,6 +13,7 @@ import { UploadBadge } from '@/components/post/UploadStatus';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDate } from '@/utils/format';
 
@@ -64,6 +65,7 @@ interface DiaryListViewProps {
 export function DiaryListView({ header, onShowCalendar }: DiaryListViewProps): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const isSearching = useIsTyping() || filter.text !== '';
   const posts = useFilteredPosts(filter);
   return (
     <CachedList
@@ -76,8 +78,8 @@ export function DiaryListView({ header, onShowCalendar }: DiaryListViewProps): R
       }
       ListHeaderComponent={
         <>
-          {/* A search hides the header, so that its results show above the keyboard. */}
-          {filter.text === '' && header}
+          {/* A search hides the header, so that the field and its results show above the keyboard. */}
+          {!isSearching && header}
           <OwnMapFilterBar
             subject="posts"
             filter={filter}

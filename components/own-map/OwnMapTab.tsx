@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { useIsTyping } from '@/hooks/useIsTyping';
 
 import { EMPTY_FILTER } from './filter';
 import { NoMatchState } from './NoMatchState';
@@ -35,6 +36,7 @@ function OwnPlacesMap({ entries }: { entries: OwnPlace[] }): ReactElement {
 export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState(EMPTY_FILTER);
+  const isSearching = useIsTyping() || filter.text !== '';
   const query = useOwnPlaces(filter);
   // A new key fits the camera to the matches.
   const mapKey = useDebouncedValue(JSON.stringify(filter), REFIT_DELAY_MS);
@@ -61,8 +63,8 @@ export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
       }
       ListHeaderComponent={
         <>
-          {/* A search hides the header, so that its results show above the keyboard. */}
-          {filter.text === '' && header}
+          {/* A search hides the header, so that the field and its results show above the keyboard. */}
+          {!isSearching && header}
           {hasPlaces && (
             <OwnMapFilterBar filter={filter} onChange={setFilter}>
               <PickForMeChip filter={filter} />

@@ -50,7 +50,8 @@ export function OwnProfileHeader(): ReactElement {
         <Button
           size="small"
           variant="secondary"
-          label={t('people.edit.title')}
+          label={t('profile.edit')}
+          accessibilityLabel={t('people.edit.title')}
           onPress={() => router.push('/settings/profile')}
           style={styles.action}
         />

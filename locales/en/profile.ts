@@ -1,5 +1,6 @@
 export const profile = {
   settings: 'Settings',
+  edit: 'Edit profile',
   tabs: {
     diary: 'Diary',
     map: 'Map',

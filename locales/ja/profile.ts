@@ -1,5 +1,6 @@
 export const profile = {
   settings: '設定',
+  edit: '編集',
   tabs: {
     diary: '日記',
     map: 'マップ',

@@ -1,5 +1,6 @@
 export const profile = {
   settings: '설정',
+  edit: '프로필 수정',
   tabs: {
     diary: '다이어리',
     map: '지도',
