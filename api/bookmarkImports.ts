@@ -17,13 +17,13 @@ export function useBookmarkImports(): PagedQuery<Schemas['BookmarkImportSummary'
   });
 }
 
-/** Polls while the import runs, and refreshes the bookmarks once it has stopped. */
+/** Polls while the import runs, and reports its end only once the phone has the new bookmarks. */
 export function useBookmarkImport(id: string): UseQueryResult<Schemas['BookmarkImport']> {
   return useQuery({
     queryKey: ['bookmarkImport', id],
     async queryFn({ signal }) {
       const bookmarkImport = await callApi('get', '/bookmark-imports/{id}', { path: { id }, signal });
-      if (bookmarkImport.status !== 'running') void invalidateQueries('bookmarks', 'bookmarkImports');
+      if (bookmarkImport.status !== 'running') await invalidateQueries('bookmarks', 'bookmarkImports');
       return bookmarkImport;
     },
     refetchInterval: ({ state }) => state.data?.status === 'running' && PROGRESS_INTERVAL_MS,

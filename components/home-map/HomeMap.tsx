@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
@@ -15,6 +14,7 @@ import { buildPlaceMarker } from '@/components/place/placeMarkers';
 import { Chip } from '@/components/ui/Chip';
 import { spacing } from '@/constants/theme';
 import { useBackHandler } from '@/hooks/useBackHandler';
+import { useIsTyping } from '@/hooks/useIsTyping';
 import { useLanguage } from '@/hooks/useLanguage';
 import { usePosition } from '@/hooks/usePosition';
 
@@ -44,7 +44,7 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
   const restingHeight = useRestingHeight();
   const [placeSheetHeight, setPlaceSheetHeight] = useState(restingHeight);
   // The own-map search field is in the sheet, which must rise above the keyboard.
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible) && isFocused;
+  const isTyping = useIsTyping();
   const resultsHeight = sheetIndex === sheetIndexes.collapsed ? COLLAPSED_HEIGHT : restingHeight;
   const topInset = insets.top + TOP_CONTROLS_HEIGHT;
   const resultsPosition = useSharedValue(0);
@@ -71,6 +71,7 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
         initialCamera={initialCamera}
         markers={entries.map(({ place, kind }) => buildPlaceMarker(place, kind, language))}
         selectedId={selectedPlaces[0]?.id}
+        dropCount={homeMap.focusCount}
         userPosition={position}
         padding={{ top: topInset, bottom: hasSelection ? placeSheetHeight : resultsHeight }}
         onCameraIdle={mapCamera.handleCameraIdle}

@@ -90,6 +90,7 @@ export function useMapCamera(initialCamera: Camera): MapCamera {
     revealPoints(points) {
       const [first] = points;
       if (first && getDistanceM(first, camera.center) > getVisibleArea(camera).radiusM * 0.8) {
+        isAwaitingFix.current = false;
         mapRef.current?.fitCoordinates(points);
       }
     },

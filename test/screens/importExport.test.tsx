@@ -26,7 +26,7 @@ it('resolves a row by search', async () => {
   await importFile(TAKEOUT_LIST);
 
   await pressControl('Find: 명동교자');
-  await pressControl(/^명동교자.*Seoul/);
+  await pressControl(/^명동교자 · Myeongdong Kyoja$/);
 
   expect(await screen.findByText('2 imported, 1 needs a location')).toBeOnTheScreen();
 });
