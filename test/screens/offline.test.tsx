@@ -14,6 +14,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { setTimeZone } from '../support/timeZone';
 
 async function writePostOffline(path = '/post/new') {
   const account = await createMember();
@@ -70,10 +71,14 @@ it('opens signed in on a cold start offline, with the post, its tags, region and
   expect(screen.getByText(/Visited.*Seoul/)).toBeOnTheScreen();
 });
 
-it('keeps the visit date of a pending post through a restart and an edit', async () => {
+it('keeps the visit date of a post that is queued in Tokyo and edited in Los Angeles', async () => {
+  setTimeZone('Asia/Tokyo');
   const { account, device, postId } = await writePostOffline('/post/new?visitDate=2024-03-09');
+  setTimeZone('America/Los_Angeles');
+  expect(new Date('2024-03-09').getDate()).toBe(8);
   await restartApp(device, `/post/${postId}/edit`);
   await enterText('Notes', 'Edited on the plane');
+  expect(screen.getByText(/^(9 Mar|Mar\w* 9)/)).toBeOnTheScreen();
   await pressControl('Save changes');
 
   await device.setOnline(true);
@@ -83,6 +88,36 @@ it('keeps the visit date of a pending post through a restart and an edit', async
       { body: 'Edited on the plane', visitDate: '2024-03-09' },
     ]),
   );
+});
+
+it('offers Retry for a photo that the server refused, and then adds it to the saved post', async () => {
+  const { account, device, postId } = await writePostOffline();
+  const [fileName] = await device.adapters.files.listNames();
+  const uri = device.adapters.files.getUri(fileName);
+  const validBytes = device.fileContents.get(uri);
+  device.fileContents.set(uri, Buffer.from('not an image'));
+  await device.setOnline(true);
+  await openPath(`/post/${postId}`);
+  await screen.findByText('The post is saved, but 1 photo didn’t upload.');
+  device.fileContents.set(uri, validBytes);
+
+  await pressControl('Retry');
+
+  await waitFor(async () => expect(await listServerPosts(account)).toMatchObject([{ photos: [{}] }]));
+});
+
+it('finds a cached place offline by a name typed without accents', async () => {
+  const account = await createMember();
+  await createPost(account, [], { places: [{ name: 'Bún đậu', ...positions.berlin }] });
+  const device = await renderApp({ account, position: positions.berlin });
+  await screen.findByTestId('map-marker-own');
+  await device.setOnline(false);
+  await restartApp(device, '/post/new');
+
+  await pressControl('Add by search');
+  await enterText('Search a dish or a place', 'bun dau');
+
+  expect(await screen.findByText(/^Bún đậu/)).toBeOnTheScreen();
 });
 
 it('uploads a pending post after an expired session, when its author signs in again', async () => {
@@ -116,7 +151,7 @@ it("warns of a pending post on sign-out, then erases the account's data", async 
   device.cachedImagePaths.add('/media/key/thumbnail');
   await openPath('/settings');
 
-  await pressControl(/Sign out/);
+  await pressControl(/^Sign out(?! of)/);
   expect(await screen.findByText(/1 post hasn’t finished uploading/)).toBeOnTheScreen();
   await pressConfirmationButton('Sign out');
 
