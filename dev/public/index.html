@@ -38,6 +38,10 @@
       textarea {
         field-sizing: content;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(+ input[role='switch']) {
+        background-color: #fff !important;
+      }
       * {
         scrollbar-width: none;
       }
