@@ -12,7 +12,7 @@ export const account = {
   data: 'Your data',
   download: {
     label: 'Download my data',
-    description: 'Everything you wrote and your photos, as a ZIP file',
+    description: 'All your writing and photos, as a ZIP file',
     pending: 'Preparing your file. Keep the app open…',
   },
   signOutAll: {

@@ -22,7 +22,7 @@ export const account = {
   },
   deletion: {
     label: 'アカウントを削除',
-    title: 'アカウントを削除しますか？',
+    title: 'アカウントの削除',
     message: '{{email}} のアカウントはすぐに削除され、元に戻せません。',
     content: {
       title: 'マップとコンテンツが削除されます',

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { suspendMember } from './support/factories/curation.js';
 import { createMember } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
 
@@ -21,6 +22,15 @@ describe('the account deletion page', () => {
 
     expect(page.text).toContain('Your account has been deleted');
     await client.get('/me').expect(401);
+  });
+
+  it('deletes a suspended account, which cannot sign in to the app', async () => {
+    const member = await createMember(server);
+    await suspendMember(server, member);
+
+    const page = await submitForm({ email: member.email, code: await receiveCode(member.email) }).expect(200);
+
+    expect(page.text).toContain('Your account has been deleted');
   });
 
   it("keeps the account for another address's code", async () => {

@@ -1,8 +1,9 @@
 import type { Response } from 'express';
+import type { Config } from '../../config.js';
 import type { LabelMap, Language } from '../../language.js';
 import { sendPage } from '../../web/page.js';
-import type { LegalDocument } from './schemas.js';
-import { DOCUMENTS } from './service.js';
+import type { LegalDocumentId } from './schemas.js';
+import { DOCUMENTS, getLegalDocument } from './service.js';
 
 const UPDATED_LABEL: LabelMap = { en: 'Last updated', ko: '최종 수정일', ja: '最終更新日' };
 
@@ -15,13 +16,17 @@ article p { line-height: 24px; }
 .links a { padding: 11px 0; font-weight: 600; }
 `;
 
-export function sendLegalPage(response: Response, document: LegalDocument, language: Language): void {
+export function sendLegalPage(
+  response: Response,
+  config: Config,
+  id: LegalDocumentId,
+  language: Language,
+): void {
+  const document = getLegalDocument(config, id, language);
   const date = new Intl.DateTimeFormat(language, { dateStyle: 'long', timeZone: 'UTC' }).format(
     new Date(document.updatedOn),
   );
-  const otherDocuments = Object.entries(DOCUMENTS).filter(
-    ([, { title }]) => title[language] !== document.title,
-  );
+  const otherDocuments = Object.entries(DOCUMENTS).filter(([otherId]) => otherId !== id);
   const content = (
     <article>
       <header>
@@ -47,8 +52,8 @@ export function sendLegalPage(response: Response, document: LegalDocument, langu
         </section>
       ))}
       <nav className="links">
-        {otherDocuments.map(([id, { title }]) => (
-          <a key={id} href={`/legal/${id}?lang=${language}`}>
+        {otherDocuments.map(([otherId, { title }]) => (
+          <a key={otherId} href={`/legal/${otherId}?lang=${language}`}>
             {title[language]}
           </a>
         ))}

@@ -27,10 +27,8 @@ export const legalRoutes = [
     params: documentParamsSchema,
     query: pageQuerySchema,
     contentType: 'text/html',
-    handler({ params, query, language, response }, { config }) {
-      const pageLanguage = query.lang ?? language;
-      sendLegalPage(response, getLegalDocument(config, params.id, pageLanguage), pageLanguage);
-    },
+    handler: ({ params, query, language, response }, { config }) =>
+      sendLegalPage(response, config, params.id, query.lang ?? language),
   }),
   defineRoute({
     operationId: 'getSupportContact',
