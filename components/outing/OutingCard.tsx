@@ -25,9 +25,12 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
       <Touchable onPress={() => router.push(`/outing/${outing.id}`)} style={styles.row}>
         <DateTile outing={outing} />
         <View style={styles.fill}>
-          <Text variant="section" numberOfLines={2}>
-            {outing.title}
-          </Text>
+          <View style={styles.title}>
+            <Text variant="section" numberOfLines={2} style={styles.titleText}>
+              {outing.title}
+            </Text>
+            <OutingBadge outing={outing} />
+          </View>
           <Text variant="caption" color="secondaryText">
             {formatZonedDateTime(outing.startsAt, outing.timeZone, language)}
           </Text>
@@ -35,12 +38,7 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       </Touchable>
-      <View style={styles.row}>
-        <View style={styles.fill}>
-          <RsvpSummary outing={outing} />
-        </View>
-        <OutingBadge outing={outing} />
-      </View>
+      <RsvpSummary outing={outing} />
       {isOutingOpen(outing) && <RsvpButtons key={outing.id} outing={outing} />}
     </Card>
   );
@@ -49,5 +47,7 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleText: { flexShrink: 1 },
   fill: { flex: 1, gap: 2 },
 });

@@ -79,7 +79,7 @@ export const crew = {
   members: {
     requests: '参加リクエスト',
     review: '確認',
-    requestCount_other: '{{count}}人から参加リクエストがあります',
+    requestCount_other: '参加リクエスト{{count}}件',
     approve: '承認',
     approveName: '{{name}}さんを承認',
     declineName: '{{name}}さんを見送る',
