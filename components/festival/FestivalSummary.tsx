@@ -1,3 +1,4 @@
+import { isSameYear, parseISO } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ import { getCategoryArtwork } from '@/constants/artwork';
 import type { Language } from '@/constants/languages';
 import { radii, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import { formatDay } from '@/utils/format';
+import { formatDate } from '@/utils/format';
 import { getLabel } from '@/utils/labels';
 
 interface FestivalProps {
@@ -20,7 +21,10 @@ interface FestivalProps {
 }
 
 export function formatFestivalDates({ startDate, endDate }: Schemas['Festival'], language: Language): string {
-  return [...new Set([startDate, endDate])].map((date) => formatDay(date, language)).join(' – ');
+  const isThisYear = [startDate, endDate].every((date) => isSameYear(parseISO(date), new Date()));
+  return [...new Set([startDate, endDate])]
+    .map((date) => formatDate(date, isThisYear ? 'day' : 'dayWithYear', language))
+    .join(' – ');
 }
 
 /** Renders nothing for an upcoming festival. */

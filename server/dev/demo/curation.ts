@@ -16,7 +16,7 @@ import { createDemoId, getSeedPlaceId, rewindClock } from './support.js';
 // prettier-ignore
 const SUGGESTIONS: [author: DemoHandle, place: string, input: PlaceSuggestionInput][] = [
   ['alex', 'hadongkwan', { correction: { nameTranslations: { en: 'Hadongkwan Gomtang' } }, note: 'This is how the English menu spells it.' }],
-  ['yuki', 'kayaba-coffee', { correction: { position: { lat: 35.7215, lng: 139.7708 } }, note: '入口は交差点の角です。' }],
+  ['yuki', 'kayaba-coffee', { correction: { position: { lat: 35.7221, lng: 139.7719 } }, note: '入口は交差点の角です。' }],
 ];
 
 async function reportAs(
