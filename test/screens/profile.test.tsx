@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { flushPersistedQueries } from '@/api/persistedQueries';
 
@@ -24,6 +24,12 @@ const findPlaceName = (place) => screen.findByText(place.nameOriginal, { exact: 
 const queryPlaceName = (place) => screen.queryByText(place.nameOriginal, { exact: false });
 const listBookmarks = async () => (await account.http.get('/bookmarks')).data.items;
 const openProfile = () => renderApp({ account, path: '/profile' });
+
+// On Android the tab bar below has a second tab with this name.
+async function openMapTab() {
+  await screen.findByRole('tab', { name: 'Diary' });
+  await act(async () => void fireEvent.press(screen.getAllByRole('tab', { name: 'Map' })[0]));
+}
 
 describe('diary', () => {
   it('reads "No meals logged yet" for a new member', async () => {
@@ -102,7 +108,7 @@ describe('want to go', () => {
   it('asks before removing a bookmark that has a note', async () => {
     await account.http.put(`/bookmarks/${firstPlace.id}`, { note: 'Go early' });
     await openProfile();
-    await pressControl('Map', 'tab');
+    await openMapTab();
 
     await pressControl(`Remove ${firstPlace.nameOriginal} from Want to go`);
     await pressConfirmationButton('Remove');
@@ -115,7 +121,7 @@ describe('want to go', () => {
     await account.http.put(`/bookmarks/${secondPlace.id}`);
     await createPost(account, [firstPlace]);
     await openProfile();
-    await pressControl('Map', 'tab');
+    await openMapTab();
     await screen.findByText('2 places');
     await pressControl('Want to go', 'checkbox');
 
