@@ -87,8 +87,11 @@ describe('an upload', () => {
     expect(await getStatusBeforeBody(await createMember(server), 2 ** 30)).toBe(413);
   });
 
-  it('is refused when it is a progressive image over 16 megapixels', async () => {
-    const content = await createImage(4001, 4000).jpeg({ progressive: true }).toBuffer();
+  it.each([
+    ['jpeg', { progressive: true }],
+    ['webp', { lossless: true, effort: 0 }],
+  ])('is refused over 16 megapixels when it is a %s that cannot be streamed', async (format, options) => {
+    const content = await createImage(4001, 4000).toFormat(format, options).toBuffer();
 
     const { body } = await uploadFile(await createMember(server), content);
 

@@ -78,7 +78,8 @@ export async function withUpload<Result>(
   const file = await receiveFile(request, response, maxBytes);
   try {
     return await handlerQueue.add(async () => {
-      file.buffer = await readFile(file.path);
+      // A copy, because multer keeps `file` for as long as the connection stays open.
+      request.file = { ...file, buffer: await readFile(file.path) };
       return handler();
     });
   } finally {

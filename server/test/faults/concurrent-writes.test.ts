@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
@@ -18,7 +19,7 @@ const WRITES = {
   like: ({ client }, other) => client.put(`/posts/${other.post.id}/like`),
   unlike: ({ client }, other) => client.delete(`/posts/${other.post.id}/like`),
   comment: ({ client }, other) => client.post(`/posts/${other.post.id}/comments`).send({ body: 'Nice' }),
-  create: ({ client, post }) => client.post('/posts').send({ ...post, id: crypto.randomUUID() }),
+  create: ({ client, post }) => client.post('/posts').send({ ...post, id: randomUUID() }),
   resend: ({ client, post }) => client.post('/posts').send(post),
   edit: ({ client, post }, other) =>
     client.patch(`/posts/${post.id}`).send({ places: other.post.places, photoKeys: post.photoKeys }),

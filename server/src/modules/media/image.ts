@@ -3,8 +3,8 @@ import { createPixelLimitProblem, createUnsupportedImageProblem } from './proble
 
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_PIXEL_COUNT = 64_000_000;
-// A progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes a pixel. Others are streamed.
-const MAX_PROGRESSIVE_PIXEL_COUNT = 16_000_000;
+// A WebP, a progressive JPEG or an interlaced PNG is decoded whole, at up to 8 bytes a pixel. Others are streamed.
+const MAX_UNSTREAMED_PIXEL_COUNT = 16_000_000;
 const FULL_EDGE_PX = 2048;
 const THUMBNAIL_EDGE_PX = 720;
 
@@ -30,7 +30,8 @@ export async function processImage(input: Buffer) {
   // Reads only the header, so an oversized image is refused before it is decoded.
   const header = await sharp(input, { limitInputPixels: false }).metadata().catch(throwUnsupportedImage);
   if (!SUPPORTED_FORMATS.includes(header.format)) throwUnsupportedImage();
-  const maxPixelCount = header.isProgressive ? MAX_PROGRESSIVE_PIXEL_COUNT : MAX_PIXEL_COUNT;
+  const isStreamed = header.format !== 'webp' && !header.isProgressive;
+  const maxPixelCount = isStreamed ? MAX_PIXEL_COUNT : MAX_UNSTREAMED_PIXEL_COUNT;
   if (header.width * header.height > maxPixelCount) throw createPixelLimitProblem(maxPixelCount);
 
   const full = await encodeJpeg(input, FULL_EDGE_PX).catch(throwUnsupportedImage);
