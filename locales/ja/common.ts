@@ -16,7 +16,7 @@ export const common = {
   rating: '5つ星のうち{{rating}}',
   tabs: {
     map: 'マップ',
-    profile: 'プロフィール',
+    profile: 'マイページ',
   },
   time: {
     now: 'たった今',
