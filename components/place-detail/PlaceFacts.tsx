@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useAdapters } from '@/adapters';
 import type { Schemas } from '@/api/types';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -11,9 +10,9 @@ import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
 import { useTagLabels } from '@/hooks/useLabels';
 import { useLanguage } from '@/hooks/useLanguage';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { getLabel } from '@/utils/labels';
 import { formatOpeningHours } from '@/utils/openingHours';
-import { showErrorToast } from '@/utils/toast';
 
 function Fact({
   icon,
@@ -48,14 +47,9 @@ function OpeningHours({ value }: { value: string }): ReactElement[] {
 }
 
 function WebsiteLink({ url }: { url: string }): ReactElement {
-  const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openUrl = useOpenUrl();
   return (
-    <Touchable
-      role="link"
-      hitSlop={spacing.md}
-      onPress={() => void system.openUrl(url).catch(() => showErrorToast(t('place.linkFailed')))}
-    >
+    <Touchable role="link" hitSlop={spacing.md} onPress={() => openUrl(url)}>
       <Text color="accent" numberOfLines={1}>
         {url.replace(/^https?:\/\/(www\.)?|\/$/g, '')}
       </Text>

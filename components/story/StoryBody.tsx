@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Text as NativeText, View } from 'react-native';
 import Markdown, { type ASTNode, type RenderFunction, type RenderRules } from 'react-native-markdown-display';
 
-import { useAdapters } from '@/adapters';
 import type { Schemas } from '@/api/types';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing, typography } from '@/constants/theme';
+import { useOpenUrl } from '@/hooks/useOpenUrl';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { showErrorToast } from '@/utils/toast';
 
 import { isOwnPhotoUrl, isWebUrl, isWithinRenderLimits, storyParser } from './storyMarkdown';
 import { StoryPhoto } from './StoryPhoto';
@@ -29,7 +28,7 @@ function getPlainText(node: ASTNode): string {
 
 export function StoryBody({ body, photos = [], onPhotoPress }: StoryBodyProps): ReactElement {
   const { t } = useTranslation();
-  const { system } = useAdapters();
+  const openUrl = useOpenUrl();
   const styles = useStyles();
   if (!isWithinRenderLimits(body)) return <Text style={storyTypography}>{body}</Text>;
 
@@ -55,11 +54,7 @@ export function StoryBody({ body, photos = [], onPhotoPress }: StoryBodyProps): 
       const url = String(node.attributes.href);
       if (!isWebUrl(url)) return <NativeText key={node.key}>{getPlainText(node)}</NativeText>;
       return (
-        <NativeText
-          key={node.key}
-          role="link"
-          onPress={() => system.openUrl(url).catch(() => showErrorToast(t('story.linkFailed')))}
-        >
+        <NativeText key={node.key} role="link" onPress={() => openUrl(url)}>
           {children}
         </NativeText>
       );

@@ -34,5 +34,4 @@ export const story = {
   },
   published: 'Story published',
   saved: 'Story updated',
-  linkFailed: 'That link couldn’t be opened.',
 };

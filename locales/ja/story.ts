@@ -33,5 +33,4 @@ export const story = {
   },
   published: 'ストーリーを公開しました',
   saved: 'ストーリーを更新しました',
-  linkFailed: 'リンクを開けませんでした。',
 };

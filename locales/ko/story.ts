@@ -33,5 +33,4 @@ export const story = {
   },
   published: '스토리를 올렸어요',
   saved: '스토리를 수정했어요',
-  linkFailed: '링크를 열 수 없어요.',
 };
