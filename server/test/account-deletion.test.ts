@@ -3,7 +3,8 @@ import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { deleteAccount } from '../src/modules/account-deletion/service.js';
 import { createSignature } from '../src/signature.js';
-import { createActiveAccount, insertPosts, listUserColumns } from './support/factories/accounts.js';
+import { createActiveAccount, listUserColumns } from './support/factories/accounts.js';
+import { insertPosts } from './support/factories/bulk-posts.js';
 import { fetchMessages, getBodies } from './support/factories/chats.js';
 import { listNotificationKinds } from './support/factories/curation.js';
 import { addAttendee, createMeetup, getMeetup } from './support/factories/meetups.js';
@@ -266,7 +267,7 @@ describe('DELETE /me', () => {
     const queryCounts = [];
     for (const postCount of [2, 200]) {
       const { id } = await createMember(server);
-      await insertPosts(server, id, postCount);
+      await insertPosts(server.database, id, postCount);
       queryCounts.push(
         await countQueries(server, (database) => deleteAccount({ ...server.dependencies, database }, id)),
       );

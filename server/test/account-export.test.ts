@@ -3,7 +3,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { writeArchive } from '../src/modules/account-export/archive.js';
 import { listDatasets, PHOTO_DATASET } from '../src/modules/account-export/datasets.js';
 import { deleteMediaFiles } from '../src/modules/media/storage.js';
-import { createActiveAccount, insertPosts, listUserColumns } from './support/factories/accounts.js';
+import { createActiveAccount, listUserColumns } from './support/factories/accounts.js';
+import { insertPosts } from './support/factories/bulk-posts.js';
 import { createPhoto } from './support/factories/media.js';
 import { MYEONGDONG } from './support/factories/places.js';
 import { createPost } from './support/factories/posts.js';
@@ -105,7 +106,7 @@ describe('the archive of an account with every kind of content', () => {
 describe('GET /me/data.zip', () => {
   it.each([1000, 1001])('holds each of %i posts once', async (postCount) => {
     const member = await createMember(server);
-    await insertPosts(server, member.id, postCount);
+    await insertPosts(server.database, member.id, postCount);
 
     const ids = (await downloadArchive(member)).readJson('posts').map(({ id }) => id);
 
