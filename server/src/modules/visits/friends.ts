@@ -5,7 +5,7 @@ import { getBoundingBoxes, selectDistanceM } from '../places/geometry.js';
 import { loadPlaceList } from '../places/repository.js';
 import type { Place } from '../places/schemas.js';
 import { mapUserSummary } from '../users/mapper.js';
-import { isFollowing, isPostVisible } from '../visibility/conditions.js';
+import { isFollowing } from '../visibility/conditions.js';
 import { selectVisibleVisits } from './member-map.js';
 import type { FriendPlacesQuery, FriendRatings } from './schemas.js';
 
@@ -22,18 +22,17 @@ export async function listFriendPlaces(
       visits.lat BETWEEN ${lat - latSpan} AND ${lat + latSpan} AND visits.lng BETWEEN ${lng - lngSpan} AND ${lng + lngSpan}
     )`,
   );
-  // Sorted first, so that the visibility of posts is checked only until the page is full.
-  const { rows } = await sql<{ placeId: string }>`
-    SELECT place_id FROM (
-      SELECT place_id, ${selectDistanceM(centre, 'visits')} AS distance_m, array_agg(post_id) AS post_ids
-      FROM visits
-      WHERE ${isFollowing(viewerId, 'visits.authorId')} AND (${sql.join(boxConditions, sql` OR `)})
-      GROUP BY place_id, lat, lng
-      ORDER BY distance_m, place_id
-    ) AS nearest,
-    LATERAL (SELECT FROM posts WHERE posts.id = ANY(post_ids) AND ${isPostVisible(viewerId)} LIMIT 1) AS visible
-    WHERE distance_m <= ${radius}
-    ORDER BY distance_m, place_id LIMIT ${limit}`.execute(database);
+  const distanceM = selectDistanceM(centre, 'visits');
+  const rows = await selectVisibleVisits(database, viewerId)
+    .select('placeId')
+    .where(isFollowing(viewerId, 'visits.authorId'))
+    .where(sql<boolean>`(${sql.join(boxConditions, sql` OR `)})`)
+    .where(distanceM, '<=', radius)
+    .groupBy(['placeId', 'lat', 'lng'])
+    .orderBy(distanceM)
+    .orderBy('placeId')
+    .limit(limit)
+    .execute();
   const placeIds = rows.map(({ placeId }) => placeId);
   return { items: await loadPlaceList(database, placeIds, centre), nextCursor: null };
 }
@@ -44,6 +43,7 @@ export async function getFriendRatings(
   placeId: string,
 ): Promise<FriendRatings> {
   const rows = await selectVisibleVisits(database, viewerId)
+    .innerJoin('posts', 'posts.id', 'visits.postId')
     .innerJoin('users', 'users.id', 'visits.authorId')
     .distinctOn('users.id')
     .select([

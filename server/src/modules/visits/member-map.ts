@@ -3,14 +3,13 @@ import { createPage, type Page } from '../../http/pagination.js';
 import { getVisibleUser } from '../people/repository.js';
 import { loadPlaceList } from '../places/repository.js';
 import type { Place } from '../places/schemas.js';
-import { isPostVisible } from '../visibility/conditions.js';
+import { getRegion } from '../regions/catalog.js';
+import { isContentVisible } from '../visibility/conditions.js';
 import type { VisitedPlacesQuery, VisitTotals } from './schemas.js';
 
 export function selectVisibleVisits(database: Database, viewerId: string) {
-  return database
-    .selectFrom('visits')
-    .innerJoin('posts', 'posts.id', 'visits.postId')
-    .where(isPostVisible(viewerId));
+  const columns = { author: 'visits.authorId', hidden: 'visits.hidden', visibility: 'visits.visibility' };
+  return database.selectFrom('visits').where(isContentVisible(viewerId, columns));
 }
 
 /** The places of those of the author's posts that the viewer may see. */
@@ -40,14 +39,14 @@ export async function getVisitTotals(
   authorId: string,
 ): Promise<VisitTotals> {
   await getVisibleUser(database, viewerId, authorId);
-  return selectVisibleVisits(database, viewerId)
-    .innerJoin('places', 'places.id', 'visits.placeId')
-    .innerJoin('regions', 'regions.id', 'places.regionId')
-    .select(({ fn }) => [
-      fn.count<number>('places.id').distinct().as('placeCount'),
-      fn.count<number>('regions.id').distinct().as('regionCount'),
-      fn.count<number>('regions.countryCode').distinct().as('countryCount'),
-    ])
-    .where('visits.authorId', '=', authorId)
-    .executeTakeFirstOrThrow();
+  const regions = await selectVisibleVisits(database, viewerId)
+    .select(({ fn }) => ['regionId', fn.count<number>('placeId').distinct().as('placeCount')])
+    .where('authorId', '=', authorId)
+    .groupBy('regionId')
+    .execute();
+  return {
+    placeCount: regions.reduce((sum, { placeCount }) => sum + placeCount, 0),
+    regionCount: regions.length,
+    countryCount: new Set(regions.map(({ regionId }) => getRegion(regionId).countryCode)).size,
+  };
 }
