@@ -1,11 +1,38 @@
 import type { Selectable } from 'kysely';
 import type { Places } from '../../database/schema.js';
-import type { LabelMap } from '../../language.js';
+import { getRegion } from '../regions/catalog.js';
 import { describeCuisines } from './cuisines.js';
 import { computeDistanceM, type Position } from './geometry.js';
 import { DIET_IDS, type Place } from './schemas.js';
 
-export type PlaceRow = Selectable<Places> & { countryCode: string; regionNames: LabelMap };
+/** What `mapPlace` reads. Parsing rows is a large part of a list's time, so no other column is selected. */
+export const PLACE_COLUMNS = [
+  'id',
+  'providerId',
+  'source',
+  'nameOriginal',
+  'nameTranslations',
+  'branch',
+  'lat',
+  'lng',
+  'isApproximate',
+  'address',
+  'regionId',
+  'district',
+  'categoryIds',
+  'cuisines',
+  'diets',
+  'postDiets',
+  'website',
+  'openingHours',
+  'isClosed',
+  'firstSeenAt',
+  'postCount',
+  'ratingSum',
+  'saveCount7d',
+] as const;
+
+export type PlaceRow = Pick<Selectable<Places>, (typeof PLACE_COLUMNS)[number]>;
 
 function mapDiets({ diets, postDiets }: PlaceRow): Place['diets'] {
   return DIET_IDS.filter((id) => diets.includes(id) || postDiets.includes(id)).map((id) => ({
@@ -15,6 +42,7 @@ function mapDiets({ diets, postDiets }: PlaceRow): Place['diets'] {
 }
 
 export function mapPlace(row: PlaceRow, position?: Position): Place {
+  const { countryCode, names } = getRegion(row.regionId);
   return {
     id: row.id,
     providerId: row.providerId,
@@ -27,7 +55,7 @@ export function mapPlace(row: PlaceRow, position?: Position): Place {
     isApproximate: row.isApproximate,
     address: row.address,
     regionId: row.regionId,
-    region: { id: row.regionId, countryCode: row.countryCode, names: row.regionNames },
+    region: { id: row.regionId, countryCode, names },
     district: row.district,
     categoryIds: row.categoryIds,
     cuisines: describeCuisines(row.cuisines),

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { defineScheduledJob } from '../../jobs/job.js';
 import { type Language, LANGUAGES } from '../../language.js';
+import { getRegion } from '../regions/catalog.js';
 import { isNameInLanguage, translateByRules } from '../translation/index.js';
 import type { PlaceRow } from './mapper.js';
 
@@ -11,7 +12,8 @@ const RETRY_DELAY_MS = HOUR_MS;
 const BATCH_SIZE = 8;
 const MAX_BATCHES_PER_RUN = 25;
 
-function translateMissingNames({ nameOriginal, nameTranslations, countryCode }: PlaceRow) {
+function translateMissingNames({ nameOriginal, nameTranslations, regionId }: PlaceRow) {
+  const { countryCode } = getRegion(regionId);
   return Object.fromEntries(
     LANGUAGES.filter(
       (language) => !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, countryCode),

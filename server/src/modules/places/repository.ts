@@ -1,18 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Position } from './geometry.js';
-import { mapPlace, type PlaceRow } from './mapper.js';
+import { mapPlace, PLACE_COLUMNS } from './mapper.js';
 import { completeTranslations } from './name-translations.js';
 import type { Place } from './schemas.js';
 
-export function findPlaceRows(database: Database, ids: readonly string[]): Promise<PlaceRow[]> {
-  return database
-    .selectFrom('places')
-    .innerJoin('regions', 'regions.id', 'places.regionId')
-    .selectAll('places')
-    .select(['regions.countryCode', 'regions.names as regionNames'])
-    .where('places.id', '=', sql<string>`ANY(${ids}::uuid[])`)
-    .execute();
+export function selectPlaces(database: Database, ids: readonly string[]) {
+  return database.selectFrom('places').where('id', '=', sql<string>`ANY(${ids}::uuid[])`);
 }
 
 /**
@@ -25,7 +19,8 @@ export async function loadPlaces(
   position?: Position,
 ): Promise<Map<string, Place>> {
   if (ids.length === 0) return new Map();
-  const rows = await completeTranslations(database, await findPlaceRows(database, ids));
+  const storedRows = await selectPlaces(database, ids).select(PLACE_COLUMNS).execute();
+  const rows = await completeTranslations(database, storedRows);
   return new Map(rows.map((row) => [row.id, mapPlace(row, position)]));
 }
 

@@ -1,13 +1,13 @@
-import { sql } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import type { Places } from '../../database/schema.js';
 import { selectGeographicOrder } from '../places/geometry.js';
-import { findPlaceRows } from '../places/repository.js';
-import type { PlaceRow } from '../places/mapper.js';
+import { selectPlaces } from '../places/repository.js';
 import { buildSearchDocument } from './document.js';
 
 const REINDEX_BATCH_SIZE = 2000;
 
-function selectGivenTranslations({ nameTranslations, translationOrigins }: PlaceRow) {
+function selectGivenTranslations({ nameTranslations, translationOrigins }: Selectable<Places>) {
   const givenLanguages = Object.entries(translationOrigins ?? {})
     .filter(([, origin]) => origin === 'source' || origin === 'seed' || origin === 'curator')
     .map(([language]) => language);
@@ -19,7 +19,8 @@ function selectGivenTranslations({ nameTranslations, translationOrigins }: Place
 /** Rebuilds the search documents of `placeIds`. Call it after changing `post_dishes` or `post_diets`. */
 export async function indexPlaces(database: Database, placeIds: readonly string[]): Promise<void> {
   if (placeIds.length === 0) return;
-  const documents = (await findPlaceRows(database, placeIds)).map((row) => {
+  const rows = await selectPlaces(database, placeIds).selectAll().execute();
+  const documents = rows.map((row) => {
     const { names, phoneticKeys, tokens } = buildSearchDocument({
       ...row,
       nameTranslations: selectGivenTranslations(row),
