@@ -7,25 +7,32 @@ import { FollowableRow } from '@/components/people/FollowableRow';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
+import { spacing } from '@/constants/theme';
 
 function RequestRow({ person }: { person: Schemas['Person'] }): ReactElement {
   const { t } = useTranslation();
   const setFollower = useSetFollower(person.id);
   return (
     <FollowableRow person={person}>
-      {(['approve', 'decline'] as const).map((decision) => (
-        <Button
-          key={decision}
-          size="small"
-          variant={decision === 'approve' ? 'primary' : 'secondary'}
-          label={t(`people.requests.${decision}`)}
-          accessibilityLabel={`${t(`people.requests.${decision}`)}: ${person.displayName}`}
-          isDisabled={setFollower.isPending}
-          onPress={() => setFollower.mutate(decision === 'approve')}
-        />
-      ))}
+      <Button
+        size="small"
+        label={t('people.requests.approve')}
+        accessibilityLabel={`${t('people.requests.approve')}: ${person.displayName}`}
+        isDisabled={setFollower.isPending}
+        onPress={() => setFollower.mutate(true)}
+      />
+      <IconButton
+        icon="close"
+        size={20}
+        color="secondaryText"
+        accessibilityLabel={`${t('people.requests.decline')}: ${person.displayName}`}
+        isDisabled={setFollower.isPending}
+        onPress={() => setFollower.mutate(false)}
+        style={{ marginRight: -spacing.md }}
+      />
     </FollowableRow>
   );
 }

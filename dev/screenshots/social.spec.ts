@@ -9,6 +9,13 @@ defineScene('feed', { email: 'alex@example.com' }, async ({ page, t, capture }) 
     .first()
     .waitFor();
   await capture('feed-following');
+  await page
+    .getByRole('button', { name: t('snap.label', { name: '' }).trim() })
+    .first()
+    .click();
+  await page.getByRole('button', { name: t('snap.next') }).click();
+  await capture('snap-sequence');
+  await page.getByRole('button', { name: t('common.close') }).click();
   await page.getByRole('tab', { name: t('feed.discover') }).click();
   await capture('feed-discover');
   await page.getByRole('button', { name: t('feed.create.label') }).click();
@@ -31,9 +38,21 @@ defineScene('people', { email: 'alex@example.com' }, async ({ page, t, capture, 
   await page.goto(`/user/${me.id}/follows`);
   await page.getByRole('tablist').waitFor();
   await capture('followers');
+  await page.goto('/follow-requests');
+  await page.getByRole('button', { name: t('people.requests.approve') }).waitFor();
+  await capture('follow-requests');
   await page.goto('/settings/profile');
   await page.getByLabel(t('people.edit.bio')).waitFor();
   await capture('profile-edit');
+});
+
+defineScene('friends', { email: 'alex@example.com' }, async ({ page, t, capture }) => {
+  await page.goto('/?layer=friends');
+  const firstResult = page.getByTestId('map-results').getByRole('button').first();
+  await firstResult.waitFor();
+  await capture('map-friends');
+  await firstResult.click();
+  await capture('map-friends-place');
 });
 
 defineScene(

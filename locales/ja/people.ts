@@ -1,5 +1,5 @@
 export const people = {
-  tasteMatch: '好みの相性{{percent}}%',
+  tasteMatch: '相性{{percent}}%',
   followsYou: 'フォローされています',
   follow: {
     none: 'フォロー',
@@ -78,7 +78,7 @@ export const people = {
   friends: {
     ateHere_other: 'フォロー中の{{count}}人が行きました',
     layer: {
-      title: 'フォロー中の人が行ったお店',
+      title: '友だちのお店',
       subtitle: 'フォロー中の人の投稿から',
       emptyTitle: 'この付近にはまだ投稿がありません',
       emptyMessage: 'マップを動かすか、好みが近い人をフォローしてみましょう。',
