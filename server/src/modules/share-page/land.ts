@@ -7,14 +7,32 @@ import type { Point, Projection, Size } from './projection.js';
 /** A vertex closer than this to the previous one is omitted. */
 const MIN_SEGMENT_PX = 2;
 
-function readCoastlines(): Position[][] {
+interface Coastline {
+  vertices: Position[];
+  northWest: Position;
+  southEast: Position;
+}
+
+function createCoastline(vertices: Position[]): Coastline {
+  const lats = vertices.map(({ lat }) => lat);
+  const lngs = vertices.map(({ lng }) => lng);
+  return {
+    vertices,
+    northWest: { lat: Math.max(...lats), lng: Math.min(...lngs) },
+    southEast: { lat: Math.min(...lats), lng: Math.max(...lngs) },
+  };
+}
+
+function readCoastlines(): Coastline[] {
   const topology = readBoundaryTopology();
   const land = merge(topology, topology.objects.regions.geometries as MultiPolygon[]);
   // Only outer rings: the holes are mostly slivers between regions from different sources.
-  return land.coordinates.map(([ring = []]) => ring.map(([lng = 0, lat = 0]) => ({ lat, lng })));
+  return land.coordinates.map(([ring = []]) =>
+    createCoastline(ring.map(([lng = 0, lat = 0]) => ({ lat, lng }))),
+  );
 }
 
-let coastlines: Position[][] | undefined;
+let coastlines: Coastline[] | undefined;
 
 /** Clamping moves the vertices outside the viewport onto its edge, where most of them coincide. */
 function clipRing(ring: Point[], offsetX: number, { width, height }: Size): Point[] {
@@ -33,8 +51,13 @@ function clipRing(ring: Point[], offsetX: number, { width, height }: Size): Poin
 export function getLandPath({ project, worldWidthPx }: Projection, size: Size): string {
   coastlines ??= readCoastlines();
   return coastlines
-    .map((coastline) => coastline.map(project))
-    .flatMap((ring) => [-worldWidthPx, 0, worldWidthPx].map((offsetX) => clipRing(ring, offsetX, size)))
+    .flatMap(({ vertices, northWest, southEast }) => {
+      const [min, max] = [project(northWest), project(southEast)];
+      if (max.y < 0 || min.y > size.height) return [];
+      return [-worldWidthPx, 0, worldWidthPx]
+        .filter((offsetX) => max.x + offsetX >= 0 && min.x + offsetX <= size.width)
+        .map((offsetX) => clipRing(vertices.map(project), offsetX, size));
+    })
     .filter((points) => points.length > 2)
     .map((points) => `M${points.map(({ x, y }) => `${x} ${y}`).join(' ')}z`)
     .join('');
