@@ -1,7 +1,7 @@
 /**
  * Serves the app's screen tests: the real server and the dev routes, on a temporary database with the seed
  * places and, only with `--demo`, the demo content. Prints one line, {url, databaseUrl}.
- * Cleans up on SIGTERM or when stdin closes.
+ * Post text is translated to "[ko] text". Cleans up on SIGTERM or when stdin closes.
  */
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
@@ -28,7 +28,7 @@ await runCommand(async () => {
       host: '127.0.0.1',
       config,
       logger: createLogger('error', process.stderr),
-      translator: builtInTranslator,
+      translator: { ...builtInTranslator, translateText: async (text, language) => `[${language}] ${text}` },
       mailer: new FakeMailer(),
       async seed(dependencies) {
         await seedDatabase(dependencies.database, dependencies.clock.now());

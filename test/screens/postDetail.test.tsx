@@ -46,6 +46,24 @@ describe('Post Detail', () => {
     await expect(readPost()).rejects.toMatchObject({ status: 404 });
   });
 
+  it("translates another member's text on request", async () => {
+    await openPost();
+
+    await pressControl(/Translate$/);
+
+    expect(await screen.findByText('[en] Rich broth.')).toBeOnTheScreen();
+  });
+
+  it('tells its author that it is under review after three reports', async () => {
+    const { post, device } = await openPost({ isOwn: true });
+    const reporters = await Promise.all([createMember(), createMember(), createMember()]);
+    for (const { http } of reporters) await http.post('/reports', { targetType: 'post', targetId: post.id });
+
+    await restartApp(device, `/post/${post.id}`);
+
+    expect(await screen.findByText(/^Under review/)).toBeOnTheScreen();
+  });
+
   it('stops showing a post that has become private', async () => {
     const { author, post, device } = await openPost();
     await author.http.patch(`/posts/${post.id}`, { visibility: 'private' });

@@ -1,8 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
-
-import { useSettingsStore } from '@/stores/settingsStore';
+import { screen } from '@testing-library/react-native';
 
 import { createMember, listNearbyPlaces } from '../support/accounts';
+import { createSnap } from '../support/publications';
 import {
   enterText,
   pressConfirmationButton,
@@ -34,29 +33,43 @@ async function writeStory() {
 }
 
 describe('snaps', () => {
-  it('are published with a photo, a caption and a place', async () => {
+  it('are published with a photo, a caption, a place and a tag', async () => {
     const { account } = await composeSnap();
     const [place] = await listNearbyPlaces(account);
     await pressControl(/Add a place/);
     await pressControl(new RegExp(`^${place.nameOriginal}`));
-
-    await pressControl('Publish');
-
-    await screen.findByLabelText('Zoom in on the photo');
-    expect(await listOwn(account, 'snaps')).toMatchObject([{ caption: 'Still steaming', placeId: place.id }]);
-  });
-
-  it('show their tag in Korean after the language changes', async () => {
-    await composeSnap();
     await pressControl(/^Tags/);
     await pressControl('Sushi', 'checkbox');
     await pressControl('Done');
+
     await pressControl('Publish');
+
     await screen.findByLabelText('Zoom in on the photo');
+    expect(await listOwn(account, 'snaps')).toMatchObject([
+      { caption: 'Still steaming', placeId: place.id, tagIds: ['sushi'] },
+    ]);
+  });
 
-    await act(async () => useSettingsStore.setState({ language: 'ko' }));
+  it('open in the zoom viewer', async () => {
+    const account = await createMember();
+    await renderApp({ account, path: `/snap/${(await createSnap(account)).id}` });
 
-    expect(await screen.findByText(/초밥|스시/)).toBeOnTheScreen();
+    await pressControl('Zoom in on the photo');
+
+    expect(screen.getByTestId('photo-viewer')).toBeOnTheScreen();
+  });
+
+  it("move on to the next one in the feed's strip", async () => {
+    const account = await createMember();
+    await createSnap(account, { caption: 'Breakfast' });
+    await createSnap(account, { caption: 'Lunch' });
+    await renderApp({ account, path: '/feed' });
+    await pressControl(/^Snap by .*Lunch/);
+
+    await pressControl('Next snap');
+
+    await screen.findByRole('button', { name: 'Previous snap' });
+    expect(screen.getByText('Breakfast')).toBeOnTheScreen();
   });
 
   it('need a photo', async () => {

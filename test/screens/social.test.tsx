@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
+import { createStory } from '../support/publications';
 import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
 
 function createUniqueName() {
@@ -36,6 +37,28 @@ describe('feed', () => {
     expect(await screen.findByText('Worth the detour.')).toBeOnTheScreen();
   });
 
+  it('opens a story from its card', async () => {
+    const author = await createMember();
+    await createStory(author, { title: 'Market day' });
+    await renderApp({ account: await createFollower(author), path: '/feed' });
+
+    await pressControl(/Market day/);
+
+    expect(await screen.findByRole('heading', { name: 'Market day' })).toBeOnTheScreen();
+  });
+
+  it("shows a like that was pressed on the author's profile", async () => {
+    const { author } = await createAuthorWithPost();
+    await renderApp({ account: await createFollower(author), path: '/feed' });
+    await pressControl(new RegExp(author.user.displayName));
+    await screen.findByRole('tab', { name: 'Posts' });
+
+    await pressControl('Like, 0 likes', 'checkbox');
+    await pressControl('Back');
+
+    expect(await screen.findByRole('checkbox', { name: 'Like, 1 like' })).toBeChecked();
+  });
+
   it("loses a member's posts after a block from the post's menu", async () => {
     const { author } = await createAuthorWithPost();
     await renderApp({ account: await createFollower(author), path: '/feed' });
@@ -64,6 +87,18 @@ describe('profile', () => {
     await renderApp({ account: await createMember(), path: `/user/${user.id}` });
 
     await pressControl('More options');
+    await pressControl('Report');
+    await pressControl('Spam or ads', 'checkbox');
+    await pressControl('Send report');
+
+    expect(await screen.findByText('Thanks. We’ve received your report.')).toBeOnTheScreen();
+  });
+
+  it('can be reported after its member has blocked the viewer', async () => {
+    const [account, blocker] = await Promise.all([createMember(), createMember()]);
+    await blocker.http.put(`/blocks/${account.user.id}`);
+    await renderApp({ account, path: `/user/${blocker.user.id}` });
+
     await pressControl('Report');
     await pressControl('Spam or ads', 'checkbox');
     await pressControl('Send report');
