@@ -46,7 +46,7 @@ defineScene('people', { email: 'alex@example.com' }, async ({ page, t, capture, 
   await capture('profile-edit');
 });
 
-defineScene('friends', { email: 'alex@example.com' }, async ({ page, t, capture }) => {
+defineScene('friends', { email: 'alex@example.com' }, async ({ page, capture }) => {
   await page.goto('/?layer=friends');
   const firstResult = page.getByTestId('map-results').getByRole('button').first();
   await firstResult.waitFor();

@@ -78,7 +78,7 @@ export const people = {
   friends: {
     ateHere_other: 'フォロー中の{{count}}人が行きました',
     layer: {
-      title: '友だちのお店',
+      title: '友だちが行ったお店',
       subtitle: 'フォロー中の人の投稿から',
       emptyTitle: 'この付近にはまだ投稿がありません',
       emptyMessage: 'マップを動かすか、好みが近い人をフォローしてみましょう。',
