@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useFestivals } from '@/api/festivals';
+import type { useFestivals } from '@/api/festivals';
 import { FestivalCard } from '@/components/festival/FestivalSummary';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Section } from '@/components/ui/Section';

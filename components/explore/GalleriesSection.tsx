@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useGalleries } from '@/api/galleries';
+import type { useGalleries } from '@/api/galleries';
 import { FeaturedGallery, GalleryTile, NoGalleriesState } from '@/components/gallery/GalleryTile';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Section } from '@/components/ui/Section';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useGallery } from '@/api/galleries';
+import type { useGallery } from '@/api/galleries';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
 import { Byline } from '@/components/people/Byline';

@@ -8,7 +8,7 @@ interface DemoGallery extends Pick<GalleryInput, 'titles' | 'descriptions'> {
 
 export const DEMO_GALLERIES: DemoGallery[] = [
   {
-    titles: { en: 'Steam on the windows', ko: '창문에 김이 서리는 집', ja: '窓がくもる、冬のソウル' },
+    titles: { en: 'Steam on the windows', ko: '창문에 김이 서리는 집', ja: '湯気の立つ冬のソウル' },
     descriptions: {
       en: 'Six Seoul broths that make a winter morning worth getting up for.',
       ko: '겨울 아침에도 이불 밖으로 나오게 하는 서울의 국물 여섯 그릇.',
