@@ -30,7 +30,8 @@ export default function TabLayout(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.secondaryText,
-        tabBarLabelStyle: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
+        // At 320 points a label has 54, which holds five kana at this size.
+        tabBarLabelStyle: { fontSize: 10.5, lineHeight: 14, fontWeight: '600' },
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       }}
     >
