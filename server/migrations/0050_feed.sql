@@ -11,8 +11,11 @@ CREATE TABLE feed_entries (
   PRIMARY KEY (id, type)
 );
 
-CREATE INDEX feed_entries_author_index ON feed_entries (author_id, created_at, id) INCLUDE (type, visibility)
+CREATE INDEX feed_entries_author_index ON feed_entries (author_id, created_at, id) INCLUDE (type, visibility, hidden)
   WHERE visibility <> 'private' AND NOT hidden;
+-- For a feed of snaps or of stories, which are rare among an author's posts.
+CREATE INDEX feed_entries_type_index ON feed_entries (author_id, type, created_at, id) INCLUDE (visibility, hidden)
+  WHERE type <> 'post' AND NOT hidden;
 CREATE INDEX feed_entries_public_index ON feed_entries (created_at) WHERE visibility = 'public' AND NOT hidden;
 
 CREATE FUNCTION copy_feed_entry() RETURNS trigger LANGUAGE plpgsql AS $$

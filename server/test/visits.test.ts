@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { BERLIN, createPlace, MYEONGDONG } from './support/factories/places.js';
-import { createPost } from './support/factories/posts.js';
+import { createPost, hidePost } from './support/factories/posts.js';
 import { createFollow, createMember } from './support/factories/users.js';
 import { collectPagedIds } from './support/pagination.js';
 import { setUpTestServer } from './support/server.js';
@@ -47,6 +47,25 @@ describe('friend places', () => {
     await server.database.updateTable('places').set(BERLIN).where('id', '=', place.id).execute();
 
     expect(await listFriendPlaceIds(viewer, BERLIN)).toEqual([place.id]);
+  });
+
+  it('forgets a place whose post is made private', async () => {
+    const [viewer, place] = await Promise.all([createMember(server), createPlace(server)]);
+    const friend = await createFriend(viewer);
+    const post = await postAt(friend, place);
+
+    await friend.client.patch(`/posts/${post.id}`).send({ visibility: 'private' }).expect(200);
+
+    expect(await listFriendPlaceIds(viewer, MYEONGDONG)).toEqual([]);
+  });
+
+  it('forgets a place whose post is hidden', async () => {
+    const [viewer, place] = await Promise.all([createMember(server), createPlace(server)]);
+    const post = await postAt(await createFriend(viewer), place);
+
+    await hidePost(server, post.id);
+
+    expect(await listFriendPlaceIds(viewer, MYEONGDONG)).toEqual([]);
   });
 
   it('forgets a place that an edit removed from the post', async () => {

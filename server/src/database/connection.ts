@@ -11,12 +11,15 @@ export type Database = Kysely<DB>;
 pg.types.setTypeParser(pg.types.builtins.DATE, (value) => value);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
+// The visibility conditions inflate cost estimates, and compiling a plan takes longer than running it.
+// The default page cost assumes a rotating disk, and makes the planner scan a table for a few thousand rows.
+const PLANNER_OPTIONS = '-c jit=off -c random_page_cost=1.1';
+
 export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
-    // The visibility conditions inflate cost estimates, and compiling a plan takes longer than running it.
-    options: '-c jit=off',
+    options: PLANNER_OPTIONS,
   });
   // Without these listeners, a connection that the server closes would terminate the process.
   const logError = (err: Error) => logger.warn({ err }, 'Database connection lost');

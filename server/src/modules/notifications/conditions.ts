@@ -17,8 +17,9 @@ const KINDS_OUTLASTING_SUBJECT = KIND_NAMES.filter((kind) => KINDS[kind].outlast
 
 const recipient = sql.ref<string>('notifications.recipientId');
 
+// OFFSET 0, here and below, keeps each subquery an index lookup. Without it the planner may hash the whole table.
 function hasRow(table: string, idColumn: string, condition: Expression<SqlBool>) {
-  return sql`EXISTS (SELECT FROM ${sql.table(table)} WHERE ${sql.ref(`${table}.id`)} = ${sql.ref(idColumn)} AND ${condition})`;
+  return sql`EXISTS (SELECT FROM ${sql.table(table)} WHERE ${sql.ref(`${table}.id`)} = ${sql.ref(idColumn)} AND ${condition} OFFSET 0)`;
 }
 
 const hasSubject = (table: string, condition: Expression<SqlBool>) =>
@@ -41,11 +42,12 @@ const isActionCurrent = sql`CASE notifications.kind
   WHEN 'like' THEN EXISTS (
     SELECT FROM likes
     WHERE target_id = notifications.subject_id AND target_type = notifications.subject_type
-      AND user_id = notifications.actor_id
+      AND user_id = notifications.actor_id OFFSET 0
   )
   WHEN 'comment' THEN ${hasRow('comments', 'notifications.commentId', isCommentVisible(recipient))}
   WHEN 'follow_request' THEN EXISTS (
     SELECT FROM follows WHERE follower_id = notifications.actor_id AND followee_id = ${recipient} AND state = 'pending'
+    OFFSET 0
   )
   ELSE true
 END`;
