@@ -20,6 +20,8 @@ export function createWorkerOptions(pgPool: pg.Pool, dependencies: Dependencies)
   return {
     pgPool,
     noHandleSignals: true,
+    // Without batching, nothing awaits the query that stores a job's outcome, and its failure ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     logger: new WorkerLogger(
       () => (level, message) => logger[level === 'error' ? 'error' : 'debug'](message),
     ),
@@ -33,8 +35,6 @@ function startRunner(pgPool: pg.Pool, dependencies: Dependencies): Promise<Runne
   return run({
     ...createWorkerOptions(pgPool, dependencies),
     concurrency: WORKER_CONCURRENCY,
-    // With batching, a failure to store a job's outcome stops the runner. Without, it is an unhandled rejection.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule, queueName }) =>
         schedule ? [{ task: name, match: schedule, options: { queueName } }] : [],

@@ -6,7 +6,7 @@ import { setUpTestServer } from '../support/server.js';
 
 // Mounting a small file system needs root, so the write fails in its place.
 vi.mock('node:fs/promises', async (importOriginal) => {
-  const original = await importOriginal<typeof import('node:fs/promises')>();
+  const original = await importOriginal();
   return { ...original, writeFile: vi.fn(original.writeFile) };
 });
 
