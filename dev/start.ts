@@ -9,8 +9,12 @@ const PREVIEW_PORT = 8082;
 const runningCommands: Command[] = [];
 
 /** When any command ends, all the others are stopped. */
-function startCommands(inputs: ConcurrentlyCommandInput[]): Command[] {
-  const { commands, result } = concurrently(inputs, { prefix: 'none' });
+function startCommands(inputs: Exclude<ConcurrentlyCommandInput, string>[]): Command[] {
+  // A raw group logs no prefixes or exit notices; its commands stay piped, so that their output can be read.
+  const { commands, result } = concurrently(
+    inputs.map((input) => ({ ...input, raw: false })),
+    { raw: true },
+  );
   result.catch(() => (process.exitCode = 1));
   for (const command of commands) {
     runningCommands.push(command);
