@@ -1,7 +1,8 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import type { AddressInfo } from 'node:net';
-import { runOnce } from 'graphile-worker';
+import { runOnce, type WorkerEvents } from 'graphile-worker';
+import type pg from 'pg';
 import supertest from 'supertest';
 import { beforeAll, beforeEach } from 'vitest';
 import { createApp } from '../../src/app.js';
@@ -15,6 +16,17 @@ import { FakePushGateway } from '../fakes/fake-push-gateway.js';
 import { createTestConfig } from './config.js';
 import { createTestDatabase } from './database.js';
 import { FakeClock, FakeMailer, START_TIME } from './fakes.js';
+
+/** `runOnce` can return while the last job still locks its named queue, so it repeats until those are empty. */
+async function runDueJobs(pool: pg.Pool, dependencies: Dependencies): Promise<void> {
+  const events: WorkerEvents = new EventEmitter();
+  let hasUsedNamedQueue = false;
+  events.on('job:start', ({ job }) => {
+    hasUsedNamedQueue ||= job.job_queue_id !== null;
+  });
+  await runOnce({ ...createWorkerOptions(pool, dependencies), events });
+  if (hasUsedNamedQueue) await runDueJobs(pool, dependencies);
+}
 
 async function startTestServer(overrides: Partial<Dependencies>) {
   const databaseUrl = await createTestDatabase();
@@ -50,7 +62,7 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     visitor: supertest(httpServer),
     createClient: (token: string) => supertest.agent(httpServer).auth(token, { type: 'bearer' }),
     /** Runs the queued jobs that are due. */
-    runJobs: () => runOnce(createWorkerOptions(pool, dependencies)),
+    runJobs: () => runDueJobs(pool, dependencies),
     async stop() {
       httpServer.close();
       await dependencies.database.destroy();
