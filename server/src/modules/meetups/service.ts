@@ -84,6 +84,17 @@ export async function cancelMeetup(
   return getMeetup(dependencies, viewerId, meetupId);
 }
 
+/** For a curator's removal, so that nobody travels to a meetup that was taken down. */
+export async function cancelRemovedMeetup(transaction: Database, meetupId: string, now: Date): Promise<void> {
+  const meetup = await transaction
+    .selectFrom('meetups')
+    .selectAll()
+    .where('id', '=', meetupId)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  await cancelWithNotice(transaction, meetup, now);
+}
+
 /** For account deletion and suspension: cancels hosted meetups with notice, and leaves every other one. */
 export async function removeUserFromMeetups(transaction: Database, userId: string, now: Date): Promise<void> {
   await lockSchedule(transaction, userId);

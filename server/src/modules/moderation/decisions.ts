@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import type { Curation } from '../curator-actions/service.js';
+import { cancelRemovedMeetup } from '../meetups/service.js';
 import { notify } from '../notifications/service.js';
 import { lockReportTarget, type ReportTarget, setTargetHidden } from '../reports/targets.js';
 import { createProfileHidingProblem } from './problems.js';
@@ -61,6 +62,8 @@ export async function decideReports(
   const isContentDecided = isUpheld ? !isProfile && (!wasHidden || resolvedCount > 0) : wasHidden;
   if (isContentDecided) {
     await setTargetHidden(transaction, target, isUpheld, now);
+    if (isUpheld && target.targetType === 'meetup')
+      await cancelRemovedMeetup(transaction, target.targetId, now);
     await recordAction({
       ...target,
       type: isUpheld ? 'hide_content' : 'restore_content',
