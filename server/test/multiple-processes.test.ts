@@ -1,5 +1,5 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { createChatPair, getBodies } from './support/factories/chats.js';
+import { createChatPair, fetchMessages, getBodies } from './support/factories/chats.js';
 import { createPhoto } from './support/factories/media.js';
 import { createPost } from './support/factories/posts.js';
 import { createMember } from './support/factories/users.js';
@@ -58,6 +58,34 @@ describe('two server processes', () => {
     (await connectSocket(first, sender)).sendFrame({ type: 'send', chatId, body: 'Hello' });
 
     expect(getBodies(await receiverClient.waitForFrames('message'))).toEqual(['Hello']);
+  });
+
+  it('lose and double no message when both sockets drop in the middle of a burst', async () => {
+    const { chatId, sender, receiver } = await createChatPair(server);
+    const bodies = Array.from({ length: 40 }, (_value, index) => `Message ${index}`);
+    const frames = bodies.map((body, index) => ({
+      type: 'send',
+      chatId,
+      body,
+      clientMessageId: `m${index}`,
+    }));
+    const senderClient = await connectSocket(first, sender);
+    const receiverClient = await connectSocket(second, receiver);
+    await receiverClient.joinChat(chatId);
+    for (const frame of frames.slice(0, 20)) senderClient.sendFrame(frame);
+    const receivedBeforeDrop = await receiverClient.waitForFrames('message', 5);
+    senderClient.socket.terminate();
+    receiverClient.socket.terminate();
+
+    const reconnectedClient = await connectSocket(second, sender);
+    for (const frame of [...frames, { type: 'ping' }]) reconnectedClient.sendFrame(frame);
+    await reconnectedClient.waitForFrames('pong');
+    const missed = await fetchMessages({ ...receiver, client: first.createClient(receiver) }, chatId, {
+      after: receivedBeforeDrop.at(-1)?.id,
+      limit: 100,
+    });
+
+    expect(getBodies([...receivedBeforeDrop, ...missed.items])).toEqual(bodies);
   });
 
   it('run each notification job once', async () => {
