@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { assertAccess } from '../src/http/access.js';
 import { encodeCursor } from '../src/http/pagination.js';
@@ -77,6 +78,14 @@ describe('problem responses', () => {
     ['a limit over 100', (client) => client.get('/me/posts?limit=101'), 422],
     ['a garbled cursor', (client) => client.get('/me/posts?cursor=abc'), 422],
     ['a cursor of another list', (client) => client.get(`/me/posts?cursor=${encodeCursor([1])}`), 422],
+    [
+      'a cursor in the year 0',
+      (client) => {
+        const cursor = encodeCursor(['0000-01-01T00:00:00.000Z', 0.5, randomUUID()]);
+        return client.get('/meetups').query({ lat: 37.5, lng: 127, day: 'week', cursor });
+      },
+      422,
+    ],
     ['an unknown path', (client) => client.get('/unknown'), 404],
     ['a dev route', (client) => client.get('/dev/accounts'), 404],
   ])('answer %s with a client error', async (_name, sendRequest, status) => {

@@ -26,7 +26,11 @@ export function createPageQuerySchema<Keys extends z.ZodType>(keysSchema: Keys) 
 }
 
 /** A `Date` among a cursor's keys. Its column must be `timestamptz(3)`, the precision of a `Date`. */
-export const cursorTimestampSchema = z.iso.datetime().transform((text) => new Date(text));
+export const cursorTimestampSchema = z.iso
+  .datetime()
+  // A date derived from year 0 or 9999 is outside the range that PostgreSQL parses.
+  .refine((text) => text >= '1900' && text < '9000', 'Year is outside 1900-8999')
+  .transform((text) => new Date(text));
 
 /** `?cursor&limit` for a list sorted by `(createdAt, id)`; pair it with `getChronologicalKeys`. */
 export const chronologicalPageQuerySchema = createPageQuerySchema(
