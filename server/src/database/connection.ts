@@ -1,4 +1,4 @@
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, Kysely, NoResultError, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import { OperatorError } from '../config.js';
 import type { Logger } from '../logger.js';
@@ -68,7 +68,7 @@ export function isDatabaseUnavailable(error: unknown): boolean {
   );
 }
 
-/** True when a row was deleted between the check that it exists and the write that references it. */
-export function isForeignKeyViolation(error: unknown): boolean {
-  return error instanceof pg.DatabaseError && error.code === '23503';
+/** True when a row was deleted between the check that it exists and a statement that reads or references it. */
+export function isConcurrentDeletion(error: unknown): boolean {
+  return error instanceof NoResultError || (error instanceof pg.DatabaseError && error.code === '23503');
 }

@@ -1,11 +1,11 @@
 import type { ErrorRequestHandler } from 'express';
-import { isDatabaseUnavailable, isForeignKeyViolation } from '../database/connection.js';
+import { isDatabaseUnavailable, isConcurrentDeletion } from '../database/connection.js';
 import { createNotFoundProblem, Problem } from './problem.js';
 import { getLanguage } from './request.js';
 
 export function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
-  if (isForeignKeyViolation(error)) return createNotFoundProblem('referenced resource');
+  if (isConcurrentDeletion(error)) return createNotFoundProblem('referenced resource');
 
   // Express and its body parser mark the client's errors with a 4xx `status`.
   const status = error instanceof Error && 'status' in error ? Number(error.status) : 500;

@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { deleteEmailCode, redeemEmailCode } from '../auth/email-codes.js';
 import { removeUserFromCrews } from '../crews/membership.js';
@@ -9,7 +10,7 @@ import { listAffectedPlaces, updateAffectedPlaces } from './places.js';
 /** Idempotent. docs/privacy.md lists what remains. */
 export function deleteAccount({ database, config, clock }: Dependencies, userId: string): Promise<void> {
   const now = clock.now();
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // A like locks its target and then references the target's author, so this order avoids a deadlock.
     await lockContent(transaction, userId);
     const user = await transaction

@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
@@ -21,7 +22,7 @@ export async function startImport(
   const places = readSavedPlaces(file.buffer);
   const fileName = cleanText(file.originalname, MAX_FILE_NAME_LENGTH);
 
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { id: importId } = await transaction
       .insertInto('bookmarkImports')
       .values({ userId, fileName, status: 'running', createdAt: clock.now() })
@@ -51,7 +52,7 @@ export function resolveRow(
   { id: importId, rowNumber }: { id: string; rowNumber: number },
   placeId: string | null,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockBookmarks(transaction, userId);
     const row = await transaction
       .updateTable('bookmarkImportRows')

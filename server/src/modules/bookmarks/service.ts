@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem, Problem } from '../../http/problem.js';
 import { findVisiblePlaceIds } from '../posts/post-places.js';
@@ -67,7 +68,7 @@ export async function saveBookmark(
   userId: string,
   { placeId, note }: NewBookmark,
 ): Promise<Bookmark> {
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const visibleIds = await findVisiblePlaceIds(transaction, userId, [placeId]);
     if (!visibleIds.has(placeId)) throw createNotFoundProblem('place');
 
@@ -86,7 +87,7 @@ export async function saveBookmark(
 }
 
 export function deleteBookmark(database: Database, userId: string, placeId: string): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockBookmarks(transaction, userId);
     await transaction
       .deleteFrom('bookmarks')

@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { MINUTE_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import { publishEvents } from '../../database/events.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { lockChat } from './membership.js';
@@ -25,7 +26,7 @@ export async function sendMessage(
 ): Promise<{ duplicate?: ChatMessage }> {
   const { database, clock } = dependencies;
   await consumeRateLimit(dependencies, MESSAGE_LIMIT, authorId);
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockChat(transaction, chatId);
     await getMembership(transaction, chatId, authorId);
     if (clientMessageId) {

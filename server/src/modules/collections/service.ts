@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
@@ -69,7 +70,7 @@ export async function createCollection(
   { title, tagIds = [], postIds = [] }: CollectionInput,
 ): Promise<CollectionDetail> {
   await assertTagsExist(database, tagIds, 'tagIds');
-  const collectionId = await database.transaction().execute(async (transaction) => {
+  const collectionId = await runTransaction(database, async (transaction) => {
     await transaction.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
     const existingRows = await transaction
       .selectFrom('collections')
@@ -95,7 +96,7 @@ export async function updateCollection(
   id: string,
   { title, tagIds, postIds }: CollectionUpdate,
 ): Promise<CollectionDetail> {
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const currentIds = await lockCollection(transaction, ownerId, id);
     if (tagIds) await assertTagsExist(transaction, tagIds, 'tagIds');
     if (title ?? tagIds) {
@@ -127,7 +128,7 @@ export function addCollectionPost(
   id: string,
   postId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const currentIds = await lockCollection(transaction, ownerId, id);
     if (currentIds.includes(postId)) return;
     if (currentIds.length >= MAX_POSTS_PER_COLLECTION)
@@ -142,7 +143,7 @@ export function removeCollectionPost(
   id: string,
   postId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockCollection(transaction, ownerId, id);
     await deletePosts(transaction, id, [postId]);
   });

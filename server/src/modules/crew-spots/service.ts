@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { assertOwner, lockJoinedCrew } from '../crews/repository.js';
@@ -40,7 +41,7 @@ export function shareSpot(
   key: SpotKey,
   note: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockJoinedCrew(transaction, viewerId, key.crewId);
     const spot = await findVisibleSpot(transaction, viewerId, key);
     if (spot && spot.addedBy !== viewerId) throw createDuplicateSpotProblem();
@@ -58,7 +59,7 @@ export function shareSpot(
 
 /** For the member who shared it, or the owner. Idempotent. */
 export function removeSpot(database: Database, viewerId: string, key: SpotKey): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await lockJoinedCrew(transaction, viewerId, key.crewId);
     const spot = await findVisibleSpot(transaction, viewerId, key);
     if (!spot) return;
@@ -77,7 +78,7 @@ export function setVote(
   crewId: string,
   placeId: string | null,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockJoinedCrew(transaction, userId, crewId);
     await transaction
       .deleteFrom('crewVotes')

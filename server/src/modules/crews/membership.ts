@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { deleteChat } from '../chat/membership.js';
@@ -57,7 +58,7 @@ export async function joinCrew(
   crewId: string,
 ): Promise<CrewMember> {
   await consumeRateLimit(dependencies, JOIN_LIMIT, userId);
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     const crew = await lockCrew(transaction, userId, crewId);
     const member = await findMember(transaction, crewId, userId);
     const state = crew.joinMode === 'open' && !member?.wasRemoved ? 'active' : 'pending';
@@ -80,7 +81,7 @@ export function approveMember(
   viewerId: string,
   { crewId, userId }: MemberKey,
 ): Promise<CrewMember> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await lockCrew(transaction, viewerId, crewId);
     assertOwner(crew, viewerId);
     const member = await findVisibleMember(transaction, viewerId, crew, userId);
@@ -104,7 +105,7 @@ export function transferOwnership(
   viewerId: string,
   { crewId, userId }: MemberKey,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await lockCrew(transaction, viewerId, crewId);
     assertOwner(crew, viewerId);
     const member = await findMember(transaction, crewId, userId);
@@ -129,7 +130,7 @@ export function endMembership(
   viewerId: string,
   { crewId, userId }: MemberKey,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await lockCrew(transaction, viewerId, crewId);
     const isSelf = userId === viewerId;
     if (!isSelf) assertOwner(crew, viewerId);

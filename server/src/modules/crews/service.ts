@@ -1,5 +1,6 @@
 import { DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertRegionExists, assertTagsExist } from '../../http/references.js';
 import { createSearchName } from '../../text/name-search.js';
@@ -25,7 +26,7 @@ export async function createCrew(
   await assertReferencesExist(database, input);
   await consumeRateLimit(dependencies, CREATE_LIMIT, ownerId);
   const now = clock.now();
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await transaction
       .insertInto('crews')
       .values({
@@ -49,7 +50,7 @@ export function updateCrew(
   crewId: string,
   update: CrewUpdate,
 ): Promise<Crew> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const crew = await lockCrew(transaction, viewerId, crewId);
     assertOwner(crew, viewerId);
     await assertReferencesExist(transaction, update);

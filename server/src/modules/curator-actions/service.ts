@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import type { LabelMap } from '../../language.js';
@@ -24,7 +25,7 @@ export function runCuration<Result>(
   write: (curation: Curation) => Promise<Result>,
 ): Promise<Result> {
   const now = clock.now();
-  return database.transaction().execute((transaction) => {
+  return runTransaction(database, (transaction) => {
     async function recordAction(action: ActionInput) {
       const { id } = await transaction
         .insertInto('curatorActions')

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { type FeedEntry, isEntryVisible, loadFeedItems } from './items.js';
@@ -35,7 +36,7 @@ async function ensureRanking({ database, clock }: Dependencies): Promise<Date> {
       .executeTakeFirst();
   if (await findRanking(database)) return rankedAt;
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     // Concurrent readers wait for one computation instead of repeating it.
     await sql`LOCK TABLE discover_rankings IN SHARE ROW EXCLUSIVE MODE`.execute(transaction);
     if (await findRanking(transaction)) return;

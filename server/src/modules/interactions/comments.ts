@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { MINUTE_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   type ChronologicalPageQuery,
@@ -70,7 +71,7 @@ export async function createComment(
 ): Promise<Comment> {
   const { database, clock } = dependencies;
   await consumeRateLimit(dependencies, COMMENT_LIMIT, viewerId);
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockTarget(transaction, target);
     const { authorId } = await getVisibleTarget(transaction, viewerId, target);
     const { id } = await transaction
@@ -101,7 +102,7 @@ export async function createComment(
 
 /** Allowed for the owner of the content, and for the comment's author even if they no longer see the content. */
 export function deleteComment(database: Database, viewerId: string, commentId: string): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const comment = await selectComments(transaction, viewerId)
       .where('id', '=', commentId)
       .executeTakeFirst();

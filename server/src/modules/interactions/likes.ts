@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { notify } from '../notifications/service.js';
 import { selectLikeCount } from './counts.js';
@@ -34,7 +35,7 @@ export function setLike(
   target: Target,
   isLiked: boolean,
 ): Promise<LikeState> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockTarget(transaction, target);
     const { authorId } = await getVisibleTarget(transaction, viewerId, target);
     const delta = isLiked

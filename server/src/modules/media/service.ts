@@ -32,6 +32,11 @@ export async function storePhoto(
     await deleteMediaFiles(config.MEDIA_DIRECTORY, key).catch(() => undefined);
     throw createStorageProblem(error);
   }
+  // An account deletion during the write may have run its file removal before the files existed.
+  if (!(await database.selectFrom('media').select('key').where('key', '=', key).executeTakeFirst())) {
+    await deleteMediaFiles(config.MEDIA_DIRECTORY, key);
+    throw createNotFoundProblem('account');
+  }
   return mapPhoto({ ...image, key });
 }
 

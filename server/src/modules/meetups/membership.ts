@@ -2,6 +2,7 @@ import type { Selectable } from 'kysely';
 import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import type { MeetupMembers } from '../../database/schema.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
@@ -35,7 +36,7 @@ export async function requestToJoin(
 ): Promise<MeetupMember> {
   await consumeRateLimit(dependencies, REQUEST_LIMIT, userId);
   const now = dependencies.clock.now();
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     await lockSchedule(transaction, userId);
     const meetup = await lockMeetup(transaction, userId, meetupId);
     if (meetup.hostId === userId) throw createForbiddenProblem('The host cannot request to join.');
@@ -110,7 +111,7 @@ export function updateMember(
   viewerId: string,
   { meetupId, userId, state }: MemberUpdate & { meetupId: string; userId: string },
 ): Promise<MeetupMember> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockSchedule(transaction, userId);
     const meetup = await lockMeetup(transaction, viewerId, meetupId);
     if (viewerId !== (state === 'left' ? userId : meetup.hostId)) {

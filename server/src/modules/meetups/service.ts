@@ -1,5 +1,6 @@
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
@@ -35,7 +36,7 @@ export async function createMeetup(
   if (startsAt > addMilliseconds(now, MAX_LEAD_TIME_MS)) throw createLateStartProblem();
   await assertTagsExist(database, input.tagIds, 'tagIds');
 
-  const meetupId = await database.transaction().execute(async (transaction) => {
+  const meetupId = await runTransaction(database, async (transaction) => {
     await lockSchedule(transaction, hostId);
     const position = await getDiscoverablePosition(transaction, input.placeId);
     if (await hasClash(transaction, hostId, startsAt)) throw createRestrictionProblem('clash');
@@ -75,7 +76,7 @@ export async function cancelMeetup(
   meetupId: string,
 ): Promise<MeetupDetail> {
   const now = dependencies.clock.now();
-  await dependencies.database.transaction().execute(async (transaction) => {
+  await runTransaction(dependencies.database, async (transaction) => {
     const meetup = await lockMeetup(transaction, viewerId, meetupId);
     if (meetup.hostId !== viewerId) throw createForbiddenProblem('Only the host can cancel a meetup.');
     if (getStatus(meetup, now) === 'done') throw createRestrictionProblem('done');

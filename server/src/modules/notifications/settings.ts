@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import { CATEGORIES } from './kinds.js';
 import type { NotificationSettings } from './schemas.js';
 
@@ -21,7 +22,7 @@ export function updateNotificationSettings(
   userId: string,
   update: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     for (const category of CATEGORIES) {
       if (update[category] === true) {
         await transaction

@@ -2,6 +2,7 @@ import type { Selectable, Updateable } from 'kysely';
 import { addMilliseconds, DAY_MS, HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import type { Outings } from '../../database/schema.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { clearSpotVotes } from '../crew-spots/service.js';
 import { assertOwner, type CrewRow, listActiveMemberIds, lockJoinedCrew } from '../crews/repository.js';
@@ -40,7 +41,7 @@ export async function createOuting(
   await consumeRateLimit(dependencies, CREATE_LIMIT, creatorId);
   const now = dependencies.clock.now();
   const startsAt = new Date(input.startsAt);
-  const outingId = await dependencies.database.transaction().execute(async (transaction) => {
+  const outingId = await runTransaction(dependencies.database, async (transaction) => {
     await lockJoinedCrew(transaction, creatorId, crewId);
     assertStartInRange(startsAt, now);
     const localDate = getLocalDate(await getDiscoverablePosition(transaction, placeId), startsAt);
@@ -70,7 +71,7 @@ async function changeOpenOuting(
   applyChange: (change: OutingChange) => Promise<void>,
 ): Promise<OutingDetail> {
   const { crewId } = await getOutingRecord(dependencies.database, viewerId, outingId);
-  await dependencies.database.transaction().execute(async (transaction) => {
+  await runTransaction(dependencies.database, async (transaction) => {
     const crew = await lockJoinedCrew(transaction, viewerId, crewId);
     const outing = await getOutingRecord(transaction, viewerId, outingId);
     const now = dependencies.clock.now();

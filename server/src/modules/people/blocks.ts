@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   type ChronologicalPageQuery,
@@ -22,7 +23,7 @@ export async function blockUser(
   blockedId: string,
 ): Promise<void> {
   if (blockerId === blockedId) throw createSelfTargetProblem();
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await lockUserPair(transaction, blockerId, blockedId);
     // Not limited to visible users: a member must be able to block someone who blocked them first.
     const user = await transaction

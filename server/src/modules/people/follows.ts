@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import {
   type ChronologicalPageQuery,
@@ -32,7 +33,7 @@ export async function followUser(
 ): Promise<{ followState: FollowState }> {
   if (followerId === followeeId) throw createSelfTargetProblem();
   await consumeRateLimit(dependencies, FOLLOW_LIMIT, followerId);
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     await lockUserPair(transaction, followerId, followeeId);
     const followee = await getVisibleUser(transaction, followerId, followeeId);
     const existingFollow = await transaction
@@ -65,7 +66,7 @@ export function approveFollower(
   followeeId: string,
   followerId: string,
 ): Promise<void> {
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     const follow = await transaction
       .updateTable('follows')
       .set({ state: 'accepted' })

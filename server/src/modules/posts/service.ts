@@ -1,5 +1,6 @@
 import { addMilliseconds, HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
@@ -70,7 +71,7 @@ export async function createPost(
     updatedAt: now,
   };
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     if (!(await insertPost(transaction, post))) {
       if ((await findAuthorId(transaction, 'posts', id)) !== authorId) throw createIdConflictProblem();
       return;
@@ -95,7 +96,7 @@ export async function updatePost(
   const { dishes, rating, body, tagIds, visitDate, visibility } = update;
   const now = clock.now();
 
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     const post = await lockOwnPost(transaction, viewerId, postId);
     await validateFields(transaction, update, now);
     await transaction
@@ -116,7 +117,7 @@ export function deletePost(
   viewerId: string,
   postId: string,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnPost(transaction, viewerId, postId);
     const placeIds = await getPostPlaceIds(transaction, postId);
     // Before the DELETE: a resent create holds the revision counter while it waits for a deleted row.

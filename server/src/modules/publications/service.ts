@@ -2,6 +2,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import { createPage, getChronologicalKeys, type Page } from '../../http/pagination.js';
 import { createFieldProblem, createForbiddenProblem } from '../../http/problem.js';
 import { deleteInteractions, getVisibleTarget, lockTarget, TARGET_TYPES } from '../interactions/targets.js';
@@ -91,7 +92,7 @@ export function deleteOwnPublication(
   viewerId: string,
   target: PublicationTarget,
 ): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnPublication(transaction, viewerId, target);
     await deletePublication(transaction, target);
   });

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { HOUR_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
 import { notify } from '../notifications/service.js';
@@ -37,7 +38,7 @@ export async function createReport(
   const now = dependencies.clock.now();
   await consumeRateLimit(dependencies, REPORT_LIMIT, reporterId);
 
-  return dependencies.database.transaction().execute(async (transaction) => {
+  return runTransaction(dependencies.database, async (transaction) => {
     await lockReportTarget(transaction, input);
     const target = await findVisibleTarget(transaction, reporterId, input);
     if (!target) throw createNotFoundProblem(targetType);

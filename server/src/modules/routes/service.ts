@@ -1,4 +1,5 @@
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
@@ -61,7 +62,7 @@ export async function createRoute(
   { title, description = '', stops, tagIds = [], visibility = 'private' }: RouteInput,
 ): Promise<Route> {
   await assertTagsExist(database, tagIds, 'tagIds');
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { id } = await transaction
       .insertInto('routes')
       .values({ ownerId, title, description, tagIds, visibility, createdAt: clock.now() })
@@ -78,7 +79,7 @@ export function updateRoute(
   routeId: string,
   { stops, ...fields }: RouteUpdate,
 ): Promise<Route> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnRoute(transaction, viewerId, routeId);
     if (fields.tagIds) await assertTagsExist(transaction, fields.tagIds, 'tagIds');
     if (stops) await setStops(transaction, viewerId, routeId, stops);
@@ -93,7 +94,7 @@ export function updateRoute(
 }
 
 export function deleteRoute(database: Database, viewerId: string, routeId: string): Promise<void> {
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await lockOwnRoute(transaction, viewerId, routeId);
     // Stops first: the lock order of a post's deletion.
     await transaction.deleteFrom('routeStops').where('routeId', '=', routeId).execute();

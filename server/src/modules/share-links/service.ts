@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { type InferResult, sql } from 'kysely';
 import type { Config } from '../../config.js';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
@@ -49,7 +50,7 @@ export function createShareLink(
   // Hexadecimal, because messengers exclude a trailing `-` or `_` from a link.
   const token = randomBytes(TOKEN_BYTES).toString('hex');
 
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     if (routeId) {
       const route = await lockOwnRoute(transaction, ownerId, routeId);
       if (route.visibility !== 'public' || route.hidden) throw createRouteNotPublicProblem();

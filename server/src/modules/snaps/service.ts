@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertTagsExist } from '../../http/references.js';
 import { setAttachments } from '../media/attachments.js';
@@ -36,7 +37,7 @@ export async function createSnap(
   const id = input.id ?? randomUUID();
   const now = clock.now();
   await consumeRateLimit(dependencies, PUBLICATION_LIMIT, authorId);
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction
       .insertInto('snaps')
       .values({ id, authorId, caption: '', tagIds: [], createdAt: now, updatedAt: now })
@@ -53,8 +54,6 @@ export async function updateSnap(
   id: string,
   update: SnapUpdate,
 ): Promise<Snap> {
-  await database
-    .transaction()
-    .execute((transaction) => saveFields(transaction, viewerId, id, update, clock.now()));
+  await runTransaction(database, (transaction) => saveFields(transaction, viewerId, id, update, clock.now()));
   return getSnap(database, viewerId, id);
 }

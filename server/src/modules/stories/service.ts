@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { setAttachments } from '../media/attachments.js';
 import { assertPlacesPublic, lockOwnPublication, PUBLICATION_LIMIT } from '../publications/service.js';
@@ -45,7 +46,7 @@ export async function createStory(
   const { id = randomUUID(), title, body } = input;
   const now = clock.now();
   await consumeRateLimit(dependencies, PUBLICATION_LIMIT, authorId);
-  await database.transaction().execute(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction
       .insertInto('stories')
       .values({ id, authorId, title, body, createdAt: now, updatedAt: now })
@@ -62,8 +63,6 @@ export async function updateStory(
   id: string,
   update: StoryUpdate,
 ): Promise<Story> {
-  await database
-    .transaction()
-    .execute((transaction) => saveFields(transaction, viewerId, id, update, clock.now()));
+  await runTransaction(database, (transaction) => saveFields(transaction, viewerId, id, update, clock.now()));
   return getStory(database, viewerId, id);
 }

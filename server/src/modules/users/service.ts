@@ -1,3 +1,4 @@
+import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { assertRegionExists, assertTagsExist } from '../../http/references.js';
 import { createSearchName } from '../../text/name-search.js';
@@ -18,7 +19,7 @@ export function updateUser(
       ? snapPosition({ lat: lastLat, lng: lastLng })
       : { lat: lastLat, lng: lastLng };
 
-  return database.transaction().execute(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     if (update.tasteTags) await assertTagsExist(transaction, update.tasteTags, 'tasteTags');
     if (update.homeRegionId) await assertRegionExists(transaction, update.homeRegionId, 'homeRegionId');
 
