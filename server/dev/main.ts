@@ -16,6 +16,7 @@ const devEnvironmentSchema = environmentSchema.omit({ SMTP_URL: true, MAIL_FROM:
   PORT: shape.PORT.default(4000),
   PUBLIC_URL: shape.PUBLIC_URL.optional(),
   SIGNING_SECRET: shape.SIGNING_SECRET.default('development-only-signing-secret'),
+  SUPPORT_EMAIL: shape.SUPPORT_EMAIL.default('support@example.com'),
   MEDIA_DIRECTORY: shape.MEDIA_DIRECTORY.default(fileURLToPath(new URL('../.media', import.meta.url))),
 });
 

@@ -20,7 +20,7 @@ import { createTestDatabase } from './support/database.js';
 await runCommand(async () => {
   const shutdownRequest = Promise.race([waitForShutdownSignal(), once(process.stdin.resume(), 'end')]);
   const databaseUrl = await createTestDatabase();
-  const config = await createTestConfig();
+  const config = { ...(await createTestConfig()), SUPPORT_EMAIL: 'support@example.com' };
   try {
     const server = await startDevServer({
       databaseUrl,
