@@ -60,8 +60,6 @@ export const importBookmarksJob: Job<{ importId: string; userId: string }> = def
           .execute();
         if (rows.length === 0) return setStatus(transaction, importId, 'completed');
 
-        // A statement has one subquery a row. Their summed cost can trigger JIT compilation, which is slower.
-        await sql`SET LOCAL jit = off`.execute(transaction);
         const matches = await matchRows(transaction, userId, rows, clock.now());
         await saveMatches(transaction, userId, matches, clock.now());
         await enqueueJob(transaction, importBookmarksJob, { importId, userId });

@@ -43,8 +43,9 @@ export function runImportTransaction<Result>(
   return database.transaction().execute(async (transaction) => {
     await sql`SELECT pg_advisory_xact_lock(hashtext('places:import'))`.execute(transaction);
     await sql`
-      SELECT set_config('work_mem', '128MB', true), set_config('gin_pending_list_limit', '32MB', true),
-        set_config('jit', 'off', true)`.execute(transaction);
+      SELECT set_config('work_mem', '128MB', true), set_config('gin_pending_list_limit', '32MB', true)`.execute(
+      transaction,
+    );
     return action(transaction);
   });
 }
