@@ -52,7 +52,6 @@ export function CollectionEditor({ collection, initialPosts }: CollectionEditorP
       postIds: collection?.postIds ?? initialPosts.map(({ id }) => id),
     },
   });
-  const { field: tagIds } = useController({ control: form.control, name: 'tagIds' });
   const { field: postIds, fieldState: postIdsState } = useController({
     control: form.control,
     name: 'postIds',
@@ -87,8 +86,8 @@ export function CollectionEditor({ collection, initialPosts }: CollectionEditorP
         />
         <View>
           <TagPickerRow
-            value={tagIds.value}
-            onChange={tagIds.onChange}
+            control={form.control}
+            name="tagIds"
             maxCount={limits.CollectionInput.tagIds.maxItems}
           />
           <ListRow

@@ -91,17 +91,11 @@ export function CrewForm({ crew }: { crew?: Crew }): ReactElement {
           multiline
         />
         <View>
-          <Controller
+          <TagPickerRow
             control={control}
             name="tagIds"
-            render={({ field }) => (
-              <TagPickerRow
-                label={t('crew.form.tags')}
-                value={field.value}
-                onChange={field.onChange}
-                maxCount={limits.CrewInput.tagIds.maxItems}
-              />
-            )}
+            label={t('crew.form.tags')}
+            maxCount={limits.CrewInput.tagIds.maxItems}
           />
           <Controller
             control={control}

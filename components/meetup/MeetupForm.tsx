@@ -102,17 +102,11 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
             </Field>
           )}
         />
-        <Controller
+        <TagPickerRow
           control={control}
           name="tagIds"
-          render={({ field }) => (
-            <TagPickerRow
-              label={t('meetup.form.tags')}
-              value={field.value}
-              onChange={field.onChange}
-              maxCount={limits.MeetupInput.tagIds.maxItems}
-            />
-          )}
+          label={t('meetup.form.tags')}
+          maxCount={limits.MeetupInput.tagIds.maxItems}
         />
         <FormTextField
           control={control}

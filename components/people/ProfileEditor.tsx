@@ -13,7 +13,6 @@ import { RegionPickerRow } from '@/components/region/RegionPicker';
 import { TagPickerRow } from '@/components/tag/TagPickerRow';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
-import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
@@ -31,11 +30,9 @@ const profileFormSchema = z.object({
   avatarUrl: z.string().nullable(),
   displayName: createTextSchema(nameLimits),
   bio: createTextSchema(bioLimits),
-  tasteTags: z
-    .array(z.string())
-    .min(tasteLimits.minItems, {
-      error: () => i18n.t('people.edit.tooFewTastes', { minCount: tasteLimits.minItems }),
-    }),
+  tasteTags: z.array(z.string()).min(tasteLimits.minItems, {
+    error: () => i18n.t('people.edit.tooFewTastes', { minCount: tasteLimits.minItems }),
+  }),
   homeRegion: z.custom<Schemas['User']['homeRegion']>(),
 });
 
@@ -88,19 +85,11 @@ export function ProfileEditor({ me }: { me: Schemas['User'] }): ReactElement {
           multiline
         />
         <View>
-          <Controller
+          <TagPickerRow
             control={form.control}
             name="tasteTags"
-            render={({ field, fieldState }) => (
-              <Field error={fieldState.error?.message}>
-                <TagPickerRow
-                  label={t('people.edit.tastes')}
-                  value={field.value}
-                  onChange={field.onChange}
-                  maxCount={tasteLimits.maxItems}
-                />
-              </Field>
-            )}
+            label={t('people.edit.tastes')}
+            maxCount={tasteLimits.maxItems}
           />
           <Controller
             control={form.control}

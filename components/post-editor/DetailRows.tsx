@@ -54,12 +54,11 @@ function VisitDateRow({ control }: PostFieldProps): ReactElement {
 }
 
 export function DetailRows({ control }: PostFieldProps): ReactElement {
-  const tags = useController({ control, name: 'tagIds' }).field;
   const visibility = useController({ control, name: 'visibility' }).field;
   return (
     <View style={{ marginTop: -spacing.md }}>
       <VisibilityRow value={visibility.value} onChange={visibility.onChange} />
-      <TagPickerRow value={tags.value} onChange={tags.onChange} maxCount={postLimits.tagIds.maxItems} />
+      <TagPickerRow control={control} name="tagIds" maxCount={postLimits.tagIds.maxItems} />
       <VisitDateRow control={control} />
     </View>
   );

@@ -33,17 +33,7 @@ export function DetailsSection({ control }: { control: Control<RouteFormValues> 
         multiline
       />
       <View>
-        <Controller
-          control={control}
-          name="tagIds"
-          render={({ field }) => (
-            <TagPickerRow
-              value={field.value}
-              onChange={field.onChange}
-              maxCount={limits.RouteInput.tagIds.maxItems}
-            />
-          )}
-        />
+        <TagPickerRow control={control} name="tagIds" maxCount={limits.RouteInput.tagIds.maxItems} />
         <Controller
           control={control}
           name="visibility"

@@ -99,17 +99,7 @@ export function SnapComposer({ snap }: { snap?: Schemas['Snap'] }): ReactElement
               />
             )}
           />
-          <Controller
-            control={form.control}
-            name="tagIds"
-            render={({ field }) => (
-              <TagPickerRow
-                value={field.value}
-                onChange={field.onChange}
-                maxCount={limits.SnapInput.tagIds.maxItems}
-              />
-            )}
-          />
+          <TagPickerRow control={form.control} name="tagIds" maxCount={limits.SnapInput.tagIds.maxItems} />
         </View>
       </ScreenBody>
       <ScreenFooter>

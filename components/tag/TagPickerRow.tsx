@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { type Control, type FieldPathByValue, type FieldValues, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
@@ -64,20 +65,45 @@ export function TagPickerSheet({
   );
 }
 
-/** A form row that shows the selected tags and opens the picker. */
-export function TagPickerRow({ label, ...selection }: TagSelectionProps & { label?: string }): ReactElement {
+interface TagPickerRowProps<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string[]>;
+  maxCount: number;
+  label?: string;
+}
+
+/** A react-hook-form row that shows the selected tags and opens the picker. */
+export function TagPickerRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  maxCount,
+  label,
+}: TagPickerRowProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
   const getTagLabels = useTagLabels();
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow
-        icon="pricetag-outline"
-        label={label ?? t('tag.label')}
-        value={getTagLabels(selection.value).join(', ') || t('tag.none')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <TagPickerSheet {...selection} onClose={() => setIsOpen(false)} />}
+      <Field error={fieldState.error?.message}>
+        <ListRow
+          icon="pricetag-outline"
+          label={label ?? t('tag.label')}
+          value={getTagLabels(value).join(', ') || t('tag.none')}
+          onPress={() => setIsOpen(true)}
+        />
+      </Field>
+      {isOpen && (
+        <TagPickerSheet
+          value={value}
+          onChange={onChange}
+          maxCount={maxCount}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
