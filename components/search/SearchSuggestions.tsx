@@ -47,6 +47,11 @@ interface SearchSuggestionsProps {
   onSearch: (text: string) => void;
 }
 
+/** A tile has room for the first half of a double label, such as "Soups & stews". */
+function shortenLabel(label: string): string {
+  return label.replace(/\s*[&·・].*/, '');
+}
+
 /** The member's tastes come first. */
 function CategoryGrid({ onSearch }: Pick<SearchSuggestionsProps, 'onSearch'>): ReactElement | null {
   const { t } = useTranslation();
@@ -58,8 +63,7 @@ function CategoryGrid({ onSearch }: Pick<SearchSuggestionsProps, 'onSearch'>): R
   const suggestions = [...new Set([...tasteIds, ...SUGGESTED_CATEGORY_IDS])]
     .flatMap((id) => categories.filter((category) => category.id === id))
     .slice(0, CATEGORY_COUNT)
-    // A search for a double label, such as "Soups & stews", would require both words.
-    .map(({ id, labels }) => ({ id, text: getLabel(labels, language).replace(/\s*[&·・].*/, '') }));
+    .map(({ id, labels }) => ({ id, text: getLabel(labels, language) }));
   return (
     <Section title={t('search.cravings')}>
       <View style={styles.grid}>
@@ -67,7 +71,7 @@ function CategoryGrid({ onSearch }: Pick<SearchSuggestionsProps, 'onSearch'>): R
           <Touchable key={id} onPress={() => onSearch(text)} style={styles.category}>
             <ArtworkTile name={getCategoryArtwork([id])} size={64} style={styles.tile} />
             <Text variant="label" isCentered>
-              {text}
+              {shortenLabel(text)}
             </Text>
           </Touchable>
         ))}

@@ -61,6 +61,37 @@ describe('ranking', () => {
     expect((await search({ q: '스타' })).items[1].nameOriginal).toBe('스타벅스');
   });
 
+  it('puts a local shop with a generic word above a far-away name of the same sound', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: '블루바틀' }),
+      buildFeature('node/2', { name: 'Blue Bottle Coffee' }, { ...SHIBUYA, lat: SHIBUYA.lat + 0.02 }),
+    ]);
+    expect((await search({ q: 'ブルーボトル', ...SHIBUYA })).items[0].nameOriginal).toBe(
+      'Blue Bottle Coffee',
+    );
+  });
+
+  it('prefers the dish nearby to a far-away shop named like its description', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: 'Fluffy' }, SHIBUYA),
+      buildFeature('node/2', { name: 'Happy Pancake' }),
+    ]);
+    expect((await search({ q: 'fluffy pancakes' })).items[0].nameOriginal).toBe('Happy Pancake');
+  });
+
+  it('answers a generic word with places nearby, not with a far-away namesake', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: 'レストラン' }, SHIBUYA),
+      buildFeature('node/2', { name: '하동관' }),
+    ]);
+    expect((await search({ q: 'レストラン' })).items).toMatchObject([{ nameOriginal: '하동관' }]);
+  });
+
+  it('does not correct an English word to a dish that sounds like it', async () => {
+    await importFeatures(server, [buildFeature('node/1', { name: 'Lontong House' })]);
+    expect((await search({ q: 'london' })).interpretation.correctedQuery).toBeNull();
+  });
+
   it('finds the nearest country when more far-away places match than one search reads', async () => {
     const bangkok = { lat: 13.744, lng: 100.533 };
     await importFeatures(server, [

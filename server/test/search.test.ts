@@ -25,6 +25,7 @@ const SHOPS = [
   [HONGDAE, '교촌치킨', { 'addr:quarter': '성산1동' }],
   [SHIBUYA, '一蘭', { cuisine: 'ramen', 'name:en': 'Ichiran' }],
   [SHIBUYA, '回転寿司まる', { 'addr:full': '東京都渋谷区宇田川町13-8' }],
+  [MYEONGDONG, '레이어드', { amenity: 'cafe' }],
   [SHIBUYA, 'パン工房'],
   [SHIBUYA, 'ハン食堂'],
   [SHIBUYA, '焼きそば太郎'],
@@ -90,6 +91,14 @@ describe('dishes', () => {
 
   it('ignores unknown words beside a dish when no name has them', async () => {
     expect((await search('refreshing naengmyeon tonight')).names[0]).toBe('오장동냉면');
+  });
+
+  it('takes a double label as its category', async () => {
+    expect((await search('치킨·닭 요리')).names).toEqual(['남산치킨', '교촌치킨']);
+  });
+
+  it('falls back to the category, with its card, when no place has the dish', async () => {
+    expect((await search('udon')).interpretation.dish.id).toBe('noodles');
   });
 });
 
@@ -162,6 +171,9 @@ describe('names', () => {
     ['スターバックス', '스타벅스'],
     ['우ㄹ', '우래옥'],
     ['ウレオク', '우래옥'],
+    ['cafe layered', '레이어드'],
+    ['Woo Lae Oak', '우래옥'],
+    ['우래옥 본점', '우래옥'],
     ['ichiran ramen', '一蘭'],
     ['キョチョン', '교촌치킨'],
     ['Kyochon chicken', '교촌치킨'],
@@ -176,6 +188,9 @@ describe('names', () => {
 
   it.each([
     ['bibimbab', 'bibimbap', '고궁비빔밥'],
+    ['bibimbpa', 'bibimbap', '고궁비빔밥'],
+    ['スタバ', 'スターバックス', '스타벅스'],
+    ['명동 스벅', '명동 스타벅스', '스타벅스'],
     ['naengmyoen', 'naengmyeon', '오장동냉면'],
     ['ichirna', 'ichiran', '一蘭'],
   ])('corrects %s to %s', async (query, correctedQuery, name) => {

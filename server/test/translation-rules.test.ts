@@ -8,6 +8,11 @@ describe('Korean names in English', () => {
     ['marks a main branch', '명동칼국수 본점', 'Myeongdong Kalguksu (Main Branch)'],
     ['finds a branch with no space before it', '스타벅스강남역점', 'Starbucks (Gangnam Station Branch)'],
     ['finds a branch in parentheses', '소나무집(강남점)', 'Sonamujip (Gangnam Branch)'],
+    [
+      'keeps a number that belongs to a chain',
+      '홍콩반점0410강남역점',
+      'Hong Kong Banjeom 0410 (Gangnam Station Branch)',
+    ],
     ['numbers a branch', '네네치킨 2호점', 'Nene Chicken (Branch 2)'],
     ['does not take 반점 for a branch', '광주반점', 'Gwangju Chinese Restaurant'],
     ['does not take a branch in Gwangju for a pub', '네네치킨광주점', 'Nene Chicken (Gwangju Branch)'],

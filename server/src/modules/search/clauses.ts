@@ -21,7 +21,9 @@ const CONCEPT_QUALITY = 0.8;
 /** The source's category lists the dish among others, or only the name claims the diet. */
 const POSSIBLE_CONCEPT_QUALITY = 0.66;
 const ADDRESS_QUALITY = 0.6;
-/** Applied when a clause satisfies the name but not the dish beside it. */
+/** Below a dish match, so that a far-away shop named Fluffy does not answer `fluffy pancakes`. */
+const NAME_WITHOUT_DISH_QUALITY = 0.69;
+/** Applied when one of the words is matched as a locality. */
 const PARTIAL_FACTOR = 0.8;
 const MAX_ADDRESS_WORD_COUNT = 12;
 
@@ -71,6 +73,16 @@ function createNameClause(words: string[], filterQuery: string | undefined, fact
   };
 }
 
+/** `Ichiran ramen`: the data may not say what a shop serves. Only its whole name can make up for the dish. */
+function createNameWithoutDishClause(words: string[], dietQuery: string | undefined): Clause {
+  const matcher = createNameMatcher(words.join(' '));
+  return {
+    tsquery: combineQueries([matcher.exactTsquery, dietQuery]),
+    getQuality: (candidate) => Math.min(matcher.getQuality(candidate), NAME_WITHOUT_DISH_QUALITY),
+    isSecondary: true,
+  };
+}
+
 /** `starbucks mangwon`, `망원동 스타벅스`: a locality that the gazetteer lacks, beside a name. */
 function createNameInLocalityClauses(words: string[], filterQuery: string | undefined): Clause[] {
   if (words.length < 2) return [];
@@ -95,9 +107,7 @@ export function createStructuredClauses(query: StructuredQuery): Clause[] {
   if (words.length > 0) {
     return [
       createNameClause(words, filterQuery),
-      ...(possibleQuery
-        ? [{ ...createNameClause(words, dietQuery, PARTIAL_FACTOR), isSecondary: true }]
-        : []),
+      ...(possibleQuery ? [createNameWithoutDishClause(words, dietQuery)] : []),
       ...createAddressClauses(words.join(' '), filterQuery),
       ...createNameInLocalityClauses(words, filterQuery),
     ];

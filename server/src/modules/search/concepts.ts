@@ -50,6 +50,11 @@ export function listLineageIds(entry: GlossaryEntry): string[] {
   return [entry.id, ...(parent ? listLineageIds(parent) : [])];
 }
 
+/** Most categories have an entry with the same id. */
+export function findCategoryConcept(categoryId: string): GlossaryEntry | undefined {
+  return entriesById.get(categoryId);
+}
+
 export function isDishId(id: string): boolean {
   return entriesById.get(id)?.kind === 'dish';
 }

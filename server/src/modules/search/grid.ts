@@ -23,10 +23,17 @@ function locateCell({ lat, lng }: Position, level: number): Cell {
   return { level, row: Math.floor((lat + 90) / size), column: Math.floor((lng + 180) / size) };
 }
 
-function formatCellToken({ level, row, column }: Cell): string {
-  const columnCount = 360 / getCellSize(level);
-  const index = row * columnCount + ((column + columnCount) % columnCount);
-  return `#${level}${index.toString(36)}`;
+function countColumns(level: number): number {
+  return 360 / getCellSize(level);
+}
+
+function wrapColumn({ level, column }: Cell): number {
+  return (column + countColumns(level)) % countColumns(level);
+}
+
+function formatCellToken(cell: Cell): string {
+  const index = cell.row * countColumns(cell.level) + wrapColumn(cell);
+  return `#${cell.level}${index.toString(36)}`;
 }
 
 function listBlock(corner: Cell, rowCount: number, columnCount: number): Cell[] {
@@ -47,7 +54,7 @@ export function listScopeTokens(origin: Position, level: number): string[] {
 }
 
 /** The cells one level finer that make up the scope of `level`, nearest to `origin` first. */
-export function listSubcellTokens(origin: Position, level: number): string[] {
+export function listSubcells(origin: Position, level: number) {
   const size = getCellSize(level - 1);
   const { row, column } = locateCell(origin, level);
   const cells =
@@ -60,9 +67,9 @@ export function listSubcellTokens(origin: Position, level: number): string[] {
         );
   return cells
     .map((cell) => {
-      const centre = { lat: (cell.row + 0.5) * size - 90, lng: (cell.column + 0.5) * size - 180 };
-      return { cell, distanceM: computeDistanceM(origin, centre) };
+      const [south, west] = [cell.row * size - 90, wrapColumn(cell) * size - 180];
+      const distanceM = computeDistanceM(origin, { lat: south + size / 2, lng: west + size / 2 });
+      return { token: formatCellToken(cell), south, west, size, distanceM };
     })
-    .sort((first, second) => first.distanceM - second.distanceM)
-    .map(({ cell }) => formatCellToken(cell));
+    .sort((first, second) => first.distanceM - second.distanceM);
 }

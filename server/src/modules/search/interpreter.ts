@@ -4,10 +4,9 @@ import { normalizeText } from '../../text/normalize.js';
 import type { GazetteerEntry } from '../glossary/index.js';
 import { computeDistanceM, type Position } from '../places/geometry.js';
 import { createAddressClauses, createStructuredClauses, createSubstringClause } from './clauses.js';
-
 import { createNameMatcher, QUALITY } from './name-matcher.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
-import { type RankedMatch, rankMatches, rankNameMatches } from './ranking.js';
+import { isLocal, type RankedMatch, rankMatches, rankNameMatches } from './ranking.js';
 import { type Clause, type Match, retrieveMatches } from './retrieval.js';
 
 export interface Outcome {
@@ -25,14 +24,16 @@ function isInArea(position: Position, area: GazetteerEntry | undefined): boolean
 }
 
 /** Exact names have a clause of their own, so that partial matches nearby cannot crowd them out. */
-function searchWholeText(database: Database, text: string, position: Position | undefined) {
+export async function searchWholeText(database: Database, text: string, position: Position | undefined) {
   const { tsquery, exactTsquery, getQuality } = createNameMatcher(text);
   const clauses = [
     { tsquery, getQuality },
     { tsquery: exactTsquery, getQuality, isSecondary: true, isRare: true },
     ...createAddressClauses(text),
   ];
-  return retrieveMatches(database, clauses, position);
+  const matches = await retrieveMatches(database, clauses, position);
+  // Among a million names, some far-away one contains any short sound by chance.
+  return matches.filter((match) => match.quality > QUALITY.soundSubstring || isLocal(match));
 }
 
 export async function searchStructured(
@@ -95,11 +96,12 @@ export async function interpretText(
     searchWholeText(database, text, position),
     isStructured ? searchStructured(database, query, position) : [],
   ]);
-  if (!hasCriteria)
-    return {
-      matches: rankNameMatches(text, [...nameMatches, ...structuredMatches]),
-      structuredQuery: undefined,
-    };
+  if (!hasCriteria) {
+    // 식당 in Bangkok asks for restaurants there, not for a shop of that name in Korea.
+    const isGenericWord = isNearbyRequest && partCount === 1 && structuredMatches.length > 0;
+    const matches = [...(isGenericWord ? nameMatches.filter(isLocal) : nameMatches), ...structuredMatches];
+    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
+  }
 
   const isNamed = (words.length > 0 ? isNamedWithWords : isNamedLikeTerms)(text, query, nameMatches);
   if (isNamed || (structuredMatches.length === 0 && nameMatches.length > 0 && query.diet === undefined)) {

@@ -60,6 +60,7 @@ function createLiteralScorer(query: string) {
   const compactQuery = removeSpaces(query);
   const segments = splitSegments(query);
   const keystrokes = convertToKeystrokes(compactQuery);
+  const isUnspacedQuery = hasUnspacedScript(query);
 
   return (name: string): number => {
     const compactName = removeSpaces(name);
@@ -70,9 +71,12 @@ function createLiteralScorer(query: string) {
       return initials.startsWith(compactQuery) ? QUALITY.prefix : 0;
     }
 
-    const hasWholeWords = ` ${splitSegments(name).join(' ')} `.includes(` ${segments.join(' ')} `);
-    const isUnspacedPart =
-      hasUnspacedScript(query) && compactQuery.length > 1 && compactName.includes(compactQuery);
+    // The index also retrieves by sound, so most names of a candidate are in another script than the query.
+    if (isUnspacedQuery && !hasUnspacedScript(name)) return 0;
+
+    const spacedName = ` ${splitSegments(name).join(' ')} `;
+    const hasWholeWords = spacedName.includes(` ${segments.join(' ')} `);
+    const isUnspacedPart = isUnspacedQuery && compactQuery.length > 1 && compactName.includes(compactQuery);
     if (hasWholeWords || isUnspacedPart) {
       const remainder = name.includes(query)
         ? name.replace(query, ' ')
@@ -82,13 +86,12 @@ function createLiteralScorer(query: string) {
       if (canBeQualified && !isFragment && isQualifier(remainder.trim())) return QUALITY.qualified;
       if (hasWholeWords) return QUALITY.wholeWords;
     }
-    if (convertToKeystrokes(compactName).startsWith(keystrokes)) return QUALITY.prefix;
-
-    const spacedName = ` ${splitSegments(name).join(' ')}`;
+    const nameKeystrokes = isUnspacedQuery ? convertToKeystrokes(compactName) : compactName;
+    if (nameKeystrokes.startsWith(keystrokes)) return QUALITY.prefix;
     if (segments.every((segment) => spacedName.includes(` ${segment}`))) return QUALITY.wordPrefixes;
     const hasSegment = (segment: string) =>
       hasUnspacedScript(segment)
-        ? convertToKeystrokes(compactName).includes(convertToKeystrokes(segment))
+        ? nameKeystrokes.includes(convertToKeystrokes(segment))
         : spacedName.includes(` ${segment}`);
     return segments.every(hasSegment) ? QUALITY.substring : 0;
   };
@@ -108,10 +111,13 @@ function getWordSoundQuality(queryKey: string, names: string): number {
   return remainders.some(isQualifier) ? QUALITY.qualifiedSound : QUALITY.wholeWordsSound;
 }
 
-function getSoundQuality(queryKey: string, { names, phoneticKeys }: NameDocument): number {
+function getSoundQuality(
+  queryKey: string,
+  { names, phoneticKeys }: NameDocument,
+  isShortQuery: boolean,
+): number {
   const keys = phoneticKeys.split('\n');
-  if (keys.includes(queryKey))
-    return queryKey.length > MIN_EXACT_KEY_LENGTH ? QUALITY.sameSound : QUALITY.prefix;
+  if (keys.includes(queryKey)) return isShortQuery ? QUALITY.prefix : QUALITY.sameSound;
   if (queryKey.length < MIN_PARTIAL_KEY_LENGTH || !phoneticKeys.includes(queryKey)) return 0;
   const partialQuality = keys.some((key) => key.startsWith(queryKey))
     ? QUALITY.soundPrefix
@@ -125,12 +131,18 @@ function removeInsertedVowels(rawQuery: string, reading: string): string {
   return /\p{sc=Hangul}/u.test(rawQuery) ? reading.replace(/(?<=[bdjkpst])eu/g, '') : reading;
 }
 
+/** Older signs spell Korean vowels the English way: Woo Lae Oak is Uraeok, and Choi is Choe. */
+function respellEnglishVowels(query: string): string {
+  return query.replace(/oa(?=[kt]\b)/g, 'o').replace(/oi\b/g, 'oe');
+}
+
 /** The keys of the query's reading and of its English translation: 스타벅스 also finds Starbucks. */
 function listQueryKeys(rawQuery: string): string[] {
   const reading = romanizeText(rawQuery);
   const readings = [
     reading,
     removeInsertedVowels(rawQuery, reading),
+    respellEnglishVowels(normalizeText(rawQuery)),
     normalizeText(translateByRules(rawQuery, 'en')),
   ];
   // A half-typed syllable has no reading, and the rest would match as if it were the whole name.
@@ -143,6 +155,7 @@ function listQueryKeys(rawQuery: string): string[] {
 export function createNameMatcher(rawQuery: string): NameMatcher {
   const query = normalizeText(rawQuery);
   const keys = listQueryKeys(rawQuery);
+  const isShortQuery = keys.every((key) => key.length === MIN_EXACT_KEY_LENGTH);
   const scoreLiterally = createLiteralScorer(query);
   const queryLanguage = (['ko', 'ja'] as const).find((language) => isNameInLanguage(query, language));
 
@@ -167,11 +180,14 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
     const [originalName = ''] = document.names.split('\n', 1);
     const soundFactor =
       queryLanguage && isNameInLanguage(originalName, queryLanguage) ? SAME_SCRIPT_FACTOR : 1;
-    return Math.max(literalQuality, ...keys.map((key) => getSoundQuality(key, document) * soundFactor));
+    return Math.max(
+      literalQuality,
+      ...keys.map((key) => getSoundQuality(key, document, isShortQuery) * soundFactor),
+    );
   }
 
   return {
-    tsquery: requireAny([...exactQueries, literalTsquery, ...phoneticQueries]),
+    tsquery: requireAny([...exactQueries, literalTsquery, ...new Set(phoneticQueries)]),
     exactTsquery: requireAny(exactQueries),
     literalTsquery,
     getQuality,

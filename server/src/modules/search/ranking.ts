@@ -6,6 +6,8 @@ export interface RankedMatch extends Match {
   score: number;
 }
 
+/** Within this distance, a place is one that the user can go to today. */
+const LOCAL_DISTANCE_M = 50_000;
 const DISTANCE_WEIGHT = 0.06;
 const DISTANCE_SCALE_M = 300;
 const POST_WEIGHT = 0.015;
@@ -13,6 +15,10 @@ const SEED_BONUS = 0.04;
 /** Above any partial match next door, and below a branch of the same shop nearby. */
 const EXACT_NAME_MIN_SCORE = 0.76;
 const PROMOTED_EXACT_NAME_COUNT = 2;
+
+export function isLocal({ distanceM }: Match): boolean {
+  return distanceM <= LOCAL_DISTANCE_M;
+}
 
 /** Ten times the distance costs 0.14: about one step of `QUALITY`. */
 function computeScore({ quality, distanceM, postCount, isSeed }: Match): number {
@@ -45,7 +51,11 @@ function isShortText(text: string): boolean {
 /** As `rankMatches`, except that the best few names that equal `text` outrank partial matches at any distance. */
 export function rankNameMatches(text: string, matches: Match[]): RankedMatch[] {
   const maxQuality = isShortText(text) ? QUALITY.wholeWords : QUALITY.exact;
-  const isExact = ({ quality }: Match) => quality === QUALITY.exact || quality === QUALITY.sameSound;
+  // ブルーボトル in Tokyo means Blue Bottle Coffee there, not 블루바틀 in Seoul.
+  const hasLocalShop = matches.some((match) => isLocal(match) && match.quality >= QUALITY.qualifiedSound);
+  const isExact = (match: Match) =>
+    match.quality === QUALITY.exact ||
+    (match.quality === QUALITY.sameSound && (isLocal(match) || !hasLocalShop));
   const promoted = rankMatches(matches.filter(isExact))
     .slice(0, isShortText(text) ? 1 : PROMOTED_EXACT_NAME_COUNT)
     // The fraction of the score keeps their order.

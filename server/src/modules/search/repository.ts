@@ -1,11 +1,11 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { type Position, selectDistanceM } from '../places/geometry.js';
-import { listScopeTokens, listSubcellTokens } from './grid.js';
+import { listScopeTokens, listSubcells } from './grid.js';
 import { quoteToken, requireAll, requireAny } from './tokens.js';
 
 /** The most documents that one selection reads, however common its tokens are. */
-const MAX_SCANNED_COUNT = 1500;
+export const MAX_SCANNED_COUNT = 1500;
 /** Cells are ordered by their centres, so the nearest place can be in the second or third. */
 const MAX_SCANNED_COUNT_PER_CELL = MAX_SCANNED_COUNT / 3;
 const SELECT_DOCUMENTS = sql`SELECT place_id, lat, lng, names, phonetic_keys FROM place_search_documents`;
@@ -20,6 +20,9 @@ export interface Candidate extends Position {
 
 export interface Selection {
   documents: RawBuilder<unknown>;
+  /** The most documents to read. */
+  scanLimit: number;
+  /** The most candidates to return. */
   limit: number;
 }
 
@@ -36,12 +39,33 @@ export function selectInScope(tsquery: string | undefined, origin: Position, lev
   return selectWorldwide(tsquery === undefined ? cellQuery : requireAll([tsquery, cellQuery]));
 }
 
-/** Reads the scope cell by cell, nearest first, so that the scan limit cuts off the far side. */
-export function selectNearestCellsFirst(tsquery: string | undefined, origin: Position, level: number) {
-  const cellQueries = listSubcellTokens(origin, level).map(quoteToken);
+/**
+ * The tokens of the cells that have a place in the scope of `level`, nearest to `origin` first. Most of a large
+ * scope is sea, and the position index rules a cell out far faster than the token index does.
+ */
+export async function findOccupiedCells(database: Database, origin: Position, level: number) {
+  const cells = listSubcells(origin, level);
+  const { rows } = await sql<{ token: string }>`
+    SELECT token
+    FROM unnest(
+      ${cells.map(({ token }) => token)}::text[], ${cells.map(({ south }) => south)}::float8[],
+      ${cells.map(({ west }) => west)}::float8[], ${cells.map(({ size }) => size)}::float8[]
+    ) WITH ORDINALITY AS cells (token, south, west, size, rank),
+    LATERAL (
+      SELECT FROM places
+      WHERE is_discoverable AND project_to_mercator(lat, lng)
+        <@ box(project_to_mercator(south, west), project_to_mercator(south + size, west + size))
+      LIMIT 1
+    ) AS occupant
+    ORDER BY rank`.execute(database);
+  return rows.map(({ token }) => token);
+}
+
+/** Reads `cellTokens` one by one, so that the scan limit cuts off the last of them. */
+export function selectByCell(tsquery: string | undefined, cellTokens: string[]) {
   const cellQuery = tsquery === undefined ? sql`cell` : sql`cell && ${tsquery}::tsquery`;
   return sql`
-    SELECT documents.* FROM unnest(${cellQueries}::tsquery[]) AS cell,
+    SELECT documents.* FROM unnest(${cellTokens.map(quoteToken)}::tsquery[]) AS cell,
     LATERAL (${SELECT_DOCUMENTS} WHERE tokens @@ (${cellQuery}) LIMIT ${sql.lit(MAX_SCANNED_COUNT_PER_CELL)}) AS documents`;
 }
 
@@ -62,12 +86,13 @@ export async function findCommonQueries(
   return rows.map(({ isCommon }) => isCommon);
 }
 
-function selectCandidates({ documents, limit }: Selection, index: number, origin: Position | undefined) {
+function selectCandidates(selection: Selection, index: number, origin: Position | undefined) {
+  const { documents, scanLimit, limit } = selection;
   // OFFSET 0 keeps the join to one index lookup per candidate.
   return sql`(
-    SELECT ${sql.lit(index)} AS index, nearest.*, places.*
+    SELECT ${sql.lit(index)} AS index, lat, lng, names, phonetic_keys, scanned, places.*
     FROM (
-      SELECT *, count(*) OVER () AS scanned FROM (${documents} LIMIT ${sql.lit(MAX_SCANNED_COUNT)}) AS documents
+      SELECT *, count(*) OVER () AS scanned FROM (${documents} LIMIT ${sql.lit(scanLimit)}) AS documents
       ORDER BY ${origin ? selectDistanceM(origin, 'documents') : sql`length(names)`}, place_id
       LIMIT ${sql.lit(limit)}
     ) AS nearest,
@@ -88,8 +113,8 @@ export async function findCandidates(
   const branches = selections.map((selection, index) => selectCandidates(selection, index, origin));
   const { rows } = await sql<Candidate & { index: number; scanned: number }>`
     ${sql.join(branches, sql` UNION ALL `)}`.execute(database);
-  return selections.map((_, selectionIndex) => {
+  return selections.map(({ scanLimit }, selectionIndex) => {
     const candidates = rows.filter(({ index }) => index === selectionIndex);
-    return { candidates, isTruncated: candidates[0]?.scanned === MAX_SCANNED_COUNT };
+    return { candidates, isTruncated: candidates[0]?.scanned === scanLimit };
   });
 }

@@ -5,9 +5,11 @@ import {
   type Candidate,
   findCandidates,
   findCommonQueries,
+  findOccupiedCells,
+  MAX_SCANNED_COUNT,
+  selectByCell,
   type Selection,
   selectInScope,
-  selectNearestCellsFirst,
   selectWorldwide,
 } from './repository.js';
 
@@ -16,6 +18,9 @@ export const MAX_RESULT_COUNT = 100;
 const SECONDARY_CANDIDATE_COUNT = 40;
 /** Verification and closures remove some candidates. */
 const CANDIDATE_MARGIN_FACTOR = 1.25;
+
+/** Beyond this many matches, which lie on as many pages, reading outwards from the origin is cheaper. */
+const RARE_SCAN_LIMIT = 400;
 
 /** A scope's area over that of the one before. A level that would not fill the list at this rate is skipped. */
 const SCOPE_AREA_FACTOR = 16;
@@ -60,9 +65,11 @@ async function runClauses(
   clauses: Clause[],
   origin: Position | undefined,
   selectDocuments: (tsquery: string | undefined) => Selection['documents'],
+  scanLimit = MAX_SCANNED_COUNT,
 ): Promise<Retrieval[]> {
   const selections = clauses.map((clause) => ({
     documents: selectDocuments(clause.tsquery),
+    scanLimit,
     limit: getRequiredCount(clause) * CANDIDATE_MARGIN_FACTOR,
   }));
   const results = await findCandidates(database, selections, origin);
@@ -70,8 +77,12 @@ async function runClauses(
 }
 
 async function searchScope(database: Database, clauses: Clause[], origin: Position, level: number) {
-  const searchByCell = (someClauses: Clause[]) =>
-    runClauses(database, someClauses, origin, (tsquery) => selectNearestCellsFirst(tsquery, origin, level));
+  async function searchByCell(someClauses: Clause[]) {
+    if (someClauses.length === 0) return [];
+    const cellTokens = await findOccupiedCells(database, origin, level);
+    return runClauses(database, someClauses, origin, (tsquery) => selectByCell(tsquery, cellTokens));
+  }
+
   if (level >= FIRST_DISTANT_LEVEL) {
     // A scope this large is slow to read at once, and only a primary match of some text or concept is relevant in it.
     return searchByCell(clauses.filter(({ tsquery, isSecondary }) => tsquery !== undefined && !isSecondary));
@@ -108,9 +119,8 @@ async function retrieveCandidates(database: Database, clauses: Clause[], origin:
     clauses.map(({ tsquery }) => tsquery),
   );
   const rareClauses = clauses.filter(({ isRare }, index) => isRare ?? !isCommon[index]);
-  const completed = (await runClauses(database, rareClauses, origin, selectWorldwide)).filter(
-    ({ isTruncated }) => !isTruncated,
-  );
+  const rareRetrievals = await runClauses(database, rareClauses, origin, selectWorldwide, RARE_SCAN_LIMIT);
+  const completed = rareRetrievals.filter(({ isTruncated }) => !isTruncated);
   const otherClauses = clauses.filter(
     (clause) => !completed.some((retrieval) => retrieval.clause === clause),
   );

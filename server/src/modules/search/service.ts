@@ -3,33 +3,34 @@ import { createPage } from '../../http/pagination.js';
 import { normalizeText } from '../../text/normalize.js';
 import { getOptionalPosition, type Position } from '../places/geometry.js';
 import { loadPlaceList } from '../places/repository.js';
+import { findCategoryConcept } from './concepts.js';
 import { interpretText, type Outcome, searchStructured } from './interpreter.js';
+import { searchInLocalScript } from './local-script.js';
 import { mapInterpretation } from './mapper.js';
 import { createNameMatcher, QUALITY } from './name-matcher.js';
+import { expandNickname } from './nicknames.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
-import { compareRanks, rankMatches } from './ranking.js';
+import { compareRanks, isLocal, rankMatches } from './ranking.js';
 import type { SearchQuery, SearchResult } from './schemas.js';
 import { correctByEdit, correctBySound, correctByVocabulary } from './spelling.js';
 
 type Search = Outcome & { correctedQuery?: string };
 
-/** Within this distance, a partial match is more likely what the user means than a corrected query is. */
-const LOCAL_DISTANCE_M = 50_000;
 const MIN_FREE_FORM_LENGTH = 8;
 
+/** A partial match nearby is more likely what the user means than a corrected query is. */
 function isConvincing({ matches, structuredQuery }: Outcome): boolean {
   // Beside a dish, a word that is only part of some name is more likely a description.
-  const minLocalQuality = structuredQuery?.conceptGroups.length ? QUALITY.prefix : QUALITY.substring;
-  return matches.some(
-    ({ quality, distanceM }) =>
-      quality >= QUALITY.wholeWords || (quality >= minLocalQuality && distanceM <= LOCAL_DISTANCE_M),
-  );
+  const isBesideDish = Boolean(structuredQuery?.conceptGroups.length);
+  const minLocalQuality = isBesideDish ? QUALITY.prefix : QUALITY.substring;
+  const minDistantQuality = isBesideDish ? QUALITY.qualifiedSound : QUALITY.wholeWords;
+  return matches.some((match) => match.quality >= (isLocal(match) ? minLocalQuality : minDistantQuality));
 }
 
 /** `bibimbab` sounds like every shop named 비빔밥, but is a name only where a sign spells it so. */
 function isSpelledLocally(text: string, { matches }: Outcome): boolean {
   const { getLiteralQuality } = createNameMatcher(text);
-  return matches.some((match) => match.distanceM <= LOCAL_DISTANCE_M && getLiteralQuality(match) > 0);
+  return matches.some((match) => isLocal(match) && getLiteralQuality(match) > 0);
 }
 
 async function findCorrection(
@@ -76,6 +77,15 @@ function listRelaxedQueries(query: StructuredQuery): StructuredQuery[] {
   ].filter((relaxed) => relaxed.conceptGroups.length > 0 || relaxed.diet);
 }
 
+/** When no place is known to serve the dish, its category is the next best answer. */
+function listCategoryQueries(query: StructuredQuery): StructuredQuery[] {
+  const concept = query.conceptGroups.at(-1)?.[0];
+  const category = concept && findCategoryConcept(concept.categoryId);
+  const isBroader =
+    category && category !== concept && category.kind !== 'diet' && category.id !== 'restaurant';
+  return isBroader ? [{ ...query, words: [], conceptGroups: [[category]] }] : [];
+}
+
 async function runSearch(
   dependencies: Dependencies,
   text: string,
@@ -83,8 +93,18 @@ async function runSearch(
 ): Promise<Search> {
   const { database } = dependencies;
   if (normalizeText(text) === '') return { matches: [], structuredQuery: undefined };
-  const outcome = await interpretText(database, text, position);
   const query = parseQuery(text, position);
+  const expandedText = expandNickname(text, query.words);
+  if (expandedText) {
+    const chainOutcome = await interpretText(database, expandedText, position);
+    if (isConvincing(chainOutcome)) return { ...chainOutcome, correctedQuery: expandedText };
+  }
+
+  const outcome = await interpretText(database, text, position);
+  if (position && query.words.length > 0 && !isConvincing(outcome)) {
+    const localOutcome = await searchInLocalScript(database, text, query, position);
+    if (localOutcome) return localOutcome;
+  }
 
   const correctedQuery = query.words.length > 0 && (await findCorrection(dependencies, text, query, outcome));
   if (correctedQuery) {
@@ -97,7 +117,12 @@ async function runSearch(
   const modelQuery = query.words.length > 0 ? await parseByModel(dependencies, text, position) : undefined;
   const isUsable =
     modelQuery && (modelQuery.area ?? modelQuery.diet ?? modelQuery.conceptGroups[0] ?? modelQuery.words[0]);
-  for (const structuredQuery of [...(isUsable ? [modelQuery] : []), ...listRelaxedQueries(query)]) {
+  const fallbackQueries = [
+    ...(isUsable ? [modelQuery] : []),
+    ...listRelaxedQueries(query),
+    ...(outcome.matches.length === 0 ? listCategoryQueries(query) : []),
+  ];
+  for (const structuredQuery of fallbackQueries) {
     const matches = await searchStructured(database, structuredQuery, position);
     if (matches.length > 0) return { matches: rankMatches(matches), structuredQuery };
   }

@@ -1,7 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import type { LabelMap, Language } from '../../language.js';
 import { hasUnspacedScript, normalizeText } from '../../text/normalize.js';
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
+import { isEnglishWord } from '../translation/index.js';
 import { lexicon, meaningfulTerms } from './lexicon.js';
 import { romanizeText } from './readings.js';
 import { toTermKey } from './term-matcher.js';
@@ -17,28 +19,37 @@ function buildSoundKey(text: string): string | undefined {
   return key.length >= MIN_KEY_LENGTH ? key : undefined;
 }
 
-// Built on first use, since reading kana loads the Japanese dictionary.
-let spellingsBySoundKey: Map<string | undefined, string[]> | undefined;
+interface Term {
+  spelling: string;
+  names: LabelMap;
+}
 
-function indexSpellings() {
-  const index = new Map<string | undefined, string[]>();
-  for (const [spelling] of meaningfulTerms) {
+// Built on first use, since reading kana loads the Japanese dictionary.
+let termsBySoundKey: Map<string | undefined, Term[]> | undefined;
+
+function indexTerms() {
+  const index = new Map<string | undefined, Term[]>();
+  for (const [spelling, { names }] of meaningfulTerms) {
     const key = buildSoundKey(spelling);
-    if (key) index.set(key, [...(index.get(key) ?? []), spelling]);
+    if (key) index.set(key, [...(index.get(key) ?? []), { spelling, names }]);
   }
   return index;
 }
 
-function getScriptName(text: string): string {
-  if (/\p{sc=Hangul}/u.test(text)) return 'hangul';
-  return hasUnspacedScript(text) ? 'kana' : 'latin';
+function detectScriptLanguage(text: string): Language {
+  if (/\p{sc=Hangul}/u.test(text)) return 'ko';
+  return hasUnspacedScript(text) ? 'ja' : 'en';
 }
 
-/** A dish or area that sounds like `text`, in the same script if there is one: kimbab → gimbap. */
+/** A dish or area that sounds like `text`, in the script of `text`: kimbab → gimbap. */
 function findTermBySound(text: string): string | undefined {
-  spellingsBySoundKey ??= indexSpellings();
-  const spellings = spellingsBySoundKey.get(buildSoundKey(text)) ?? [];
-  return spellings.find((spelling) => getScriptName(spelling) === getScriptName(text)) ?? spellings[0];
+  // `london` sounds like lontong, but is no misspelling.
+  if (isEnglishWord(text)) return undefined;
+  termsBySoundKey ??= indexTerms();
+  const terms = termsBySoundKey.get(buildSoundKey(text)) ?? [];
+  const language = detectScriptLanguage(text);
+  const sameScriptTerm = terms.find(({ spelling }) => detectScriptLanguage(spelling) === language);
+  return sameScriptTerm?.spelling ?? terms[0]?.names[language];
 }
 
 /** Every deletion, transposition, substitution and insertion of one letter. */

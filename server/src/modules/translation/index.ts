@@ -7,6 +7,7 @@ import type { Translator } from './types.js';
 export { builtInTranslator, translateByRules } from './built-in.js';
 export { romanizeHangul } from './readings/hangul.js';
 export { romanizeJapanese } from './readings/japanese.js';
+export { isEnglishWord } from './rules/lexicon.js';
 export { isNameInLanguage } from './scripts.js';
 export type { Translator } from './types.js';
 

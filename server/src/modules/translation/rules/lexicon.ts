@@ -104,6 +104,10 @@ export function pluralizeLoanword({ en, ko, ja }: Loanword): Loanword {
   return { en: en + (en.endsWith('y') ? "'s" : 's'), ko: `${ko}스`, ja: `${ja}ズ`, isCommon: false };
 }
 
+export function isEnglishWord(word: string): boolean {
+  return getLexicon().loanwordsByEnglish.has(word.toLowerCase());
+}
+
 let lexicon: ReturnType<typeof buildLexicon> | undefined;
 
 /** Reads the tables on first use, so that a process that translates nothing does not load them. */
