@@ -1,3 +1,4 @@
+import { distance } from '@turf/distance';
 import { type RawBuilder, sql } from 'kysely';
 
 export interface Position {
@@ -9,18 +10,13 @@ export function getOptionalPosition({ lat, lng }: Partial<Position>): Position |
   return lat === undefined || lng === undefined ? undefined : { lat, lng };
 }
 
-/** The mean radius, as in the SQL function `haversine_distance_m`. */
+/** The mean radius, as in Turf and in the SQL function `haversine_distance_m`. */
 const EARTH_RADIUS_M = 6_371_008.8;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 export const METRES_PER_DEGREE = EARTH_RADIUS_M * RADIANS_PER_DEGREE;
 
 export function computeDistanceM(from: Position, to: Position): number {
-  const haversine =
-    Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +
-    Math.cos(from.lat * RADIANS_PER_DEGREE) *
-      Math.cos(to.lat * RADIANS_PER_DEGREE) *
-      Math.sin(((to.lng - from.lng) * RADIANS_PER_DEGREE) / 2) ** 2;
-  return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(haversine)));
+  return distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' });
 }
 
 /** The distance from `origin` to the `lat` and `lng` columns of `table`. */

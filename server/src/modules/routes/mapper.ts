@@ -1,5 +1,5 @@
-import { distance } from '@turf/distance';
 import { mapPhoto } from '../media/mapper.js';
+import { computeDistanceM } from '../places/geometry.js';
 import type { Place } from '../places/schemas.js';
 import { mapUserSummary } from '../users/mapper.js';
 import type { RouteRow } from './repository.js';
@@ -7,7 +7,7 @@ import type { Route, RouteStop } from './schemas.js';
 
 /** The app previews legs with the same library and rounding, so both show the same total. */
 function getLegDistanceM(from: Place, to: Place): number {
-  return Math.round(distance([from.lng, from.lat], [to.lng, to.lat], { units: 'meters' }));
+  return Math.round(computeDistanceM(from, to));
 }
 
 function mapStops(rows: RouteRow['stops'], placesById: Map<string, Place>): RouteStop[] {
@@ -45,6 +45,7 @@ export function mapRoute(row: RouteRow, placesById: Map<string, Place>): Route {
     visibility: row.visibility,
     distanceM: stops.reduce((total, { legDistanceM }) => total + legDistanceM, 0),
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     createdAt: row.createdAt.toISOString(),
   };
 }
