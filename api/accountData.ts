@@ -6,6 +6,7 @@ import { getAccountKey, listKeys, removeKeys, runStorageOperation } from '@/stor
 import { loadEditorState, usePostEditorStore } from '@/stores/postEditorStore';
 import { getSignedInUserId, setSession } from '@/stores/sessionStore';
 import { loadUploadQueue, useUploadQueueStore } from '@/stores/uploadQueueStore';
+import { loadChatOutbox } from './chatOutbox';
 import { isLocalPhoto, type LocalPhoto } from './postDraft';
 
 /** Copies a picked photo out of the cache directory, which the system may clear before the upload. */
@@ -23,11 +24,11 @@ async function removePhotoFiles(files: FileAdapter, userId: string, keptNames: s
 }
 
 /**
- * Loads the upload queue and the drafts of `userId`, or unloads them. Unused photo files are deleted here,
- * when no editor can be showing them.
+ * Loads the upload queue, the drafts and the chat outbox of `userId`, or unloads them. Unused photo files are
+ * deleted here, when no editor can be showing them.
  */
 export async function loadAccountData(userId: string | undefined, files: FileAdapter): Promise<void> {
-  await Promise.all([loadUploadQueue(userId), loadEditorState(userId)]);
+  await Promise.all([loadUploadQueue(userId), loadEditorState(userId), loadChatOutbox(userId)]);
   const queue = useUploadQueueStore.getState();
   if (!userId || queue.userId !== userId) return;
   const photos = [

@@ -1,7 +1,13 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createMeetupChat, findAppSocket, listStoredBodies, sendMessages } from '../support/chats';
-import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  pressConfirmationButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 async function openChat(hostMessages = []) {
   const chat = await createMeetupChat();
@@ -57,6 +63,16 @@ it('shows and stores a message once when the connection drops before its acknowl
   await waitUntilAcknowledged();
   expect(screen.getAllByText('Only once')).toHaveLength(1);
   expect(await listStoredBodies(host, chatId)).toEqual(['Only once']);
+});
+
+it('sends a message after a restart when it never left the phone', async () => {
+  const { host, chatId, device } = await openChat();
+  findAppSocket().send = () => {};
+  await sendFromApp('Running late');
+
+  await restartApp(device, '/settings');
+
+  await waitFor(async () => expect(await listStoredBodies(host, chatId)).toEqual(['Running late']));
 });
 
 it('keeps a refused message, with the reason and a way to delete it', async () => {
