@@ -31,10 +31,10 @@ interface MeetupDetailViewProps {
   meetup: MeetupDetail;
   /** A failed refresh, after which the seats shown may be out of date. */
   error: Error | null;
-  onRetry: () => unknown;
+  onRefresh: () => unknown;
 }
 
-export function MeetupDetailView({ meetup, error, onRetry }: MeetupDetailViewProps): ReactElement {
+export function MeetupDetailView({ meetup, error, onRefresh }: MeetupDetailViewProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const isUpcoming = !isEnded(meetup);
@@ -57,8 +57,8 @@ export function MeetupDetailView({ meetup, error, onRetry }: MeetupDetailViewPro
           />
         )}
       </Header>
-      <ScreenBody>
-        <ErrorBanner error={error} onRetry={onRetry} />
+      <ScreenBody onRefresh={onRefresh}>
+        <ErrorBanner error={error} onRetry={onRefresh} />
         {meetup.hidden && (
           <Banner tone="warning" icon="eye-off-outline" message={t('meetup.detail.underReview')} />
         )}

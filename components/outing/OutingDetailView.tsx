@@ -1,11 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { type OutingDetail, useOutingReviews } from '@/api/outings';
 import { PostCard } from '@/components/post/PostCard';
-import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -14,13 +12,13 @@ import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
 import { OutingMenuButton } from './OutingMenuButton';
 import { OutingOverview } from './OutingOverview';
 import { isOutingOpen } from './rsvp';
 import { RsvpButtons } from './RsvpButtons';
+import { WriteReviewButton } from './WriteReviewButton';
 
 interface OutingDetailViewProps {
   outing: OutingDetail;
@@ -60,35 +58,20 @@ function OverviewWithReviews({ outing, onRefresh }: Omit<OutingDetailViewProps, 
 export function OutingDetailView({ outing, error, onRefresh }: OutingDetailViewProps): ReactElement {
   const { t } = useTranslation();
   const isReviewable = outing.status === 'started' || outing.status === 'done';
-  const reviewParams = {
-    placeId: outing.placeId,
-    visitDate: outing.localDate,
-    returnTo: `/outing/${outing.id}`,
-  };
   return (
     <Screen>
       <Header title={t('outing.title')}>{outing.canEdit && <OutingMenuButton outing={outing} />}</Header>
       {isReviewable ? (
         <OverviewWithReviews outing={outing} onRefresh={onRefresh} />
       ) : (
-        <ScreenBody>
+        <ScreenBody onRefresh={onRefresh}>
           <OutingOverview outing={outing} />
         </ScreenBody>
       )}
       <ScreenFooter>
         <ErrorBanner error={error} onRetry={onRefresh} />
         {isOutingOpen(outing) && <RsvpButtons outing={outing} />}
-        {isReviewable && (
-          <>
-            <Text variant="caption" color="secondaryText" isCentered>
-              {t('outing.reviews.hint')}
-            </Text>
-            <Button
-              label={t('outing.reviews.write')}
-              onPress={() => router.push({ pathname: '/post/new', params: reviewParams })}
-            />
-          </>
-        )}
+        {isReviewable && <WriteReviewButton outing={outing} />}
       </ScreenFooter>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type Ref, useState } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isUnavailableError } from '@/api/errors';
@@ -12,6 +12,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { ErrorBanner } from './ErrorBanner';
 import { ErrorState } from './ErrorState';
 import { RowsSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
 
 type PagingState =
   'hasNextPage' | 'isFetching' | 'isFetchingNextPage' | 'isFetchNextPageError' | 'fetchNextPage';
@@ -50,14 +51,8 @@ export function PagedList<Item>({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const items = isUnavailableError(query.error) ? [] : (query.data ?? []);
-
-  async function refreshItems(): Promise<void> {
-    setIsRefreshing(true);
-    await Promise.all([query.refetch(), onRefresh?.()]);
-    setIsRefreshing(false);
-  }
 
   function renderEmptyContent(): ReactElement {
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -74,9 +69,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       // The default would scroll a newly inserted first row out of view.
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshControl={
-        <RefreshControl refreshing={isRefreshing} onRefresh={refreshItems} tintColor={colors.accent} />
-      }
+      refreshControl={refreshControl}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage?.();
       }}

@@ -6,6 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
+import { useRefreshControl } from './useRefreshControl';
+
 interface ScreenProps {
   /** Lets a map or photo extend under the status bar. */
   isFullBleed?: boolean;
@@ -23,14 +25,21 @@ interface ScreenSectionProps {
   children: ReactNode;
 }
 
+interface ScreenBodyProps extends ScreenSectionProps {
+  /** Enables pull to refresh. */
+  onRefresh?: () => unknown;
+}
+
 /** Scrolling content with the gutter. It keeps a focused field above the keyboard and the footer. */
-export function ScreenBody({ style, children }: ScreenSectionProps): ReactElement {
+export function ScreenBody({ style, onRefresh, children }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
+  const refreshControl = useRefreshControl(onRefresh);
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={sizes.button * 2 + spacing.lg}
       keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
       style={styles.screen}
       contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + spacing.xl }, style]}
     >

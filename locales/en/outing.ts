@@ -47,6 +47,10 @@ export const outing = {
     write: 'Write a review',
     emptyTitle: 'No reviews yet',
     emptyMessage: 'Tell the crew how it was.',
-    hint: 'Post it for everyone so that the whole crew sees it. A private post isn’t shown here.',
+    visibility: {
+      public: 'The whole crew sees it, and so can anyone on Platepin.',
+      followers: 'Only your followers see it, in the crew or outside.',
+      private: 'It goes in your diary and isn’t shown here.',
+    },
   },
 };

@@ -93,7 +93,7 @@ export const crew = {
     transfer: {
       label: 'オーナーにする',
       title: '{{name}}さんをオーナーにしますか？',
-      message: 'メンバーとして残りますが、クルーの管理はできなくなります。',
+      message: 'あなたはメンバーとして残りますが、クルーの管理はできなくなります。',
     },
   },
   spots: {
@@ -121,7 +121,7 @@ export const crew = {
   vote: {
     title: '次はどこへ？',
     hint: '1人1票です。もう一度タップすると取り消せます。',
-    prompt: '次のお出かけ先に投票しましょう',
+    prompt: '行き先に投票しましょう',
     leader: '現在1位：{{place}}',
     tie: '現在は同票です',
     count_other: '{{count}}票',

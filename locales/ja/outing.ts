@@ -47,6 +47,10 @@ export const outing = {
     write: 'レビューを書く',
     emptyTitle: 'まだレビューがありません',
     emptyMessage: '感想をクルーに伝えましょう。',
-    hint: '全体に公開するとクルー全員が見られます。非公開の投稿はここに表示されません。',
+    visibility: {
+      public: 'クルー全員と、Platepinのユーザーが見られます。',
+      followers: 'クルーの内外を問わず、フォロワーだけが見られます。',
+      private: '日記に残り、ここには表示されません。',
+    },
   },
 };

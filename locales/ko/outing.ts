@@ -47,6 +47,10 @@ export const outing = {
     write: '후기 쓰기',
     emptyTitle: '아직 후기가 없어요',
     emptyMessage: '어땠는지 크루에 알려 주세요.',
-    hint: '전체 공개로 올리면 크루 모두가 볼 수 있어요. 나만 보기 기록은 여기에 나오지 않아요.',
+    visibility: {
+      public: '크루 모두와 Platepin 사용자 누구나 볼 수 있어요.',
+      followers: '크루 안팎에서 팔로워만 볼 수 있어요.',
+      private: '다이어리에만 남고 여기에는 나오지 않아요.',
+    },
   },
 };

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { queryClient } from '@/api/queryClient';
 
 import { createMember } from '../support/accounts';
 import { addCrewMember, createCrew, createOuting, shareSpot } from '../support/crews';
+import { rateAndSavePost } from '../support/postEditor';
 import {
   enterText,
   pressConfirmationButton,
@@ -52,6 +55,18 @@ describe('a crew', () => {
     expect(await screen.findByRole('button', { name: 'Options for Mate' })).toBeOnTheScreen();
   });
 
+  it('passes to the member whom the owner chooses', async () => {
+    const crew = await createCrew();
+    const member = await addCrewMember(crew);
+    await renderApp({ account: crew.owner, path: `${crew.path}?section=members` });
+    await pressControl('Options for Mate');
+    await pressControl('Make owner');
+
+    await pressConfirmationButton('Make owner');
+
+    await waitFor(async () => expect((await member.http.get(`/crews/${crew.id}`)).data.isOwner).toBe(true));
+  });
+
   it('closes its content on the open screen of a removed member', async () => {
     const crew = await createCrew();
     const member = await addCrewMember(crew);
@@ -85,6 +100,37 @@ describe('an outing', () => {
     expect(await screen.findByText('1 going')).toBeOnTheScreen();
     await switchAccount(device, creator, path);
     expect(await screen.findByText('1 going')).toBeOnTheScreen();
+  });
+
+  it('shows its new title after an edit', async () => {
+    const crew = await createCrew();
+    await renderApp({ account: crew.owner, path: `/outing/${(await createOuting(crew)).id}` });
+    await pressControl('More options');
+    await pressControl('Edit outing');
+    await enterText('Title', 'Kalguksu night');
+
+    await pressControl('Save');
+
+    expect(await screen.findByRole('heading', { name: 'Kalguksu night' })).toBeOnTheScreen();
+  });
+
+  it('saves a first post with the visibility that was chosen for the review', async () => {
+    const crew = await createCrew();
+    const outing = await createOuting(crew);
+    await renderApp({ account: crew.owner, path: `/outing/${outing.id}` });
+    await screen.findByRole('heading', { name: outing.title });
+    // The shared server runs on the real clock, so its response is aged here.
+    await act(async () =>
+      queryClient.setQueryData(['outings', 'detail', outing.id], { ...outing, status: 'done' }),
+    );
+    await pressControl('Write a review');
+    await pressControl(/^Everyone/);
+
+    await rateAndSavePost();
+
+    await waitFor(async () =>
+      expect((await crew.owner.http.get('/me/posts')).data.items).toMatchObject([{ visibility: 'public' }]),
+    );
   });
 
   it('takes no replies once it is cancelled', async () => {

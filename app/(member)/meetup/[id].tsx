@@ -13,7 +13,7 @@ export default function MeetupScreen(): ReactElement {
   const query = useMeetup(usePosition(), id);
   return (
     <QueryScreen query={query} title={t('meetup.detail.title')}>
-      {(meetup) => <MeetupDetailView meetup={meetup} error={query.error} onRetry={query.refetch} />}
+      {(meetup) => <MeetupDetailView meetup={meetup} error={query.error} onRefresh={query.refetch} />}
     </QueryScreen>
   );
 }

@@ -10,6 +10,7 @@ import { PostEditor } from '@/components/post-editor/PostEditor';
 import { Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { DetailSkeleton } from '@/components/ui/Skeleton';
+import { visibilities } from '@/constants/visibility';
 import { usePostEditorStore } from '@/stores/postEditorStore';
 import { formatCalendarDate } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
@@ -23,8 +24,13 @@ function showOnMap({ places: [place] }: PostDraft): void {
 
 export default function NewPostScreen(): ReactElement {
   const { t } = useTranslation();
-  const params = useLocalSearchParams<{ placeId?: string; visitDate?: string; returnTo?: string }>();
-  const visibility = usePostEditorStore((state) => state.visibility);
+  const params = useLocalSearchParams<{
+    placeId?: string;
+    visitDate?: string;
+    visibility?: string;
+    returnTo?: string;
+  }>();
+  const lastVisibility = usePostEditorStore((state) => state.visibility);
   const cachedPlace = useCachedPlaces().find(({ id }) => id === params.placeId);
   const placeQuery = usePlace(cachedPlace ? undefined : params.placeId);
   const place = cachedPlace ?? placeQuery.data;
@@ -50,7 +56,7 @@ export default function NewPostScreen(): ReactElement {
         body: '',
         tagIds: [],
         visitDate: visitDate > today ? today : visitDate,
-        visibility,
+        visibility: z.enum(visibilities).catch(lastVisibility).parse(params.visibility),
       }}
       errorMessage={placeQuery.isError && !place ? t('postEditor.places.unavailable') : undefined}
       onSaved={params.returnTo ? navigateBack : showOnMap}
