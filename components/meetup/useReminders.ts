@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useAdapters } from '@/adapters';
 import type { Reminder, ReminderPermission } from '@/adapters/reminders';
 import { type Meetup, useUpcomingMeetups } from '@/api/meetups';
+import { useNotificationSettings } from '@/api/notifications';
 import { invalidateQueries } from '@/api/queryClient';
 import type { Language } from '@/constants/languages';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -66,14 +67,15 @@ export function useReminderSync(): void {
   const language = useLanguage();
   const { permission } = useReminderPermission();
   const { data: meetups } = useUpcomingMeetups();
+  const isSwitchedOn = useNotificationSettings().data?.meetups;
 
   useEffect(() => {
     // Until the server has answered, the reminders of the last run stay.
-    if (!meetups || !permission) return;
+    if (!meetups || !permission || isSwitchedOn === undefined) return;
     reminders
-      .replaceReminders(permission === 'granted' ? buildReminders(meetups, language) : [])
+      .replaceReminders(isSwitchedOn && permission === 'granted' ? buildReminders(meetups, language) : [])
       .catch(() => showErrorToast(i18n.t('meetup.reminder.failed')));
-  }, [reminders, meetups, permission, language]);
+  }, [reminders, meetups, permission, isSwitchedOn, language]);
 
   useEffect(() => reminders.subscribeToPress((meetupId) => router.push(`/meetup/${meetupId}`)), [reminders]);
 }

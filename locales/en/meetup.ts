@@ -139,6 +139,7 @@ export const meetup = {
     title: 'Your meetup is in 2 hours',
     on: 'We’ll remind you 2 hours before.',
     turnOn: 'Remind me 2 hours before',
+    switchedOff: 'Meetup notifications are switched off.',
     denied: 'Allow notifications in Settings.',
     failed: 'Your meetup reminders couldn’t be set.',
   },

@@ -28,7 +28,7 @@ export const notifications = {
     },
     meetups: {
       label: 'Meetups',
-      description: 'Requests, decisions and who left',
+      description: 'Requests, decisions, who left and reminders',
     },
     crews: {
       label: 'Crews',

@@ -28,7 +28,7 @@ export const notifications = {
     },
     meetups: {
       label: '食事会',
-      description: '参加リクエストと結果、メンバーの辞退',
+      description: '参加リクエストと結果、辞退、リマインダー',
     },
     crews: {
       label: 'クルー',

@@ -138,6 +138,7 @@ export const meetup = {
     title: '2시간 뒤에 모임이 있어요',
     on: '2시간 전에 미리 알려 드릴게요.',
     turnOn: '2시간 전에 알림 받기',
+    switchedOff: '모임 알림이 꺼져 있어요.',
     denied: '설정에서 알림을 허용해 주세요.',
     failed: '모임 알림을 설정하지 못했어요.',
   },

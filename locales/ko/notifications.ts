@@ -28,7 +28,7 @@ export const notifications = {
     },
     meetups: {
       label: '모임',
-      description: '참여 신청과 결과, 나간 멤버',
+      description: '참여 신청과 결과, 나간 멤버, 시작 전 알림',
     },
     crews: {
       label: '크루',

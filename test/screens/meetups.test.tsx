@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, addMinutes, subHours } from 'date-fns';
+import { RefreshControl } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
 
@@ -130,6 +131,17 @@ describe('a meetup', () => {
   });
 });
 
+it('shows a newly taken seat after a pull to refresh', async () => {
+  const meetup = await createMeetup();
+  await renderApp({ account: await createMember(), path: meetup.path });
+  await screen.findByText('At the table · 1/3');
+  await addAttendee(meetup);
+
+  await act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
+
+  expect(await screen.findByText('At the table · 2/3')).toBeOnTheScreen();
+});
+
 describe('reminders', () => {
   it('schedules one 2 hours before an accepted meetup', async () => {
     const meetup = await createMeetup();
@@ -155,6 +167,16 @@ describe('reminders', () => {
     const device = await openAsAttendee(meetup);
 
     await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+
+  it('removes it when the member switches meetup notifications off', async () => {
+    const device = await openAsAttendee(await createMeetup());
+    await restartApp(device, '/settings/notifications');
+    const meetupsSwitch = await screen.findByLabelText('Meetups');
+
+    await act(async () => fireEvent(meetupsSwitch, 'valueChange', false));
 
     await waitFor(() => expect(device.reminders).toEqual([]));
   });
