@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
+import { holdLocks, waitForBlockedQueries } from '../support/database-faults.js';
 import { createPhoto } from '../support/factories/media.js';
 import { createPlace } from '../support/factories/places.js';
-import { buildPostInput } from '../support/factories/posts.js';
+import { buildPostInput, createPost } from '../support/factories/posts.js';
 import { createMember } from '../support/factories/users.js';
 import { setUpTestServer } from '../support/server.js';
 
@@ -40,6 +41,8 @@ const WRITES = {
     client.post('/reports').send({ targetType: 'post', targetId: other.post.id }),
 };
 
+const WRITES_WITH_DELETION = { ...WRITES, deleteAccount: ({ client }) => client.delete('/me') };
+
 /** Members with one post each. The posts share their places, in different orders. */
 async function createAuthors() {
   const placeIds = [
@@ -58,22 +61,35 @@ async function createAuthors() {
   );
 }
 
-async function runMixedWrites(seed: number) {
+async function runMixedWrites(seed: number, writesByName = WRITES) {
   const authors = await createAuthors();
   const author = fc.constantFrom(...authors);
-  const writes = fc.sample(fc.noBias(fc.tuple(fc.constantFrom(...Object.keys(WRITES)), author, author)), {
-    seed,
-    numRuns: 60,
-  });
+  const writes = fc.sample(
+    fc.noBias(fc.tuple(fc.constantFrom(...Object.keys(writesByName)), author, author)),
+    {
+      seed,
+      numRuns: 60,
+    },
+  );
   return Promise.all(
-    writes.map(async ([name, actor, other]) => ({ name, status: (await WRITES[name](actor, other)).status })),
+    writes.map(async ([name, actor, other]) => ({
+      name,
+      status: (await writesByName[name](actor, other)).status,
+    })),
   );
 }
 
 describe('mixed concurrent writes to the same members, posts and places', () => {
-  it.each([1, 2, 3, 4, 5, 6])('cause no deadlock or other 5xx (seed %i)', async (seed) => {
+  it.each([1, 2, 3, 4, 5, 6])('cause no 5xx (seed %i)', async (seed) => {
     const results = await runMixedWrites(seed);
 
+    expect(results.filter(({ status }) => status >= 500)).toEqual([]);
+  });
+
+  it.each([1, 2, 3])('cause no 5xx while accounts are deleted (seed %i)', async (seed) => {
+    const results = await runMixedWrites(seed, WRITES_WITH_DELETION);
+
+    expect(results).toContainEqual({ name: 'deleteAccount', status: 204 });
     expect(results.filter(({ status }) => status >= 500)).toEqual([]);
   });
 
@@ -90,5 +106,39 @@ describe('mixed concurrent writes to the same members, posts and places', () => 
         SELECT count(*) FROM post_places JOIN posts ON posts.id = post_id WHERE place_id = places.id AND NOT hidden
       )`.execute(server.database);
     expect(rows).toEqual([]);
+  });
+});
+
+describe('a write that waits for an account deletion', () => {
+  /** Pauses the deletion at `table` until `sendWrite` is blocked too. Returns the status of each. */
+  async function raceDeletion(member, table, sendWrite) {
+    const releaseLocks = await holdLocks(server, `SELECT FROM ${table} FOR UPDATE`);
+    const deletion = member.client.delete('/me').then(({ status }) => status);
+    await waitForBlockedQueries(server, 1);
+    const write = sendWrite().then(({ status }) => status);
+    await waitForBlockedQueries(server, 2);
+    await releaseLocks();
+    return Promise.all([deletion, write]);
+  }
+
+  it("answers 404 when it updates the deleted member's profile", async () => {
+    const member = await createMember(server);
+    await createPhoto(member);
+
+    const statuses = await raceDeletion(member, 'media', () =>
+      member.client.patch('/me').send({ bio: 'Hi' }),
+    );
+
+    expect(statuses).toEqual([204, 404]);
+  });
+
+  it('succeeds when it deletes a post that the member liked, which deadlocks', async () => {
+    const [member, author] = [await createMember(server), await createMember(server)];
+    const post = await createPost(server, author);
+    await member.client.put(`/posts/${post.id}/like`);
+
+    const statuses = await raceDeletion(member, 'likes', () => author.client.delete(`/posts/${post.id}`));
+
+    expect(statuses).toEqual([204, 204]);
   });
 });
