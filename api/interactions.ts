@@ -19,7 +19,7 @@ export type ContentType = keyof typeof resourceNames;
 /** The fields that posts, snaps and stories share. */
 export type Content = Pick<
   Schemas['Post'],
-  'id' | 'author' | 'createdAt' | 'hidden' | 'isLiked' | 'likeCount' | 'commentCount'
+  'id' | 'author' | 'createdAt' | 'hidden' | 'isRemoved' | 'isLiked' | 'likeCount' | 'commentCount'
 >;
 
 export interface ContentTarget {

@@ -42,7 +42,14 @@ function mergeQueuedPost(
   if (upload.status === 'discarded') return [];
   if (upload.status === 'photosFailed' && syncedPost) return [{ ...syncedPost, upload }];
   const photos = draft.photos.map((photo) => getDisplayedPhoto(photo, files));
-  const defaults = { likeCount: 0, commentCount: 0, isLiked: false, hidden: false, updatedAt: createdAt };
+  const defaults = {
+    likeCount: 0,
+    commentCount: 0,
+    isLiked: false,
+    hidden: false,
+    isRemoved: false,
+    updatedAt: createdAt,
+  };
   return [
     {
       ...(syncedPost ?? { ...defaults, id, authorId: author.id, author, createdAt }),

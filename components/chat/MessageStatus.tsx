@@ -13,7 +13,7 @@ export function MessageStatus({ message }: { message: DisplayedMessage }): React
   if ('id' in message) {
     return message.hidden ? (
       <Text variant="label" color="warning">
-        {t('content.underReview')}
+        {t(message.isRemoved ? 'content.removed' : 'content.underReview')}
       </Text>
     ) : null;
   }

@@ -68,7 +68,7 @@ export function CommentRow({ target, comment }: CommentRowProps): ReactElement {
           {'  '}
           {joinMetadata(
             formatTimeAgo(comment.createdAt, language),
-            comment.hidden && t('content.underReview'),
+            comment.hidden && t(comment.isRemoved ? 'content.removed' : 'content.underReview'),
           )}
         </Text>
         <Text selectable>{comment.body}</Text>

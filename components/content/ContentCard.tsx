@@ -1,6 +1,5 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Content, ContentType } from '@/api/interactions';
@@ -8,7 +7,6 @@ import type { Schemas } from '@/api/types';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { CommentsButton } from '@/components/comment/CommentsButton';
 import { LikeButton } from '@/components/like/LikeButton';
-import { Badge } from '@/components/ui/Badge';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatTimeAgo } from '@/utils/format';
@@ -16,6 +14,7 @@ import { joinMetadata } from '@/utils/text';
 
 import { AuthorRow } from './AuthorRow';
 import { ContentMenuButton } from './ContentMenuButton';
+import { HiddenBadge } from './HiddenNotice';
 
 interface ContentCardProps {
   targetType: ContentType;
@@ -29,7 +28,6 @@ interface ContentCardProps {
 
 /** The frame of a post, snap or story in a feed: its author above, its actions below. It supplies the gutter. */
 export function ContentCard({ targetType, content, note, place, children }: ContentCardProps): ReactElement {
-  const { t } = useTranslation();
   const language = useLanguage();
   return (
     <View style={styles.card}>
@@ -37,7 +35,7 @@ export function ContentCard({ targetType, content, note, place, children }: Cont
         author={content.author}
         caption={joinMetadata(formatTimeAgo(content.createdAt, language), note)}
       >
-        {content.hidden && <Badge tone="warning" label={t('content.underReview')} />}
+        {content.hidden && <HiddenBadge isRemoved={content.isRemoved} />}
         <ContentMenuButton
           targetType={targetType}
           content={content}

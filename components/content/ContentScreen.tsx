@@ -19,7 +19,7 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigation';
 
 import { ContentMenuButton } from './ContentMenuButton';
-import { ReviewNotice } from './ReviewNotice';
+import { HiddenNotice } from './HiddenNotice';
 
 const MAX_COVER_HEIGHT = 420;
 
@@ -89,7 +89,7 @@ export function ContentScreen({
         >
           <View style={{ height: cover ? coverHeight : headerHeight }}>{cover}</View>
           <View style={styles.section}>
-            {content.hidden && <ReviewNotice />}
+            {content.hidden && <HiddenNotice isRemoved={content.isRemoved} />}
             {children}
           </View>
           {isInteractive && (

@@ -39,7 +39,13 @@ export function CrewOverview({ crew, children }: { crew: Crew; children?: ReactN
         {right && <Artwork name={right} size={44} />}
       </View>
       <View style={styles.texts}>
-        {crew.hidden && <Banner tone="warning" icon="eye-off-outline" message={t('crew.underReview')} />}
+        {crew.hidden && (
+          <Banner
+            tone="warning"
+            icon="eye-off-outline"
+            message={t(crew.isRemoved ? 'content.removedGroupMessage' : 'crew.underReview')}
+          />
+        )}
         <Text variant="headline" role="heading">
           {crew.name}
         </Text>

@@ -50,7 +50,20 @@ export function ReportCard({ item, status }: ReportCardProps): ReactElement {
           {t('curator.deletedAccount')}
         </Text>
       )}
-      <ReportedContent content={item.content} />
+      {item.reportedVersions.map(({ title, text, removedPhotoCount }, index) => (
+        <ReportedContent
+          key={index}
+          content={{ title, text, photos: [] }}
+          caption={joinMetadata(
+            t('curator.reports.reportedVersion'),
+            removedPhotoCount > 0 && t('curator.reports.removedPhotoCount', { count: removedPhotoCount }),
+          )}
+        />
+      ))}
+      <ReportedContent
+        content={item.content}
+        caption={item.reportedVersions.length > 0 ? t('curator.reports.currentVersion') : undefined}
+      />
       <ChipGroup>
         {item.reasons.map(({ reason, count }) => (
           <Badge

@@ -15,8 +15,13 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 const COLLAPSED_LENGTH = 280;
 
+interface ReportedContentProps extends Pick<Schemas['ReportedItem'], 'content'> {
+  /** Names the version, when a card shows several. */
+  caption?: string;
+}
+
 /** What was reported, as plain text and thumbnails. */
-export function ReportedContent({ content }: Pick<Schemas['ReportedItem'], 'content'>): ReactElement {
+export function ReportedContent({ content, caption }: ReportedContentProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -27,6 +32,11 @@ export function ReportedContent({ content }: Pick<Schemas['ReportedItem'], 'cont
   const isCollapsed = !isExpanded && text.length > COLLAPSED_LENGTH;
   return (
     <View style={styles.content}>
+      {caption !== undefined && (
+        <Text variant="captionStrong" color="secondaryText">
+          {caption}
+        </Text>
+      )}
       {title !== '' && <Text variant="bodyStrong">{title}</Text>}
       {text !== '' && <Text numberOfLines={isCollapsed ? 6 : undefined}>{text}</Text>}
       {isCollapsed && (

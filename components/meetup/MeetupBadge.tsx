@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Meetup } from '@/api/meetups';
+import { HiddenBadge } from '@/components/content/HiddenNotice';
 import { Badge } from '@/components/ui/Badge';
 
 import { isEnded } from './labels';
@@ -12,7 +13,7 @@ const STATE_TONES = { host: 'accent', accepted: 'success', requested: 'warning' 
 export function MeetupBadge({ meetup }: { meetup: Meetup }): ReactElement | null {
   const { t } = useTranslation();
   const { viewerState, matchScore } = meetup;
-  if (meetup.hidden) return <Badge tone="warning" label={t('meetup.status.hidden')} />;
+  if (meetup.hidden) return <HiddenBadge isRemoved={meetup.isRemoved} />;
   if (isEnded(meetup)) return null;
   if (meetup.requestCount > 0 && meetup.status === 'open') {
     return (

@@ -60,7 +60,11 @@ export function MeetupDetailView({ meetup, error, onRefresh }: MeetupDetailViewP
       <ScreenBody onRefresh={onRefresh}>
         <ErrorBanner error={error} onRetry={onRefresh} />
         {meetup.hidden && (
-          <Banner tone="warning" icon="eye-off-outline" message={t('meetup.detail.underReview')} />
+          <Banner
+            tone="warning"
+            icon="eye-off-outline"
+            message={t(meetup.isRemoved ? 'content.removedGroupMessage' : 'meetup.detail.underReview')}
+          />
         )}
         <MeetupSummary meetup={meetup} />
         <Divider />

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { HiddenBadge } from '@/components/content/HiddenNotice';
 import { PlaceName } from '@/components/place/PlaceName';
 import { ArtworkTile } from '@/components/ui/Artwork';
-import { Badge } from '@/components/ui/Badge';
 import { Photo } from '@/components/ui/Photo';
 import { Stars } from '@/components/ui/Rating';
 import { Text } from '@/components/ui/Text';
@@ -18,7 +18,7 @@ import { joinMetadata } from '@/utils/text';
 
 const THUMBNAIL_SIZE = 56;
 
-interface PostSummary extends Pick<Schemas['Post'], 'id' | 'rating' | 'hidden'> {
+interface PostSummary extends Pick<Schemas['Post'], 'id' | 'rating' | 'hidden' | 'isRemoved'> {
   places: readonly (NamedPlace & { categoryIds: readonly string[] })[];
   photos: readonly { thumbnailUrl: string }[];
 }
@@ -59,7 +59,7 @@ export function PostRow({ post, caption, onPress, trailing, style }: PostRowProp
             </Text>
           </View>
         </View>
-        {post.hidden && <Badge tone="warning" label={t('content.underReview')} />}
+        {post.hidden && <HiddenBadge isRemoved={post.isRemoved} />}
       </Touchable>
       {trailing}
     </View>

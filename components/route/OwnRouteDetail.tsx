@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type Route, useDeleteRoute } from '@/api/routes';
-import { ReviewNotice } from '@/components/content/ReviewNotice';
+import { HiddenNotice } from '@/components/content/HiddenNotice';
 import { RouteShareSheet } from '@/components/share/RouteShareSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -80,7 +80,7 @@ export function OwnRouteDetail({ route }: { route: Route }): ReactElement {
           </ScreenFooter>
         }
       >
-        {route.hidden && <ReviewNotice />}
+        {route.hidden && <HiddenNotice isRemoved={route.isRemoved} />}
         {isIncomplete && (
           <Banner
             tone="warning"

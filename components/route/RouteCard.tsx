@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Route } from '@/api/routes';
+import { HiddenBadge } from '@/components/content/HiddenNotice';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/Chip';
@@ -46,7 +47,7 @@ export function RouteCard({ route, onPress }: { route: Route; onPress: () => voi
       </View>
       {(visibility !== 'public' || route.hidden || tagLabels.length > 0) && (
         <ChipGroup>
-          {route.hidden && <Badge tone="warning" label={t('content.underReview')} />}
+          {route.hidden && <HiddenBadge isRemoved={route.isRemoved} />}
           {visibility === 'private' && stops.length < MIN_STOP_COUNT && (
             <Badge tone="warning" label={t('route.incompleteBadge')} />
           )}

@@ -11,7 +11,7 @@ import { CommentsButton } from '@/components/comment/CommentsButton';
 import { CommentSheet } from '@/components/comment/CommentSheet';
 import { AuthorRow } from '@/components/content/AuthorRow';
 import { ContentMenuButton } from '@/components/content/ContentMenuButton';
-import { ReviewNotice } from '@/components/content/ReviewNotice';
+import { HiddenNotice } from '@/components/content/HiddenNotice';
 import { usePhotoViewer } from '@/components/content/usePhotoViewer';
 import { LikeButton } from '@/components/like/LikeButton';
 import { Badge } from '@/components/ui/Badge';
@@ -72,7 +72,7 @@ export function SnapViewer({
         </Touchable>
       </SnapPager>
       <ScrollView style={styles.details} contentContainerStyle={styles.detailsContent}>
-        {snap.hidden && <ReviewNotice />}
+        {snap.hidden && <HiddenNotice isRemoved={snap.isRemoved} />}
         {snap.caption !== '' && (
           <Text variant="section" color="onMedia" selectable style={styles.caption}>
             {snap.caption}

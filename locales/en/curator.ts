@@ -52,7 +52,11 @@ export const curator = {
     hidden: 'Hidden',
     count_one: '{{count}} report',
     count_other: '{{count}} reports',
-    private: 'The author has made this private, so it isn’t shown.',
+    private: 'The author has since made this private.',
+    reportedVersion: 'As it was reported',
+    currentVersion: 'As it is now',
+    removedPhotoCount_one: '{{count}} photo has since been removed',
+    removedPhotoCount_other: '{{count}} photos have since been removed',
     readAll: 'Read all',
     suspended: 'Suspended',
     hide: 'Hide',
@@ -63,7 +67,7 @@ export const curator = {
     suspendConfirm: 'Suspend',
     suspendTitle: 'Suspend {{name}}?',
     suspendMessage:
-      'They are signed out, their profile and content disappear, and the meetups they host are cancelled.',
+      'They are signed out, their profile and content disappear, the meetups they host are cancelled, and their crews get a new owner.',
     decided: 'Decision saved',
     emptyTitle: {
       open: 'All caught up',

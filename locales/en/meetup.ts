@@ -13,7 +13,6 @@ export const meetup = {
     full: 'Full',
     cancelled: 'Cancelled',
     done: 'Ended',
-    hidden: 'Under review',
   },
   state: {
     host: 'Hosting',

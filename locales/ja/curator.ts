@@ -51,7 +51,10 @@ export const curator = {
     open: '確認待ち',
     hidden: '非表示',
     count_other: '報告{{count}}件',
-    private: '投稿者が非公開にしたため、内容は表示されません。',
+    private: 'その後、投稿者が非公開にしました。',
+    reportedVersion: '通報時の内容',
+    currentVersion: '現在の内容',
+    removedPhotoCount_other: 'その後、写真{{count}}枚が削除されました',
     readAll: '全文を見る',
     suspended: '利用停止中',
     hide: '非表示にする',
@@ -61,7 +64,8 @@ export const curator = {
     suspend: '投稿者を利用停止',
     suspendConfirm: '利用停止にする',
     suspendTitle: '{{name}}さんを利用停止にしますか？',
-    suspendMessage: 'ログアウトされ、プロフィールとコンテンツが非表示になり、主催する食事会は中止されます。',
+    suspendMessage:
+      'ログアウトされ、プロフィールとコンテンツが非表示になります。主催する食事会は中止され、クルーのオーナーは交代します。',
     decided: '対応を保存しました',
     emptyTitle: {
       open: 'すべて対応済みです',

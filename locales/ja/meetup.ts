@@ -12,7 +12,6 @@ export const meetup = {
     full: '満席',
     cancelled: '中止',
     done: '終了',
-    hidden: '確認中',
   },
   state: {
     host: '主催',

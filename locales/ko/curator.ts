@@ -51,7 +51,10 @@ export const curator = {
     open: '검토 대기',
     hidden: '숨김',
     count_other: '신고 {{count}}건',
-    private: '작성자가 비공개로 바꿔서 내용을 볼 수 없어요.',
+    private: '작성자가 이후 비공개로 바꿨어요.',
+    reportedVersion: '신고 당시 내용',
+    currentVersion: '현재 내용',
+    removedPhotoCount_other: '이후 사진 {{count}}장이 삭제됐어요',
     readAll: '전체 보기',
     suspended: '이용 정지',
     hide: '숨기기',
@@ -61,7 +64,8 @@ export const curator = {
     suspend: '작성자 이용 정지',
     suspendConfirm: '이용 정지',
     suspendTitle: '{{name}}님의 이용을 정지할까요?',
-    suspendMessage: '로그아웃되고 프로필과 콘텐츠가 사라지며, 주최 중인 모임이 취소돼요.',
+    suspendMessage:
+      '로그아웃되고 프로필과 콘텐츠가 사라져요. 주최 중인 모임은 취소되고 크루 리더는 다른 멤버에게 넘어가요.',
     decided: '처리했어요',
     emptyTitle: {
       open: '모두 처리했어요',

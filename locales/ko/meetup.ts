@@ -12,7 +12,6 @@ export const meetup = {
     full: '마감',
     cancelled: '취소됨',
     done: '종료',
-    hidden: '검토 중',
   },
   state: {
     host: '주최',

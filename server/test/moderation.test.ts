@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { deleteOrphanedSnapshotsJob } from '../src/modules/reports/snapshots.js';
 import { routes } from '../src/routes.js';
 import { createChatPair, createMessages, fetchMessages } from './support/factories/chats.js';
 import {
@@ -82,8 +83,25 @@ describe('the report queue', () => {
     expect(await findQueueItem(await createCurator(server), target)).toMatchObject({
       author: { id: author.id },
       content: { text: 'Buy now' },
+      reportedVersions: [],
     });
   });
+
+  it.each(Object.keys(TARGET_FACTORIES).filter((type) => type !== 'user'))(
+    'hides a reported %s on request',
+    async (targetType) => {
+      const target = {
+        targetType,
+        targetId: (await TARGET_FACTORIES[targetType](await createMember(server))).id,
+      };
+      const curator = await createCurator(server);
+      await createReports(server, target);
+
+      await decideReports(curator, target, 'hide').expect(204);
+
+      expect(await findQueueItem(curator, target, 'hidden')).toMatchObject({ hidden: true });
+    },
+  );
 
   it("shows a reported chat message with the reporter's note", async () => {
     const { chatId, sender, receiver } = await createChatPair(server);
@@ -122,7 +140,7 @@ describe('the report queue', () => {
     await reporters[0].client.get(photo.url).expect(404);
   });
 
-  it('withholds the text and photo of a post that its author has made private', async () => {
+  it('withholds the current text and photo of a post that its author has made private', async () => {
     const { curator, author, photo, post, target } = await createReportedPost();
 
     await author.client.patch(`/posts/${post.id}`).send({ visibility: 'private' }).expect(200);
@@ -163,7 +181,59 @@ describe('the report queue', () => {
   });
 });
 
+describe("a report's snapshot", () => {
+  const listSnapshots = ({ targetId }) =>
+    server.database
+      .selectFrom('reports')
+      .select('snapshot')
+      .where('targetId', '=', targetId)
+      .where('snapshot', 'is not', null)
+      .execute();
+
+  it.each([
+    ['edits the text', { body: 'Edited' }, { text: 'Rich broth.', removedPhotoCount: 0 }],
+    ['removes the photo', { photoKeys: [] }, { removedPhotoCount: 1 }],
+    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.' }],
+  ])('is shown once after the author %s', async (_name, update, expectedVersion) => {
+    const { curator, author, post, target } = await createReportedPost();
+
+    await author.client.patch(`/posts/${post.id}`).send(update).expect(200);
+
+    expect((await findQueueItem(curator, target)).reportedVersions).toMatchObject([expectedVersion]);
+  });
+
+  it('is erased by a decision', async () => {
+    const { curator, target } = await createReportedPost();
+
+    await decideReports(curator, target, 'restore').expect(204);
+
+    expect(await listSnapshots(target)).toEqual([]);
+  });
+
+  it('is erased by the hourly job only if its target is deleted', async () => {
+    const [deleted, kept] = [await createReportedPost(['spam']), await createReportedPost(['spam'])];
+    await deleted.author.client.delete(`/posts/${deleted.post.id}`).expect(204);
+
+    await deleteOrphanedSnapshotsJob.run(null, server.dependencies);
+
+    expect(await listSnapshots(deleted.target)).toEqual([]);
+    expect(await listSnapshots(kept.target)).toHaveLength(1);
+  });
+});
+
 describe('a decision', () => {
+  it.each([
+    [[], { hidden: true, isRemoved: false }],
+    [['hide'], { hidden: true, isRemoved: true }],
+    [['hide', 'restore'], { hidden: false, isRemoved: false }],
+  ])('sequence %j shows the author %j', async (decisions, expectedState) => {
+    const { curator, author, post, target } = await createReportedPost();
+
+    for (const decision of decisions) await decideReports(curator, target, decision).expect(204);
+
+    expect((await author.client.get(`/posts/${post.id}`)).body).toMatchObject(expectedState);
+  });
+
   it('hides a post with one report and moves it to the hidden list', async () => {
     const { curator, post, target, reporters } = await createReportedPost(['spam']);
 

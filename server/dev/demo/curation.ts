@@ -6,7 +6,7 @@ import type { PlaceSuggestionInput } from '../../src/modules/place-corrections/s
 import { suggestCorrection } from '../../src/modules/place-corrections/suggestions.js';
 import type { ReportInput } from '../../src/modules/reports/schemas.js';
 import { createReport } from '../../src/modules/reports/service.js';
-import { createSnap } from '../../src/modules/snaps/service.js';
+import { createSnap, updateSnap } from '../../src/modules/snaps/service.js';
 import { findOrCreateUser } from '../../src/modules/users/repository.js';
 import { type DemoHandle, getDemoUserId } from './accounts.js';
 import { drawMeal } from './pictures.js';
@@ -51,12 +51,12 @@ async function seedSpamSnap(dependencies: Dependencies, displayName: string, cap
   await reportAs(dependencies, 'jiho', { ...target, reason: 'spam', body: '같은 광고를 계속 올려요.' });
   await reportAs(dependencies, 'mei', { ...target, reason: 'spam' });
   await reportAs(dependencies, 'haruto', { ...target, reason: 'misleading' });
-  return target;
+  return { target, authorId: author.id };
 }
 
 export async function seedDemoCuration(dependencies: Dependencies): Promise<void> {
   const earlier = rewindClock(dependencies, { hours: 20 });
-  const decidedTarget = await seedSpamSnap(
+  const { target: decidedTarget } = await seedSpamSnap(
     earlier,
     'Review Booster',
     'Five-star reviews for your shop, 100 a day.',
@@ -65,12 +65,13 @@ export async function seedDemoCuration(dependencies: Dependencies): Promise<void
     decideReports(curation, { ...decidedTarget, decision: 'suspend' }),
   );
 
-  await seedSpamSnap(
+  const editedSnap = await seedSpamSnap(
     rewindClock(dependencies, { hours: 5 }),
     'Coupon King',
     '90% off every delivery! Message me your card number.',
   );
   const recent = rewindClock(dependencies, { hours: 2 });
+  await updateSnap(recent, editedSnap.authorId, editedSnap.target.targetId, { caption: 'Nice burger.' });
   await reportAs(recent, 'niran', {
     targetType: 'post',
     targetId: getDemoPostId('jiho mongtan'),

@@ -11,6 +11,7 @@ import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { deleteUnusedPlacesJob } from '../modules/places/unused.js';
 import { decaySaveCountsJob, refreshPlaceStatisticsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
+import { deleteOrphanedSnapshotsJob } from '../modules/reports/snapshots.js';
 import type { Job } from './job.js';
 import { releaseAbandonedJobsJob } from './recovery.js';
 
@@ -31,4 +32,5 @@ export const jobs: Job[] = [
   deleteUnusedPlacesJob,
   importBookmarksJob,
   deleteExpiredImportsJob,
+  deleteOrphanedSnapshotsJob,
 ];

@@ -53,7 +53,8 @@ export async function anonymiseReports(transaction: Database, userId: string, no
   for (const [type, { table, authorColumn }] of Object.entries(REPORT_TARGETS)) {
     if (type === 'comment' || type === 'crew') continue;
     await sql`
-      UPDATE reports SET target_id = gen_random_uuid(), body = '', resolved_at = coalesce(resolved_at, ${now})
+      UPDATE reports SET target_id = gen_random_uuid(), body = '', snapshot = NULL,
+        resolved_at = coalesce(resolved_at, ${now})
       WHERE target_type = ${type}
         AND target_id IN (SELECT id FROM ${sql.table(table)} WHERE ${sql.ref(authorColumn)} = ${userId})`.execute(
       transaction,

@@ -32,6 +32,7 @@ export function mapMessage(row: MessageRow): ChatMessage {
     at: row.createdAt.toISOString(),
     clientMessageId: row.clientMessageId,
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
   };
 }
 

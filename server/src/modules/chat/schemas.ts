@@ -30,7 +30,8 @@ export const chatMessageSchema = z
     body: z.string(),
     at: timestampSchema,
     clientMessageId: z.string().nullable(),
-    hidden: z.boolean().meta({ description: 'Under review; only its author receives it.' }),
+    hidden: z.boolean().meta({ description: 'Under review or removed; only its author receives it.' }),
+    isRemoved: z.boolean().meta({ description: 'A curator has decided that it stays hidden.' }),
   })
   .meta({ id: 'ChatMessage' });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;

@@ -77,6 +77,7 @@ function mapCrew(row: InferResult<ReturnType<typeof selectCrews>>[number], viewe
     memberCount: row.memberCount,
     isFull: row.memberCount >= MAX_MEMBER_COUNT,
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     viewerState: row.memberState ?? 'none',
     isOwner: row.ownerId === viewerId,
     chatId: row.memberState === 'active' ? row.chatId : null,

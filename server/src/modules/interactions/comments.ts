@@ -37,6 +37,7 @@ function mapComment(row: CommentRow, viewerId: string, targetAuthorId: string): 
     author: row.author && mapUserSummary(row.author),
     body: row.body,
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     canDelete: viewerId === row.authorId || viewerId === targetAuthorId,
     createdAt: row.createdAt.toISOString(),
   };

@@ -13,7 +13,8 @@ export const commentSchema = z
     id: z.uuid(),
     author: userSummarySchema.nullable().meta({ description: 'Null after the account is deleted.' }),
     body: z.string(),
-    hidden: z.boolean().meta({ description: 'Under review; only its author receives it.' }),
+    hidden: z.boolean().meta({ description: 'Under review or removed; only its author receives it.' }),
+    isRemoved: z.boolean().meta({ description: 'A curator has decided that it stays hidden.' }),
     canDelete: z
       .boolean()
       .meta({ description: 'Whether the caller wrote the comment or the content that it is on.' }),

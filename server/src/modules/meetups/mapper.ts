@@ -45,6 +45,7 @@ export function mapMeetup(row: MatchedMeetupRow, place: Place, profile: MatchPro
     language: row.language,
     status: getStatus(row, now),
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     chatId: row.memberState === 'accepted' ? row.chatId : null,
     viewerState: isHost ? 'host' : (row.memberState ?? 'none'),
     requestCount: row.requestCount,

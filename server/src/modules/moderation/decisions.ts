@@ -4,11 +4,11 @@ import { createNotFoundProblem } from '../../http/problem.js';
 import type { Curation } from '../curator-actions/service.js';
 import { cancelRemovedMeetup } from '../meetups/service.js';
 import { notify } from '../notifications/service.js';
-import { lockReportTarget, type ReportTarget, setTargetHidden } from '../reports/targets.js';
+import { selectReportTarget, type TargetRow } from '../reports/previews.js';
+import { lockReportTarget, type ReportTarget, setTargetRemoved } from '../reports/targets.js';
 import { createProfileHidingProblem } from './problems.js';
 import type { ReportDecision } from './schemas.js';
 import { suspendMember } from './suspensions.js';
-import { selectReportTarget, type TargetRow } from './targets.js';
 
 async function getReportedTarget(
   database: Database,
@@ -29,7 +29,7 @@ async function resolveReports(
 ): Promise<number> {
   const reports = await transaction
     .updateTable('reports')
-    .set({ resolvedAt: now })
+    .set({ resolvedAt: now, snapshot: null })
     .where((eb) => eb.and({ targetType, targetId }))
     .where('resolvedAt', 'is', null)
     .returning(['id', 'reporterId'])
@@ -61,7 +61,7 @@ export async function decideReports(
   const resolvedCount = await resolveReports(curation, target, isUpheld);
   const isContentDecided = isUpheld ? !isProfile && (!wasHidden || resolvedCount > 0) : wasHidden;
   if (isContentDecided) {
-    await setTargetHidden(transaction, target, isUpheld, now);
+    await setTargetRemoved(transaction, target, isUpheld, now);
     if (isUpheld && target.targetType === 'meetup')
       await cancelRemovedMeetup(transaction, target.targetId, now);
     await recordAction({

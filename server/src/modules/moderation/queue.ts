@@ -2,13 +2,15 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createPage, getChronologicalKeys, type Page } from '../../http/pagination.js';
 import { mapPhoto } from '../media/mapper.js';
+import { selectReportTarget, type TargetRow } from '../reports/previews.js';
+import { isTargetAttachment, type Snapshot } from '../reports/snapshots.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
 import { isUnsuspended } from '../visibility/conditions.js';
 import type { ReportedItem, ReportQueueQuery } from './schemas.js';
-import { selectReportTarget, type TargetRow } from './targets.js';
 
 const MAX_NOTE_COUNT = 5;
+const MAX_SNAPSHOT_COUNT = 5;
 
 interface QueueRow
   extends
@@ -18,6 +20,7 @@ interface QueueRow
   createdAt: Date;
   author: Parameters<typeof mapUserSummary>[0] | null;
   photos: Parameters<typeof mapPhoto>[0][];
+  snapshots: Snapshot[];
 }
 
 const isSameTarget = sql`(other.target_id, other.target_type) = (reports.target_id, reports.target_type)`;
@@ -43,6 +46,20 @@ const QUEUES = {
   },
 };
 
+/** The snapshots that the current content does not show, because it was edited or made private. */
+function mapReportedVersions(row: QueueRow): ReportedItem['reportedVersions'] {
+  return row.snapshots
+    .map(({ title, text, photoKeys }) => ({
+      title,
+      text,
+      removedPhotoCount: photoKeys.filter((key) => !row.photos.some((photo) => photo.key === key)).length,
+    }))
+    .filter(
+      ({ title, text, removedPhotoCount }) =>
+        row.isPrivate || title !== row.title || text !== row.text || removedPhotoCount > 0,
+    );
+}
+
 function mapReportedItem(row: QueueRow): ReportedItem {
   return {
     targetType: row.targetType,
@@ -50,6 +67,7 @@ function mapReportedItem(row: QueueRow): ReportedItem {
     author: row.author && mapUserSummary(row.author),
     isAuthorSuspended: row.isAuthorSuspended,
     content: row.isPrivate ? null : { title: row.title, text: row.text, photos: row.photos.map(mapPhoto) },
+    reportedVersions: mapReportedVersions(row),
     hidden: row.hidden,
     reportCount: row.reasons.reduce((total, { count }) => total + count, 0),
     reasons: row.reasons,
@@ -69,10 +87,12 @@ export async function listReportedItems(
       NOT ${isUnsuspended('target.authorId')} AS is_author_suspended,
       to_json(ARRAY(
         SELECT media FROM media_attachments AS attachments JOIN media ON media.key = media_key
-        WHERE attachments.target_id = reports.target_id
-          AND attachments.target_type = CASE reports.target_type WHEN 'user' THEN 'avatar' ELSE reports.target_type END
-        ORDER BY position
+        WHERE ${isTargetAttachment} ORDER BY position
       )) AS photos,
+      to_json(ARRAY(
+        SELECT snapshot FROM reports AS other WHERE ${isSameTarget} AND snapshot IS NOT NULL
+        GROUP BY snapshot ORDER BY min(created_at) LIMIT ${MAX_SNAPSHOT_COUNT}
+      )) AS snapshots,
       to_json(ARRAY(
         SELECT json_build_object('reason', reason, 'count', count(*)) FROM reports AS other
         WHERE ${isSameTarget} AND ${isSameStatus} GROUP BY reason ORDER BY count(*) DESC, reason

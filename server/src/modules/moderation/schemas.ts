@@ -15,6 +15,9 @@ const reportedItemSchema = z
       .object({ title: z.string(), text: z.string(), photos: z.array(photoSchema) })
       .nullable()
       .meta({ description: 'Null once the author has made it private.' }),
+    reportedVersions: z
+      .array(z.object({ title: z.string(), text: z.string(), removedPhotoCount: z.int() }))
+      .meta({ description: 'What the reporters saw, where it differs from `content`. Oldest first.' }),
     hidden: z.boolean(),
     reportCount: z.int(),
     reasons: z.array(z.object({ reason: reportReasonSchema, count: z.int() })),

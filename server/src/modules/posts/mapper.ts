@@ -23,6 +23,7 @@ export function mapPost(row: PostRow, placesById: Map<string, Place>): Post {
     commentCount: row.visibleCommentCount,
     isLiked: row.isLiked,
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

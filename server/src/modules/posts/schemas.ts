@@ -38,7 +38,8 @@ export const postSchema = z
     likeCount: z.int(),
     commentCount: z.int(),
     isLiked: z.boolean(),
-    hidden: z.boolean().meta({ description: 'Under review; only its author receives it.' }),
+    hidden: z.boolean().meta({ description: 'Under review or removed; only its author receives it.' }),
+    isRemoved: z.boolean().meta({ description: 'A curator has decided that it stays hidden.' }),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
   })

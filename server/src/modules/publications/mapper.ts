@@ -1,7 +1,7 @@
 import { mapUserSummary } from '../users/mapper.js';
 import type { Publication } from './schemas.js';
 
-interface PublicationRow extends Pick<Publication, 'id' | 'authorId' | 'isLiked' | 'hidden'> {
+interface PublicationRow extends Pick<Publication, 'id' | 'authorId' | 'isLiked' | 'hidden' | 'isRemoved'> {
   visibleLikeCount: number;
   visibleCommentCount: number;
   author: Parameters<typeof mapUserSummary>[0];
@@ -18,6 +18,7 @@ export function mapPublication(row: PublicationRow): Publication {
     commentCount: row.visibleCommentCount,
     isLiked: row.isLiked,
     hidden: row.hidden,
+    isRemoved: row.isRemoved,
     createdAt: row.createdAt.toISOString(),
     updatedAt: row.updatedAt.toISOString(),
   };

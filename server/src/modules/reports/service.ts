@@ -7,6 +7,7 @@ import { createForbiddenProblem, createNotFoundProblem } from '../../http/proble
 import { notify } from '../notifications/service.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import type { Report, ReportInput } from './schemas.js';
+import { saveSnapshot } from './snapshots.js';
 import { findVisibleTarget, lockReportTarget, type ReportTarget, setTargetHidden } from './targets.js';
 
 const HIDING_REPORTER_COUNT = 3;
@@ -56,6 +57,7 @@ export async function createReport(
       )
       .returning('id')
       .executeTakeFirstOrThrow();
+    await saveSnapshot(transaction, id);
     // Reports never hide a whole account.
     if (targetType !== 'user' && (await countNewReporters(transaction, input)) >= HIDING_REPORTER_COUNT) {
       await setTargetHidden(transaction, input, true, now);

@@ -84,6 +84,18 @@ export async function setTargetHidden(
     await sql`UPDATE ${sql.table(table)} SET hidden = ${hidden} WHERE id = ${targetId}`.execute(transaction);
 }
 
+/** Applies a curator's decision: the target is hidden for good, or visible again. */
+export async function setTargetRemoved(
+  transaction: Database,
+  target: ReportTarget,
+  isRemoved: boolean,
+  now: Date,
+): Promise<void> {
+  const table = sql.table(REPORT_TARGETS[target.targetType].table);
+  await sql`UPDATE ${table} SET is_removed = ${isRemoved} WHERE id = ${target.targetId}`.execute(transaction);
+  await setTargetHidden(transaction, target, isRemoved, now);
+}
+
 /** Serialises reports and curator decisions on one target. */
 export async function lockReportTarget(transaction: Database, { targetId }: ReportTarget): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtextextended(${`report ${targetId}`}, 0))`.execute(transaction);

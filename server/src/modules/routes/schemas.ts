@@ -45,7 +45,8 @@ export const routeSchema = z
     tagIds: z.array(z.string()),
     visibility: visibilitySchema,
     distanceM: z.int().meta({ description: "The sum of the stops' `legDistanceM`." }),
-    hidden: z.boolean().meta({ description: 'Under review; only its owner receives it.' }),
+    hidden: z.boolean().meta({ description: 'Under review or removed; only its owner receives it.' }),
+    isRemoved: z.boolean().meta({ description: 'A curator has decided that it stays hidden.' }),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Route' });

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { REPORT_TARGETS, type ReportTargetType } from '../reports/targets.js';
+import { REPORT_TARGETS, type ReportTargetType } from './targets.js';
 
 interface PreviewColumns {
   title?: string;
