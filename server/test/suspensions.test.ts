@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { addMember, createCrew, fetchBody } from './support/factories/crews.js';
 import {
   createCurator,
   createReports,
@@ -101,6 +102,28 @@ describe('a suspension', () => {
 
     expect((await getMeetup(attendee, meetup)).status).toBe('cancelled');
     expect(await listNotificationKinds(attendee)).toContain('meetup_cancelled');
+  });
+
+  it("passes the member's crew to the longest-standing member who is not suspended", async () => {
+    const crew = await createCrew(server);
+    const [suspended, successor] = [await addMember(server, crew), await addMember(server, crew)];
+    await addMember(server, crew);
+    await suspendMember(server, suspended);
+
+    await suspendMember(server, crew.owner);
+
+    expect((await fetchBody(await createMember(server), crew.path)).ownerId).toBe(successor.id);
+  });
+
+  it('passes a crew of suspended members to the first whose suspension is lifted', async () => {
+    const crew = await createCrew(server);
+    const member = await addMember(server, crew);
+    await suspendMember(server, member);
+    const curator = await suspendMember(server, crew.owner);
+
+    await liftSuspension(curator, member);
+
+    expect((await fetchBody(curator, crew.path)).ownerId).toBe(member.id);
   });
 
   it('is listed for curators', async () => {

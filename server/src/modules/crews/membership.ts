@@ -7,6 +7,7 @@ import { deleteChat } from '../chat/membership.js';
 import type { NotificationKind } from '../notifications/kinds.js';
 import { notify } from '../notifications/service.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
+import { isUnsuspended } from '../visibility/conditions.js';
 import { findVisibleMember } from './members.js';
 import { createClosedRequestProblem, createCrewFullProblem } from './problems.js';
 import {
@@ -14,7 +15,7 @@ import {
   type CrewRow,
   deleteMember,
   findMember,
-  listActiveMemberIds,
+  findSuccessor,
   lockCrew,
   MAX_MEMBER_COUNT,
   setMemberState,
@@ -118,8 +119,8 @@ export function transferOwnership(
 async function leaveCrew(transaction: Database, crew: CrewRow, userId: string, now: Date): Promise<void> {
   await deleteMember(transaction, crew, userId);
   if (userId !== crew.ownerId) return;
-  const [successorId] = await listActiveMemberIds(transaction, crew.id);
-  if (successorId) return setOwner(transaction, crew, successorId, now);
+  const successor = await findSuccessor(transaction, crew.id);
+  if (successor) return setOwner(transaction, crew, successor.userId, now);
   await transaction.deleteFrom('crews').where('id', '=', crew.id).execute();
   await deleteChat(transaction, crew.chatId);
 }
@@ -151,16 +152,34 @@ export function endMembership(
   });
 }
 
-/** For account deletion and suspension. The user's row cannot be deleted before this has run. */
-export async function removeUserFromCrews(transaction: Database, userId: string, now: Date): Promise<void> {
-  const crews = await transaction
+function selectUserCrewsForUpdate(transaction: Database, userId: string) {
+  return transaction
     .selectFrom('crews')
     .innerJoin('crewMembers', 'crewMembers.crewId', 'crews.id')
     .selectAll('crews')
     .where('userId', '=', userId)
     .where('state', '<>', 'removed')
     .orderBy('crews.id')
-    .forNoKeyUpdate('crews')
-    .execute();
+    .forNoKeyUpdate('crews');
+}
+
+/** For account deletion. The user's row cannot be deleted before this has run. */
+export async function removeUserFromCrews(transaction: Database, userId: string, now: Date): Promise<void> {
+  const crews = await selectUserCrewsForUpdate(transaction, userId).execute();
   for (const crew of crews) await leaveCrew(transaction, crew, userId, now);
+}
+
+/** Call this after the suspension of `userId` starts or ends. A suspended owner cannot manage a crew. */
+export async function replaceSuspendedOwners(
+  transaction: Database,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  const crews = await selectUserCrewsForUpdate(transaction, userId)
+    .where((eb) => eb.not(isUnsuspended('crews.ownerId')))
+    .execute();
+  for (const crew of crews) {
+    const successor = await findSuccessor(transaction, crew.id);
+    if (successor && !successor.isSuspended) await setOwner(transaction, crew, successor.userId, now);
+  }
 }

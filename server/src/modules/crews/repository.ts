@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import { type Selectable, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { CrewMembers, Crews } from '../../database/schema.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
@@ -58,16 +58,27 @@ export function findMember(database: Database, crewId: string, userId: string) {
     .executeTakeFirst();
 }
 
-/** Longest-standing first. */
 export async function listActiveMemberIds(database: Database, crewId: string): Promise<string[]> {
   const members = await database
     .selectFrom('crewMembers')
     .select('userId')
     .where((eb) => eb.and({ crewId, state: 'active' }))
-    .orderBy('updatedAt')
-    .orderBy('userId')
     .execute();
   return members.map(({ userId }) => userId);
+}
+
+/** The longest-standing member who is not suspended, or else the longest-standing one. */
+export function findSuccessor(database: Database, crewId: string) {
+  return database
+    .selectFrom('crewMembers')
+    .innerJoin('users', 'users.id', 'crewMembers.userId')
+    .select(['userId', sql<boolean>`suspended_at IS NOT NULL`.as('isSuspended')])
+    .where((eb) => eb.and({ crewId, state: 'active' }))
+    .orderBy('isSuspended')
+    .orderBy('crewMembers.updatedAt')
+    .orderBy('userId')
+    .limit(1)
+    .executeTakeFirst();
 }
 
 async function revokeAccess(transaction: Database, crew: CrewRow, userId: string): Promise<void> {

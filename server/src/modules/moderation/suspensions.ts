@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection.js';
 import { type ChronologicalPageQuery, createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { revokeUserSessions } from '../auth/sessions.js';
+import { replaceSuspendedOwners } from '../crews/membership.js';
 import type { Curation } from '../curator-actions/service.js';
 import { removeUserFromMeetups } from '../meetups/service.js';
 import { notify } from '../notifications/service.js';
@@ -43,6 +44,7 @@ async function setSuspended(
     actorId: null,
     now,
   });
+  await replaceSuspendedOwners(transaction, memberId, now);
 
   const places = await transaction
     .selectFrom('posts')
