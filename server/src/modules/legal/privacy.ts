@@ -13,14 +13,14 @@ export const PRIVACY: DocumentSource = {
       title: { en: 'What we store, and why', ko: '저장하는 정보와 목적', ja: '保存する情報と目的' },
       paragraphs: [
         {
-          en: 'Your email address, to sign you in and send notices about your meetups. Your name, photo, bio, tastes, home region and language, for your profile and for matching.',
-          ko: '로그인과 모임 안내를 위해 이메일 주소를 저장합니다. 프로필과 매칭을 위해 이름, 사진, 소개, 취향, 주 활동 지역, 언어를 저장합니다.',
-          ja: 'ログインと食事会のお知らせのためにメールアドレスを、プロフィールとマッチングのために名前、写真、自己紹介、好み、ホーム地域、言語を保存します。',
+          en: 'Your email address, to sign you in and send notices about your meetups and your account. Your name, photo, bio, tastes, home region and language, for your profile and for matching.',
+          ko: '로그인과 모임·계정 관련 안내를 위해 이메일 주소를 저장합니다. 프로필과 매칭을 위해 이름, 사진, 소개, 취향, 주 활동 지역, 언어를 저장합니다.',
+          ja: 'ログインと、食事会やアカウントに関するお知らせのためにメールアドレスを、プロフィールとマッチングのために名前、写真、自己紹介、好み、ホーム地域、言語を保存します。',
         },
         {
-          en: 'What you create: posts, photos, saved places, routes, collections, snaps, stories, comments, likes, follows, blocks, meetups, crews, messages and reports. Location and camera details are removed from photos. Messages are not end-to-end encrypted.',
-          ko: '기록, 사진, 저장한 장소, 코스, 컬렉션, 스냅, 스토리, 댓글, 좋아요, 팔로우, 차단, 모임, 크루, 메시지, 신고 내용을 저장합니다. 사진의 위치와 카메라 정보는 제거됩니다. 메시지는 종단 간 암호화되지 않습니다.',
-          ja: '投稿、写真、保存したお店、コース、コレクション、スナップ、ストーリー、コメント、いいね、フォロー、ブロック、食事会、クルー、メッセージ、通報を保存します。写真の位置情報とカメラ情報は削除します。メッセージはエンドツーエンドでは暗号化されません。',
+          en: 'What you create: posts, photos, saved and imported places, routes, collections, snaps, stories, comments, likes, follows, blocks, meetups, crews, outings, votes, messages, place corrections and reports. Location and camera details are removed from photos. Messages are not end-to-end encrypted.',
+          ko: '기록, 사진, 저장하거나 가져온 장소, 코스, 컬렉션, 스냅, 스토리, 댓글, 좋아요, 팔로우, 차단, 모임, 크루, 나들이, 투표, 메시지, 장소 수정 제안, 신고 내용을 저장합니다. 사진의 위치와 카메라 정보는 제거됩니다. 메시지는 종단 간 암호화되지 않습니다.',
+          ja: '投稿、写真、保存またはインポートしたお店、コース、コレクション、スナップ、ストーリー、コメント、いいね、フォロー、ブロック、食事会、クルー、お出かけ、投票、メッセージ、お店の修正提案、通報を保存します。写真の位置情報とカメラ情報は削除します。メッセージはエンドツーエンドでは暗号化されません。',
         },
       ],
     },
@@ -28,9 +28,9 @@ export const PRIVACY: DocumentSource = {
       title: { en: 'Your location', ko: '위치 정보', ja: '位置情報' },
       paragraphs: [
         {
-          en: 'With your permission, the app sends your position while it is open, to find places and meetups nearby. We keep only your latest position, rounded to a 500 m grid, and never show it to other members. The app also works without it.',
-          ko: '권한을 허용하면 앱이 열려 있는 동안 주변 장소와 모임을 찾기 위해 위치를 전송합니다. 마지막 위치만 500m 단위로 뭉뚱그려 저장하며 다른 회원에게는 보여 주지 않습니다. 위치 권한 없이도 앱을 쓸 수 있습니다.',
-          ja: '許可をいただいた場合、アプリの使用中に、近くのお店や食事会を探すため位置を送信します。保存するのは500m単位に丸めた最新の位置のみで、他のメンバーには表示しません。許可しなくてもアプリは使えます。',
+          en: 'With your permission, the app sends your position while it is open, to find places, meetups and crews nearby. We use it to answer that request, and do not store it or show it to other members. A place that you add on the map is stored with its exact position. The app also works without the permission.',
+          ko: '권한을 허용하면 앱이 열려 있는 동안 주변 장소, 모임, 크루를 찾기 위해 위치를 전송합니다. 위치는 해당 요청을 처리하는 데만 쓰며 저장하거나 다른 회원에게 보여 주지 않습니다. 지도에서 직접 추가한 장소는 정확한 좌표와 함께 저장됩니다. 위치 권한 없이도 앱을 쓸 수 있습니다.',
+          ja: '許可をいただいた場合、アプリの使用中に、近くのお店、食事会、クルーを探すため位置を送信します。位置はそのリクエストの処理にのみ使い、保存したり他のメンバーに表示したりしません。地図上で追加したお店は、正確な座標とともに保存します。許可しなくてもアプリは使えます。',
         },
       ],
     },
@@ -38,14 +38,14 @@ export const PRIVACY: DocumentSource = {
       title: { en: 'Who sees what', ko: '공개 범위', ja: '公開範囲' },
       paragraphs: [
         {
-          en: 'You choose who sees each post and route: only you, your followers or everyone. Members can see your profile, snaps and stories. Chats are for their members. Your email address and want-to-go list are not shown to others.',
-          ko: '기록과 코스마다 나만 보기, 팔로워, 전체 공개 중에서 선택합니다. 프로필, 스냅, 스토리는 회원들이 볼 수 있고, 채팅은 참여자만 봅니다. 이메일 주소와 가고 싶은 곳은 다른 사람에게 보이지 않습니다.',
-          ja: '投稿とコースごとに、自分のみ、フォロワー、全体公開から選べます。プロフィール、スナップ、ストーリーはメンバーに、チャットは参加者に表示されます。メールアドレスと行きたいリストは他の人に表示されません。',
+          en: 'You choose who sees each post and route: only you, your followers or everyone. Members can see your profile, snaps and stories. They can see a meetup that you host; only the people going see who else is going. Chats are for their members. Your email address and want-to-go list are not shown to others.',
+          ko: '기록과 코스마다 나만 보기, 팔로워, 전체 공개 중에서 선택합니다. 프로필, 스냅, 스토리는 회원들이 볼 수 있습니다. 주최한 모임도 회원들에게 보이며, 참석자 명단과 채팅은 참여자만 봅니다. 이메일 주소와 가고 싶은 곳은 다른 사람에게 보이지 않습니다.',
+          ja: '投稿とコースごとに、自分のみ、フォロワー、全体公開から選べます。プロフィール、スナップ、ストーリー、主催する食事会はメンバーに、参加者の一覧とチャットは参加者に表示されます。メールアドレスと行きたいリストは他の人に表示されません。',
         },
         {
-          en: 'Anyone with your share link can see your name, photo and the public content it covers, until you revoke it. Curators can see content that has been reported.',
-          ko: '공유 링크를 해제하기 전까지는 링크가 있는 누구나 이름, 사진과 해당 공개 콘텐츠를 볼 수 있습니다. 큐레이터는 신고된 콘텐츠를 볼 수 있습니다.',
-          ja: '共有リンクを無効にするまでは、リンクを知っている人は誰でも名前、写真、対象の公開コンテンツを見られます。キュレーターは通報されたコンテンツを確認できます。',
+          en: 'Anyone with your share link can see your name, photo and the public content it covers, until you revoke it. Curators can see reported content, including a reported chat message, and the corrections you suggest. A report keeps a copy of the text for them, even if you then edit it or make it private. The copy is erased when they decide, or within an hour after you delete the content.',
+          ko: '공유 링크를 해제하기 전까지는 링크가 있는 누구나 이름, 사진과 해당 공개 콘텐츠를 볼 수 있습니다. 큐레이터는 신고된 콘텐츠(채팅 메시지 포함)와 회원이 보낸 수정 제안을 볼 수 있습니다. 신고 당시의 글은 이후 수정하거나 비공개로 바꿔도 사본으로 보관되며, 큐레이터가 처리하거나 콘텐츠를 삭제한 뒤 1시간 안에 지워집니다.',
+          ja: '共有リンクを無効にするまでは、リンクを知っている人は誰でも名前、写真、対象の公開コンテンツを見られます。キュレーターは、通報されたコンテンツ（チャットのメッセージを含む）と修正提案を確認できます。通報時の文章は、その後に編集したり非公開にしたりしても写しとして保存され、対応が決まった時点、またはコンテンツの削除から1時間以内に消去されます。',
         },
       ],
     },
@@ -83,9 +83,9 @@ export const PRIVACY: DocumentSource = {
           ja: 'コンテンツは、削除または退会まで保存します。通知は90日間、インポート履歴は30日間、未使用の写真は7日間保存します。ログインコードは10分間有効です。不正利用の防止のため、判別できない形に変換したメールアドレスまたは IP アドレスごとのリクエスト数を約1日保存します。',
         },
         {
-          en: 'Your phone keeps your map, diary and drafts for offline use until you sign out.',
-          ko: '오프라인 사용을 위해 지도, 다이어리, 임시 저장 글은 로그아웃할 때까지 휴대폰에 보관됩니다.',
-          ja: 'オフラインで使えるよう、マップ、日記、下書きはログアウトするまで端末に保存されます。',
+          en: 'Your phone keeps your map, diary, drafts, unsent posts and messages, and recent searches until you sign out on it. If you are signed out from another device, drafts and unsent items stay on the phone.',
+          ko: '지도, 다이어리, 임시 저장 글, 아직 보내지 못한 기록과 메시지, 최근 검색어는 그 휴대폰에서 로그아웃할 때까지 휴대폰에 보관됩니다. 다른 기기에서 로그아웃 처리한 경우 임시 저장 글과 보내지 못한 항목은 휴대폰에 남습니다.',
+          ja: 'マップ、日記、下書き、未送信の投稿とメッセージ、最近の検索は、その端末でログアウトするまで端末に保存されます。別の端末からログアウトした場合、下書きと未送信のものは端末に残ります。',
         },
       ],
     },
