@@ -25,6 +25,12 @@ defineScene('explore', ALEX, async ({ page, t, capture }) => {
   await capture('gallery-map');
 });
 
+defineScene('all galleries', ALEX, async ({ page, t, capture }) => {
+  await page.goto('/gallery');
+  await page.getByRole('heading', { name: t('explore.galleries.title') }).waitFor();
+  await capture('galleries');
+});
+
 defineScene('festivals', ALEX, async ({ page, capture }) => {
   await page.goto('/festival');
   await page.getByText(DATE_RANGE_PATTERN).first().waitFor();
@@ -57,6 +63,9 @@ defineScene('gallery editor', CURATOR, async ({ page, t, capture }) => {
   await capture('curator-galleries');
   await clickButton(page, t('curator.galleries.published'));
   await capture('gallery-editor');
+  await clickButton(page, t('curator.galleries.addPosts'));
+  await capture('gallery-post-picker');
+  await page.keyboard.press('Escape');
   await page.getByRole('tab', { name: t('curator.galleries.details') }).click();
   await capture('gallery-editor-details');
 });
