@@ -52,7 +52,7 @@ export const curator = {
     hidden: '非表示',
     count_other: '報告{{count}}件',
     private: 'その後、投稿者が非公開にしました。',
-    reportedVersion: '通報時の内容',
+    reportedVersion: '報告時の内容',
     currentVersion: '現在の内容',
     removedPhotoCount_other: 'その後、写真{{count}}枚が削除されました',
     readAll: '全文を見る',

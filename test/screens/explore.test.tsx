@@ -172,6 +172,29 @@ describe('the curator console', () => {
     await expect(curator.http.get(`/posts/${post.id}`)).rejects.toMatchObject({ status: 404 });
   });
 
+  it('shows the reported text of a post that its author has edited', async () => {
+    const { author, post } = await createOnlyReport();
+    await author.http.patch(`/posts/${post.id}`, { body: 'Nice soup' });
+
+    await renderApp({ account: curator, path: '/curator/reports' });
+
+    expect(await screen.findByText('Buy coupons')).toBeOnTheScreen();
+    expect(screen.getByText('Nice soup')).toBeOnTheScreen();
+  });
+
+  it('tells the author that a hidden post was removed', async () => {
+    const { author, post } = await createOnlyReport();
+    await curator.http.post('/curator/report-decisions', {
+      targetType: 'post',
+      targetId: post.id,
+      decision: 'hide',
+    });
+
+    await renderApp({ account: author, path: `/post/${post.id}` });
+
+    expect(await screen.findByText(/^A curator removed this/)).toBeOnTheScreen();
+  });
+
   it('suspends an author after a confirmation', async () => {
     const { author } = await createOnlyReport();
     await renderApp({ account: curator, path: '/curator/reports' });
