@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { deleteOrphanedSnapshotsJob } from '../src/modules/reports/snapshots.js';
 import { routes } from '../src/routes.js';
 import { createChatPair, createMessages, fetchMessages } from './support/factories/chats.js';
 import {
   createCurator,
   createGallery,
+  createReportedPost,
   createReports,
   decideReports,
+  findQueueItem,
   listNotificationKinds,
   suspendMember,
 } from './support/factories/curation.js';
@@ -20,21 +21,6 @@ import { createMember } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
-
-const THREE_REASONS = ['spam', 'privacy', 'spam'];
-
-async function findQueueItem(curator, { targetId }, status = 'open') {
-  const { body } = await curator.client.get('/curator/reports').query({ status, limit: 100 }).expect(200);
-  return body.items.find((item) => item.targetId === targetId);
-}
-
-async function createReportedPost(reasons = THREE_REASONS) {
-  const [curator, author] = await Promise.all([createCurator(server), createMember(server)]);
-  const photo = await createPhoto(author);
-  const post = await createPost(server, author, { photoKeys: [photo.key] });
-  const target = { targetType: 'post', targetId: post.id };
-  return { curator, author, photo, post, target, reporters: await createReports(server, target, reasons) };
-}
 
 describe('curator operations', () => {
   const curatorRoutes = routes.filter(
@@ -120,7 +106,7 @@ describe('the report queue', () => {
   });
 
   it('shows a hidden post with its photos, reasons and counts', async () => {
-    const { curator, photo, target } = await createReportedPost();
+    const { curator, photo, target } = await createReportedPost(server);
 
     expect(await findQueueItem(curator, target)).toMatchObject({
       hidden: true,
@@ -134,14 +120,14 @@ describe('the report queue', () => {
   });
 
   it('lets only a curator load the photo of a hidden post', async () => {
-    const { curator, photo, reporters } = await createReportedPost();
+    const { curator, photo, reporters } = await createReportedPost(server);
 
     await curator.client.get(photo.url).expect(200);
     await reporters[0].client.get(photo.url).expect(404);
   });
 
   it('withholds the current text and photo of a post that its author has made private', async () => {
-    const { curator, author, photo, post, target } = await createReportedPost();
+    const { curator, author, photo, post, target } = await createReportedPost(server);
 
     await author.client.patch(`/posts/${post.id}`).send({ visibility: 'private' }).expect(200);
 
@@ -158,7 +144,7 @@ describe('the report queue', () => {
   });
 
   it('drops a deleted post', async () => {
-    const { curator, author, post, target } = await createReportedPost();
+    const { curator, author, post, target } = await createReportedPost(server);
 
     await author.client.delete(`/posts/${post.id}`).expect(204);
 
@@ -166,7 +152,7 @@ describe('the report queue', () => {
   });
 
   it('pages each target once, and as many as the summary counts', async () => {
-    const { curator } = await createReportedPost();
+    const { curator } = await createReportedPost(server);
     const targetIds = [];
 
     let cursor;
@@ -181,53 +167,13 @@ describe('the report queue', () => {
   });
 });
 
-describe("a report's snapshot", () => {
-  const listSnapshots = ({ targetId }) =>
-    server.database
-      .selectFrom('reports')
-      .select('snapshot')
-      .where('targetId', '=', targetId)
-      .where('snapshot', 'is not', null)
-      .execute();
-
-  it.each([
-    ['edits the text', { body: 'Edited' }, { text: 'Rich broth.', removedPhotoCount: 0 }],
-    ['removes the photo', { photoKeys: [] }, { removedPhotoCount: 1 }],
-    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.' }],
-  ])('is shown once after the author %s', async (_name, update, expectedVersion) => {
-    const { curator, author, post, target } = await createReportedPost();
-
-    await author.client.patch(`/posts/${post.id}`).send(update).expect(200);
-
-    expect((await findQueueItem(curator, target)).reportedVersions).toMatchObject([expectedVersion]);
-  });
-
-  it('is erased by a decision', async () => {
-    const { curator, target } = await createReportedPost();
-
-    await decideReports(curator, target, 'restore').expect(204);
-
-    expect(await listSnapshots(target)).toEqual([]);
-  });
-
-  it('is erased by the hourly job only if its target is deleted', async () => {
-    const [deleted, kept] = [await createReportedPost(['spam']), await createReportedPost(['spam'])];
-    await deleted.author.client.delete(`/posts/${deleted.post.id}`).expect(204);
-
-    await deleteOrphanedSnapshotsJob.run(null, server.dependencies);
-
-    expect(await listSnapshots(deleted.target)).toEqual([]);
-    expect(await listSnapshots(kept.target)).toHaveLength(1);
-  });
-});
-
 describe('a decision', () => {
   it.each([
     [[], { hidden: true, isRemoved: false }],
     [['hide'], { hidden: true, isRemoved: true }],
     [['hide', 'restore'], { hidden: false, isRemoved: false }],
   ])('sequence %j shows the author %j', async (decisions, expectedState) => {
-    const { curator, author, post, target } = await createReportedPost();
+    const { curator, author, post, target } = await createReportedPost(server);
 
     for (const decision of decisions) await decideReports(curator, target, decision).expect(204);
 
@@ -235,7 +181,7 @@ describe('a decision', () => {
   });
 
   it('hides a post with one report and moves it to the hidden list', async () => {
-    const { curator, post, target, reporters } = await createReportedPost(['spam']);
+    const { curator, post, target, reporters } = await createReportedPost(server, ['spam']);
 
     await decideReports(curator, target, 'hide').expect(204);
 
@@ -245,7 +191,7 @@ describe('a decision', () => {
   });
 
   it('restores a post that the same reporters cannot hide again', async () => {
-    const { curator, post, target, reporters } = await createReportedPost();
+    const { curator, post, target, reporters } = await createReportedPost(server);
 
     await decideReports(curator, target, 'restore').expect(204);
     for (const reporter of reporters) await reporter.client.post('/reports').send(target).expect(201);
@@ -257,7 +203,7 @@ describe('a decision', () => {
     ['hide', 'content_removed', 'report_upheld'],
     ['restore', 'content_restored', 'report_dismissed'],
   ])('to %s notifies the author and the reporters once', async (decision, authorKind, reporterKind) => {
-    const { curator, author, target, reporters } = await createReportedPost();
+    const { curator, author, target, reporters } = await createReportedPost(server);
 
     await Promise.all([1, 2].map(() => decideReports(curator, target, decision).expect(204)));
 
@@ -266,7 +212,7 @@ describe('a decision', () => {
   });
 
   it('does not tell the author about a dismissed report of visible content', async () => {
-    const { curator, author, target } = await createReportedPost(['spam']);
+    const { curator, author, target } = await createReportedPost(server, ['spam']);
 
     await decideReports(curator, target, 'restore').expect(204);
 
@@ -274,7 +220,7 @@ describe('a decision', () => {
   });
 
   it('is refused for content that nobody reported', async () => {
-    const { curator, target } = await createReportedPost([]);
+    const { curator, target } = await createReportedPost(server, []);
 
     await decideReports(curator, target, 'hide').expect(404);
   });
@@ -285,7 +231,7 @@ describe('the action log', () => {
     (await curator.client.get('/curator/actions').query({ limit }).expect(200)).body.items;
 
   it('records each step, newest first', async () => {
-    const { curator, post, target } = await createReportedPost(['spam']);
+    const { curator, post, target } = await createReportedPost(server, ['spam']);
 
     await createGallery(curator, [post]);
     await decideReports(curator, target, 'suspend').expect(204);

@@ -1,4 +1,6 @@
 import type { TestServer } from '../server.js';
+import { createPhoto } from './media.js';
+import { createPost } from './posts.js';
 import { createMember, type Member } from './users.js';
 
 export function createCurator(server: TestServer) {
@@ -52,4 +54,17 @@ export async function listNotificationKinds(member: Member) {
   return (await member.client.get('/notifications').expect(200)).body.items.map(
     ({ kind }: { kind: string }) => kind,
   );
+}
+
+export async function findQueueItem(curator: Member, { targetId }: { targetId: string }, status = 'open') {
+  const { body } = await curator.client.get('/curator/reports').query({ status, limit: 100 }).expect(200);
+  return body.items.find((item: { targetId: string }) => item.targetId === targetId);
+}
+
+export async function createReportedPost(server: TestServer, reasons = ['spam', 'privacy', 'spam']) {
+  const [curator, author] = await Promise.all([createCurator(server), createMember(server)]);
+  const photo = await createPhoto(author);
+  const post = await createPost(server, author, { photoKeys: [photo.key] });
+  const target = { targetType: 'post', targetId: post.id };
+  return { curator, author, photo, post, target, reporters: await createReports(server, target, reasons) };
 }
