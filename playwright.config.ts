@@ -4,7 +4,7 @@ import which from 'which';
 const EXPORT_PORT = 8090;
 
 /** With `PREVIEW_URL`, the tests use a preview that already runs instead of exporting one. */
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 
 export default defineConfig({
   testDir: '.',

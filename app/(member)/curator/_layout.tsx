@@ -4,5 +4,10 @@ import type { ReactElement } from 'react';
 import { CuratorOnly } from '@/components/curator/CuratorOnly';
 
 export default function CuratorLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} screenLayout={({ children }) => <CuratorOnly>{children}</CuratorOnly>} />;
+  return (
+    <Stack
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <CuratorOnly>{children}</CuratorOnly>}
+    />
+  );
 }

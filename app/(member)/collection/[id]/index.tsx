@@ -13,7 +13,9 @@ export default function CollectionScreen(): ReactElement {
   const query = useCollection(id);
   return (
     <QueryScreen query={query} title={t('collection.title')} skeleton={<RowsSkeleton />}>
-      {(collection) => <CollectionDetail collection={collection} refreshError={query.error} onRefresh={query.refetch} />}
+      {(collection) => (
+        <CollectionDetail collection={collection} refreshError={query.error} onRefresh={query.refetch} />
+      )}
     </QueryScreen>
   );
 }

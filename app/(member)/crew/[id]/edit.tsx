@@ -15,9 +15,11 @@ export default function EditCrewScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryScreen query={useCrew(NO_LOCATION, id)} title={t('crew.form.editTitle')}>
-      {(crew) =>
-        <AuthorOnly authorId={crew.ownerId}><CrewForm crew={crew} /></AuthorOnly>
-      }
+      {(crew) => (
+        <AuthorOnly authorId={crew.ownerId}>
+          <CrewForm crew={crew} />
+        </AuthorOnly>
+      )}
     </QueryScreen>
   );
 }

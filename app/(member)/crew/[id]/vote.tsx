@@ -30,10 +30,17 @@ export default function CrewVoteScreen(): ReactElement {
         query={query}
         getKey={(spot) => spot.placeId}
         renderItem={(spot) => (
-          <VoteOption spot={spot} totalVoteCount={totalVoteCount} onPress={() => setVote.mutate(spot.isViewerVote ? null : spot.placeId)} />
+          <VoteOption
+            spot={spot}
+            totalVoteCount={totalVoteCount}
+            onPress={() => setVote.mutate(spot.isViewerVote ? null : spot.placeId)}
+          />
         )}
         ListHeaderComponent={
-          <Text color="secondaryText" style={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.md }}>
+          <Text
+            color="secondaryText"
+            style={{ paddingHorizontal: spacing.gutter, paddingBottom: spacing.md }}
+          >
             {t('crew.vote.hint')}
           </Text>
         }
@@ -42,7 +49,12 @@ export default function CrewVoteScreen(): ReactElement {
       <ScreenFooter>
         <PlaceAttribution places={spots.map(({ place }) => place)} />
         {leader && (
-          <Button label={t('crew.vote.plan')} onPress={() => router.replace({ pathname: '/outing/new', params: { crewId: id, placeId: leader.placeId } })} />
+          <Button
+            label={t('crew.vote.plan')}
+            onPress={() =>
+              router.replace({ pathname: '/outing/new', params: { crewId: id, placeId: leader.placeId } })
+            }
+          />
         )}
       </ScreenFooter>
     </Screen>

@@ -11,7 +11,13 @@ export default function RouteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
     <QueryScreen query={useRoute(id)}>
-      {(route) => (route.ownerId === getSession()?.userId ? <OwnRouteDetail route={route} /> : <MemberRouteDetail route={route} />)}
+      {(route) =>
+        route.ownerId === getSession()?.userId ? (
+          <OwnRouteDetail route={route} />
+        ) : (
+          <MemberRouteDetail route={route} />
+        )
+      }
     </QueryScreen>
   );
 }

@@ -8,5 +8,13 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 
 export default function EditSnapScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryScreen query={useSnap(id)}>{(snap) => <AuthorOnly authorId={snap.authorId}><SnapComposer snap={snap} /></AuthorOnly>}</QueryScreen>;
+  return (
+    <QueryScreen query={useSnap(id)}>
+      {(snap) => (
+        <AuthorOnly authorId={snap.authorId}>
+          <SnapComposer snap={snap} />
+        </AuthorOnly>
+      )}
+    </QueryScreen>
+  );
 }

@@ -8,5 +8,13 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 
 export default function EditStoryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <QueryScreen query={useStory(id)}>{(story) => <AuthorOnly authorId={story.authorId}><PublishedStoryEditor story={story} /></AuthorOnly>}</QueryScreen>;
+  return (
+    <QueryScreen query={useStory(id)}>
+      {(story) => (
+        <AuthorOnly authorId={story.authorId}>
+          <PublishedStoryEditor story={story} />
+        </AuthorOnly>
+      )}
+    </QueryScreen>
+  );
 }

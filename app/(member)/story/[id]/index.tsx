@@ -12,5 +12,16 @@ import { formatDay } from '@/utils/format';
 export default function StoryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const language = useLanguage();
-  return <QueryScreen query={useStory(id)}>{(story) => <ContentScreen targetType="story" content={story}><StoryArticle story={story} byline={<AuthorRow author={story.author} caption={formatDay(story.createdAt, language)} />} /></ContentScreen>}</QueryScreen>;
+  return (
+    <QueryScreen query={useStory(id)}>
+      {(story) => (
+        <ContentScreen targetType="story" content={story}>
+          <StoryArticle
+            story={story}
+            byline={<AuthorRow author={story.author} caption={formatDay(story.createdAt, language)} />}
+          />
+        </ContentScreen>
+      )}
+    </QueryScreen>
+  );
 }
