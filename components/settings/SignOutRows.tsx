@@ -12,14 +12,11 @@ export function SignOutRows(): ReactElement {
   const signOut = useSignOut();
   const signOutAllDevices = useSignOutAllDevices();
 
-  async function confirmSignOut(
-    messageKey: 'settings.signOut' | 'account.signOutAll',
-    onConfirm: () => void,
-  ): Promise<void> {
+  async function confirmSignOut(title: string, message: string, onConfirm: () => void): Promise<void> {
     const count = useUploadQueueStore.getState().posts.length;
     const isConfirmed = await requestConfirmation({
-      title: t(`${messageKey}.title`),
-      message: count > 0 ? t('offline.signOut', { count }) : t(`${messageKey}.message`),
+      title,
+      message: count > 0 ? t('offline.signOut', { count }) : message,
       confirmLabel: t('settings.signOut.label'),
       isDestructive: true,
     });
@@ -33,14 +30,22 @@ export function SignOutRows(): ReactElement {
         label={t('settings.signOut.label')}
         description={me?.email}
         trailingIcon={null}
-        onPress={() => confirmSignOut('settings.signOut', signOut.mutate)}
+        onPress={() =>
+          confirmSignOut(t('settings.signOut.title'), t('settings.signOut.message'), signOut.mutate)
+        }
       />
       <ListRow
         icon="phone-portrait-outline"
         label={t('account.signOutAll.label')}
         trailingIcon={null}
         isDisabled={signOutAllDevices.isPending}
-        onPress={() => confirmSignOut('account.signOutAll', signOutAllDevices.mutate)}
+        onPress={() =>
+          confirmSignOut(
+            t('account.signOutAll.title'),
+            t('account.signOutAll.message'),
+            signOutAllDevices.mutate,
+          )
+        }
       />
     </>
   );
