@@ -115,6 +115,7 @@ export function createStructuredClauses(query: StructuredQuery): Clause[] {
   const certainClause = {
     tsquery: combineQueries([certainQuery, dietQuery]),
     getQuality: () => CONCEPT_QUALITY,
+    isConcept: true,
   };
   if (!filterQuery) return [certainClause];
   const possibleDietQuery =

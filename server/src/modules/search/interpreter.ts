@@ -24,16 +24,36 @@ function isInArea(position: Position, area: GazetteerEntry | undefined): boolean
 }
 
 /** Exact names have a clause of their own, so that partial matches nearby cannot crowd them out. */
-export async function searchWholeText(database: Database, text: string, position: Position | undefined) {
+function createWholeTextClauses(text: string): Clause[] {
   const { tsquery, exactTsquery, getQuality } = createNameMatcher(text);
-  const clauses = [
+  return [
     { tsquery, getQuality },
-    { tsquery: exactTsquery, getQuality, isSecondary: true, isRare: true },
+    { tsquery: exactTsquery, getQuality, isSecondary: true, isExactName: true },
     ...createAddressClauses(text),
   ];
-  const matches = await retrieveMatches(database, clauses, position);
+}
+
+export async function searchWholeText(database: Database, text: string, position: Position | undefined) {
+  const matches = await retrieveMatches(database, createWholeTextClauses(text), position);
   // Among a million names, some far-away one contains any short sound by chance.
   return matches.filter((match) => match.quality > QUALITY.soundSubstring || isLocal(match));
+}
+
+/** 식당 in Bangkok asks for restaurants there, not for a shop of that name in Korea. */
+async function searchGenericWord(
+  database: Database,
+  text: string,
+  query: StructuredQuery,
+  position: Position,
+) {
+  const localClauses = createWholeTextClauses(text).map((clause) => ({ ...clause, isLocal: true }));
+  const matches = (
+    await Promise.all([
+      retrieveMatches(database, localClauses, position),
+      searchStructured(database, query, position),
+    ])
+  ).flat();
+  return matches.length > 0 ? matches : searchWholeText(database, text, position);
 }
 
 export async function searchStructured(
@@ -91,15 +111,17 @@ export async function interpretText(
   }
   // Only filler, such as `food near me`, lists what is nearby. `a` or `the` is the start of a name.
   const isNearbyRequest = words.length === 0 && position !== undefined && !/^\w{1,4}$/.test(text);
+  if (isNearbyRequest && partCount === 1) {
+    const matches = await searchGenericWord(database, text, query, position);
+    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
+  }
   const isStructured = hasCriteria || isNearbyRequest || (words.length > 0 && partCount > 1);
   const [nameMatches, structuredMatches] = await Promise.all([
     searchWholeText(database, text, position),
     isStructured ? searchStructured(database, query, position) : [],
   ]);
   if (!hasCriteria) {
-    // 식당 in Bangkok asks for restaurants there, not for a shop of that name in Korea.
-    const isGenericWord = isNearbyRequest && partCount === 1 && structuredMatches.length > 0;
-    const matches = [...(isGenericWord ? nameMatches.filter(isLocal) : nameMatches), ...structuredMatches];
+    const matches = [...nameMatches, ...structuredMatches];
     return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
   }
 

@@ -5,9 +5,9 @@ import { listScopeTokens, listSubcells } from './grid.js';
 import { quoteToken, requireAll, requireAny } from './tokens.js';
 
 /** The most documents that one selection reads, however common its tokens are. */
-export const MAX_SCANNED_COUNT = 1500;
-/** Cells are ordered by their centres, so the nearest place can be in the second or third. */
-const MAX_SCANNED_COUNT_PER_CELL = MAX_SCANNED_COUNT / 3;
+const MAX_SCANNED_COUNT = 1000;
+/** Cells are ordered by their centres, so the nearest place can be in the second. */
+const MAX_SCANNED_COUNT_PER_CELL = MAX_SCANNED_COUNT / 2;
 const SELECT_DOCUMENTS = sql`SELECT place_id, lat, lng, names, phonetic_keys FROM place_search_documents`;
 
 export interface Candidate extends Position {
@@ -20,9 +20,6 @@ export interface Candidate extends Position {
 
 export interface Selection {
   documents: RawBuilder<unknown>;
-  /** The most documents to read. */
-  scanLimit: number;
-  /** The most candidates to return. */
   limit: number;
 }
 
@@ -70,29 +67,31 @@ export function selectByCell(tsquery: string | undefined, cellTokens: string[]) 
 }
 
 /**
- * Whether each query can match by the most frequent tokens alone, which ANALYZE lists. Any other query
+ * Whether each query can match by tokens that ANALYZE lists with `minFrequency` or more. Any other query
  * needs a rare token, so it is cheap to run worldwide.
  */
 export async function findCommonQueries(
   database: Database,
   tsqueries: (string | undefined)[],
+  minFrequency: number,
 ): Promise<boolean[]> {
   const { rows } = await sql<{ isCommon: boolean }>`
     SELECT tsquery IS NULL OR coalesce(tsquery @@ (
-      SELECT array_to_tsvector(most_common_elems::text::text[]) FROM pg_stats
+      SELECT array_to_tsvector(array_agg(token))
+      FROM pg_stats, unnest(most_common_elems::text::text[], most_common_elem_freqs) AS elements (token, frequency)
       WHERE schemaname = current_schema AND tablename = 'place_search_documents' AND attname = 'tokens'
+        AND token IS NOT NULL AND frequency >= ${minFrequency}
     ), false) AS is_common
     FROM unnest(${tsqueries}::tsquery[]) AS tsquery`.execute(database);
   return rows.map(({ isCommon }) => isCommon);
 }
 
-function selectCandidates(selection: Selection, index: number, origin: Position | undefined) {
-  const { documents, scanLimit, limit } = selection;
+function selectCandidates({ documents, limit }: Selection, index: number, origin: Position | undefined) {
   // OFFSET 0 keeps the join to one index lookup per candidate.
   return sql`(
     SELECT ${sql.lit(index)} AS index, lat, lng, names, phonetic_keys, scanned, places.*
     FROM (
-      SELECT *, count(*) OVER () AS scanned FROM (${documents} LIMIT ${sql.lit(scanLimit)}) AS documents
+      SELECT *, count(*) OVER () AS scanned FROM (${documents} LIMIT ${sql.lit(MAX_SCANNED_COUNT)}) AS documents
       ORDER BY ${origin ? selectDistanceM(origin, 'documents') : sql`length(names)`}, place_id
       LIMIT ${sql.lit(limit)}
     ) AS nearest,
@@ -113,8 +112,8 @@ export async function findCandidates(
   const branches = selections.map((selection, index) => selectCandidates(selection, index, origin));
   const { rows } = await sql<Candidate & { index: number; scanned: number }>`
     ${sql.join(branches, sql` UNION ALL `)}`.execute(database);
-  return selections.map(({ scanLimit }, selectionIndex) => {
+  return selections.map((_, selectionIndex) => {
     const candidates = rows.filter(({ index }) => index === selectionIndex);
-    return { candidates, isTruncated: candidates[0]?.scanned === scanLimit };
+    return { candidates, isTruncated: candidates[0]?.scanned === MAX_SCANNED_COUNT };
   });
 }
