@@ -40,7 +40,7 @@ it('renders no card of the feed again for one like', async () => {
   const counts = await countRenders(() => act(async () => void fireEvent.press(likeButton)));
   expect(counts.PostCard).toBe(0);
   expect(counts.CountButton).toBeGreaterThan(0);
-  // The two buttons of the liked card: once for the press, and at most once for the response.
+  // Only the liked button renders, as its request starts and settles. A render of all five would exceed this.
   expect(counts.CountButton).toBeLessThanOrEqual(4);
 });
 
