@@ -86,9 +86,10 @@ defineScene('map error', ALEX, async ({ page, t, capture }) => {
   await page.route(/\/places\/(nearby|sample)/, (route) => route.abort());
   await page.goto('/');
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
-  await page.mouse.move(200, 300);
+  // Starts at the edge, because a drag that starts on a pin does not move the preview's map.
+  await page.mouse.move(10, 300);
   await page.mouse.down();
-  await page.mouse.move(150, 260, { steps: 10 });
+  await page.mouse.move(130, 260, { steps: 10 });
   await page.mouse.up();
   await page.getByRole('button', { name: t('homeMap.searchArea') }).waitFor();
   await capture('map-error');

@@ -9,7 +9,7 @@ export const auth = {
     submit: 'メールアドレスで続ける',
   },
   code: {
-    title: 'メールをご確認ください',
+    title: 'メールを送りました',
     message: '{{email}} にお送りしたコードを、10分以内に入力してください。',
     label: '6桁のコード',
     paste: 'コードを貼り付け',

@@ -1,5 +1,5 @@
 export const transfer = {
-  title: 'インポートとエクスポート',
+  title: '取り込み・書き出し',
   import: {
     title: '保存したお店を取り込む',
     message: '自分だけに見える「行きたい」としてマップに追加されます。',
@@ -21,7 +21,7 @@ export const transfer = {
       steps: 'GeoJSONまたはGPXで書き出します。',
     },
   },
-  recent: '最近のインポート',
+  recent: '最近の取り込み',
   export: {
     title: 'マップを書き出す',
     geojson: {
