@@ -50,15 +50,8 @@ export function ReportCard({ item, status }: ReportCardProps): ReactElement {
           {t('curator.deletedAccount')}
         </Text>
       )}
-      {item.reportedVersions.map(({ title, text, removedPhotoCount }, index) => (
-        <ReportedContent
-          key={index}
-          content={{ title, text, photos: [] }}
-          caption={joinMetadata(
-            t('curator.reports.reportedVersion'),
-            removedPhotoCount > 0 && t('curator.reports.removedPhotoCount', { count: removedPhotoCount }),
-          )}
-        />
+      {item.reportedVersions.map((version, index) => (
+        <ReportedContent key={index} content={version} caption={t('curator.reports.reportedVersion')} />
       ))}
       <ReportedContent
         content={item.content}

@@ -1,6 +1,16 @@
+import { readdir } from 'node:fs/promises';
 import { describe, expect, it } from 'vitest';
 import { deleteOrphanedSnapshotsJob } from '../src/modules/reports/snapshots.js';
-import { createReportedPost, decideReports, findQueueItem } from './support/factories/curation.js';
+import { deleteAccount } from '../src/modules/account-deletion/service.js';
+import {
+  createCurator,
+  createReportedPost,
+  createReports,
+  decideReports,
+  findQueueItem,
+} from './support/factories/curation.js';
+import { createPhoto } from './support/factories/media.js';
+import { createMember } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
@@ -15,9 +25,8 @@ describe("a report's snapshot", () => {
       .execute();
 
   it.each([
-    ['edits the text', { body: 'Edited' }, { text: 'Rich broth.', removedPhotoCount: 0 }],
-    ['removes the photo', { photoKeys: [] }, { removedPhotoCount: 1 }],
-    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.' }],
+    ['edits the text', { body: 'Edited' }, { text: 'Rich broth.' }],
+    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.', photos: [] }],
   ])('is shown once after the author %s', async (_name, update, expectedVersion) => {
     const { curator, author, post, target } = await createReportedPost(server);
 
@@ -46,4 +55,89 @@ describe("a report's snapshot", () => {
     expect(await listSnapshots(deleted.target)).toEqual([]);
     expect(await listSnapshots(kept.target)).toHaveLength(1);
   });
+});
+
+describe('a reported photo that its author removes', () => {
+  async function removeReportedPhoto() {
+    const reported = await createReportedPost(server, ['inappropriate']);
+    await reported.author.client.patch(`/posts/${reported.post.id}`).send({ photoKeys: [] }).expect(200);
+    await server.runJobs();
+    return reported;
+  }
+
+  async function listPhotoFiles({ key }) {
+    await server.runJobs();
+    const fileNames = await readdir(server.config.MEDIA_DIRECTORY, { recursive: true });
+    return fileNames.filter((name) => name.includes(key));
+  }
+
+  it('is shown to a curator with the reported version', async () => {
+    const { curator, photo, target } = await removeReportedPhoto();
+
+    expect(await findQueueItem(curator, target)).toMatchObject({
+      content: { photos: [] },
+      reportedVersions: [{ photos: [photo] }],
+    });
+    await curator.client.get(photo.url).expect(200);
+  });
+
+  it('is shown to a curator when it was an avatar', async () => {
+    const [curator, member] = [await createCurator(server), await createMember(server)];
+    const photo = await createPhoto(member);
+    await member.client.patch('/me').send({ avatarKey: photo.key }).expect(200);
+    await createReports(server, { targetType: 'user', targetId: member.id });
+
+    await member.client.patch('/me').send({ avatarKey: null }).expect(200);
+
+    await server.runJobs();
+    await curator.client.get(photo.url).expect(200);
+  });
+
+  it('is refused to other members', async () => {
+    const { photo, reporters } = await removeReportedPhoto();
+
+    await reporters[0].client.get(photo.url).expect(404);
+  });
+
+  it('is refused to a curator once the post is deleted', async () => {
+    const { curator, author, photo, post } = await removeReportedPhoto();
+
+    await author.client.delete(`/posts/${post.id}`).expect(204);
+
+    await curator.client.get(photo.url).expect(404);
+  });
+
+  it.each(['hide', 'restore'])('is deleted by the decision to %s', async (decision) => {
+    const { curator, photo, target } = await removeReportedPhoto();
+
+    await decideReports(curator, target, decision).expect(204);
+
+    expect(await listPhotoFiles(photo)).toEqual([]);
+  });
+
+  it('is deleted by the hourly job once the post is deleted', async () => {
+    const { author, photo, post } = await removeReportedPhoto();
+    await author.client.delete(`/posts/${post.id}`).expect(204);
+
+    await deleteOrphanedSnapshotsJob.run(null, server.dependencies);
+
+    expect(await listPhotoFiles(photo)).toEqual([]);
+  });
+
+  it("is deleted with its author's account", async () => {
+    const { author, photo } = await removeReportedPhoto();
+
+    await deleteAccount(server.dependencies, author.id);
+
+    expect(await listPhotoFiles(photo)).toEqual([]);
+  });
+});
+
+it('keeps a reported photo that the post still uses after the decision', async () => {
+  const { curator, photo, target, reporters } = await createReportedPost(server);
+
+  await decideReports(curator, target, 'restore').expect(204);
+
+  await server.runJobs();
+  await reporters[0].client.get(photo.url).expect(200);
 });

@@ -71,7 +71,11 @@ export async function seedDemoCuration(dependencies: Dependencies): Promise<void
     '90% off every delivery! Message me your card number.',
   );
   const recent = rewindClock(dependencies, { hours: 2 });
-  await updateSnap(recent, editedSnap.authorId, editedSnap.target.targetId, { caption: 'Nice burger.' });
+  const newPhoto = await storePhoto(recent, editedSnap.authorId, await drawMeal('hamburger', 1));
+  await updateSnap(recent, editedSnap.authorId, editedSnap.target.targetId, {
+    caption: 'Nice burger.',
+    photoKey: newPhoto.key,
+  });
   await reportAs(recent, 'niran', {
     targetType: 'post',
     targetId: getDemoPostId('jiho mongtan'),

@@ -5,6 +5,7 @@ import type { Curation } from '../curator-actions/service.js';
 import { cancelRemovedMeetup } from '../meetups/service.js';
 import { notify } from '../notifications/service.js';
 import { selectReportTarget, type TargetRow } from '../reports/previews.js';
+import { deleteSnapshotPhotos } from '../reports/snapshots.js';
 import { lockReportTarget, type ReportTarget, setTargetRemoved } from '../reports/targets.js';
 import { createProfileHidingProblem } from './problems.js';
 import type { ReportDecision } from './schemas.js';
@@ -35,6 +36,7 @@ async function resolveReports(
     .returning(['id', 'reporterId'])
     .execute();
   if (!reports[0]) return 0;
+  await deleteSnapshotPhotos(transaction, targetId);
   await notify(transaction, {
     kind: isUpheld ? 'report_upheld' : 'report_dismissed',
     // Not the target, whose text the entry would quote.

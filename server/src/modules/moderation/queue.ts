@@ -3,7 +3,7 @@ import type { Database } from '../../database/connection.js';
 import { createPage, getChronologicalKeys, type Page } from '../../http/pagination.js';
 import { mapPhoto } from '../media/mapper.js';
 import { selectReportTarget, type TargetRow } from '../reports/previews.js';
-import { isTargetAttachment, type Snapshot } from '../reports/snapshots.js';
+import { isTargetAttachment } from '../reports/snapshots.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { selectUserSummary } from '../users/repository.js';
 import { isUnsuspended } from '../visibility/conditions.js';
@@ -12,15 +12,21 @@ import type { ReportedItem, ReportQueueQuery } from './schemas.js';
 const MAX_NOTE_COUNT = 5;
 const MAX_SNAPSHOT_COUNT = 5;
 
+interface ContentRow {
+  title: string;
+  text: string;
+  photos: Parameters<typeof mapPhoto>[0][];
+}
+
 interface QueueRow
   extends
     TargetRow,
+    ContentRow,
     Pick<ReportedItem, 'targetType' | 'targetId' | 'isAuthorSuspended' | 'reasons' | 'notes'> {
   id: string;
   createdAt: Date;
   author: Parameters<typeof mapUserSummary>[0] | null;
-  photos: Parameters<typeof mapPhoto>[0][];
-  snapshots: Snapshot[];
+  snapshots: ContentRow[];
 }
 
 const isSameTarget = sql`(other.target_id, other.target_type) = (reports.target_id, reports.target_type)`;
@@ -46,18 +52,20 @@ const QUEUES = {
   },
 };
 
+function mapContent({ title, text, photos }: ContentRow): ReportedItem['reportedVersions'][number] {
+  return { title, text, photos: photos.map(mapPhoto) };
+}
+
 /** The snapshots that the current content does not show, because it was edited or made private. */
 function mapReportedVersions(row: QueueRow): ReportedItem['reportedVersions'] {
+  if (row.isPrivate) return row.snapshots.map((snapshot) => mapContent({ ...snapshot, photos: [] }));
+  const currentKeys = row.photos.map(({ key }) => key);
   return row.snapshots
-    .map(({ title, text, photoKeys }) => ({
-      title,
-      text,
-      removedPhotoCount: photoKeys.filter((key) => !row.photos.some((photo) => photo.key === key)).length,
-    }))
     .filter(
-      ({ title, text, removedPhotoCount }) =>
-        row.isPrivate || title !== row.title || text !== row.text || removedPhotoCount > 0,
-    );
+      ({ title, text, photos }) =>
+        title !== row.title || text !== row.text || photos.some(({ key }) => !currentKeys.includes(key)),
+    )
+    .map(mapContent);
 }
 
 function mapReportedItem(row: QueueRow): ReportedItem {
@@ -66,7 +74,7 @@ function mapReportedItem(row: QueueRow): ReportedItem {
     targetId: row.targetId,
     author: row.author && mapUserSummary(row.author),
     isAuthorSuspended: row.isAuthorSuspended,
-    content: row.isPrivate ? null : { title: row.title, text: row.text, photos: row.photos.map(mapPhoto) },
+    content: row.isPrivate ? null : mapContent(row),
     reportedVersions: mapReportedVersions(row),
     hidden: row.hidden,
     reportCount: row.reasons.reduce((total, { count }) => total + count, 0),
@@ -90,7 +98,11 @@ export async function listReportedItems(
         WHERE ${isTargetAttachment} ORDER BY position
       )) AS photos,
       to_json(ARRAY(
-        SELECT snapshot FROM reports AS other WHERE ${isSameTarget} AND snapshot IS NOT NULL
+        SELECT json_build_object('title', snapshot -> 'title', 'text', snapshot -> 'text', 'photos', ARRAY(
+          SELECT media FROM jsonb_array_elements_text(snapshot -> 'photo_keys') WITH ORDINALITY AS photo_keys (key)
+          JOIN media ON media.key = photo_keys.key ORDER BY ordinality
+        ))
+        FROM reports AS other WHERE ${isSameTarget} AND snapshot IS NOT NULL
         GROUP BY snapshot ORDER BY min(created_at) LIMIT ${MAX_SNAPSHOT_COUNT}
       )) AS snapshots,
       to_json(ARRAY(
@@ -117,13 +129,13 @@ export async function countOpenReportedItems(database: Database): Promise<number
   return rows[0]?.itemCount ?? 0;
 }
 
-/** Whether a curator may load the photo: an avatar, or part of a queued item that is not private. */
+/** Whether a curator may load the photo: an avatar, or a current or reported photo of a queued item that is not private. */
 export async function isPhotoInQueue(database: Database, key: string): Promise<boolean> {
   const { rows } = await sql`
     SELECT 1 FROM media_attachments AS attachments
     WHERE media_key = ${key} AND (attachments.target_type = 'avatar' OR EXISTS (
       SELECT FROM reports, ${selectReportTarget()} AS target
-      WHERE (reports.target_id, reports.target_type) = (attachments.target_id, attachments.target_type)
+      WHERE reports.target_id = attachments.target_id AND attachments.target_type IN (reports.target_type, 'report')
         AND (reports.resolved_at IS NULL OR target.hidden) AND NOT target.is_private
     ))`.execute(database);
   return rows.length > 0;

@@ -5,19 +5,21 @@ import { photoSchema } from '../media/schemas.js';
 import { reportReasonSchema, reportTargetTypeSchema } from '../reports/schemas.js';
 import { userSummarySchema } from '../users/schemas.js';
 
+const contentSchema = z.object({ title: z.string(), text: z.string(), photos: z.array(photoSchema) });
+
 const reportedItemSchema = z
   .object({
     targetType: reportTargetTypeSchema,
     targetId: z.uuid(),
     author: userSummarySchema.nullable().meta({ description: 'Null after the account is deleted.' }),
     isAuthorSuspended: z.boolean(),
-    content: z
-      .object({ title: z.string(), text: z.string(), photos: z.array(photoSchema) })
-      .nullable()
-      .meta({ description: 'Null once the author has made it private.' }),
+    content: contentSchema.nullable().meta({ description: 'Null once the author has made it private.' }),
     reportedVersions: z
-      .array(z.object({ title: z.string(), text: z.string(), removedPhotoCount: z.int() }))
-      .meta({ description: 'What the reporters saw, where it differs from `content`. Oldest first.' }),
+      .array(contentSchema)
+      .meta({
+        description:
+          'What the reporters saw, where it differs from `content`. Oldest first. No photos while it is private.',
+      }),
     hidden: z.boolean(),
     reportCount: z.int(),
     reasons: z.array(z.object({ reason: reportReasonSchema, count: z.int() })),
