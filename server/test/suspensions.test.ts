@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { deleteAccount } from '../src/modules/account-deletion/service.js';
 import { addMember, createCrew, fetchBody } from './support/factories/crews.js';
 import {
   createCurator,
@@ -12,7 +13,7 @@ import { addAttendee, createMeetup, getMeetup } from './support/factories/meetup
 import { createPost } from './support/factories/posts.js';
 import { createSnap, createStory } from './support/factories/publications.js';
 import { createRoute, createShareLink, createStopPosts } from './support/factories/routes.js';
-import { createMember } from './support/factories/users.js';
+import { createBlock, createMember } from './support/factories/users.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
@@ -140,6 +141,48 @@ describe('a suspension', () => {
     await createReports(server, target);
 
     await decideReports(await createCurator(server), target, 'suspend').expect(409);
+  });
+});
+
+describe("a suspended member's like", () => {
+  /** Content that its author and a since suspended member both like. */
+  async function arrangeLikes(type = 'post') {
+    const [author, member] = [await createMember(server), await createMember(server)];
+    const path = await PATH_FACTORIES[type](author);
+    for (const { client } of [author, member]) await client.put(`${path}/like`).expect(200);
+    const curator = await suspendMember(server, member);
+    const getLikeCount = async () => (await fetchBody(author, path)).likeCount;
+    return { author, member, curator, getLikeCount };
+  }
+
+  it.each(['post', 'snap', 'story'])('does not count on a %s', async (type) => {
+    const { getLikeCount } = await arrangeLikes(type);
+
+    expect(await getLikeCount()).toBe(1);
+  });
+
+  it('counts again when the suspension is lifted', async () => {
+    const { curator, member, getLikeCount } = await arrangeLikes();
+
+    await liftSuspension(curator, member);
+
+    expect(await getLikeCount()).toBe(2);
+  });
+
+  it('is not subtracted again for a block', async () => {
+    const { author, member, getLikeCount } = await arrangeLikes();
+
+    await createBlock(server, author, member);
+
+    expect(await getLikeCount()).toBe(1);
+  });
+
+  it('is not subtracted again when the account is deleted', async () => {
+    const { member, getLikeCount } = await arrangeLikes();
+
+    await deleteAccount(server.dependencies, member.id);
+
+    expect(await getLikeCount()).toBe(1);
   });
 });
 

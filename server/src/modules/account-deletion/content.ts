@@ -1,7 +1,9 @@
 /** Removes what no foreign key cascades to. Each step is a fixed number of statements per kind of content. */
 import { sql } from 'kysely';
+import { splitIntoBatches } from '../../batches.js';
 import type { Database } from '../../database/connection.js';
 import { enqueueJobs } from '../../jobs/job.js';
+import { adjustLikeCounts } from '../interactions/likes.js';
 import { TARGET_TYPES } from '../interactions/targets.js';
 import { deleteMediaFilesJob } from '../media/jobs.js';
 import { REPORT_TARGETS } from '../reports/targets.js';
@@ -15,13 +17,14 @@ export async function lockContent(transaction: Database, userId: string): Promis
   }
 }
 
-export async function deleteLikes(transaction: Database, userId: string): Promise<void> {
-  for (const [type, { table }] of Object.entries(TARGET_TYPES)) {
-    await sql`
-      WITH deleted AS (DELETE FROM likes WHERE user_id = ${userId} AND target_type = ${type} RETURNING target_id)
-      UPDATE ${sql.table(table)} SET like_count = like_count - 1
-      WHERE id IN (SELECT target_id FROM deleted) AND author_id <> ${userId}`.execute(transaction);
-  }
+/** The likes of a suspended user have already left the counters. */
+export async function deleteLikes(
+  transaction: Database,
+  userId: string,
+  isSuspended: boolean,
+): Promise<void> {
+  if (!isSuspended) await adjustLikeCounts(transaction, userId, -1);
+  await transaction.deleteFrom('likes').where('userId', '=', userId).execute();
 }
 
 /** Deletes the user's posts, snaps and stories, with the likes and comments on them. */
@@ -38,10 +41,8 @@ export async function deleteContent(transaction: Database, userId: string): Prom
 /** Jobs remove the files after the commit. */
 export async function deleteMedia(transaction: Database, userId: string): Promise<void> {
   const rows = await transaction.deleteFrom('media').where('ownerId', '=', userId).returning('key').execute();
-  const payloads = [];
-  for (let offset = 0; offset < rows.length; offset += KEYS_PER_JOB) {
-    payloads.push({ keys: rows.slice(offset, offset + KEYS_PER_JOB).map(({ key }) => key) });
-  }
+  const keys = rows.map(({ key }) => key);
+  const payloads = splitIntoBatches(keys, KEYS_PER_JOB).map((batch) => ({ keys: batch }));
   await enqueueJobs(transaction, deleteMediaFilesJob, payloads);
 }
 

@@ -15,7 +15,7 @@ export function deleteAccount({ database, config, clock }: Dependencies, userId:
     await lockContent(transaction, userId);
     const user = await transaction
       .selectFrom('users')
-      .select('email')
+      .select(['email', 'suspendedAt'])
       .where('id', '=', userId)
       .forUpdate()
       .executeTakeFirst();
@@ -25,7 +25,7 @@ export function deleteAccount({ database, config, clock }: Dependencies, userId:
     await removeUserFromMeetups(transaction, userId, now);
     await removeUserFromCrews(transaction, userId, now);
     await anonymiseReports(transaction, userId, now);
-    await deleteLikes(transaction, userId);
+    await deleteLikes(transaction, userId, user.suspendedAt !== null);
     await deleteContent(transaction, userId);
     await deleteMedia(transaction, userId);
     await deleteEmailCode(transaction, config, user.email);

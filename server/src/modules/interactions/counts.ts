@@ -2,13 +2,14 @@ import { type RawBuilder, sql } from 'kysely';
 import { isInteractionBlocked, isUnsuspended } from '../visibility/conditions.js';
 import { TARGET_TYPES, type TargetType } from './targets.js';
 
-/** The stored counter, minus the likes that a block removes for the viewer. */
+/** The stored counter, which excludes suspended users, minus the likes that a block removes for the viewer. */
 export function selectLikeCount(viewerId: string | null, type: TargetType): RawBuilder<number> {
   const table = sql.table(TARGET_TYPES[type].table);
   return sql`${table}.like_count - (
     SELECT count(*) FROM likes
     WHERE target_id = ${table}.id AND target_type = ${type}
       AND ${isInteractionBlocked(viewerId, sql`${table}.author_id`, 'likes.userId')}
+      AND ${isUnsuspended('likes.userId')}
   )`;
 }
 

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { createNotFoundProblem } from '../../http/problem.js';
 import { notify } from '../notifications/service.js';
 import { selectLikeCount } from './counts.js';
 import type { LikeState } from './schemas.js';
@@ -28,6 +30,28 @@ async function deleteLike(transaction: Database, userId: string, target: Target)
   return Number(result.numDeletedRows);
 }
 
+/** Serialises the transaction with a suspension of the user, which recounts their likes. */
+async function lockUnsuspendedUser(transaction: Database, userId: string): Promise<void> {
+  await transaction
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', userId)
+    .where('suspendedAt', 'is', null)
+    .forShare()
+    .executeTakeFirstOrThrow(() => createNotFoundProblem('account'));
+}
+
+/** Adds `delta` to `likeCount` of everything that the user likes: -1 for a suspension, 1 when it is lifted. */
+export async function adjustLikeCounts(transaction: Database, userId: string, delta: 1 | -1): Promise<void> {
+  for (const [type, { table }] of Object.entries(TARGET_TYPES)) {
+    await sql`
+      UPDATE ${sql.table(table)} SET like_count = like_count + ${delta}
+      WHERE id IN (SELECT target_id FROM likes WHERE user_id = ${userId} AND target_type = ${type})`.execute(
+      transaction,
+    );
+  }
+}
+
 /** Idempotent. */
 export function setLike(
   { database, clock }: Dependencies,
@@ -37,6 +61,7 @@ export function setLike(
 ): Promise<LikeState> {
   return runTransaction(database, async (transaction) => {
     await lockTarget(transaction, target);
+    await lockUnsuspendedUser(transaction, viewerId);
     const { authorId } = await getVisibleTarget(transaction, viewerId, target);
     const delta = isLiked
       ? await insertLike(transaction, viewerId, target, clock.now())

@@ -5,6 +5,7 @@ import { createNotFoundProblem } from '../../http/problem.js';
 import { revokeUserSessions } from '../auth/sessions.js';
 import { replaceSuspendedOwners } from '../crews/membership.js';
 import type { Curation } from '../curator-actions/service.js';
+import { adjustLikeCounts } from '../interactions/likes.js';
 import { removeUserFromMeetups } from '../meetups/service.js';
 import { notify } from '../notifications/service.js';
 import { refreshPlaceStatistics } from '../posts/place-statistics.js';
@@ -45,6 +46,7 @@ async function setSuspended(
     now,
   });
   await replaceSuspendedOwners(transaction, memberId, now);
+  await adjustLikeCounts(transaction, memberId, isSuspended ? -1 : 1);
 
   const places = await transaction
     .selectFrom('posts')
