@@ -209,7 +209,7 @@ const DEFINITIONS = {
     title: {
       en: 'Thanks for your report. We took action',
       ko: '신고해 주셔서 고마워요. 확인 후 조치했어요',
-      ja: 'ご報告ありがとうございます。確認のうえ対応しました',
+      ja: '通報ありがとうございます。確認のうえ対応しました',
     },
   },
   report_dismissed: {
@@ -217,7 +217,7 @@ const DEFINITIONS = {
     title: {
       en: 'We reviewed your report and found no breach of the terms',
       ko: '신고 내용을 검토했지만 약관 위반은 확인되지 않았어요',
-      ja: 'ご報告を確認しましたが、規約違反は認められませんでした',
+      ja: '通報の内容を確認しましたが、規約違反は認められませんでした',
     },
   },
   account_suspended: {

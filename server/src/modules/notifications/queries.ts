@@ -8,7 +8,12 @@ import type { SubjectType } from './subjects.js';
 /** The current text of the comment, or a name for the subject. */
 const excerpt = sql<string | null>`CASE
   WHEN notifications.comment_id IS NOT NULL THEN (SELECT body FROM comments WHERE id = notifications.comment_id)
-  WHEN subject_type = 'post' THEN (SELECT coalesce(nullif(array_to_string(dishes, ', '), ''), body) FROM posts WHERE id = subject_id)
+  WHEN subject_type = 'post' THEN (
+    SELECT coalesce(nullif(array_to_string(dishes, ', '), ''), nullif(body, ''), (
+      SELECT name_original FROM post_places JOIN places ON places.id = post_places.place_id
+      WHERE post_id = posts.id ORDER BY position LIMIT 1
+    )) FROM posts WHERE id = subject_id
+  )
   WHEN subject_type = 'snap' THEN (SELECT caption FROM snaps WHERE id = subject_id)
   WHEN subject_type = 'story' THEN (SELECT title FROM stories WHERE id = subject_id)
   WHEN subject_type = 'route' THEN (SELECT title FROM routes WHERE id = subject_id)
