@@ -1,10 +1,12 @@
 import {
+  type InfiniteData,
   keepPreviousData,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
   useMutation,
   type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -14,6 +16,7 @@ import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
 
 export type ShareLink = Schemas['ShareLink'];
+type SharedContent = Schemas['SharedContent'];
 export type ShareTarget = Schemas['ShareLinkInput'];
 
 /** The member's active links, newest first. A `target` has at most one. */
@@ -42,15 +45,30 @@ export function useRevokeShareLink(): UseMutationResult<ShareLink, Error, string
   });
 }
 
+function mergePages({ pages }: InfiniteData<SharedContent>): SharedContent | undefined {
+  return pages[0] && { ...pages[0], pins: pages.flatMap(({ pins }) => pins) };
+}
+
 /** Needs no session. Every opening asks the server, because the link may have been revoked. */
-export function useSharedContent(token: string): UseQueryResult<Schemas['SharedContent']> {
+export function useSharedContent(token: string): UseInfiniteQueryResult<SharedContent | undefined> {
   const userId = useSessionStore(({ session }) => session?.userId);
-  return useQuery({
+  const query = useInfiniteQuery({
     queryKey: ['sharedContent', token, userId],
-    queryFn: ({ signal }) => callApi('get', '/shared/{token}', { path: { token }, signal }),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      callApi('get', '/shared/{token}', { path: { token }, query: { cursor }, signal }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: mergePages,
     // Keeps the screen mounted, with its selection and scroll position, while a visitor signs in.
     placeholderData: keepPreviousData,
     staleTime: 0,
     gcTime: 0,
   });
+
+  // The map draws every pin, so the later pages load without waiting for the list to scroll.
+  const { fetchNextPage, hasNextPage, isFetching, isError, data } = query;
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [fetchNextPage, hasNextPage, isFetching, isError, data]);
+  return query;
 }

@@ -30,7 +30,7 @@ interface SharedMapProps {
 }
 
 export function SharedMap({
-  content: { owner, pins, routes },
+  content: { owner, pinCount, pins, routes },
   query,
   gate,
   onRoutePress,
@@ -49,7 +49,7 @@ export function SharedMap({
         <View style={styles.fill}>
           <Text variant="section">{t('share.viewer.title', { name: owner.displayName })}</Text>
           <Text variant="caption" color="secondaryText">
-            {t('share.viewer.placeCount', { count: pins.length })}
+            {t('share.viewer.placeCount', { count: pinCount })}
           </Text>
         </View>
       </Touchable>

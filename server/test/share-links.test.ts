@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createPhoto } from './support/factories/media.js';
+import { createPlace } from './support/factories/places.js';
 import { createPost, hidePost } from './support/factories/posts.js';
 import {
   createRoute,
@@ -99,6 +100,22 @@ describe('opening a link', () => {
     const response = await getShared(await createShareLink(owner));
 
     expect(response.body.pins).toMatchObject([{ rating: 4, visitCount: 2, place: { postCount: 2 } }]);
+  });
+
+  it('pages the pins by latest visit, also within a post of several places', async () => {
+    const owner = await createMember(server);
+    const [a, b, c, d] = await Promise.all([1, 2, 3, 4].map(async () => (await createPlace(server)).id));
+    const createVisit = (visitDate, placeIds) =>
+      createPost(server, owner, { visitDate, places: placeIds.map((placeId) => ({ placeId })) });
+    await createVisit('2027-01-01', [d, a]);
+    await createVisit('2027-01-02', [a, b, c]);
+    const link = await createShareLink(owner);
+
+    const firstPage = (await getShared(link).query({ limit: 2 })).body;
+    const lastPage = (await getShared(link).query({ limit: 2, cursor: firstPage.nextCursor })).body;
+
+    expect(firstPage).toMatchObject({ pinCount: 4, pins: [{ place: { id: a } }, { place: { id: b } }] });
+    expect(lastPage).toMatchObject({ nextCursor: null, pins: [{ place: { id: c } }, { place: { id: d } }] });
   });
 
   it("shows a route's link that route alone", async () => {
@@ -262,7 +279,7 @@ describe('photos by token', () => {
   });
 });
 
-it('compresses a shared map, which holds every pin in one response', async () => {
+it('compresses a shared map', async () => {
   const owner = await createMember(server);
   await createStopPosts(server, owner);
 

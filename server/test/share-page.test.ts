@@ -95,6 +95,15 @@ describe('the share page', () => {
     expect(text).not.toContain('명동교자');
   });
 
+  it('counts every pin of a city in its marker', async () => {
+    const { path } = await shareMap([{}, { lat: 37.6 }, { lng: 127.1 }, { ...SHIBUYA, regionId: 'JP-13' }]);
+
+    const { text } = await server.visitor.get(path).set('Accept-Language', 'en');
+
+    expect(text).toMatch(/<g class="marker"><circle[^>]*><\/circle><text[^>]*>3<\/text>/);
+    expect(text).toMatch(/<text class="area"[^>]*>Seoul<\/text>/);
+  });
+
   it('ignores damaged query parameters', async () => {
     const { path } = await shareMap();
 

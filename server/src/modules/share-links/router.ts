@@ -7,6 +7,7 @@ import type { MediaVariant } from '../media/storage.js';
 import { isPhotoShared, openShareLink } from './access.js';
 import { getSharedContent } from './content.js';
 import {
+  sharedContentQuerySchema,
   sharedContentSchema,
   shareLinkInputSchema,
   shareLinkListQuerySchema,
@@ -77,9 +78,10 @@ export const shareLinkRoutes = [
     path: '/shared/:token',
     access: 'visitor',
     params: tokenParamsSchema,
+    query: sharedContentQuerySchema,
     response: sharedContentSchema,
-    handler: async ({ viewer, params }, { database }) =>
-      getSharedContent(database, await openShareLink(database, viewer?.id ?? null, params.token)),
+    handler: async ({ viewer, params, query }, { database }) =>
+      getSharedContent(database, await openShareLink(database, viewer?.id ?? null, params.token), query),
   }),
   defineSharedPhotoRoute('full', {
     operationId: 'getSharedPhoto',

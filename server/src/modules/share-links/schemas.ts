@@ -1,6 +1,11 @@
 import { z } from 'zod';
 import { createPageQuerySchema, createPageSchema, cursorTimestampSchema } from '../../http/pagination.js';
-import { timestampSchema, uuidSchema } from '../../http/schemas.js';
+import {
+  calendarDateSchema,
+  createQueryNumberSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../../http/schemas.js';
 import { photoSchema } from '../media/schemas.js';
 import { placeSchema } from '../places/schemas.js';
 import { routeSchema } from '../routes/schemas.js';
@@ -47,6 +52,12 @@ export const shareLinkListQuerySchema = createPageQuerySchema(
 });
 export type ShareLinkListQuery = z.output<typeof shareLinkListQuerySchema>;
 
+// The cursor holds the post's visit date, creation time and id, and the place's position in it.
+export const sharedContentQuerySchema = createPageQuerySchema(
+  z.tuple([calendarDateSchema, cursorTimestampSchema, uuidSchema, z.int32()]),
+).extend({ limit: createQueryNumberSchema(z.int().min(1).max(100).default(100)) });
+export type SharedContentQuery = z.output<typeof sharedContentQuerySchema>;
+
 const sharedPinSchema = z
   .object({
     place: placeSchema,
@@ -63,8 +74,12 @@ export const sharedContentSchema = z
   .object({
     targetType: targetTypeSchema,
     owner: userSummarySchema,
+    pinCount: z.int().meta({ description: 'On all pages together.' }),
     pins: z.array(sharedPinSchema).meta({ description: 'Latest visit first. Empty for a route link.' }),
-    routes: z.array(routeSchema).meta({ description: 'For a route link, that route alone.' }),
+    nextCursor: z.string().nullable().meta({ description: 'Continues `pins`.' }),
+    routes: z
+      .array(routeSchema)
+      .meta({ description: 'On the first page only. For a route link, that route alone.' }),
   })
   .meta({ id: 'SharedContent', description: 'Its photo URLs hold the token and need no session.' });
 export type SharedContent = z.infer<typeof sharedContentSchema>;

@@ -4,7 +4,7 @@ import type { Config } from '../../config.js';
 import type { Language } from '../../language.js';
 import { sendPage } from '../../web/page.js';
 import type { OpenLink } from '../share-links/access.js';
-import { mapSharedOwner } from '../share-links/content.js';
+import { mapSharedOwner } from '../share-links/mapper.js';
 import { LINK_UNAVAILABLE_MESSAGE } from '../share-links/problems.js';
 import { getShareUrl } from '../share-links/service.js';
 import { MESSAGES } from './messages.js';

@@ -2,25 +2,18 @@ import type { Database } from '../../database/connection.js';
 import { getPageHref } from '../../web/page.js';
 import { getRegion } from '../regions/catalog.js';
 import type { Route } from '../routes/schemas.js';
-import { findPinRows, listSharedRoutes, loadPins, type PinRow } from '../share-links/content.js';
+import { listSharedRoutes } from '../share-links/content.js';
+import { countPinsByRegion, listPinRange } from '../share-links/pins.js';
 import { formatRouteSummary, joinMetadata } from './format.js';
 import { type PageContext, sendSharePage } from './layout.js';
 import { MESSAGES } from './messages.js';
 import { Overview } from './overview.js';
+import { findPinGroups } from './pin-groups.js';
 import { PlaceCard, PlaceCredits } from './place-card.js';
 
 const PINS_PER_PAGE = 40;
 const SUMMARY_REGION_COUNT = 3;
 const EXPANDED_ROUTE_COUNT = 3;
-
-/** The regions that have pins, the fullest first. */
-function countRegionPins(rows: PinRow[]) {
-  const pinCounts = new Map<string, number>();
-  for (const { regionId } of rows) pinCounts.set(regionId, (pinCounts.get(regionId) ?? 0) + 1);
-  return [...pinCounts]
-    .map(([id, pinCount]) => ({ ...getRegion(id), pinCount }))
-    .sort((a, b) => b.pinCount - a.pinCount);
-}
 
 function RouteLinks({ context: { response, language }, routes }: { context: PageContext; routes: Route[] }) {
   const links = routes.map((route) => (
@@ -75,15 +68,20 @@ export async function sendMapPage(
 ): Promise<void> {
   const { response, link, language } = context;
   const messages = MESSAGES[language];
-  const allRows = await findPinRows(database, link);
-  const regions = countRegionPins(allRows);
-  const selectedRegionId = regions.find(({ id }) => id === query.region)?.id;
-  const rows = allRows.filter(({ regionId }) => !selectedRegionId || regionId === selectedRegionId);
-  const pageCount = Math.max(1, Math.ceil(rows.length / PINS_PER_PAGE));
+  const regions = await countPinsByRegion(database, link);
+  const totalPinCount = regions.reduce((sum, { pinCount }) => sum + pinCount, 0);
+  const selectedRegion = regions.find(({ regionId }) => regionId === query.region);
+  const selectedRegionId = selectedRegion?.regionId;
+  const pageCount = Math.max(1, Math.ceil((selectedRegion?.pinCount ?? totalPinCount) / PINS_PER_PAGE));
   const page = Math.min(query.page ?? 1, pageCount);
-  const pins = await loadPins(database, link, rows.slice((page - 1) * PINS_PER_PAGE, page * PINS_PER_PAGE));
-  const routes = await listSharedRoutes(database, link);
+  const range = { regionId: selectedRegionId, offset: (page - 1) * PINS_PER_PAGE, limit: PINS_PER_PAGE };
+  const [pins, groups, routes] = await Promise.all([
+    listPinRange(database, link, range),
+    findPinGroups(database, link, selectedRegionId),
+    listSharedRoutes(database, link),
+  ]);
 
+  const getRegionName = (regionId: string) => getRegion(regionId).names[language];
   const renderRegionLink = (regionId: string | undefined, label: string) => (
     <a
       key={regionId}
@@ -96,16 +94,18 @@ export async function sendMapPage(
   sendSharePage(context, {
     title: messages.formatMapTitle(link.owner.displayName),
     summary: joinMetadata(
-      messages.formatPlaceCount(allRows.length),
-      ...regions.slice(0, SUMMARY_REGION_COUNT).map(({ names }) => names[language]),
+      messages.formatPlaceCount(totalPinCount),
+      ...regions.slice(0, SUMMARY_REGION_COUNT).map(({ regionId }) => getRegionName(regionId)),
     ),
     introduction: (
       <>
-        <Overview places={rows} isRoute={false} language={language} />
+        <Overview groups={groups} isRoute={false} language={language} />
         {regions.length > 1 && (
           <nav className="chips">
             {renderRegionLink(undefined, messages.allPlaces)}
-            {regions.map(({ id, names, pinCount }) => renderRegionLink(id, `${names[language]} ${pinCount}`))}
+            {regions.map(({ regionId, pinCount }) =>
+              renderRegionLink(regionId, `${getRegionName(regionId)} ${pinCount}`),
+            )}
           </nav>
         )}
       </>

@@ -3,9 +3,10 @@ import { renderToString } from 'preact-render-to-string';
 import sharp from 'sharp';
 import type { Language } from '../../language.js';
 import { BRAND_COLOR, Logo } from '../../web/logo.js';
+import type { Route } from '../routes/schemas.js';
 import { formatDistance } from './format.js';
 import { getLandPath } from './land.js';
-import { clusterMarkers, labelMarkers, type Marker, type OverviewPlace } from './markers.js';
+import { clusterMarkers, labelMarkers, type Marker, type PinGroup } from './markers.js';
 import { MESSAGES } from './messages.js';
 import { fitProjection, type Size } from './projection.js';
 
@@ -19,12 +20,16 @@ const MIN_COASTLINE_METRES_PER_PIXEL = 300;
 const MAX_SCALE_BAR_PX = 90;
 
 export interface OverviewProps {
-  places: OverviewPlace[];
+  groups: PinGroup[];
   isRoute: boolean;
 }
 
-function getRadius({ places }: Marker, isRoute: boolean): number {
-  return places.length === 1 && !isRoute ? 9 : Math.min(20, 13 + 2 * Math.log10(places.length));
+export function getRouteOverview({ stops }: Route): OverviewProps {
+  return { groups: stops.map(({ place }) => ({ ...place, pinCount: 1 })), isRoute: true };
+}
+
+function getRadius({ pinCount }: Marker, isRoute: boolean): number {
+  return pinCount === 1 && !isRoute ? 9 : Math.min(20, 13 + 2 * Math.log10(pinCount));
 }
 
 function Grid({ width, height }: Size) {
@@ -39,11 +44,12 @@ function Grid({ width, height }: Size) {
   );
 }
 
-function createDrawing({ places, isRoute }: OverviewProps, size: Size) {
-  const projection = fitProjection(places, size);
-  const points = places.map((place) => ({
-    ...projection.project({ lat: place.lat, lng: projection.unwrapLongitude(place.lng) }),
-    places: [place],
+function createDrawing({ groups, isRoute }: OverviewProps, size: Size) {
+  const projection = fitProjection(groups, size);
+  const points = groups.map((group) => ({
+    ...projection.project({ lat: group.lat, lng: projection.unwrapLongitude(group.lng) }),
+    pinCount: group.pinCount,
+    groups: [group],
   }));
   const background = (
     <>
@@ -100,9 +106,9 @@ function ScaleBar({ metresPerPixel }: { metresPerPixel: number }) {
   );
 }
 
-export function Overview({ places, isRoute, language }: OverviewProps & { language: Language }) {
-  if (places.length === 0) return null;
-  const { background, markers, metresPerPixel } = createDrawing({ places, isRoute }, PAGE_SIZE);
+export function Overview({ groups, isRoute, language }: OverviewProps & { language: Language }) {
+  if (groups.length === 0) return null;
+  const { background, markers, metresPerPixel } = createDrawing({ groups, isRoute }, PAGE_SIZE);
   return (
     <svg
       className="overview"
@@ -114,9 +120,9 @@ export function Overview({ places, isRoute, language }: OverviewProps & { langua
       {markers.map((marker, index) => (
         <g key={index} className="marker">
           <Disc marker={marker} isRoute={isRoute} />
-          {isRoute || marker.places.length > 1 ? (
+          {isRoute || marker.pinCount > 1 ? (
             <text x={marker.x} y={marker.y}>
-              {isRoute ? index + 1 : marker.places.length}
+              {isRoute ? index + 1 : marker.pinCount}
             </text>
           ) : (
             <circle cx={marker.x} cy={marker.y} r="3" fill="#fff" />
@@ -134,8 +140,8 @@ export function Overview({ places, isRoute, language }: OverviewProps & { langua
 }
 
 /** The Open Graph image, as PNG. It has no text, because a server may have no fonts. */
-export function renderPreviewImage({ places, isRoute }: OverviewProps): Promise<Buffer> {
-  const drawing = places.length > 0 ? createDrawing({ places, isRoute }, PREVIEW_SIZE) : undefined;
+export function renderPreviewImage({ groups, isRoute }: OverviewProps): Promise<Buffer> {
+  const drawing = groups.length > 0 ? createDrawing({ groups, isRoute }, PREVIEW_SIZE) : undefined;
   const svg = renderToString(
     <svg xmlns="http://www.w3.org/2000/svg" {...PREVIEW_SIZE}>
       {drawing?.background ?? <Grid {...PREVIEW_SIZE} />}

@@ -4,7 +4,7 @@ import { tags } from '../tags/catalog.js';
 import { formatDistance, formatRouteSummary, joinMetadata } from './format.js';
 import { type PageContext, sendSharePage } from './layout.js';
 import { MESSAGES } from './messages.js';
-import { Overview } from './overview.js';
+import { getRouteOverview, Overview } from './overview.js';
 import { PlaceCard, PlaceCredits } from './place-card.js';
 
 export function sendRoutePage(context: PageContext, route: Route): void {
@@ -30,7 +30,7 @@ export function sendRoutePage(context: PageContext, route: Route): void {
             ))}
           </ul>
         )}
-        <Overview places={places} isRoute language={language} />
+        <Overview {...getRouteOverview(route)} language={language} />
         {!link.routeId && (
           <a className="back" href={getPageHref(response, { route: undefined })}>
             ← {messages.formatMapTitle(route.owner.displayName)}

@@ -4,11 +4,12 @@ import { defineRoute } from '../../http/route.js';
 import { createQueryNumberSchema, referenceIdSchema, uuidSchema } from '../../http/schemas.js';
 import { pageQuerySchema } from '../../web/page.js';
 import { openShareLink } from '../share-links/access.js';
-import { findPinRows, getSharedRoute } from '../share-links/content.js';
+import { getSharedRoute } from '../share-links/content.js';
 import { tokenParamsSchema } from '../share-links/schemas.js';
 import { sendUnavailablePage } from './layout.js';
 import { sendMapPage } from './map-page.js';
-import { renderPreviewImage } from './overview.js';
+import { getRouteOverview, renderPreviewImage } from './overview.js';
+import { findPinGroups } from './pin-groups.js';
 import { sendRoutePage } from './route-page.js';
 
 const NO_INDEX_HEADERS = { 'X-Robots-Tag': 'noindex, nofollow' };
@@ -58,10 +59,11 @@ export const sharePageRoutes = [
     async handler({ viewer, params, query, response }, { database }) {
       const link = await openShareLink(database, viewer?.id ?? null, params.token);
       const routeId = link.routeId ?? query.route;
-      const places = routeId
-        ? (await getSharedRoute(database, link, routeId)).stops.map(({ place }) => place)
-        : await findPinRows(database, link);
-      const image = await renderPreviewImage({ places, isRoute: routeId !== undefined });
+      const image = await renderPreviewImage(
+        routeId
+          ? getRouteOverview(await getSharedRoute(database, link, routeId))
+          : { groups: await findPinGroups(database, link), isRoute: false },
+      );
       response.set(NO_INDEX_HEADERS).type('png').send(image);
     },
   }),

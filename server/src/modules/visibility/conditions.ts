@@ -79,9 +79,14 @@ export function isPostVisible(viewerId: ViewerId): Condition {
   });
 }
 
+/** Whether a row of `table` is public, given that its author is not suspended. */
+export function isPublic(table: 'posts' | 'visits'): Condition {
+  return sql`(${sql.table(table)}.visibility = 'public' AND NOT ${sql.table(table)}.hidden)`;
+}
+
 /** For a query on `posts`: whether the post counts towards figures and lists that everyone sees. */
 export function isPostPublic(): Condition {
-  return sql`(posts.visibility = 'public' AND NOT posts.hidden AND ${isUnsuspended('posts.authorId')})`;
+  return sql`(${isPublic('posts')} AND ${isUnsuspended('posts.authorId')})`;
 }
 
 /** For a query on `routes`. Each stop also needs `isPostVisible`. */
