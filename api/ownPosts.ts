@@ -3,6 +3,7 @@ import memoizeOne from 'memoize-one';
 
 import { useAdapters } from '@/adapters';
 import type { FileAdapter } from '@/adapters/files';
+import { removeDraft } from '@/stores/postEditorStore';
 import {
   findQueuedPost,
   type QueuedPost,
@@ -24,6 +25,11 @@ interface OwnPostsQuery extends Pick<UseQueryResult, 'error' | 'isRefetching' | 
   /** Latest visit first. */
   data: OwnPost[] | undefined;
   isPending: boolean;
+}
+
+/** Whether the server has the post's content. Photos that failed to upload do not count. */
+export function isUploaded({ upload }: OwnPost): boolean {
+  return !upload || upload.status === 'photosFailed';
 }
 
 /** A local photo's dimensions are unknown, so it is described as a square. */
@@ -105,5 +111,6 @@ export function useDeletePost(): UseMutationResult<void, Error, string> {
       applyPostChanges({ deletedIds: [id] });
       invalidatePostQueries();
     },
+    onSuccess: (_result, id) => removeDraft(id),
   });
 }

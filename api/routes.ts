@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
@@ -7,36 +13,72 @@ import type { Schemas } from './types';
 
 export type Route = Schemas['Route'];
 
-const MAX_PAGE_SIZE = 100;
+const SYNC_PAGE_SIZE = 100;
 
-function getRouteKey(id: string): string[] {
-  return ['routes', 'detail', id];
+const ownRoutesQuery = queryOptions({
+  queryKey: ['routes', 'own'],
+  async queryFn({ signal }): Promise<Route[]> {
+    const routes: Route[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await callApi('get', '/routes', { query: { cursor, limit: SYNC_PAGE_SIZE }, signal });
+      routes.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return routes;
+  },
+  meta: { isPersisted: true },
+});
+
+/** Shows a write at once, and restarts any sync that began before it. */
+function updateOwnRoutes(update: (routes: Route[]) => Route[]): void {
+  queryClient.setQueryData(ownRoutesQuery.queryKey, (routes = []) => update(routes));
+  void invalidateQueries('routes', 'shareLinks');
 }
 
-function storeRoute(route: Route): void {
-  queryClient.setQueryData(getRouteKey(route.id), route);
-  void queryClient.invalidateQueries({ queryKey: ['routes', 'list'] });
-  void invalidateQueries('shareLinks');
+function storeRoute(savedRoute: Route): void {
+  updateOwnRoutes((routes) =>
+    routes.some(({ id }) => id === savedRoute.id)
+      ? routes.map((route) => (route.id === savedRoute.id ? savedRoute : route))
+      : [savedRoute, ...routes],
+  );
 }
 
-export function useRoute(id: string): UseQueryResult<Route> {
-  return useQuery({
-    queryKey: getRouteKey(id),
-    queryFn: ({ signal }) => callApi('get', '/routes/{id}', { path: { id }, signal }),
-  });
+/** All of the member's routes, newest first. It works offline. */
+export function useOwnRoutes(): UseQueryResult<Route[]> {
+  return useQuery(ownRoutesQuery);
 }
 
-/** Newest first. Without `ownerId`, the member's own. */
-export function useRoutes(ownerId?: string): PagedQuery<Route> {
+/** Keeps the stored routes current, so that they are readable offline without having been opened. */
+export function useRouteSync(): void {
+  useQuery({ ...ownRoutesQuery, notifyOnChangeProps: [] });
+}
+
+/** The cached routes, which are fetched only if there are none. */
+export function loadOwnRoutes(): Promise<Route[]> {
+  return queryClient.ensureQueryData(ownRoutesQuery);
+}
+
+/** Another member's routes, newest first. */
+export function useMemberRoutes(ownerId: string): PagedQuery<Route> {
   return usePagedQuery({
-    queryKey: ['routes', 'list', ownerId],
+    queryKey: ['routes', 'member', ownerId],
     fetchPage: (cursor, signal) => callApi('get', '/routes', { query: { ownerId, cursor }, signal }),
   });
 }
 
-/** The member's routes that have a stop from the post. */
-export async function fetchPostRoutes(postId: string): Promise<Route[]> {
-  return (await callApi('get', '/routes', { query: { postId, limit: MAX_PAGE_SIZE } })).items;
+/** The member's own route comes from the offline cache. */
+export function useRoute(
+  id: string,
+): Pick<UseQueryResult<Route>, 'data' | 'error'> & { refetch: () => unknown } {
+  const ownRoutes = useOwnRoutes();
+  const ownRoute = ownRoutes.data?.find((route) => route.id === id);
+  const query = useQuery({
+    queryKey: ['routes', 'detail', id],
+    queryFn: ({ signal }) => callApi('get', '/routes/{id}', { path: { id }, signal }),
+    enabled: !ownRoute,
+  });
+  return ownRoute ? { data: ownRoute, error: null, refetch: ownRoutes.refetch } : query;
 }
 
 /** Creates a route when `id` is undefined. */
@@ -72,6 +114,6 @@ export function useAppendStop(stop: Schemas['RouteStopInput']): UseMutationResul
 export function useDeleteRoute(id: string): UseMutationResult<void, Error, void> {
   return useMutation({
     mutationFn: () => callApi('delete', '/routes/{id}', { path: { id } }),
-    onSuccess: () => void invalidateQueries('routes', 'shareLinks'),
+    onSuccess: () => updateOwnRoutes((routes) => routes.filter((route) => route.id !== id)),
   });
 }

@@ -83,7 +83,9 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
           icon="add"
           label={t('diary.logMeal')}
           accessibilityLabel={t('diary.logMealOn', { date: selectedDay })}
-          onPress={() => router.push({ pathname: '/post/new', params: { visitDate: selectedDate } })}
+          onPress={() =>
+            router.push({ pathname: '/post/new', params: { visitDate: selectedDate, returnTo: '/profile' } })
+          }
         />
       </View>
     </View>

@@ -11,7 +11,10 @@ export function EmptyDiary(): ReactElement {
       artwork="diary"
       title={t('diary.empty.title')}
       message={t('diary.empty.message')}
-      action={{ label: t('diary.logMeal'), onPress: () => router.push('/post/new') }}
+      action={{
+        label: t('diary.logMeal'),
+        onPress: () => router.push({ pathname: '/post/new', params: { returnTo: '/profile' } }),
+      }}
     />
   );
 }

@@ -5,8 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { requestConfirmation } from '@/stores/overlayStore';
 import type { SavedDraft } from '@/stores/postEditorStore';
+import { formatNamePair } from '@/utils/labels';
 import { joinMetadata } from '@/utils/text';
 
 interface DraftOfferProps {
@@ -18,11 +21,23 @@ interface DraftOfferProps {
 export function DraftOffer({ draft: { values }, onRestore, onDiscard }: DraftOfferProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const language = useLanguage();
   const summary = joinMetadata(
-    ...values.places.map((place) => place.nameOriginal),
+    ...values.places.map((place) => formatNamePair(place, language)),
     ...values.dishes,
     values.body,
   );
+
+  async function confirmDiscard(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: t('postEditor.draft.discardTitle'),
+      message: t('postEditor.draft.discardMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) onDiscard();
+  }
+
   return (
     <View style={styles.offer}>
       <Text variant="bodyStrong">{t('postEditor.draft.title')}</Text>
@@ -33,7 +48,7 @@ export function DraftOffer({ draft: { values }, onRestore, onDiscard }: DraftOff
       ) : null}
       <View style={styles.actions}>
         <Button size="small" label={t('postEditor.draft.restore')} onPress={onRestore} />
-        <Button size="small" variant="text" label={t('postEditor.draft.discard')} onPress={onDiscard} />
+        <Button size="small" variant="text" label={t('postEditor.draft.discard')} onPress={confirmDiscard} />
       </View>
     </View>
   );

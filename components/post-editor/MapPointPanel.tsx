@@ -25,12 +25,18 @@ const nameFormSchema = z.object({ name: createTextSchema(limits.PostPlaceInput.n
 
 interface MapPointPanelProps {
   point: Coordinate;
+  initialName?: string;
   cachedPlaces: Schemas['Place'][];
   onPick: (place: Schemas['Place']) => void;
 }
 
 /** Offers the existing places around a tapped point first, then a name for a new one. */
-export function MapPointPanel({ point, cachedPlaces, onPick }: MapPointPanelProps): ReactElement {
+export function MapPointPanel({
+  point,
+  initialName = '',
+  cachedPlaces,
+  onPick,
+}: MapPointPanelProps): ReactElement {
   const { t } = useTranslation();
   const { data: indexedPlaces = [] } = useNearbyPlaces(point, { radius: SUGGESTION_RADIUS_M });
   const placesById = new Map([...cachedPlaces, ...indexedPlaces].map((place) => [place.id, place]));
@@ -38,7 +44,7 @@ export function MapPointPanel({ point, cachedPlaces, onPick }: MapPointPanelProp
     .filter((place) => getDistanceM(point, place) <= SUGGESTION_RADIUS_M)
     .map((place) => ({ ...place, distanceM: getDistanceM(point, place) }))
     .sort((first, second) => first.distanceM - second.distanceM);
-  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: '' } });
+  const form = useForm({ resolver: zodResolver(nameFormSchema), defaultValues: { name: initialName } });
   const submitName = form.handleSubmit(({ name }) => onPick(createLocalPlace(randomUUID(), name, point)));
 
   return (

@@ -2,6 +2,7 @@ import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useAdapters } from '@/adapters';
 import type { MapHandle } from '@/adapters/map';
 import type { Schemas } from '@/api/types';
 import { BaseMap } from '@/components/map/BaseMap';
@@ -11,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePosition } from '@/hooks/usePosition';
+import { requestConfirmation } from '@/stores/overlayStore';
 import type { Coordinate } from '@/utils/geo';
 import { showErrorToast } from '@/utils/toast';
 import { MIN_ZOOM, STREET_ZOOM } from '@/utils/viewport';
@@ -22,26 +24,46 @@ const REGION_ZOOM = 11;
 interface MapPointSheetProps {
   /** Defaults to the phone's position, or else the home region. */
   center: Coordinate | undefined;
+  initialPoint?: Coordinate;
+  /** The name offered for a new place. */
+  initialName?: string;
   cachedPlaces: Schemas['Place'][];
   onPick: (place: Schemas['Place']) => void;
   onClose: () => void;
 }
 
-export function MapPointSheet({ center, cachedPlaces, onPick, onClose }: MapPointSheetProps): ReactElement {
+export function MapPointSheet({
+  center,
+  initialPoint,
+  onClose,
+  ...panelProps
+}: MapPointSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { location, system } = useAdapters();
   const mapRef = useRef<MapHandle>(null);
   const { origin, isDevicePosition, isPending } = useOrigin();
   const { position, requestPosition } = usePosition();
-  const [point, setPoint] = useState<Coordinate>();
+  const [point, setPoint] = useState(initialPoint);
   const initialCenter = center ?? origin;
   const initialCamera = initialCenter
     ? { center: initialCenter, zoom: center || isDevicePosition ? STREET_ZOOM : REGION_ZOOM }
     : { center: { lat: 0, lng: 0 }, zoom: MIN_ZOOM };
   const accessibilityLabel = t('postEditor.point.marker');
 
+  async function explainMissingPosition(): Promise<void> {
+    if ((await location.getPermission()) === 'granted')
+      return showErrorToast(t('postEditor.point.noPosition'));
+    const isConfirmed = await requestConfirmation({
+      title: t('postEditor.point.deniedTitle'),
+      message: t('postEditor.point.deniedMessage'),
+      confirmLabel: t('common.openSettings'),
+    });
+    if (isConfirmed) await system.openSettings();
+  }
+
   async function selectPosition(): Promise<void> {
     const coordinate = await requestPosition().catch(() => undefined);
-    if (!coordinate) return showErrorToast(t('postEditor.point.noPosition'));
+    if (!coordinate) return explainMissingPosition();
     setPoint(coordinate);
     mapRef.current?.moveCamera({ center: coordinate, zoom: STREET_ZOOM });
   }
@@ -72,7 +94,7 @@ export function MapPointSheet({ center, cachedPlaces, onPick, onClose }: MapPoin
         />
       </View>
       {point ? (
-        <MapPointPanel point={point} cachedPlaces={cachedPlaces} onPick={onPick} />
+        <MapPointPanel point={point} {...panelProps} />
       ) : (
         <Text color="secondaryText" isCentered style={styles.hint}>
           {t('postEditor.point.hint')}

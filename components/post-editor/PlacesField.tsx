@@ -7,12 +7,12 @@ import { useCachedPlaces } from '@/api/cachedPlaces';
 import type { Schemas } from '@/api/types';
 import { PlaceName } from '@/components/place/PlaceName';
 import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
+import { StopNumber } from '@/components/route/StopNumber';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { Field } from '@/components/ui/Field';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { MapPointSheet } from './MapPointSheet';
@@ -45,11 +45,7 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
         {places.map((place, index) => (
           <View key={place.id}>
             <View style={styles.row}>
-              <View style={styles.number}>
-                <Text variant="label" color="onAccent">
-                  {index + 1}
-                </Text>
-              </View>
+              <StopNumber index={index} />
               <View style={styles.name}>
                 <PlaceName place={place} />
               </View>
@@ -80,7 +76,12 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
         </View>
       </Card>
       {openSheet === 'search' && (
-        <PlacePickerSheet offlinePlaces={cachedPlaces} onPick={addPlace} onClose={closeSheet} />
+        <PlacePickerSheet
+          center={places.at(-1)}
+          offlinePlaces={cachedPlaces}
+          onPick={addPlace}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'map' && (
         <MapPointSheet
@@ -98,14 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   card: { gap: 0, paddingVertical: 2, paddingHorizontal: 14 },
   invalid: { borderColor: colors.error },
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md, paddingVertical: spacing.xs },
-  number: {
-    minWidth: 26,
-    minHeight: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
   name: { flex: 1, marginLeft: 10 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.gutter },
   action: { minHeight: sizes.touchTarget, paddingHorizontal: 0 },

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { OwnPost } from '@/api/ownPosts';
+import { isUploaded, type OwnPost } from '@/api/ownPosts';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { AuthorRow } from '@/components/content/AuthorRow';
 import { ContentScreen } from '@/components/content/ContentScreen';
@@ -20,7 +20,7 @@ import { spacing } from '@/constants/theme';
 import { visibilityIcons } from '@/constants/visibility';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDay } from '@/utils/format';
-import { formatArea } from '@/utils/labels';
+import { formatArea, formatNamePair } from '@/utils/labels';
 import { joinMetadata } from '@/utils/text';
 
 import { PostText } from './PostText';
@@ -42,11 +42,11 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
     <ContentScreen
       targetType="post"
       content={post}
-      title={place?.nameOriginal}
+      title={place && formatNamePair(place, language)}
       cover={cover}
       isCoverPhoto={post.photos.length > 0}
       footerAction={place && <BookmarkButton place={place} />}
-      isInteractive={!post.upload || post.upload.status === 'photosFailed'}
+      isInteractive={isUploaded(post)}
     >
       <UploadNotice post={post} />
       <AuthorRow

@@ -9,8 +9,10 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ReorderHandle } from '@/components/ui/ReorderHandle';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatDistance } from '@/utils/format';
+import { formatNamePair } from '@/utils/labels';
 
 interface DraggableStopRowProps {
   place: Schemas['Place'];
@@ -31,6 +33,7 @@ export function DraggableStopRow({
 }: DraggableStopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const language = useLanguage();
   return (
     <View style={styles.row}>
       <StopNumber index={index} />
@@ -49,7 +52,12 @@ export function DraggableStopRow({
         accessibilityLabel={t('route.builder.remove', { name: place.nameOriginal })}
         onPress={onRemove}
       />
-      <ReorderHandle itemName={place.nameOriginal} index={index} itemCount={stopCount} onMove={onMove} />
+      <ReorderHandle
+        itemName={formatNamePair(place, language)}
+        index={index}
+        itemCount={stopCount}
+        onMove={onMove}
+      />
     </View>
   );
 }

@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
-import { type Route, useAppendStop, useRoutes } from '@/api/routes';
-import { Button } from '@/components/ui/Button';
+import { type Route, useAppendStop, useOwnRoutes } from '@/api/routes';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow } from '@/components/ui/ListRow';
 import { sizes } from '@/constants/theme';
@@ -24,7 +23,7 @@ export function RouteChoices({
 }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const routes = useRoutes();
+  const routes = useOwnRoutes();
   const appendStop = useAppendStop({ postId, placeId: place.id });
 
   function openBuilder(path: '/route/new' | `/route/${string}/edit`): void {
@@ -67,14 +66,6 @@ export function RouteChoices({
           aria-label={t('common.loading')}
           color={colors.accent}
           style={{ height: sizes.button }}
-        />
-      )}
-      {routes.hasNextPage && (
-        <Button
-          variant="text"
-          label={t('route.add.more')}
-          isBusy={routes.isFetchingNextPage}
-          onPress={routes.fetchNextPage}
         />
       )}
       <ErrorBanner error={routes.error} onRetry={routes.refetch} />

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRoutes } from '@/api/routes';
+import { type Route, useMemberRoutes, useOwnRoutes } from '@/api/routes';
+import { CachedList } from '@/components/offline/CachedList';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
@@ -12,37 +13,32 @@ import { spacing } from '@/constants/theme';
 
 import { RouteCard } from './RouteCard';
 
-interface RouteListProps {
-  /** Another member. Without it, the list shows the member's own routes and offers to create one. */
-  ownerId?: string;
-  /** Scrolls with the list. */
-  header?: ReactElement;
-}
+const listProps = {
+  getKey: ({ id }: Route) => id,
+  renderItem: (route: Route) => <RouteCard route={route} onPress={() => router.push(`/route/${route.id}`)} />,
+  skeleton: <CardsSkeleton height={140} />,
+};
 
-export function RouteList({ ownerId, header }: RouteListProps): ReactElement {
+function OwnRouteList({ header }: { header: ReactElement }): ReactElement {
   const { t } = useTranslation();
-  const routes = useRoutes(ownerId);
-  const createAction = ownerId
-    ? undefined
-    : { label: t('route.new'), onPress: () => router.push('/route/new') };
+  const routes = useOwnRoutes();
+  const createAction = { label: t('route.new'), onPress: () => router.push('/route/new') };
   return (
-    <PagedList
+    <CachedList
+      {...listProps}
       query={routes}
-      getKey={({ id }) => id}
-      renderItem={(route) => <RouteCard route={route} onPress={() => router.push(`/route/${route.id}`)} />}
-      skeleton={<CardsSkeleton height={140} />}
       emptyState={
         <EmptyState
           artwork="route"
           title={t('route.empty.title')}
-          message={createAction && t('route.empty.message')}
+          message={t('route.empty.message')}
           action={createAction}
         />
       }
       ListHeaderComponent={
         <>
           {header}
-          {createAction && Boolean(routes.data?.length) && (
+          {Boolean(routes.data?.length) && (
             <Button
               {...createAction}
               variant="secondary"
@@ -55,6 +51,29 @@ export function RouteList({ ownerId, header }: RouteListProps): ReactElement {
       }
     />
   );
+}
+
+function MemberRouteList({ ownerId, header }: Required<RouteListProps>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <PagedList
+      {...listProps}
+      query={useMemberRoutes(ownerId)}
+      emptyState={<EmptyState artwork="route" title={t('route.empty.title')} />}
+      ListHeaderComponent={header}
+    />
+  );
+}
+
+interface RouteListProps {
+  /** Another member. Without it, the list shows the member's own routes and offers to create one. */
+  ownerId?: string;
+  /** Scrolls with the list. */
+  header: ReactElement;
+}
+
+export function RouteList({ ownerId, header }: RouteListProps): ReactElement {
+  return ownerId ? <MemberRouteList ownerId={ownerId} header={header} /> : <OwnRouteList header={header} />;
 }
 
 const styles = StyleSheet.create({

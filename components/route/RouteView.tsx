@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +24,8 @@ interface RouteViewProps {
   headerActions?: ReactNode;
   onBackPress?: () => void;
   renderStopActions: (stop: Schemas['RouteStop']) => ReactNode;
+  /** Scrolls with the stops, after the last one. */
+  listFooter?: ReactNode;
   footer?: ReactNode;
   /** Shown under the title. */
   children?: ReactNode;
@@ -34,6 +36,7 @@ export function RouteView({
   route,
   note,
   renderStopActions,
+  listFooter,
   footer,
   children,
   ...screenProps
@@ -41,19 +44,25 @@ export function RouteView({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string>();
+  const scrollRef = useRef<ScrollView>(null);
+  /** Keyed by place id. */
+  const rowOffsets = useRef(new Map<string, number>());
   const { stops } = route;
 
+  function revealStop(placeId: string): void {
+    setSelectedPlaceId(placeId);
+    scrollRef.current?.scrollTo({ y: rowOffsets.current.get(placeId) });
+  }
+
   const renderMap = (padding: Partial<MapPadding>): ReactElement => (
-    <RouteMap
-      stops={stops}
-      padding={padding}
-      selectedPlaceId={selectedPlaceId}
-      onStopPress={setSelectedPlaceId}
-    />
+    <RouteMap stops={stops} padding={padding} selectedPlaceId={selectedPlaceId} onStopPress={revealStop} />
   );
   return (
     <MapPanelScreen {...screenProps} renderMap={stops.length > 0 ? renderMap : undefined}>
-      <ScrollView contentContainerStyle={{ paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }}>
+      <ScrollView
+        ref={scrollRef}
+        contentContainerStyle={{ paddingBottom: spacing.lg + (footer ? 0 : insets.bottom) }}
+      >
         <View style={styles.introduction}>
           <View style={styles.heading}>
             <Text variant="headline" role="heading">
@@ -74,10 +83,12 @@ export function RouteView({
             stop={stop}
             isSelected={stop.placeId === selectedPlaceId}
             onPress={() => setSelectedPlaceId(stop.placeId === selectedPlaceId ? undefined : stop.placeId)}
+            onLayout={({ nativeEvent }) => rowOffsets.current.set(stop.placeId, nativeEvent.layout.y)}
             actions={renderStopActions(stop)}
           />
         ))}
         <PlaceAttribution places={stops.map(({ place }) => place)} style={styles.attribution} />
+        {listFooter}
       </ScrollView>
       {footer}
     </MapPanelScreen>

@@ -7,10 +7,10 @@ import { createThemedStyles } from '@/hooks/useTheme';
 
 export const STOP_NUMBER_SIZE = 26;
 
-export function StopNumber({ index }: { index: number }): ReactElement {
+export function StopNumber({ index, isDimmed }: { index: number; isDimmed?: boolean }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.disc}>
+    <View style={[styles.disc, isDimmed && styles.dimmed]}>
       <Text variant="captionStrong" color="onAccent" allowFontScaling={false}>
         {index + 1}
       </Text>
@@ -27,4 +27,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.pill,
     backgroundColor: colors.accent,
   },
+  dimmed: { backgroundColor: colors.secondaryText },
 }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type ViewProps } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { PlaceName } from '@/components/place/PlaceName';
@@ -21,7 +21,7 @@ import { VisitRating, VisitThumbnail } from './VisitSummary';
 
 const LEG_ICON_SIZE = 16;
 
-interface StopRowProps {
+interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
   stop: Schemas['RouteStop'];
   isSelected: boolean;
   onPress: () => void;
@@ -30,13 +30,13 @@ interface StopRowProps {
 }
 
 /** A stop, under the leg that leads to it. */
-export function StopRow({ stop, isSelected, onPress, actions }: StopRowProps): ReactElement {
+export function StopRow({ stop, isSelected, onPress, onLayout, actions }: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const showDirectionsMenu = useDirectionsMenu();
   const { order, place, postVisibility } = stop;
   return (
-    <View>
+    <View onLayout={onLayout}>
       {order > 0 && (
         <View style={styles.leg}>
           <Icon name="ellipsis-vertical" size={LEG_ICON_SIZE} color="secondaryText" />

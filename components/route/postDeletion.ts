@@ -1,14 +1,14 @@
 import type { TFunction } from 'i18next';
 
-import { fetchPostRoutes } from '@/api/routes';
-import { findQueuedPost } from '@/stores/uploadQueueStore';
+import { loadOwnRoutes } from '@/api/routes';
 
 import { MIN_STOP_COUNT } from './stops';
 
 /** The sentences that say what deleting the post does to its author's routes. */
 export async function describeAffectedRoutes(postId: string, t: TFunction): Promise<string[]> {
-  // A queued post must be removable offline. For any other, the deletion reports a connection error itself.
-  const routes = findQueuedPost(postId) ? [] : await fetchPostRoutes(postId).catch(() => []);
+  // A failed request must not block the deletion of a queued post, which works offline.
+  const ownRoutes = await loadOwnRoutes().catch(() => []);
+  const routes = ownRoutes.filter(({ stops }) => stops.some((stop) => stop.postId === postId));
   if (routes.length === 0) return [];
 
   const titles = routes

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { OwnPlace } from '@/components/own-map/ownPlaces';
 import type { FilteredQuery } from '@/components/own-map/useOwnPlaces';
 import { PlaceRow } from '@/components/place/PlaceRow';
-import { isUploaded } from '@/components/route/stops';
+import { isPublishable } from '@/components/route/stops';
 import { usePublishPosts } from '@/components/route/usePublishPosts';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -19,16 +19,17 @@ interface HiddenPlacesSheetProps {
 /** Publishes one place's latest post at a time, because a private map may hold a home. */
 export function HiddenPlacesSheet({ query, onClose }: HiddenPlacesSheetProps): ReactElement {
   const { t } = useTranslation();
-  const publishPosts = usePublishPosts('public');
+  const { publishPosts, isPublishing } = usePublishPosts('public');
 
   function renderRow({ place, visits }: OwnPlace): ReactElement {
-    const latestPost = visits.find((post) => !post.hidden && isUploaded(post));
+    const latestPost = visits.find(isPublishable);
     const button = latestPost && (
       <Button
         variant="secondary"
         size="small"
         label={t('route.publish.action')}
         accessibilityLabel={t('share.publishPlace', { name: place.nameOriginal })}
+        isDisabled={isPublishing}
         onPress={() => publishPosts([latestPost])}
       />
     );

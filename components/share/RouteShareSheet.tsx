@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOwnPosts } from '@/api/ownPosts';
 import { type Route, usePublishRoute } from '@/api/routes';
 import { HiddenStopsNotice } from '@/components/route/HiddenStopsNotice';
 import { RouteMap } from '@/components/route/RouteMap';
+import { isPublishable, listHiddenPosts } from '@/components/route/stops';
 import { formatRouteSummary } from '@/components/route/summary';
+import { usePublishPosts } from '@/components/route/usePublishPosts';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 
 import { LinkControls } from './LinkControls';
@@ -14,10 +18,33 @@ import { SharePreview } from './SharePreview';
 
 export function RouteShareSheet({ route, onClose }: { route: Route; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
+  const { data: posts = [] } = useOwnPosts();
   const publishRoute = usePublishRoute(route.id);
+  const { publishPosts, isPublishing } = usePublishPosts('public');
+  const isBusy = isPublishing || publishRoute.isPending;
+  const publishablePosts = listHiddenPosts(posts, route.stops, 'public').filter(isPublishable);
   const publicStops = route.stops.filter(
     ({ postVisibility, isPostHidden }) => postVisibility === 'public' && !isPostHidden,
   );
+
+  // Posts and routes both start as private, so this is the state of a member's first route.
+  if (route.visibility !== 'public' && publicStops.length === 0 && (publishablePosts.length > 0 || isBusy)) {
+    return (
+      <Sheet title={t('route.share')} onClose={onClose}>
+        <EmptyState
+          isCompact
+          artwork="lock"
+          title={t('share.allPrivate.title')}
+          message={t('share.allPrivate.message')}
+        />
+        <Button
+          label={t('share.allPrivate.action')}
+          isBusy={isBusy}
+          onPress={() => publishPosts(publishablePosts, publishRoute.mutate)}
+        />
+      </Sheet>
+    );
+  }
   return (
     <Sheet title={t('route.share')} onClose={onClose}>
       <SharePreview summary={formatRouteSummary(publicStops, t)}>
@@ -29,11 +56,7 @@ export function RouteShareSheet({ route, onClose }: { route: Route; onClose: () 
       ) : (
         <>
           <Banner icon="lock-closed-outline" message={t('share.notPublic')} />
-          <Button
-            label={t('share.makePublic')}
-            isBusy={publishRoute.isPending}
-            onPress={publishRoute.mutate}
-          />
+          <Button label={t('share.makePublic')} isBusy={isBusy} onPress={publishRoute.mutate} />
         </>
       )}
     </Sheet>

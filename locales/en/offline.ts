@@ -1,6 +1,6 @@
 export const offline = {
   banner: {
-    cached: 'You’re offline. Your map and diary still work.',
+    cached: 'You’re offline. Your map, diary and routes still work.',
     pending_one: 'You’re offline. {{count}} post will upload later.',
     pending_other: 'You’re offline. {{count}} posts will upload later.',
   },

@@ -31,6 +31,9 @@ export const postEditor = {
     marker: 'Selected point',
     usePosition: 'Use my location',
     noPosition: 'Your location isn’t available. Tap the map instead.',
+    deniedTitle: 'Allow location access',
+    deniedMessage:
+      'Platepin needs your location to pin where you are. You can allow it in Settings, or tap the map instead.',
     suggestions: 'Is it one of these?',
     name: 'Name this place',
     otherName: 'Or name a new place',
@@ -61,6 +64,8 @@ export const postEditor = {
     title: 'You have an unfinished draft',
     restore: 'Continue draft',
     discard: 'Delete draft',
+    discardTitle: 'Delete this draft?',
+    discardMessage: 'The text and photos that you hadn’t saved will be lost.',
   },
   close: {
     title: 'Keep this as a draft?',

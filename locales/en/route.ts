@@ -38,8 +38,8 @@ export const route = {
     action: 'Publish',
     title_one: 'Publish {{count}} post?',
     title_other: 'Publish {{count}} posts?',
-    public: 'Everyone will see the photos, the text and these places: {{names}}.',
-    followers: 'Your followers will see the photos, the text and these places: {{names}}.',
+    public: 'Everyone will see the photos, the text and these places:',
+    followers: 'Your followers will see the photos, the text and these places:',
   },
   add: {
     action: 'Add to route',
@@ -52,7 +52,6 @@ export const route = {
     included: 'Already on this route',
     full: 'This route is full',
     done: 'Added to “{{title}}”',
-    more: 'Show more',
   },
   builder: {
     stops: 'Stops',

@@ -12,6 +12,12 @@ export const share = {
   notPublic:
     'Only a public route opens by link. Make it public, and anyone on Platepin can also find it on your profile.',
   makePublic: 'Make route public',
+  allPrivate: {
+    title: 'This route isn’t public yet',
+    message:
+      'A link shows only a public route and its public posts. Once published, they also appear on your profile.',
+    action: 'Publish route and posts',
+  },
   toggle: 'Share with a link',
   toggleOff: 'No link is active.',
   open: 'Open as a visitor sees it',

@@ -1,6 +1,6 @@
 export const offline = {
   banner: {
-    cached: 'オフラインです。マップと日記は引き続き見られます。',
+    cached: 'オフラインです。マップ、日記、コースは引き続き見られます。',
     pending_other: 'オフラインです。{{count}}件の投稿はあとで送信されます。',
   },
   badge: {

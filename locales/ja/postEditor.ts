@@ -31,6 +31,8 @@ export const postEditor = {
     marker: '選択した地点',
     usePosition: '現在地を使う',
     noPosition: '現在地を取得できません。地図をタップしてください。',
+    deniedTitle: '位置情報へのアクセスを許可してください',
+    deniedMessage: '現在地にピンを立てるには位置情報が必要です。設定で許可するか、地図をタップしてください。',
     suggestions: 'この中にありますか？',
     name: 'この場所の名前',
     otherName: 'なければ新しい場所を追加',
@@ -58,9 +60,11 @@ export const postEditor = {
     yesterday: '昨日',
   },
   draft: {
-    title: '書きかけの下書きがあります',
+    title: '書きかけの投稿があります',
     restore: '続きを書く',
     discard: '下書きを削除',
+    discardTitle: 'この下書きを削除しますか？',
+    discardMessage: '保存していない文章と写真は失われます。',
   },
   close: {
     title: '下書きを残しますか？',

@@ -33,8 +33,8 @@ export const route = {
   publish: {
     action: '公開する',
     title_other: '{{count}}件の投稿を公開しますか？',
-    public: '写真と本文、次のお店が全員に公開されます：{{names}}',
-    followers: '写真と本文、次のお店がフォロワーに公開されます：{{names}}',
+    public: '写真と本文、次のお店が全員に公開されます：',
+    followers: '写真と本文、次のお店がフォロワーに公開されます：',
   },
   add: {
     action: 'コースに追加',
@@ -46,7 +46,6 @@ export const route = {
     included: '追加済みです',
     full: 'これ以上追加できません',
     done: '「{{title}}」に追加しました',
-    more: 'もっと見る',
   },
   builder: {
     stops: 'お店',

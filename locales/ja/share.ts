@@ -9,6 +9,11 @@ export const share = {
   publishPlace: '{{name}}を公開',
   notPublic: 'リンクで開けるのは公開中のコースだけです。公開すると、プロフィールからも誰でも見られます。',
   makePublic: 'コースを公開する',
+  allPrivate: {
+    title: 'このコースはまだ非公開です',
+    message: 'リンクに表示されるのは、公開中のコースと投稿だけです。公開するとプロフィールにも表示されます。',
+    action: 'コースと投稿を公開する',
+  },
   toggle: 'リンクで共有',
   toggleOff: '有効なリンクはありません。',
   open: '共有画面をプレビュー',

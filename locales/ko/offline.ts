@@ -1,6 +1,6 @@
 export const offline = {
   banner: {
-    cached: '오프라인이에요. 내 지도와 다이어리는 볼 수 있어요.',
+    cached: '오프라인이에요. 내 지도, 다이어리, 코스는 볼 수 있어요.',
     pending_other: '오프라인이에요. 기록 {{count}}개는 나중에 올라가요.',
   },
   badge: {

@@ -31,6 +31,9 @@ export const postEditor = {
     marker: '선택한 위치',
     usePosition: '현재 위치 사용',
     noPosition: '현재 위치를 알 수 없어요. 지도를 눌러 선택해 주세요.',
+    deniedTitle: '위치 접근을 허용해 주세요',
+    deniedMessage:
+      '현재 위치에 핀을 꽂으려면 위치 권한이 필요해요. 설정에서 허용하거나 지도를 눌러 선택해 주세요.',
     suggestions: '혹시 이 중에 있나요?',
     name: '장소 이름',
     otherName: '없다면 새 장소로 추가',
@@ -61,6 +64,8 @@ export const postEditor = {
     title: '작성하던 기록이 있어요',
     restore: '이어서 쓰기',
     discard: '삭제하기',
+    discardTitle: '작성하던 기록을 삭제할까요?',
+    discardMessage: '저장하지 않은 글과 사진이 사라져요.',
   },
   close: {
     title: '임시 저장할까요?',

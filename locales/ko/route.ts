@@ -33,8 +33,8 @@ export const route = {
   publish: {
     action: '공개하기',
     title_other: '기록 {{count}}개를 공개할까요?',
-    public: '사진과 글, 다음 장소를 누구나 볼 수 있게 돼요: {{names}}',
-    followers: '사진과 글, 다음 장소를 팔로워가 볼 수 있게 돼요: {{names}}',
+    public: '사진과 글, 다음 장소를 누구나 볼 수 있게 돼요:',
+    followers: '사진과 글, 다음 장소를 팔로워가 볼 수 있게 돼요:',
   },
   add: {
     action: '코스에 추가',
@@ -46,7 +46,6 @@ export const route = {
     included: '이미 들어 있어요',
     full: '더 추가할 수 없어요',
     done: '‘{{title}}’ 코스에 추가했어요',
-    more: '더 보기',
   },
   builder: {
     stops: '장소',

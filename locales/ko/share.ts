@@ -9,6 +9,11 @@ export const share = {
   publishPlace: '{{name}} 공개하기',
   notPublic: '전체 공개 코스만 링크로 열 수 있어요. 공개하면 프로필에서도 누구나 볼 수 있어요.',
   makePublic: '코스 전체 공개하기',
+  allPrivate: {
+    title: '아직 공개하지 않은 코스예요',
+    message: '링크에는 전체 공개한 코스와 기록만 보여요. 공개하면 프로필에도 표시돼요.',
+    action: '코스와 기록 공개하기',
+  },
   toggle: '링크로 공유',
   toggleOff: '사용 중인 링크가 없어요.',
   open: '공유 화면 미리 보기',

@@ -14,6 +14,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { createMemberWithPosts, createRoute } from '../support/routes';
 import { setTimeZone } from '../support/timeZone';
 
 async function writePostOffline(path = '/post/new') {
@@ -24,6 +25,12 @@ async function writePostOffline(path = '/post/new') {
   await rateAndSavePost();
   await screen.findByTestId('map-marker-pending');
   return { account, device, postId: useUploadQueueStore.getState().posts[0].id };
+}
+
+async function waitForStoredText(text) {
+  await waitFor(async () =>
+    expect((await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join()).toContain(text),
+  );
 }
 
 async function startSession({ token, user }) {
@@ -69,6 +76,37 @@ it('opens signed in on a cold start offline, with the post, its tags, region and
   expect(await screen.findByText('Rich broth')).toBeOnTheScreen();
   expect(screen.getByText(/Spicy/)).toBeOnTheScreen();
   expect(screen.getByText(/Visited.*Seoul/)).toBeOnTheScreen();
+});
+
+it('opens a route that was never viewed on a cold start offline, with directions to a stop', async () => {
+  const { account, posts, places } = await createMemberWithPosts();
+  await createRoute(account, posts);
+  const device = await renderApp({ account });
+  await waitForStoredText('Noodle walk');
+  await device.setOnline(false);
+  await restartApp(device, '/profile');
+
+  await pressControl('Routes', 'tab');
+  await pressControl(/Noodle walk/);
+  await pressControl(`Directions to ${places[1].nameOriginal}`);
+  await pressControl('Naver Map');
+
+  expect(device.openedUrls).toEqual([expect.stringContaining(encodeURIComponent(places[1].nameOriginal))]);
+});
+
+it('shows the last saved title of a route on a cold start offline', async () => {
+  const { account, posts } = await createMemberWithPosts();
+  const route = await createRoute(account, posts);
+  const device = await renderApp({ account, path: `/route/${route.id}/edit` });
+  await pressControl('Details', 'tab');
+  await enterText('Title', 'Dumpling walk');
+  await pressControl('Save route');
+  await screen.findByRole('button', { name: 'Share route' });
+
+  await device.setOnline(false);
+  await restartApp(device, `/route/${route.id}`);
+
+  expect(await screen.findByText('Dumpling walk')).toBeOnTheScreen();
 });
 
 it('keeps the visit date of a post that is queued in Tokyo and edited in Los Angeles', async () => {

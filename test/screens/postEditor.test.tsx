@@ -1,10 +1,17 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getMapState } from '../fakes/FakeMap';
 import { createMember, createPost, listNearbyPlaces, positions } from '../support/accounts';
 import { listServerPosts } from '../support/postDrafts';
 import { addLibraryPhoto, addTappedPlace, openPath, rateAndSavePost, tapPoint } from '../support/postEditor';
-import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
+import {
+  enterText,
+  pressConfirmationButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 async function openEditorAtPlace() {
   const account = await createMember();
@@ -114,6 +121,49 @@ it('offers the draft again after a restart, with its photo', async () => {
   await rateAndSavePost();
 
   await waitForServerPost(account, { body: 'Half a thought', photos: [{}] });
+});
+
+it('has stored the draft while the editor is still open, in case the app is killed', async () => {
+  const { account, place } = await openEditorAtPlace();
+
+  await pressControl('4 out of 5 stars', 'radio');
+  await enterText('Notes', 'Half a thought');
+
+  const { drafts } = JSON.parse(await AsyncStorage.getItem(`account/${account.user.id}/editor/v1`));
+  expect(drafts).toMatchObject([
+    { values: { places: [{ id: place.id }], rating: 4, body: 'Half a thought' } },
+  ]);
+});
+
+it('deletes an offered draft after a confirmation', async () => {
+  const { device } = await openEditorAtPlace();
+  await enterText('Notes', 'Half a thought');
+  await restartApp(device, '/post/new');
+
+  await pressControl('Delete draft');
+  await pressConfirmationButton('Delete');
+
+  await waitFor(() => expect(screen.queryByText('You have an unfinished draft')).toBeNull());
+});
+
+it('links to settings when the position is requested without permission', async () => {
+  const device = await renderApp({ account: await createMember(), path: '/post/new', permission: 'denied' });
+
+  await pressControl('Pick on the map');
+  await pressControl('Use my location');
+  await pressConfirmationButton('Open settings');
+
+  expect(device.settingsOpenCount).toBe(1);
+});
+
+it('returns to the diary after logging a meal from it', async () => {
+  await renderApp({ account: await createMember(), path: '/profile' });
+
+  await pressControl('Log a meal');
+  await addTappedPlace('Corner stall', positions.berlin);
+  await rateAndSavePost();
+
+  expect(await screen.findByRole('radio', { name: /1 meal/, checked: true })).toBeOnTheScreen();
 });
 
 it('offers no draft that was discarded on closing', async () => {

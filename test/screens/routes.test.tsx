@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 
 import { formatDistance } from '@/utils/format';
 import { getDistanceM } from '@/utils/geo';
+import { formatNamePair } from '@/utils/labels';
 
 import { getMapState } from '../fakes/FakeMap';
 import { createMember, createPost } from '../support/accounts';
@@ -55,7 +56,7 @@ describe('the route builder', () => {
   it("saves a stop moved by a screen reader's action", async () => {
     const { account, posts, places } = await createMemberWithPosts();
     await renderApp({ account, path: `/route/${(await createRoute(account, posts)).id}/edit` });
-    const handle = await screen.findByRole('button', { name: `Reorder ${places[0].nameOriginal}` });
+    const handle = await screen.findByRole('button', { name: `Reorder ${formatNamePair(places[0], 'en')}` });
 
     await act(async () =>
       fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'moveDown' } }),
@@ -126,6 +127,38 @@ describe('route detail', () => {
     await pressConfirmationButton('Delete');
 
     expect(await screen.findByText(/It is private now/)).toBeOnTheScreen();
+  });
+
+  it('deletes the route after a confirmation, and returns to the list', async () => {
+    const { account, posts } = await createMemberWithPosts();
+    await createRoute(account, posts);
+    await renderApp({ account, path: '/profile' });
+    await pressControl('Routes', 'tab');
+    await pressControl(/Noodle walk/);
+
+    await pressControl('Delete route');
+    await pressConfirmationButton('Delete');
+
+    expect(await screen.findByText('No routes yet')).toBeOnTheScreen();
+    expect(await listRoutes(account)).toEqual([]);
+  });
+
+  it('publishes a private route and its private posts with one confirmation', async () => {
+    const { account, posts } = await createMemberWithPosts([
+      { visibility: 'private' },
+      { visibility: 'private' },
+    ]);
+    const route = await createRoute(account, posts, { visibility: 'private' });
+    await renderApp({ account, path: `/route/${route.id}` });
+
+    await pressControl('Share route');
+    await pressControl('Publish route and posts');
+    await pressConfirmationButton('Publish');
+
+    await screen.findByRole('button', { name: 'Copy link' });
+    expect(await listRoutes(account)).toMatchObject([
+      { visibility: 'public', stops: [{ postVisibility: 'public' }, { postVisibility: 'public' }] },
+    ]);
   });
 
   it('centres the map on a pressed stop', async () => {

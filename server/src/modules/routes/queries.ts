@@ -33,16 +33,14 @@ export async function getRoute(database: Database, viewerId: string, routeId: st
 export async function listRoutes(
   database: Database,
   viewerId: string | null,
-  { ownerId, postId, cursor, limit }: RouteListQuery & { ownerId: string },
+  { ownerId, cursor, limit }: RouteListQuery & { ownerId: string },
 ): Promise<Page<Route>> {
-  const stops = selectVisibleStops(viewerId);
   let query = selectVisibleRoutes(database, viewerId)
     .where('ownerId', '=', ownerId)
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1);
-  if (ownerId !== viewerId) query = query.where((eb) => eb.exists(stops));
-  if (postId) query = query.where((eb) => eb.exists(stops.where('routeStops.postId', '=', postId)));
+  if (ownerId !== viewerId) query = query.where((eb) => eb.exists(selectVisibleStops(viewerId)));
   if (cursor) query = query.where(sql<boolean>`(created_at, id) < (${sql.join(cursor)})`);
 
   const { items, nextCursor } = createPage(await query.execute(), limit, getChronologicalKeys);

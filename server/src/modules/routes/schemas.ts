@@ -87,6 +87,5 @@ export type RouteUpdate = z.infer<typeof routeUpdateSchema>;
 
 export const routeListQuerySchema = chronologicalPageQuerySchema.extend({
   ownerId: uuidSchema.optional().meta({ description: 'Defaults to the caller.' }),
-  postId: uuidSchema.optional().meta({ description: 'Lists only routes with a stop from this post.' }),
 });
 export type RouteListQuery = z.output<typeof routeListQuerySchema>;
