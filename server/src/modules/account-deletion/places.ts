@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { splitIntoBatches } from '../../batches.js';
 import type { Database } from '../../database/connection.js';
 import { deleteUnusedPlaces } from '../places/unused.js';
 import { refreshPlaceStatistics } from '../posts/place-statistics.js';
@@ -34,7 +35,7 @@ export async function updateAffectedPlaces(
   now: Date,
 ): Promise<void> {
   await deleteUnusedPlaces(transaction, tappedIds);
-  for (let offset = 0; offset < countedIds.length; offset += REFRESH_BATCH_SIZE) {
-    await refreshPlaceStatistics(transaction, countedIds.slice(offset, offset + REFRESH_BATCH_SIZE), now);
+  for (const placeIds of splitIntoBatches(countedIds, REFRESH_BATCH_SIZE)) {
+    await refreshPlaceStatistics(transaction, placeIds, now);
   }
 }

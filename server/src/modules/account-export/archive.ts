@@ -15,17 +15,18 @@ async function* readRows<Row>(database: Database, userId: string, dataset: Datas
   const { table, userColumn, keyColumns = ['id'], columns } = dataset;
   const key = sql.join(keyColumns.map((column) => sql.ref(`item.${column}`)));
   let lastKey: unknown[] | undefined;
+  let hasNextPage: boolean;
   do {
     const { rows } = await sql<{ pageKey: unknown[] } & Row>`
       SELECT json_build_array(${key}) AS page_key, ${columns} FROM ${sql.table(table)} AS item
       WHERE ${sql.ref(userColumn)} = ${userId} AND ${lastKey ? sql`(${key}) > (${sql.join(lastKey)})` : sql`true`}
       ORDER BY ${key} LIMIT ${PAGE_SIZE}`.execute(database);
-    lastKey = undefined;
     for (const { pageKey, ...row } of rows) {
-      if (rows.length === PAGE_SIZE) lastKey = pageKey;
+      lastKey = pageKey;
       yield row;
     }
-  } while (lastKey);
+    hasNextPage = rows.length === PAGE_SIZE;
+  } while (hasNextPage);
 }
 
 async function* encodeJsonArray(rows: AsyncIterable<unknown>) {
