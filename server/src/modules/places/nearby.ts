@@ -49,7 +49,7 @@ function selectWithinBox({ centre, latSpan, lngSpan }: BoundingBox, criteria: Ne
 }
 
 /** Discoverable places within `radiusM` of `centre`, by popularity if asked, then by distance. */
-export function selectNearbyRows(criteria: NearbyCriteria): RawBuilder<NearbyRow> {
+function selectNearbyRows(criteria: NearbyCriteria): RawBuilder<NearbyRow> {
   const selections = getBoundingBoxes(criteria.centre, criteria.radiusM).map((box) =>
     selectWithinBox(box, criteria),
   );

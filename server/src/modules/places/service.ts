@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { type RawBuilder, sql } from 'kysely';
+import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -8,7 +8,7 @@ import { createNotFoundProblem } from '../../http/problem.js';
 import { locateRegion } from '../regions/locator.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import type { Position } from './geometry.js';
-import { findNearbyRows, selectNearbyRows } from './nearby.js';
+import { findNearbyRows } from './nearby.js';
 import { loadPlaceList } from './repository.js';
 import type { NearbyQuery, Place } from './schemas.js';
 
@@ -55,26 +55,26 @@ export async function listNearbyPlaces(
   return { ...page, items: await loadPlaceList(database, ids, centre) };
 }
 
-/** The district of the nearest indexed place in the same region. */
-function selectDistrict(centre: Position, regionId: string): RawBuilder<Place['district']> {
-  const nearbyRows = selectNearbyRows({
-    centre,
-    radiusM: DISTRICT_LOOKUP_RADIUS_M,
-    limit: DISTRICT_LOOKUP_PLACE_COUNT,
-  });
-  return sql`(
-    SELECT district FROM (${nearbyRows}) AS neighbours JOIN places USING (id)
-    WHERE district IS NOT NULL AND region_id = ${regionId} AND source <> 'user'
-    ORDER BY distance_m, id LIMIT 1
-  )`;
-}
+/** The district of the nearest indexed place in the same region, for the row `point (lat, lng, region_id)`. */
+const NEAREST_DISTRICT = sql<Place['district']>`(
+  SELECT district FROM (
+    SELECT id, district, region_id, source, haversine_distance_m(point.lat, point.lng, lat, lng) AS distance_m
+    FROM places WHERE is_discoverable
+    ORDER BY project_to_mercator(lat, lng) <-> project_to_mercator(point.lat, point.lng)
+    LIMIT ${sql.lit(DISTRICT_LOOKUP_PLACE_COUNT)}
+  ) AS neighbours
+  WHERE distance_m <= ${DISTRICT_LOOKUP_RADIUS_M}
+    AND district IS NOT NULL AND region_id = point.region_id AND source <> 'user'
+  ORDER BY distance_m, id LIMIT 1
+)`;
 
 export async function reverseGeocode(database: Database, position: Position) {
   const region = locateRegion(position.lat, position.lng);
-  const { district } = await database
-    .selectNoFrom(selectDistrict(position, region.id).as('district'))
-    .executeTakeFirstOrThrow();
-  return { region, district };
+  const { rows } = await sql<Pick<Place, 'district'>>`
+    SELECT ${NEAREST_DISTRICT} AS district
+    FROM (VALUES (${position.lat}::float8, ${position.lng}::float8, ${region.id})) AS point (lat, lng, region_id)
+  `.execute(database);
+  return { region, district: rows[0]?.district ?? null };
 }
 
 export interface TappedPlace extends Position {
@@ -91,24 +91,26 @@ export async function insertTappedPlaces(
   places: Map<string, TappedPlace>,
 ): Promise<void> {
   if (places.size === 0) return;
-  const values = [...places].map(([id, { name, lat, lng, address, isApproximate, createdBy, now }]) => {
-    const regionId = locateRegion(lat, lng).id;
-    return {
-      id,
-      providerId: `user/${id}`,
-      source: 'user' as const,
-      createdBy,
-      nameOriginal: name,
-      lat,
-      lng,
-      address,
-      isApproximate,
-      regionId,
-      district: selectDistrict({ lat, lng }, regionId),
-      firstSeenAt: now,
-    };
-  });
-  await database.insertInto('places').values(values).execute();
+  const points = [...places].map(([id, { name, lat, lng, address, isApproximate, createdBy, now }]) => ({
+    id,
+    created_by: createdBy,
+    name_original: name,
+    lat,
+    lng,
+    address: address ?? '',
+    is_approximate: isApproximate ?? false,
+    region_id: locateRegion(lat, lng).id,
+    first_seen_at: now,
+  }));
+  // One plan for all rows: planning a district lookup costs more than running it.
+  await sql`
+    INSERT INTO places (
+      id, provider_id, source, created_by, name_original, lat, lng, address, is_approximate, region_id, district,
+      first_seen_at
+    )
+    SELECT id, 'user/' || id, 'user', created_by, name_original, lat, lng, address, is_approximate, region_id,
+      ${NEAREST_DISTRICT}, first_seen_at
+    FROM jsonb_populate_recordset(NULL::places, ${JSON.stringify(points)}) AS point`.execute(database);
 }
 
 /** Returns the id of the new place. */
