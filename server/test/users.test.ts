@@ -47,6 +47,23 @@ describe('onboarding', () => {
   });
 });
 
+describe('the confirmation of being 18 or over', () => {
+  it('is absent from a new account', async () => {
+    const member = await createMember(server);
+
+    expect((await member.client.get('/me')).body.adultConfirmed).toBe(false);
+  });
+
+  it('stays on the account through later updates', async () => {
+    const member = await createMember(server);
+    await member.client.patch('/me').send({ adultConfirmed: true });
+
+    const response = await member.client.patch('/me').send({ bio: 'Hello' });
+
+    expect(response.body.adultConfirmed).toBe(true);
+  });
+});
+
 describe('PATCH /me', () => {
   it.each([
     ['displayName', 'a'],
@@ -54,6 +71,7 @@ describe('PATCH /me', () => {
     ['displayName', 'two\nlines'],
     ['displayName', '\u3164\u200b'],
     ['bio', 'a\0b'],
+    ['adultConfirmed', false],
     ['bio', 'a\ud83d'],
     ['tasteTags', ['soup', 'cafe']],
     ['tasteTags', ['soup', 'soup', 'soup']],

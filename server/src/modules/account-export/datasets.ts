@@ -39,7 +39,8 @@ export function listDatasets(userId: string): Dataset[] {
       table: 'users',
       userColumn: 'id',
       columns: sql`id, email, display_name, bio, role, language, taste_tags, home_region_id, last_lat, last_lng,
-        requires_follower_approval, suspended_at, terms_accepted_at, created_at, ${selectPhotos('avatar')}`,
+        requires_follower_approval, suspended_at, terms_accepted_at, adult_confirmed_at, created_at,
+        ${selectPhotos('avatar')}`,
     },
     {
       name: 'posts',

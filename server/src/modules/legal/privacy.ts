@@ -13,9 +13,9 @@ export const PRIVACY: DocumentSource = {
       title: { en: 'What we store, and why', ko: '저장하는 정보와 목적', ja: '保存する情報と目的' },
       paragraphs: [
         {
-          en: 'Your email address, to sign you in and send notices about your meetups and your account. Your name, photo, bio, tastes, home region and language, for your profile and for matching.',
-          ko: '로그인과 모임·계정 관련 안내를 위해 이메일 주소를 저장합니다. 프로필과 매칭을 위해 이름, 사진, 소개, 취향, 주 활동 지역, 언어를 저장합니다.',
-          ja: 'ログインと、食事会やアカウントに関するお知らせのためにメールアドレスを、プロフィールとマッチングのために名前、写真、自己紹介、好み、ホーム地域、言語を保存します。',
+          en: 'Your email address, to sign you in and send notices about your meetups and your account. Your name, photo, bio, tastes, home region and language, for your profile and for matching. When you accepted the terms and, if you use meetups, when you confirmed that you are 18 or over.',
+          ko: '로그인과 모임·계정 관련 안내를 위해 이메일 주소를 저장합니다. 프로필과 매칭을 위해 이름, 사진, 소개, 취향, 주 활동 지역, 언어를 저장합니다. 약관에 동의한 시각과, 모임을 이용하는 경우 만 18세 이상임을 확인한 시각도 저장합니다.',
+          ja: 'ログインと、食事会やアカウントに関するお知らせのためにメールアドレスを、プロフィールとマッチングのために名前、写真、自己紹介、好み、ホーム地域、言語を保存します。規約に同意した日時と、食事会を利用する場合は18歳以上であることを確認した日時も保存します。',
         },
         {
           en: 'What you create: posts, photos, saved and imported places, routes, collections, snaps, stories, comments, likes, follows, blocks, meetups, crews, outings, votes, messages, place corrections and reports. Location and camera details are removed from photos. Messages are not end-to-end encrypted.',
@@ -43,9 +43,9 @@ export const PRIVACY: DocumentSource = {
           ja: '投稿とコースごとに、自分のみ、フォロワー、全体公開から選べます。プロフィール、スナップ、ストーリー、主催する食事会はメンバーに、参加者の一覧とチャットは参加者に表示されます。メールアドレスと行きたいリストは他の人に表示されません。',
         },
         {
-          en: 'Anyone with your share link can see your name, photo and the public content it covers, until you revoke it. Curators can see reported content, including a reported chat message, and the corrections you suggest. A report keeps a copy of the text for them, even if you then edit it or make it private. The copy is erased when they decide, or within an hour after you delete the content.',
-          ko: '공유 링크를 해제하기 전까지는 링크가 있는 누구나 이름, 사진과 해당 공개 콘텐츠를 볼 수 있습니다. 큐레이터는 신고된 콘텐츠(채팅 메시지 포함)와 회원이 보낸 수정 제안을 볼 수 있습니다. 신고 당시의 글은 이후 수정하거나 비공개로 바꿔도 사본으로 보관되며, 큐레이터가 처리하거나 콘텐츠를 삭제한 뒤 1시간 안에 지워집니다.',
-          ja: '共有リンクを無効にするまでは、リンクを知っている人は誰でも名前、写真、対象の公開コンテンツを見られます。キュレーターは、通報されたコンテンツ（チャットのメッセージを含む）と修正提案を確認できます。通報時の文章は、その後に編集したり非公開にしたりしても写しとして保存され、対応が決まった時点、またはコンテンツの削除から1時間以内に消去されます。',
+          en: 'Anyone with your share link can see your name, photo and the public content it covers, until you revoke it. Curators can see reported content, including a reported chat message, and the corrections you suggest. A report keeps a copy of the text and photos for them, even if you then edit it or make it private. The copy is erased when they decide, or within an hour after you delete the content.',
+          ko: '공유 링크를 해제하기 전까지는 링크가 있는 누구나 이름, 사진과 해당 공개 콘텐츠를 볼 수 있습니다. 큐레이터는 신고된 콘텐츠(채팅 메시지 포함)와 회원이 보낸 수정 제안을 볼 수 있습니다. 신고 당시의 글과 사진은 이후 수정하거나 비공개로 바꿔도 사본으로 보관되며, 큐레이터가 처리하거나 콘텐츠를 삭제한 뒤 1시간 안에 지워집니다.',
+          ja: '共有リンクを無効にするまでは、リンクを知っている人は誰でも名前、写真、対象の公開コンテンツを見られます。キュレーターは、通報されたコンテンツ（チャットのメッセージを含む）と修正提案を確認できます。通報時の文章と写真は、その後に編集したり非公開にしたりしても写しとして保存され、対応が決まった時点、またはコンテンツの削除から1時間以内に消去されます。',
         },
       ],
     },

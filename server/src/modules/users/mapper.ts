@@ -26,6 +26,7 @@ export function mapUser(row: UserRow): User {
     lastLat: row.lastLat,
     lastLng: row.lastLng,
     requiresFollowerApproval: row.requiresFollowerApproval,
+    adultConfirmed: row.adultConfirmedAt !== null,
     role: row.role,
     isOnboarded: row.isOnboarded,
     createdAt: row.createdAt.toISOString(),

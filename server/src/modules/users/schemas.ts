@@ -29,6 +29,7 @@ export const userSchema = z
     lastLat: z.number().nullable(),
     lastLng: z.number().nullable(),
     requiresFollowerApproval: z.boolean(),
+    adultConfirmed: z.boolean(),
     role: z.enum(['member', 'curator']),
     isOnboarded: z.boolean().meta({
       description: 'True once displayName, tasteTags and homeRegionId are set and the terms accepted.',
@@ -55,6 +56,9 @@ export const userUpdateSchema = z
     homeRegionId: referenceIdSchema,
     requiresFollowerApproval: z.boolean(),
     termsAccepted: z.literal(true),
+    adultConfirmed: z
+      .literal(true)
+      .meta({ description: 'Records that the member declared to be 18 or over. No operation requires it.' }),
     lastLat: latitudeSchema.nullable(),
     lastLng: longitudeSchema.nullable(),
   })

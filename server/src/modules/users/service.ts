@@ -13,7 +13,7 @@ export function updateUser(
   userId: string,
   update: UserUpdate,
 ): Promise<User> {
-  const { termsAccepted, lastLat, lastLng, bio, ...columns } = update;
+  const { termsAccepted, adultConfirmed, lastLat, lastLng, bio, ...columns } = update;
   const position =
     typeof lastLat === 'number' && typeof lastLng === 'number'
       ? snapPosition({ lat: lastLat, lng: lastLng })
@@ -32,6 +32,7 @@ export function updateUser(
         lastLat: position.lat,
         lastLng: position.lng,
         termsAcceptedAt: eb.fn.coalesce('termsAcceptedAt', eb.val(termsAccepted ? clock.now() : null)),
+        adultConfirmedAt: eb.fn.coalesce('adultConfirmedAt', eb.val(adultConfirmed ? clock.now() : null)),
       }))
       .where('id', '=', userId)
       .returningAll()
