@@ -3,9 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import type { Adapters } from '@/adapters';
 import type { FileAdapter } from '@/adapters/files';
 import { getAccountKey, listKeys, removeKeys, runStorageOperation } from '@/stores/accountStorage';
+import { loadMessageDrafts } from '@/stores/messageDraftStore';
 import { loadEditorState, usePostEditorStore } from '@/stores/postEditorStore';
 import { getSignedInUserId, setSession } from '@/stores/sessionStore';
 import { loadUploadQueue, useUploadQueueStore } from '@/stores/uploadQueueStore';
+import { loadBookmarkOutbox } from './bookmarkOutbox';
 import { loadChatOutbox } from './chatOutbox';
 import { isLocalPhoto, type LocalPhoto } from './postDraft';
 
@@ -24,11 +26,17 @@ async function removePhotoFiles(files: FileAdapter, userId: string, keptNames: s
 }
 
 /**
- * Loads the upload queue, the drafts and the chat outbox of `userId`, or unloads them. Unused photo files are
+ * Loads the upload queue, the drafts and the outboxes of `userId`, or unloads them. Unused photo files are
  * deleted here, when no editor can be showing them.
  */
 export async function loadAccountData(userId: string | undefined, files: FileAdapter): Promise<void> {
-  await Promise.all([loadUploadQueue(userId), loadEditorState(userId), loadChatOutbox(userId)]);
+  await Promise.all([
+    loadUploadQueue(userId),
+    loadEditorState(userId),
+    loadMessageDrafts(userId),
+    loadChatOutbox(userId),
+    loadBookmarkOutbox(userId),
+  ]);
   const queue = useUploadQueueStore.getState();
   if (!userId || queue.userId !== userId) return;
   const photos = [

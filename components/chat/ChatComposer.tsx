@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useCommentDraft } from '@/stores/commentDraftStore';
+import { useMessageDraft } from '@/stores/messageDraftStore';
 import { createTextSchema } from '@/utils/validation';
 
 import { ConnectionBanner } from './ConnectionBanner';
@@ -20,7 +20,7 @@ export function ChatComposer({ chatId }: { chatId: string }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isSocketReady = useIsSocketReady();
-  const { text, setText } = useCommentDraft(chatId);
+  const { text, setText } = useMessageDraft(chatId);
   const body = text.trim();
   const validation = bodySchema.safeParse(body);
 
