@@ -11,15 +11,30 @@ import { getSession } from '@/stores/sessionStore';
 import { fetchMissedMessages, getHistoryKey, mergeMessages } from './chatHistory';
 import { removeOutgoingMessage, resendOutgoingMessages, setOutgoingError } from './chatOutbox';
 import { callApi } from './client';
-import { invalidateQueries, queryClient } from './queryClient';
+import { queryClient } from './queryClient';
 import { sendFrame, type ServerFrame } from './socket';
 import type { Schemas } from './types';
 
+export type SubjectType = NonNullable<Schemas['Chat']['subject']>['type'];
+
 const SUMMARIES_KEY = ['chats', 'summaries'];
+const UNREAD_CHATS_KEY = ['chats', 'unread'];
 const REJOIN_DELAY_MS = 5000;
 
 function invalidateSummary(chatId: string): void {
   void queryClient.invalidateQueries({ queryKey: [...SUMMARIES_KEY, chatId] });
+}
+
+function invalidateUnreadState(chatId: string): void {
+  invalidateSummary(chatId);
+  void queryClient.invalidateQueries({ queryKey: UNREAD_CHATS_KEY });
+}
+
+/** A chat that is already listed as unread needs no new list, which spares a busy crew a request per message. */
+function handleUnreadMessage(chatId: string): void {
+  const unreadChats = queryClient.getQueryData<Schemas['UnreadChats']>(UNREAD_CHATS_KEY)?.chats;
+  if (unreadChats?.some(({ id }) => id === chatId)) invalidateSummary(chatId);
+  else invalidateUnreadState(chatId);
 }
 
 function reloadHistory(chatId: string): void {
@@ -43,13 +58,22 @@ export function useChat(chatId: string): UseQueryResult<Schemas['Chat']> {
   });
 }
 
+/** Newest first. Empty while loading and after a failure, since it only drives badges. */
+export function useUnreadChats(subjectType: SubjectType): Schemas['UnreadChats']['chats'] {
+  const { data } = useQuery({
+    queryKey: UNREAD_CHATS_KEY,
+    queryFn: ({ signal }) => callApi('get', '/me/unread-chats', { signal }),
+  });
+  return data?.chats.filter(({ subject }) => subject?.type === subjectType) ?? [];
+}
+
 export function useMarkChatRead(chatId: string): UseMutationResult<undefined, Error, string> {
   return useMutation({
     mutationFn: (messageId) =>
       callApi('put', '/chats/{id}/read', { path: { id: chatId }, body: { messageId } }),
     // A failure only leaves the badge on.
     meta: { hasInlineError: true },
-    onSuccess: () => invalidateSummary(chatId),
+    onSuccess: () => invalidateUnreadState(chatId),
   });
 }
 
@@ -59,23 +83,24 @@ export function handleChatFrame(frame: ServerFrame): void {
   switch (frame.type) {
     case 'ready':
       resendOutgoingMessages();
+      void queryClient.invalidateQueries({ queryKey: UNREAD_CHATS_KEY });
       return void queryClient.invalidateQueries({ queryKey: SUMMARIES_KEY });
     case 'joined':
       return void fetchMissedMessages(frame.chatId).catch(() => scheduleRejoin(frame.chatId));
     case 'message':
       mergeMessages(frame.chatId, [frame]);
-      if (frame.userId !== userId) invalidateSummary(frame.chatId);
+      if (frame.userId !== userId) handleUnreadMessage(frame.chatId);
       else if (frame.clientMessageId) acknowledgeMessage(frame.clientMessageId);
       return;
     case 'unread_change':
-      return invalidateSummary(frame.chatId);
+      return handleUnreadMessage(frame.chatId);
     case 'message_change':
-      invalidateSummary(frame.chatId);
+      invalidateUnreadState(frame.chatId);
       return reloadHistory(frame.chatId);
     case 'member_change':
-      invalidateSummary(frame.chatId);
-      if (frame.userId === userId) reloadHistory(frame.chatId);
-      return void invalidateQueries('meetups', 'crews', 'outings');
+      if (frame.userId !== userId) return invalidateSummary(frame.chatId);
+      invalidateUnreadState(frame.chatId);
+      return reloadHistory(frame.chatId);
     case 'error':
       if (frame.clientMessageId) setOutgoingError(frame.clientMessageId, frame.message);
       else if (frame.chatId && frame.status >= 500) scheduleRejoin(frame.chatId);

@@ -3,7 +3,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type DeviceLocation, getPositionQuery } from './places';
-import { invalidateQueries } from './queryClient';
+import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
 
 export type Crew = Schemas['Crew'];
@@ -28,10 +28,11 @@ export function useOwnCrews(isEnabled = true): PagedQuery<Crew> {
   });
 }
 
+/** The key leaves out the position, so that moving the phone does not reset the open screen. */
 export function useCrew(location: DeviceLocation, id: string): UseQueryResult<Crew> {
   const query = getPositionQuery(location);
   return useQuery({
-    queryKey: ['crews', 'detail', id, query],
+    queryKey: ['crews', 'detail', id],
     queryFn: ({ signal }) => callApi('get', '/crews/{id}', { path: { id }, query, signal }),
     enabled: !location.isPending,
     staleTime: 0,
@@ -57,6 +58,21 @@ export function useCrewMembers(id: string, state: 'active' | 'pending'): PagedQu
 
 export function refreshCrews(): Promise<void> {
   return invalidateQueries('crews', 'outings');
+}
+
+/** For another member's change. It leaves the ranking of other crews alone, which is the costly query. */
+export function refreshCrew(id: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => {
+      const [root, kind] = queryKey;
+      return (
+        queryKey.includes(id) ||
+        root === 'outings' ||
+        (root === 'feed' && kind === 'outing') ||
+        (root === 'crews' && kind === 'own')
+      );
+    },
+  });
 }
 
 /** Crew mates are authors of the Following feed. */

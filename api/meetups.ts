@@ -52,10 +52,11 @@ export function useUpcomingMeetups(): UseQueryResult<Meetup[]> {
   });
 }
 
+/** The key leaves out the position, so that moving the phone does not reset the open screen. */
 export function useMeetup(location: DeviceLocation, id: string): UseQueryResult<MeetupDetail> {
   const query = getPositionQuery(location);
   return useQuery({
-    queryKey: ['meetups', 'detail', id, query],
+    queryKey: ['meetups', 'detail', id],
     queryFn: ({ signal }) => callApi('get', '/meetups/{id}', { path: { id }, query, signal }),
     enabled: !location.isPending,
     // Other people change the seats.
@@ -63,8 +64,10 @@ export function useMeetup(location: DeviceLocation, id: string): UseQueryResult<
   });
 }
 
-/** Also after a refusal, which usually means that the screen was out of date. */
-const refreshMeetups = (): Promise<void> => invalidateQueries('meetups');
+/** Mutations call it after a refusal too, which usually means that the screen was out of date. */
+export function refreshMeetups(): Promise<void> {
+  return invalidateQueries('meetups');
+}
 
 export function useCreateMeetup(): UseMutationResult<MeetupDetail, Error, Schemas['MeetupInput']> {
   return useMutation({

@@ -3,6 +3,8 @@ import { router } from 'expo-router';
 import { useEffect, useSyncExternalStore } from 'react';
 
 import { handleChatFrame } from '@/api/chats';
+import { refreshCrew } from '@/api/crews';
+import { refreshMeetups } from '@/api/meetups';
 import { refreshNotifications } from '@/api/notifications';
 import { invalidateQueries, queryClient } from '@/api/queryClient';
 import { openSocket, type ServerFrame, useSocketRestartCount } from '@/api/socket';
@@ -16,7 +18,11 @@ const subscribeToFocus = (listener: () => void): (() => void) => focusManager.su
 
 function handleFrame(frame: ServerFrame): void {
   handleChatFrame(frame);
-  if (frame.type === 'ready') void invalidateQueries('notifications');
+  // Changes that happened while the socket was closed sent no frame.
+  if (frame.type === 'ready') void invalidateQueries('notifications', 'meetups', 'crews', 'outings');
+  if (frame.type === 'subject_change') {
+    void (frame.subjectType === 'meetup' ? refreshMeetups() : refreshCrew(frame.subjectId));
+  }
   if (frame.type === 'notification') {
     showNotificationToast(frame.title, frame.body, () => router.navigate('/notifications'));
     // After a failure, a subject is refreshed when its entry is opened.

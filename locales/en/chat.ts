@@ -1,6 +1,8 @@
 export const chat = {
   title: 'Group chat',
   titleWithUnread: 'Group chat, {{unreadCount}} unread',
+  newMessages: 'New messages',
+  tabWithUnread: '{{title}}, new messages',
   today: 'Today',
   yesterday: 'Yesterday',
   you: 'You',

@@ -1,6 +1,8 @@
 export const chat = {
   title: 'グループチャット',
   titleWithUnread: 'グループチャット、未読{{unreadCount}}件',
+  newMessages: '新着メッセージ',
+  tabWithUnread: '{{title}}、新着メッセージあり',
   today: '今日',
   yesterday: '昨日',
   you: '自分',

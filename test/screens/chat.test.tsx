@@ -75,6 +75,24 @@ it('sends a message after a restart when it never left the phone', async () => {
   await waitFor(async () => expect(await listStoredBodies(host, chatId)).toEqual(['Running late']));
 });
 
+it('keeps the text of the send box after a restart', async () => {
+  const { chatId, device } = await openChat();
+  await enterText('Message', 'Half a thought');
+
+  await restartApp(device, `/chat/${chatId}`);
+
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen();
+});
+
+it('leaves the send box empty after a restart once its text was sent', async () => {
+  const { chatId, device } = await openChat();
+  await sendFromApp('Complete');
+
+  await restartApp(device, `/chat/${chatId}`);
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('');
+});
+
 it('keeps a refused message, with the reason and a way to delete it', async () => {
   const { guest, chatId } = await createMeetupChat();
   await sendMessages(guest, chatId, Array(120).fill('Earlier'));
@@ -115,6 +133,16 @@ it("counts live messages on the meetup's chat button", async () => {
   expect(await screen.findByRole('button', { name: 'Group chat, 2 unread' })).toBeOnTheScreen();
 });
 
+it('opens an unread chat from the Meetups tab', async () => {
+  const { host, guest, chatId } = await createMeetupChat();
+  await renderApp({ account: guest, path: '/meetups' });
+  await sendMessages(host, chatId, ['Running late']);
+
+  await pressControl(/^New messages/);
+
+  expect(await screen.findByText('Running late')).toBeOnTheScreen();
+});
+
 it('reports a message from its menu', async () => {
   await openChat(['Buy followers']);
 
@@ -130,7 +158,7 @@ it("hides a member's messages after a block from the message menu", async () => 
   await openChat(['Rude remark']);
 
   await pressControl(/Rude remark/);
-  await pressControl('Block Hana');
+  await pressControl('Block Host');
   await pressConfirmationButton('Block');
 
   await waitFor(() => expect(screen.queryByText('Rude remark')).not.toBeOnTheScreen());

@@ -102,6 +102,18 @@ describe('an outing', () => {
     expect(await screen.findByText('1 going')).toBeOnTheScreen();
   });
 
+  it("shows another member's reply on the open screen", async () => {
+    const crew = await createCrew();
+    const member = await addCrewMember(crew);
+    const outing = await createOuting(crew);
+    await renderApp({ account: crew.owner, path: `/outing/${outing.id}` });
+    await screen.findByText('No replies yet');
+
+    await member.http.put(`/outings/${outing.id}/rsvp`, { response: 'maybe' });
+
+    expect(await screen.findByText('1 maybe')).toBeOnTheScreen();
+  });
+
   it('shows its new title after an edit', async () => {
     const crew = await createCrew();
     await renderApp({ account: crew.owner, path: `/outing/${(await createOuting(crew)).id}` });
@@ -159,6 +171,18 @@ describe('a spot', () => {
     await screen.findByText('Shared with your crew');
     await restartApp(device, `${crew.path}?section=spots`);
     expect(await screen.findByText('Ask for extra kimchi')).toBeOnTheScreen();
+  });
+
+  it("shows another member's vote on the open screen", async () => {
+    const crew = await createCrew();
+    const member = await addCrewMember(crew);
+    await shareSpot(crew);
+    await renderApp({ account: crew.owner, path: `${crew.path}/vote` });
+    await screen.findByText('0 votes');
+
+    await member.http.put(`/crews/${crew.id}/vote`, { placeId: crew.place.id });
+
+    expect(await screen.findByText('1 vote')).toBeOnTheScreen();
   });
 
   it('is offered for the next outing once it leads the vote', async () => {

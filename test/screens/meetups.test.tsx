@@ -1,3 +1,4 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays, addMinutes, subHours } from 'date-fns';
 import { RefreshControl } from 'react-native';
@@ -7,11 +8,13 @@ import { queryClient } from '@/api/queryClient';
 import { createMember, listNearbyPlaces, positions } from '../support/accounts';
 import { addAttendee, addRequester, createMeetup } from '../support/meetups';
 import {
+  closeApp,
   enterText,
   pressConfirmationButton,
   pressControl,
   renderApp,
   restartApp,
+  startApp,
 } from '../support/renderApp';
 
 const getSeoulClock = (instant) => addMinutes(instant, 540).toISOString().slice(0, 16);
@@ -88,16 +91,35 @@ describe('a meetup', () => {
     expect(screen.queryByRole('button', { name: 'Request to join' })).toBeNull();
   });
 
-  it('asks for the age confirmation only before the first request', async () => {
-    const meetup = await createMeetup();
-    await renderApp({ account: await createMember(), path: meetup.path });
+  it('stores the age confirmation on the account before the first request', async () => {
+    const account = await createMember();
+    await renderApp({ account, path: (await createMeetup()).path });
     await pressControl('Request to join');
+
     await confirmSafety();
-    await pressControl('Withdraw request');
+
+    await screen.findByRole('button', { name: 'Withdraw request' });
+    expect((await account.http.get('/me')).data.adultConfirmed).toBe(true);
+  });
+
+  it('asks for no age confirmation on the new phone of a member who has confirmed', async () => {
+    const account = await createMember({ adultConfirmed: true });
+    await renderApp({ account, path: (await createMeetup()).path });
 
     await pressControl('Request to join');
 
     expect(await screen.findByRole('button', { name: 'Withdraw request' })).toBeOnTheScreen();
+  });
+
+  it("drops a withdrawn request from the host's open screen", async () => {
+    const meetup = await createMeetup();
+    const requester = await addRequester(meetup);
+    await renderApp({ account: meetup.host, path: meetup.path });
+    await screen.findByRole('button', { name: 'Accept Requester' });
+
+    await requester.http.patch(`/meetups/${meetup.id}/members/${requester.user.id}`, { state: 'left' });
+
+    expect(await screen.findByText(/^No requests waiting/)).toBeOnTheScreen();
   });
 
   it('opens the calendar with its start and time zone', async () => {
@@ -167,6 +189,28 @@ describe('reminders', () => {
     const device = await openAsAttendee(meetup);
 
     await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+
+  it('removes it at the next start after a cancellation while the app was closed', async () => {
+    const meetup = await createMeetup();
+    const device = await openAsAttendee(meetup);
+    await closeApp();
+    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
+
+    await startApp(device);
+
+    await waitFor(() => expect(device.reminders).toEqual([]));
+  });
+
+  it('removes it on the return to the foreground after a cancellation in the background', async () => {
+    const meetup = await createMeetup();
+    const device = await openAsAttendee(meetup);
+    await act(async () => focusManager.setFocused(false));
+    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
+
+    await act(async () => focusManager.setFocused(true));
 
     await waitFor(() => expect(device.reminders).toEqual([]));
   });

@@ -1,24 +1,11 @@
 import { once } from 'node:events';
 
-import { createMember, listNearbyPlaces } from './accounts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addAttendee, createMeetup } from './meetups';
 
 /** A meetup's chat with its two members. */
 export async function createMeetupChat() {
-  const host = await createMember({ displayName: 'Hana' });
-  const guest = await createMember({ displayName: 'Gil' });
-  const [place] = await listNearbyPlaces(host);
-  const startsAt = new Date(Date.now() + DAY_MS).toISOString();
-  const { data: meetup } = await host.http.post('/meetups', {
-    placeId: place.id,
-    startsAt,
-    seats: 4,
-    language: 'en',
-  });
-  await guest.http.post(`/meetups/${meetup.id}/members`);
-  await host.http.patch(`/meetups/${meetup.id}/members/${guest.user.id}`, { state: 'accepted' });
-  return { host, guest, meetup, chatId: meetup.chatId };
+  const meetup = await createMeetup();
+  return { host: meetup.host, guest: await addAttendee(meetup), meetup, chatId: meetup.chatId };
 }
 
 /** Sends as `account` from another device, and resolves once the server has handled every message. */

@@ -7,7 +7,7 @@ import { useSettingsStore } from '@/stores/settingsStore';
 
 import { createFakeDevice } from '../fakes/fakeDevice';
 
-async function mountApp(device, path) {
+export async function startApp(device, path = '/') {
   // On Android, expo-router restores the last navigation state when it is mounted with the same context.
   const routes = getMockContext('./app');
   render(<Root adapters={device.adapters} routes={routes} initialPath={path} />);
@@ -26,15 +26,19 @@ export async function renderApp({ account = undefined, path = '/', language = 'e
   };
   const device = createFakeDevice({ session, ...deviceOptions });
   useSettingsStore.setState({ language });
-  await mountApp(device, path);
+  await startApp(device, path);
   return device;
+}
+
+export async function closeApp() {
+  await act(async () => screen.unmount());
+  queryClient.clear();
 }
 
 /** A cold start on the same device: memory is lost, storage is kept. */
 export async function restartApp(device, path = '/') {
-  await act(async () => screen.unmount());
-  queryClient.clear();
-  await mountApp(device, path);
+  await closeApp();
+  await startApp(device, path);
 }
 
 /** Waits for an enabled control with this accessible name and presses it. */

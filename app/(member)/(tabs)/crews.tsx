@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnreadChatCard } from '@/components/chat/UnreadChatCard';
 import { MatchingCrews } from '@/components/crew/MatchingCrews';
 import { OwnCrews } from '@/components/crew/OwnCrews';
 import { Button } from '@/components/ui/Button';
@@ -24,6 +25,7 @@ export default function CrewsScreen(): ReactElement {
           style={{ marginHorizontal: spacing.sm }}
         />
       </TabHeader>
+      <UnreadChatCard subjectType="crew" />
       <Segments
         options={[
           { value: 'matching', label: t('crew.browse.title') },

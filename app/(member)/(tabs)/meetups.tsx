@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnreadChatCard } from '@/components/chat/UnreadChatCard';
 import { NearbyMeetups } from '@/components/meetup/NearbyMeetups';
 import { OwnMeetups } from '@/components/meetup/OwnMeetups';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +34,7 @@ export default function MeetupsScreen(): ReactElement {
           style={{ marginHorizontal: spacing.sm }}
         />
       </TabHeader>
+      <UnreadChatCard subjectType="meetup" />
       <Segments
         options={[
           { value: 'nearby', label: t('meetup.nearby.title') },

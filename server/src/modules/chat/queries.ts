@@ -6,7 +6,8 @@ import type { Language } from '../../language.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { isChatMessageVisible, isUnblocked } from '../visibility/conditions.js';
 import type { Chat, ChatMessage, ChatMessageQuery } from './schemas.js';
-import { findChatSubject } from './subject.js';
+import { mapSubject, selectChats } from './subject.js';
+import { selectUnreadMessages } from './unread.js';
 
 const MAX_UNREAD_COUNT = 100;
 
@@ -37,14 +38,13 @@ export function mapMessage(row: MessageRow): ChatMessage {
 }
 
 /** Throws a 404 unless `userId` is a current member. */
-export async function getMembership(database: Database, chatId: string, userId: string) {
+export async function assertMember(database: Database, chatId: string, userId: string): Promise<void> {
   const membership = await database
     .selectFrom('chatMembers')
-    .select('lastReadSequence')
+    .select('userId')
     .where((eb) => eb.and({ chatId, userId }))
     .executeTakeFirst();
   if (!membership) throw createNotFoundProblem('chat');
-  return membership;
 }
 
 export async function getMessageSequence(
@@ -67,24 +67,21 @@ export async function getChat(
   chatId: string,
   language: Language,
 ): Promise<Chat> {
-  const { lastReadSequence } = await getMembership(database, chatId, viewerId);
-  const unreadMessages = database
-    .selectFrom('chatMessages')
-    .select('id')
-    .where('chatId', '=', chatId)
-    .where('sequence', '>', lastReadSequence)
-    .where('authorId', '<>', viewerId)
-    .where(isChatMessageVisible(viewerId))
-    .limit(MAX_UNREAD_COUNT);
-  const { memberCount, unreadCount } = await database
-    .selectFrom('chatMembers')
+  const unreadMessages = selectUnreadMessages(viewerId).limit(MAX_UNREAD_COUNT);
+  const row = await selectChats(database)
+    .innerJoin('chatMembers', 'chatMembers.chatId', 'chats.id')
     .select([
-      sql<number>`count(*)`.as('memberCount'),
+      sql<number>`(SELECT count(*) FROM chat_members AS members WHERE members.chat_id = chats.id)`.as(
+        'memberCount',
+      ),
       sql<number>`(SELECT count(*) FROM ${unreadMessages} AS unread)`.as('unreadCount'),
     ])
-    .where('chatId', '=', chatId)
-    .executeTakeFirstOrThrow();
-  return { id: chatId, subject: await findChatSubject(database, chatId, language), memberCount, unreadCount };
+    .where('chats.id', '=', chatId)
+    .where('chatMembers.userId', '=', viewerId)
+    .executeTakeFirst();
+  if (!row) throw createNotFoundProblem('chat');
+  const { memberCount, unreadCount } = row;
+  return { id: chatId, subject: mapSubject(row, language), memberCount, unreadCount };
 }
 
 /** The items of a page are oldest first, in either direction of paging. */
@@ -94,7 +91,7 @@ export async function listMessages(
   chatId: string,
   { after, cursor, limit }: ChatMessageQuery,
 ): Promise<Page<ChatMessage>> {
-  await getMembership(database, chatId, viewerId);
+  await assertMember(database, chatId, viewerId);
   const boundarySequence =
     cursor?.[0] ?? (after ? await getMessageSequence(database, chatId, after) : undefined);
   let query = selectMessages(database)

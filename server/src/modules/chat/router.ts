@@ -1,10 +1,26 @@
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { getChat, listMessages } from './queries.js';
-import { chatMessagePageSchema, chatMessageQuerySchema, chatReadInputSchema, chatSchema } from './schemas.js';
+import {
+  chatMessagePageSchema,
+  chatMessageQuerySchema,
+  chatReadInputSchema,
+  chatSchema,
+  unreadChatsSchema,
+} from './schemas.js';
 import { markChatRead } from './service.js';
+import { listUnreadChats } from './unread.js';
 
 export const chatRoutes = [
+  defineRoute({
+    operationId: 'listUnreadChats',
+    summary: "List the caller's chats that have unread messages, newest first",
+    method: 'get',
+    path: '/me/unread-chats',
+    access: 'member',
+    response: unreadChatsSchema,
+    handler: ({ viewer, language }, { database }) => listUnreadChats(database, viewer.id, language),
+  }),
   defineRoute({
     operationId: 'getChat',
     summary: "Get a chat with the caller's unread count",

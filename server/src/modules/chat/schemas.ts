@@ -3,20 +3,27 @@ import { createPageQuerySchema, createPageSchema } from '../../http/pagination.j
 import { createTextSchema, timestampSchema, uuidSchema } from '../../http/schemas.js';
 import { userSummarySchema } from '../users/schemas.js';
 
+export const subjectTypeSchema = z.enum(['meetup', 'crew']);
+
+const subjectSchema = z.object({ type: subjectTypeSchema, id: z.uuid(), name: z.string() });
+export type ChatSubject = z.infer<typeof subjectSchema>;
+
 export const chatSchema = z
   .object({
     id: z.uuid(),
-    subject: z
-      .object({ type: z.enum(['meetup', 'crew']), id: z.uuid(), name: z.string() })
-      .nullable()
-      .meta({
-        description: "What owns the chat. A meetup is named by its place, in the request's language.",
-      }),
+    subject: subjectSchema.nullable().meta({
+      description: "What owns the chat. A meetup is named by its place, in the request's language.",
+    }),
     memberCount: z.int(),
     unreadCount: z.int().meta({ description: 'At most 100.' }),
   })
   .meta({ id: 'Chat' });
 export type Chat = z.infer<typeof chatSchema>;
+
+export const unreadChatsSchema = z
+  .object({ chats: z.array(chatSchema.pick({ id: true, subject: true })) })
+  .meta({ id: 'UnreadChats' });
+export type UnreadChats = z.infer<typeof unreadChatsSchema>;
 
 export const chatMessageSchema = z
   .object({

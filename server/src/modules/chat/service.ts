@@ -6,7 +6,7 @@ import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { lockChat } from './membership.js';
-import { getMembership, getMessageSequence, mapMessage, selectMessages } from './queries.js';
+import { assertMember, getMessageSequence, mapMessage, selectMessages } from './queries.js';
 import type { ChatMessage, ChatMessageInput } from './schemas.js';
 
 const MESSAGE_LIMIT: RateLimit = {
@@ -28,7 +28,7 @@ export async function sendMessage(
   await consumeRateLimit(dependencies, MESSAGE_LIMIT, authorId);
   return runTransaction(database, async (transaction) => {
     await lockChat(transaction, chatId);
-    await getMembership(transaction, chatId, authorId);
+    await assertMember(transaction, chatId, authorId);
     if (clientMessageId) {
       const row = await selectMessages(transaction)
         .where((eb) => eb.and({ authorId, chatId, clientMessageId }))
@@ -59,7 +59,7 @@ export async function markChatRead(
   chatId: string,
   messageId: string,
 ): Promise<void> {
-  await getMembership(database, chatId, userId);
+  await assertMember(database, chatId, userId);
   const sequence = await getMessageSequence(database, chatId, messageId);
   await database
     .updateTable('chatMembers')

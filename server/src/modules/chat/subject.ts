@@ -1,25 +1,49 @@
+import type { InferResult } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { publishEvents } from '../../database/events.js';
 import type { Language } from '../../language.js';
 import { formatNamePair } from '../places/name-pair.js';
-import type { Chat } from './schemas.js';
+import type { ChatSubject } from './schemas.js';
 
-/** The meetup or crew that owns the chat. */
-export async function findChatSubject(
-  database: Database,
-  chatId: string,
-  language: Language,
-): Promise<Chat['subject']> {
-  const meetup = await database
-    .selectFrom('meetups')
-    .innerJoin('places', 'places.id', 'meetups.placeId')
-    .select(['meetups.id', 'nameOriginal', 'nameTranslations'])
-    .where('chatId', '=', chatId)
-    .executeTakeFirst();
-  if (meetup) return { type: 'meetup', id: meetup.id, name: formatNamePair(meetup, language) };
-  const crew = await database
-    .selectFrom('crews')
-    .select(['id', 'name'])
-    .where('chatId', '=', chatId)
-    .executeTakeFirst();
-  return crew ? { type: 'crew', id: crew.id, name: crew.name } : null;
+/** Chats with the meetup or crew that owns each, for `mapSubject`. */
+export function selectChats(database: Database) {
+  return database
+    .selectFrom('chats')
+    .leftJoin('meetups', 'meetups.chatId', 'chats.id')
+    .leftJoin('places', 'places.id', 'meetups.placeId')
+    .leftJoin('crews', 'crews.chatId', 'chats.id')
+    .select([
+      'chats.id',
+      'meetups.id as meetupId',
+      'places.nameOriginal',
+      'places.nameTranslations',
+      'crews.id as crewId',
+      'crews.name as crewName',
+    ]);
+}
+
+type ChatRow = InferResult<ReturnType<typeof selectChats>>[number];
+
+export function mapSubject(row: ChatRow, language: Language): ChatSubject | null {
+  const { meetupId, nameOriginal, nameTranslations, crewId, crewName } = row;
+  if (meetupId && nameOriginal && nameTranslations) {
+    return {
+      type: 'meetup',
+      id: meetupId,
+      name: formatNamePair({ nameOriginal, nameTranslations }, language),
+    };
+  }
+  return crewId && crewName ? { type: 'crew', id: crewId, name: crewName } : null;
+}
+
+/** After the commit, the apps of the chat's members and of `affectedUserId` load the meetup or crew again. */
+export function publishSubjectChange(
+  transaction: Database,
+  subjectType: ChatSubject['type'],
+  { id, chatId }: { id: string; chatId: string },
+  affectedUserId?: string,
+): Promise<void> {
+  return publishEvents(transaction, [
+    { type: 'subject_change', chatId, subjectType, subjectId: id, affectedUserId },
+  ]);
 }

@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { assertOwner, lockJoinedCrew } from '../crews/repository.js';
 import { getDiscoverablePosition } from '../places/discoverable.js';
 import { isLinkedPlaceVisible } from '../visibility/conditions.js';
@@ -42,7 +43,7 @@ export function shareSpot(
   note: string,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    await lockJoinedCrew(transaction, viewerId, key.crewId);
+    const crew = await lockJoinedCrew(transaction, viewerId, key.crewId);
     const spot = await findVisibleSpot(transaction, viewerId, key);
     if (spot && spot.addedBy !== viewerId) throw createDuplicateSpotProblem();
     if (!spot) {
@@ -54,6 +55,7 @@ export function shareSpot(
       .values({ ...key, addedBy: viewerId, note, createdAt: clock.now() })
       .onConflict((conflict) => conflict.columns(['crewId', 'placeId']).doUpdateSet({ note }))
       .execute();
+    await publishSubjectChange(transaction, 'crew', crew);
   });
 }
 
@@ -68,6 +70,7 @@ export function removeSpot(database: Database, viewerId: string, key: SpotKey): 
       .deleteFrom('crewSpots')
       .where((eb) => eb.and(key))
       .execute();
+    await publishSubjectChange(transaction, 'crew', crew);
   });
 }
 
@@ -79,11 +82,12 @@ export function setVote(
   placeId: string | null,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
-    await lockJoinedCrew(transaction, userId, crewId);
+    const crew = await lockJoinedCrew(transaction, userId, crewId);
     await transaction
       .deleteFrom('crewVotes')
       .where((eb) => eb.and({ crewId, userId }))
       .execute();
+    await publishSubjectChange(transaction, 'crew', crew);
     if (!placeId) return;
     if (!(await findVisibleSpot(transaction, userId, { crewId, placeId })))
       throw createNotFoundProblem('spot');

@@ -4,6 +4,7 @@ import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { deleteChat } from '../chat/membership.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import type { NotificationKind } from '../notifications/kinds.js';
 import { notify } from '../notifications/service.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
@@ -98,6 +99,7 @@ export function approveMember(
 
 async function setOwner(transaction: Database, crew: CrewRow, ownerId: string, now: Date): Promise<void> {
   await transaction.updateTable('crews').set({ ownerId }).where('id', '=', crew.id).execute();
+  await publishSubjectChange(transaction, 'crew', crew);
   await notifyAboutCrew(transaction, crew, { kind: 'crew_new_owner', recipientId: ownerId, now });
 }
 

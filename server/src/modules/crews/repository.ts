@@ -3,6 +3,7 @@ import type { Database } from '../../database/connection.js';
 import type { CrewMembers, Crews } from '../../database/schema.js';
 import { createForbiddenProblem, createNotFoundProblem } from '../../http/problem.js';
 import { addChatMember, removeChatMember } from '../chat/membership.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { isCrewMember, isCrewVisible } from '../visibility/conditions.js';
 
 export type CrewRow = Selectable<Crews>;
@@ -108,6 +109,7 @@ export async function setMemberState(
     .values({ crewId: crew.id, ...values })
     .onConflict((conflict) => conflict.columns(['crewId', 'userId']).doUpdateSet(values))
     .execute();
+  await publishSubjectChange(transaction, 'crew', crew, member.userId);
 }
 
 export async function deleteMember(transaction: Database, crew: CrewRow, userId: string): Promise<void> {
@@ -116,4 +118,5 @@ export async function deleteMember(transaction: Database, crew: CrewRow, userId:
     .deleteFrom('crewMembers')
     .where((eb) => eb.and({ crewId: crew.id, userId }))
     .execute();
+  await publishSubjectChange(transaction, 'crew', crew, userId);
 }

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { assertRegionExists, assertTagsExist } from '../../http/references.js';
 import { createSearchName } from '../../text/name-search.js';
 import { createChat } from '../chat/membership.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { getCrew } from './queries.js';
 import { assertOwner, lockCrew, setMemberState } from './repository.js';
@@ -59,6 +60,7 @@ export function updateCrew(
       .set({ ...update, searchName: createSearchName(update.name ?? crew.name) })
       .where('id', '=', crewId)
       .execute();
+    await publishSubjectChange(transaction, 'crew', crew);
     return getCrew(transaction, viewerId, crewId);
   });
 }

@@ -10,6 +10,7 @@ import { mapMeetup, mapParticipant } from './mapper.js';
 import { selectMeetups, selectParticipants } from './queries.js';
 import { findJoinRestriction, type MeetupRow } from './repository.js';
 import type { MeetupDetail } from './schemas.js';
+import { isEnded } from './status.js';
 
 const MAX_LISTED_REQUESTS = 100;
 
@@ -56,7 +57,7 @@ export async function getMeetup(
     );
     return { ...meetup, members: [], requests: [], joinRestriction };
   }
-  const canDecide = meetup.viewerState === 'host' && ['open', 'full'].includes(meetup.status);
+  const canDecide = meetup.viewerState === 'host' && !isEnded(meetup.status);
   const attendees = await listAttendees(database, viewerId, row);
   const requesters = canDecide ? await listRequesters(database, row) : [];
   return {

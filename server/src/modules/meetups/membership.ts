@@ -18,7 +18,7 @@ import {
   setMemberState,
 } from './repository.js';
 import type { MeetupMember, MemberUpdate } from './schemas.js';
-import { getStatus } from './status.js';
+import { getStatus, isEnded } from './status.js';
 
 type MemberRow = Selectable<MeetupMembers>;
 
@@ -60,7 +60,7 @@ export async function requestToJoin(
 
 function assertNotEnded(meetup: MeetupRow, now: Date): void {
   const status = getStatus(meetup, now);
-  if (status === 'cancelled' || status === 'done') throw createRestrictionProblem(status);
+  if (isEnded(status)) throw createRestrictionProblem(status);
 }
 
 async function acceptMember(transaction: Database, meetup: MeetupRow, member: MemberRow, now: Date) {

@@ -4,9 +4,10 @@ import type { Database } from '../../database/connection.js';
 import type { Meetups } from '../../database/schema.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { addChatMember, removeChatMember } from '../chat/membership.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { isMeetupVisible, isUnblocked } from '../visibility/conditions.js';
 import type { JoinRestriction, MemberState } from './schemas.js';
-import { DURATION_MS, getStatus } from './status.js';
+import { DURATION_MS, getStatus, isEnded } from './status.js';
 
 export type MeetupRow = Selectable<Meetups>;
 
@@ -62,6 +63,7 @@ export async function setMemberState(
 ) {
   const updateChat = member.state === 'accepted' ? addChatMember : removeChatMember;
   await updateChat(transaction, meetup.chatId, member.userId);
+  await publishSubjectChange(transaction, 'meetup', meetup, member.userId);
   return transaction
     .insertInto('meetupMembers')
     .values({ meetupId: meetup.id, ...member })
@@ -101,7 +103,7 @@ export async function findJoinRestriction(
   now: Date,
 ): Promise<JoinRestriction | null> {
   const status = getStatus(meetup, now);
-  if (status === 'cancelled' || status === 'done') return status;
+  if (isEnded(status)) return status;
   if (meetup.hidden) return 'under_review';
   if (member.state === 'declined') return 'declined';
   if (await hasBlockWithAttendee(database, meetup.id, member.userId)) return 'blocked';

@@ -5,6 +5,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createForbiddenProblem } from '../../http/problem.js';
 import { assertTagsExist } from '../../http/references.js';
 import { createChat } from '../chat/membership.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { getDiscoverablePosition } from '../places/discoverable.js';
 import { getLocalDate } from '../time-zones/service.js';
 import { getMeetup } from './detail.js';
@@ -19,7 +20,7 @@ import {
   setMemberState,
 } from './repository.js';
 import type { MeetupDetail, MeetupInput } from './schemas.js';
-import { getStatus } from './status.js';
+import { getStatus, isEnded } from './status.js';
 
 const MIN_LEAD_TIME_MS = HOUR_MS;
 const MAX_LEAD_TIME_MS = 30 * DAY_MS;
@@ -62,8 +63,9 @@ export async function createMeetup(
 
 /** Does nothing to a meetup that is cancelled or done. The caller has locked `meetup`. */
 async function cancelWithNotice(transaction: Database, meetup: MeetupRow, now: Date): Promise<void> {
-  if (['cancelled', 'done'].includes(getStatus(meetup, now))) return;
+  if (isEnded(getStatus(meetup, now))) return;
   await transaction.updateTable('meetups').set({ isCancelled: true }).where('id', '=', meetup.id).execute();
+  await publishSubjectChange(transaction, 'meetup', meetup);
   const memberIds = await listMemberIds(transaction, meetup.id, ['accepted', 'requested']);
   const recipientIds = memberIds.filter((id) => id !== meetup.hostId);
   await notifyAboutMeetup(transaction, meetup, { kind: 'meetup_cancelled', recipientIds, now });

@@ -20,3 +20,7 @@ export function getStatus(meetup: StatusColumns, now: Date): Meetup['status'] {
   if (meetup.startsAt <= getDoneCutoff(now)) return 'done';
   return meetup.attendeeCount < meetup.seats ? 'open' : 'full';
 }
+
+export function isEnded(status: Meetup['status']): status is 'cancelled' | 'done' {
+  return status === 'cancelled' || status === 'done';
+}

@@ -4,6 +4,7 @@ import type { Database } from '../../database/connection.js';
 import type { Outings } from '../../database/schema.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
+import { publishSubjectChange } from '../chat/subject.js';
 import { clearSpotVotes } from '../crew-spots/service.js';
 import { assertOwner, type CrewRow, listActiveMemberIds, lockJoinedCrew } from '../crews/repository.js';
 import type { NotificationKind } from '../notifications/kinds.js';
@@ -42,7 +43,7 @@ export async function createOuting(
   const now = dependencies.clock.now();
   const startsAt = new Date(input.startsAt);
   const outingId = await runTransaction(dependencies.database, async (transaction) => {
-    await lockJoinedCrew(transaction, creatorId, crewId);
+    const crew = await lockJoinedCrew(transaction, creatorId, crewId);
     assertStartInRange(startsAt, now);
     const localDate = getLocalDate(await getDiscoverablePosition(transaction, placeId), startsAt);
     const { id } = await transaction
@@ -51,6 +52,7 @@ export async function createOuting(
       .returning('id')
       .executeTakeFirstOrThrow();
     await clearSpotVotes(transaction, { crewId, placeId });
+    await publishSubjectChange(transaction, 'crew', crew);
     await notify(transaction, {
       kind: 'outing_created',
       subject: { type: 'outing', id, name: title },
@@ -78,6 +80,7 @@ async function changeOpenOuting(
     const status = getStatus(outing, now);
     if (status === 'cancelled' || status === 'done') throw createClosedOutingProblem(status);
     await applyChange({ transaction, crew, outing, now });
+    await publishSubjectChange(transaction, 'crew', crew);
   });
   return getOuting(dependencies, viewerId, outingId);
 }

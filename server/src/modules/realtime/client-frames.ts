@@ -3,7 +3,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { convertToProblem } from '../../http/error-handler.js';
 import { parseInput } from '../../http/validation.js';
 import type { Language } from '../../language.js';
-import { getMembership } from '../chat/queries.js';
+import { assertMember } from '../chat/queries.js';
 import { sendMessage } from '../chat/service.js';
 import { type Connection, sendFrame } from './connection.js';
 import { clientFrameSchema } from './frames.js';
@@ -33,7 +33,7 @@ async function executeFrame(
     case 'ping':
       return sendFrame(connection, { type: 'pong' });
     case 'join':
-      await getMembership(dependencies.database, frame.chatId, connection.viewer.id);
+      await assertMember(dependencies.database, frame.chatId, connection.viewer.id);
       connection.joinedChatIds.add(frame.chatId);
       return sendFrame(connection, { type: 'joined', chatId: frame.chatId });
     case 'send': {

@@ -52,7 +52,7 @@ export class ConnectionRegistry {
   }
 
   listByUsers(userIds: string[]): Connection[] {
-    return userIds.flatMap((userId) => this.connectionsByUserId.get(userId) ?? []);
+    return [...new Set(userIds)].flatMap((userId) => this.connectionsByUserId.get(userId) ?? []);
   }
 
   listAll(): Connection[] {

@@ -1,5 +1,5 @@
 import type { Database } from '../../database/connection.js';
-import type { DatabaseEvent, MemberChangeEvent } from '../../database/events.js';
+import type { DatabaseEvent, MemberChangeEvent, SubjectChangeEvent } from '../../database/events.js';
 import { findMessageDelivery, listMemberIds } from '../chat/queries.js';
 import { findPushMessage } from '../notifications/push-gateway.js';
 import { type ConnectionRegistry, sendFrame } from './connection.js';
@@ -29,8 +29,19 @@ async function deliverMemberChange(
   event: MemberChangeEvent,
 ): Promise<void> {
   const memberIds = await listMemberIds(database, event.chatId, event.userId);
-  for (const connection of registry.listByUsers([...new Set([...memberIds, event.userId])])) {
+  for (const connection of registry.listByUsers([...memberIds, event.userId])) {
     sendFrame(connection, event);
+  }
+}
+
+async function deliverSubjectChange(
+  database: Database,
+  registry: ConnectionRegistry,
+  { type, chatId, subjectType, subjectId, affectedUserId }: SubjectChangeEvent,
+): Promise<void> {
+  const memberIds = await listMemberIds(database, chatId, null);
+  for (const connection of registry.listByUsers(memberIds.concat(affectedUserId ?? []))) {
+    sendFrame(connection, { type, subjectType, subjectId });
   }
 }
 
@@ -46,6 +57,8 @@ export async function deliverEvent(
       return deliverMessage(database, registry, event.messageId);
     case 'member_change':
       return deliverMemberChange(database, registry, event);
+    case 'subject_change':
+      return deliverSubjectChange(database, registry, event);
     case 'message_change':
       for (const connection of registry.listByUsers(await listMemberIds(database, event.chatId, null))) {
         sendFrame(connection, { type: 'message_change', chatId: event.chatId, id: event.messageId });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { problemSchema } from '../../http/problem.js';
 import { uuidSchema } from '../../http/schemas.js';
-import { chatMessageInputSchema, chatMessageSchema } from '../chat/schemas.js';
+import { chatMessageInputSchema, chatMessageSchema, subjectTypeSchema } from '../chat/schemas.js';
 
 export const clientFrameSchema = z
   .discriminatedUnion('type', [
@@ -26,6 +26,7 @@ export const serverFrameSchema = z
       userId: z.uuid(),
       change: z.enum(['joined', 'left']),
     }),
+    z.object({ type: z.literal('subject_change'), subjectType: subjectTypeSchema, subjectId: z.uuid() }),
     z.object({
       type: z.literal('error'),
       ...problemSchema.pick({ status: true, code: true, detail: true, message: true }).shape,
