@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/Section';
 import { useTagLabels } from '@/hooks/useLabels';
 import { usePosition } from '@/hooks/usePosition';
 
-import { IconLine } from './IconLine';
+import { IconLine } from '@/components/ui/IconLine';
 import { formatRoundedDistance } from './labels';
 
 /** One line per term of the match score. */

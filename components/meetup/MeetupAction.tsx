@@ -11,7 +11,7 @@ import { spacing } from '@/constants/theme';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { isAttending } from './labels';
+import { isAttending } from './state';
 import { useReminderPermission } from './useReminders';
 import { useSafetyConfirmation } from './useSafetyConfirmation';
 

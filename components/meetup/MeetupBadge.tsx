@@ -5,7 +5,7 @@ import type { Meetup } from '@/api/meetups';
 import { HiddenBadge } from '@/components/content/HiddenNotice';
 import { Badge } from '@/components/ui/Badge';
 
-import { isEnded } from './labels';
+import { isEnded } from './state';
 
 const STATE_TONES = { host: 'accent', accepted: 'success', requested: 'warning' } as const;
 

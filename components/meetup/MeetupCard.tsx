@@ -16,7 +16,8 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
 import { formatZonedDateTime } from '@/utils/zonedTime';
 
-import { formatRoundedDistance, isEnded } from './labels';
+import { formatRoundedDistance } from './labels';
+import { isEnded } from './state';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
 

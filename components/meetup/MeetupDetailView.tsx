@@ -19,7 +19,7 @@ import { showActionMenu } from '@/stores/overlayStore';
 import { formatNamePair } from '@/utils/labels';
 import { navigateBack } from '@/utils/navigation';
 
-import { isAttending, isEnded } from './labels';
+import { isAttending, isEnded } from './state';
 import { MatchReasons } from './MatchReasons';
 import { MeetupAction } from './MeetupAction';
 import { MeetupSummary } from './MeetupSummary';

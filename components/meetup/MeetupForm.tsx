@@ -6,8 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
 import { useCreateMeetup } from '@/api/meetups';
-import { useTimeZoneRules } from '@/api/timeZones';
 import type { Schemas } from '@/api/types';
+import { PlaceField } from '@/components/schedule/PlaceField';
+import { usePlaceTimeZone } from '@/components/schedule/scheduleFields';
 import { ZonedDateTimeField } from '@/components/schedule/ZonedDateTimeField';
 import { TagPickerRow } from '@/components/tag/TagPickerRow';
 import { Button } from '@/components/ui/Button';
@@ -19,10 +20,8 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { showToast } from '@/utils/toast';
-import { convertToInstant } from '@/utils/zonedTime';
 
 import { languageOptions } from './labels';
-import { PlaceField } from './PlaceField';
 import { SeatsField } from './SeatsField';
 import { useMeetupForm } from './useMeetupForm';
 import { useReminderPermission } from './useReminders';
@@ -35,7 +34,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
   const form = useMeetupForm(initialPlace);
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
-  const rulesQuery = useTimeZoneRules(useWatch({ control, name: 'place' }) ?? undefined);
+  const timeZone = usePlaceTimeZone(useWatch({ control, name: 'place' }));
   const createMeetup = useCreateMeetup();
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const { confirmSafety, safetySheet } = useSafetyConfirmation();
@@ -49,9 +48,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
   }
 
   const submitMeetup = form.handleSubmit(async ({ place, startsAt, ...fields }) => {
-    const rules = rulesQuery.data ?? (await rulesQuery.refetch()).data;
-    // The footer shows a failed request for the rules, and the field shows a skipped time.
-    const instant = rules && convertToInstant(startsAt, rules);
+    const instant = await timeZone.resolveInstant(startsAt);
     if (!instant || !(await confirmSafety())) return;
     createMeetup.mutate(
       { ...fields, placeId: place.id, startsAt: instant.toISOString() },
@@ -83,7 +80,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
                 field.onChange(value);
                 if (createMeetup.isError) createMeetup.reset();
               }}
-              rules={rulesQuery.data}
+              rules={timeZone.rules}
               maxDaysAhead={MAX_DAYS_AHEAD}
             />
           )}
@@ -118,7 +115,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
         />
       </ScreenBody>
       <ScreenFooter>
-        <ErrorBanner error={rulesQuery.error ?? createMeetup.error} />
+        <ErrorBanner error={timeZone.error ?? createMeetup.error} />
         <Button
           label={t('meetup.form.submit')}
           isBusy={isSubmitting || createMeetup.isPending}

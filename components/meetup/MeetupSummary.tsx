@@ -14,7 +14,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
 import { formatZonedDateTime } from '@/utils/zonedTime';
 
-import { isEnded } from './labels';
+import { isEnded } from './state';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
 

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { type MeetupDetail, useSetMemberState } from '@/api/meetups';
 import type { Schemas } from '@/api/types';
 import { useModerationActions } from '@/components/moderation/useModerationActions';
+import { PersonRow } from '@/components/people/PersonRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
@@ -12,8 +13,7 @@ import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/o
 import { useSessionStore } from '@/stores/sessionStore';
 import { joinMetadata } from '@/utils/text';
 
-import { isAttending, isEnded } from './labels';
-import { PersonSummary } from './PersonSummary';
+import { isAttending, isEnded } from './state';
 import { useSharedTastesLabel } from './useSharedTastesLabel';
 
 function MemberRow({
@@ -56,15 +56,15 @@ function MemberRow({
       : [];
 
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center' }}>
-      <PersonSummary
-        user={member.user}
-        caption={joinMetadata(
-          member.userId === meetup.hostId && t('meetup.detail.host'),
-          member.isBlocked && t('meetup.detail.blocked'),
-          !isViewer && sharedTastes,
-        )}
-      />
+    <PersonRow
+      user={member.user}
+      caption={joinMetadata(
+        member.userId === meetup.hostId && t('meetup.detail.host'),
+        member.isBlocked && t('meetup.detail.blocked'),
+        !isViewer && sharedTastes,
+      )}
+      style={styles.person}
+    >
       {actions.length + removalActions.length > 0 && (
         <IconButton
           icon="ellipsis-horizontal"
@@ -74,7 +74,7 @@ function MemberRow({
           onPress={() => showActionMenu({ title: name, actions: [...removalActions, ...actions] })}
         />
       )}
-    </View>
+    </PersonRow>
   );
 }
 
@@ -85,15 +85,21 @@ export function MembersSection({ meetup }: { meetup: MeetupDetail }): ReactEleme
   const isOutsider = !isAttending(meetup);
   return (
     <Section title={t('meetup.detail.members', { taken, seats: meetup.seats })}>
-      {isOutsider && <PersonSummary user={meetup.host} caption={t('meetup.detail.host')} />}
+      <View>
+        {isOutsider && (
+          <PersonRow user={meetup.host} caption={t('meetup.detail.host')} style={styles.person} />
+        )}
+        {meetup.members.map((member) => (
+          <MemberRow key={member.userId} meetup={meetup} member={member} />
+        ))}
+      </View>
       {isOutsider && taken > 1 && !isEnded(meetup) && (
         <Text variant="caption" color="secondaryText">
           {t('meetup.detail.membersPrivate')}
         </Text>
       )}
-      {meetup.members.map((member) => (
-        <MemberRow key={member.userId} meetup={meetup} member={member} />
-      ))}
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ person: { paddingHorizontal: 0 } });

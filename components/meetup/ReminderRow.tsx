@@ -10,7 +10,7 @@ import { useNotificationSettings } from '@/api/notifications';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 
-import { IconLine } from './IconLine';
+import { IconLine } from '@/components/ui/IconLine';
 import { getReminderDate, useReminderPermission } from './useReminders';
 
 export function ReminderRow({ meetup }: { meetup: Meetup }): ReactElement | null {

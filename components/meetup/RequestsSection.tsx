@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type MeetupDetail, useSetMemberState } from '@/api/meetups';
 import type { Schemas } from '@/api/types';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
@@ -11,7 +12,6 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { requestConfirmation } from '@/stores/overlayStore';
 
-import { PersonSummary } from './PersonSummary';
 import { useSharedTastesLabel } from './useSharedTastesLabel';
 
 function RequestCard({
@@ -42,7 +42,7 @@ function RequestCard({
 
   return (
     <Card>
-      <PersonSummary user={request.user} caption={sharedTastes} />
+      <PersonRow user={request.user} caption={sharedTastes} style={styles.person} />
       {request.bio ? <Text numberOfLines={3}>{request.bio}</Text> : null}
       <View style={styles.buttons}>
         <Button
@@ -87,6 +87,7 @@ export function RequestsSection({ meetup }: { meetup: MeetupDetail }): ReactElem
 }
 
 const styles = StyleSheet.create({
+  person: { paddingHorizontal: 0, marginVertical: -spacing.sm },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flex: 1 },
 });

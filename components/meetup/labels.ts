@@ -6,14 +6,6 @@ import { formatNumber } from '@/utils/format';
 
 export const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
 
-export function isEnded({ status }: Meetup): boolean {
-  return status === 'cancelled' || status === 'done';
-}
-
-export function isAttending({ viewerState }: Meetup): boolean {
-  return viewerState === 'host' || viewerState === 'accepted';
-}
-
 /** "2 seats left", "Full", "Cancelled" or "Ended". */
 export function formatAvailability({ status, seatsLeft }: Meetup, t: TFunction): string {
   return status === 'open' ? t('meetup.seatsLeft', { count: seatsLeft }) : t(`meetup.status.${status}`);

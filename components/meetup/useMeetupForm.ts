@@ -1,22 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { startOfTomorrow } from 'date-fns';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 import { limits } from '@/api/limits';
 import type { Schemas } from '@/api/types';
+import { getDefaultStart, scheduleFieldSchemas } from '@/components/schedule/scheduleFields';
 import { languages } from '@/constants/languages';
 import { useLanguage } from '@/hooks/useLanguage';
-import { i18n } from '@/locales';
-import { formatCalendarDate } from '@/utils/format';
 import { createTextSchema } from '@/utils/validation';
 
-/** The server checks how far ahead `startsAt` is, because the phone's clock may be wrong. */
 const meetupFormSchema = z.object({
-  place: z
-    .custom<Schemas['Place'] | null>()
-    .refine((place) => place !== null, { error: () => i18n.t('meetup.form.placeRequired') }),
-  startsAt: z.object({ date: z.string(), time: z.string() }),
+  ...scheduleFieldSchemas,
   seats: z.number(),
   language: z.enum(languages),
   tagIds: z.array(z.string()),
@@ -31,7 +25,7 @@ export function useMeetupForm(
     resolver: zodResolver(meetupFormSchema),
     defaultValues: {
       place: place ?? null,
-      startsAt: { date: formatCalendarDate(startOfTomorrow()), time: '19:00' },
+      startsAt: getDefaultStart(),
       seats: 4,
       language,
       tagIds: [],

@@ -16,7 +16,7 @@ import { joinMetadata } from '@/utils/text';
 import { showErrorToast } from '@/utils/toast';
 import { formatZonedTime } from '@/utils/zonedTime';
 
-import { isAttending } from './labels';
+import { isAttending } from './state';
 
 const LEAD_TIME_HOURS = 2;
 /** iOS keeps at most 64 pending notifications. */

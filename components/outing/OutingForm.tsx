@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isSameMinute, startOfTomorrow } from 'date-fns';
+import { isSameMinute } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
@@ -9,9 +9,13 @@ import { z } from 'zod';
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
 import { type Outing, useSaveOuting } from '@/api/outings';
-import { useTimeZoneRules } from '@/api/timeZones';
 import type { Schemas } from '@/api/types';
-import { PlaceField } from '@/components/meetup/PlaceField';
+import { PlaceField } from '@/components/schedule/PlaceField';
+import {
+  getDefaultStart,
+  scheduleFieldSchemas,
+  usePlaceTimeZone,
+} from '@/components/schedule/scheduleFields';
 import { ZonedDateTimeField } from '@/components/schedule/ZonedDateTimeField';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -20,11 +24,9 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
-import { i18n } from '@/locales';
-import { formatCalendarDate } from '@/utils/format';
 import { navigateBack } from '@/utils/navigation';
 import { createTextSchema } from '@/utils/validation';
-import { convertToInstant, convertToWallClock } from '@/utils/zonedTime';
+import { convertToWallClock } from '@/utils/zonedTime';
 
 import { SpotSuggestions } from './SpotSuggestions';
 
@@ -37,13 +39,9 @@ interface OutingFormProps {
 
 const MAX_DAYS_AHEAD = 364;
 
-/** The server checks how far ahead `startsAt` is, because the phone's clock may be wrong. */
 const outingFormSchema = z.object({
   title: createTextSchema(limits.OutingInput.title),
-  place: z
-    .custom<Schemas['Place'] | null>()
-    .refine((place) => place !== null, { error: () => i18n.t('meetup.form.placeRequired') }),
-  startsAt: z.object({ date: z.string(), time: z.string() }),
+  ...scheduleFieldSchemas,
 });
 
 export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): ReactElement {
@@ -53,14 +51,12 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
     defaultValues: {
       title: outing?.title ?? '',
       place: outing?.place ?? initialPlace ?? null,
-      startsAt: outing
-        ? convertToWallClock(outing.startsAt, outing.timeZone)
-        : { date: formatCalendarDate(startOfTomorrow()), time: '19:00' },
+      startsAt: outing ? convertToWallClock(outing.startsAt, outing.timeZone) : getDefaultStart(),
     },
   });
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
-  const rulesQuery = useTimeZoneRules(useWatch({ control, name: 'place' }) ?? undefined);
+  const timeZone = usePlaceTimeZone(useWatch({ control, name: 'place' }));
   const saveOuting = useSaveOuting(crewId, outing?.id);
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
@@ -71,9 +67,7 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
   }
 
   const submitOuting = form.handleSubmit(async (values) => {
-    const rules = rulesQuery.data ?? (await rulesQuery.refetch()).data;
-    // The footer shows a failed request for the rules, and the field shows a skipped time.
-    const instant = rules && convertToInstant(values.startsAt, rules);
+    const instant = await timeZone.resolveInstant(values.startsAt);
     if (!instant) return;
     // The field has no seconds, and dropping them must not count as rescheduling.
     const startsAt =
@@ -113,8 +107,11 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
               label={t('meetup.form.start')}
               error={fieldState.error?.message}
               value={field.value}
-              onChange={field.onChange}
-              rules={rulesQuery.data}
+              onChange={(value) => {
+                field.onChange(value);
+                if (saveOuting.isError) saveOuting.reset();
+              }}
+              rules={timeZone.rules}
               maxDaysAhead={MAX_DAYS_AHEAD}
             />
           )}
@@ -122,7 +119,7 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
         {outing && <Banner icon="notifications-outline" message={t('outing.form.editHint')} />}
       </ScreenBody>
       <ScreenFooter>
-        <ErrorBanner error={rulesQuery.error ?? saveOuting.error} />
+        <ErrorBanner error={timeZone.error ?? saveOuting.error} />
         <Button
           label={t(outing ? 'common.save' : 'outing.form.submit')}
           isBusy={isSubmitting || saveOuting.isPending}
