@@ -16,7 +16,6 @@ const steps = ['name', 'tastes', 'region', 'location'] as const;
 export default function OnboardingScreen(): ReactElement {
   const signOut = useSignOut();
   const [stepIndex, setStepIndex] = useState(0);
-  const [displayName, setDisplayName] = useState('');
   const [tasteTags, setTasteTags] = useState<string[]>([]);
   const [region, setRegion] = useState<Schemas['Region']>();
   const step = steps[stepIndex];
@@ -28,15 +27,7 @@ export default function OnboardingScreen(): ReactElement {
     <Screen>
       <Header onLeadingPress={stepIndex > 0 ? showPreviousStep : () => signOut.mutate()} />
       <StepIndicator stepIndex={stepIndex} stepCount={steps.length} />
-      {step === 'name' && (
-        <NameStep
-          savedName={displayName}
-          onSaved={(name) => {
-            setDisplayName(name);
-            showNextStep();
-          }}
-        />
-      )}
+      {step === 'name' && <NameStep onSaved={showNextStep} />}
       {step === 'tastes' && (
         <TastesStep tasteTags={tasteTags} onChange={setTasteTags} onContinue={showNextStep} />
       )}

@@ -5,12 +5,13 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useUpdateMe } from '@/api/account';
-import { getErrorMessage } from '@/api/errors';
+import { useMe, useUpdateMe } from '@/api/account';
+import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { PageTitle } from '@/components/ui/PageTitle';
@@ -23,26 +24,22 @@ const nameFormSchema = z.object({
   termsAccepted: z.boolean().refine(Boolean, { error: () => i18n.t('onboarding.terms.required') }),
 });
 
-interface NameStepProps {
-  /** Non-empty when the user returns to this step. */
-  savedName: string;
-  onSaved: (displayName: string) => void;
-}
-
-/** Saves at once, so that the server's objection to a name appears beside its field. */
-export function NameStep({ savedName, onSaved }: NameStepProps): ReactElement {
+/** Saves at once, so that a validation error appears beside the field and a restart keeps the name. */
+export function NameStep({ onSaved }: { onSaved: () => void }): ReactElement {
   const { t } = useTranslation();
+  const savedName = useMe().data?.displayName ?? '';
   const updateMe = useUpdateMe({ hasInlineError: true });
   const form = useForm({
     resolver: zodResolver(nameFormSchema),
-    defaultValues: { displayName: savedName, termsAccepted: savedName !== '' },
+    values: { displayName: savedName, termsAccepted: savedName !== '' },
+    resetOptions: { keepDirtyValues: true },
   });
   const submitName = form.handleSubmit(({ displayName }) =>
     updateMe.mutate(
       { displayName, termsAccepted: true },
       {
-        onSuccess: () => onSaved(displayName),
-        onError: (error) => form.setError('displayName', { message: getErrorMessage(error) }),
+        onSuccess: onSaved,
+        onError: (error) => applyFieldErrors(form, error),
       },
     ),
   );
@@ -84,6 +81,7 @@ export function NameStep({ savedName, onSaved }: NameStepProps): ReactElement {
         </ChipGroup>
       </ScreenBody>
       <ScreenFooter>
+        <ErrorBanner error={updateMe.error} />
         <Button label={t('onboarding.continue')} isBusy={updateMe.isPending} onPress={submitName} />
       </ScreenFooter>
     </>

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { createEmailAddress, createMember, readSignInCode, signInAccount } from '../support/accounts';
-import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  pressConfirmationButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
 
 async function requestCode(email) {
   await enterText('Email', email);
@@ -97,6 +103,18 @@ describe('onboarding', () => {
     await pressControl('Continue');
 
     expect(await screen.findByText('Agree to the terms to continue.')).toBeOnTheScreen();
+  });
+
+  it('keeps a saved name after a restart', async () => {
+    const device = await renderApp({ account: await signInAccount() });
+    await enterText('Display name', 'Mina');
+    await pressControl(/I agree/, 'checkbox');
+    await pressControl('Continue');
+    await screen.findByRole('checkbox', { name: 'Noodles' });
+
+    await restartApp(device);
+
+    expect(await screen.findByDisplayValue('Mina')).toBeOnTheScreen();
   });
 
   it('ends on a map with no personal pins and the first-place hint', async () => {
