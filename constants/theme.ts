@@ -4,6 +4,7 @@ const lightColors = {
   accent: '#C2410C',
   onAccent: '#FFFFFF',
   accentTint: '#FFF3EC',
+  selection: 'rgba(194, 65, 12, 0.25)',
   surface: '#FFFFFF',
   raised: '#FFFFFF',
   fill: '#F3F4F6',
@@ -28,12 +29,14 @@ const lightColors = {
 export type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 export type ColorScheme = 'light' | 'dark';
+export type ThemeMode = ColorScheme | 'system';
 
 const darkColors: Colors = {
   ...lightColors,
   accent: '#FF8447',
   onAccent: '#1F0E05',
   accentTint: '#33200F',
+  selection: 'rgba(255, 132, 71, 0.35)',
   surface: '#1B1D21',
   raised: '#34383F',
   fill: '#2A2D32',
@@ -63,6 +66,10 @@ export const radii = { badge: 8, control: 14, card: 20, sheet: 24, pill: 999 } a
 export const sizes = { touchTarget: 44, button: 52 } as const;
 
 export const floatingShadow = '0 2px 10px rgba(0, 0, 0, 0.14)';
+
+/** Limits on the phone's text size setting. Titles, and labels that share one line, grow less than body text. */
+export const MAX_FONT_SCALE = 2;
+export const MAX_COMPACT_FONT_SCALE = 1.4;
 
 export const typography = {
   title: { fontSize: 27, lineHeight: 34, fontWeight: '800', letterSpacing: -0.6 },

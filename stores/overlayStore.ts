@@ -46,6 +46,11 @@ export function requestConfirmation(confirmation: Confirmation): Promise<boolean
   return new Promise((resolve) => useOverlayStore.setState({ confirmation: { ...confirmation, resolve } }));
 }
 
+export function closeOverlays(): void {
+  closeActionMenu();
+  answerConfirmation(false);
+}
+
 export function answerConfirmation(isConfirmed: boolean): void {
   useOverlayStore.getState().confirmation?.resolve(isConfirmed);
   useOverlayStore.setState({ confirmation: null });

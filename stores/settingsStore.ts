@@ -4,9 +4,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 import { type Language, languages } from '@/constants/languages';
-import type { ColorScheme } from '@/constants/theme';
-
-export type ThemeMode = ColorScheme | 'system';
+import type { ThemeMode } from '@/constants/theme';
 
 interface Settings {
   language: Language;

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import * as Haptics from 'expo-haptics';
-import { BackHandler, Linking, Share } from 'react-native';
+import { Appearance, BackHandler, Linking, Share } from 'react-native';
 
 import type { SystemAdapter } from '../system';
 
@@ -13,6 +13,7 @@ export const deviceSystem: SystemAdapter = {
   async shareText(message) {
     await Share.share({ message });
   },
+  setThemeMode: (themeMode) => Appearance.setColorScheme(themeMode === 'system' ? 'unspecified' : themeMode),
   playHaptic(kind) {
     if (kind === 'light') void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     else void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);

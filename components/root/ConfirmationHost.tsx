@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
@@ -11,6 +12,7 @@ import { answerConfirmation, useOverlayStore } from '@/stores/overlayStore';
 export function ConfirmationHost(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
   const confirmation = useOverlayStore((overlays) => overlays.confirmation);
   if (!confirmation) return null;
   return (
@@ -21,12 +23,18 @@ export function ConfirmationHost(): ReactElement | null {
       aria-label={confirmation.title}
       onRequestClose={() => answerConfirmation(false)}
     >
-      <View style={styles.scrim}>
-        <View testID="confirmation" style={styles.dialog}>
-          <Text variant="section" role="heading">
-            {confirmation.title}
-          </Text>
-          <Text color="secondaryText">{confirmation.message}</Text>
+      <View style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+        <View
+          testID="confirmation"
+          onAccessibilityEscape={() => answerConfirmation(false)}
+          style={styles.dialog}
+        >
+          <ScrollView tabIndex={0} alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+            <Text variant="section" role="heading">
+              {confirmation.title}
+            </Text>
+            <Text color="secondaryText">{confirmation.message}</Text>
+          </ScrollView>
           <View style={styles.actions}>
             <Button
               variant="secondary"
@@ -48,13 +56,16 @@ export function ConfirmationHost(): ReactElement | null {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  scrim: { flex: 1, justifyContent: 'center', padding: spacing.xl, backgroundColor: colors.scrim },
+  scrim: { flex: 1, justifyContent: 'center', backgroundColor: colors.scrim },
   dialog: {
-    gap: spacing.sm,
+    flexShrink: 1,
+    margin: spacing.xl,
+    gap: spacing.gutter,
     padding: spacing.xl,
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, marginTop: spacing.md },
+  texts: { gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   action: { flexGrow: 1, minWidth: '45%' },
 }));

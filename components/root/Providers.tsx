@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { queryClient } from '@/api/queryClient';
+import { ScreenLayer } from '@/components/ui/SheetLayer';
 import { useTheme } from '@/hooks/useTheme';
 
 import { ActionMenuHost } from './ActionMenuHost';
@@ -34,7 +35,7 @@ export function Providers({ children }: { children: ReactNode }): ReactElement {
           <ThemeProvider value={navigationTheme}>
             <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
             <BottomSheetModalProvider>
-              {children}
+              <ScreenLayer>{children}</ScreenLayer>
               <ActionMenuHost />
             </BottomSheetModalProvider>
             <ConfirmationHost />

@@ -9,6 +9,7 @@ import { queryClient } from '@/api/queryClient';
 import { startThumbnailPrefetch } from '@/api/thumbnailPrefetch';
 import { startUploadWorker } from '@/api/uploadWorker';
 import { i18n } from '@/locales';
+import { closeOverlays } from '@/stores/overlayStore';
 import { setSession, useSessionStore } from '@/stores/sessionStore';
 import { useSettingsStore } from '@/stores/settingsStore';
 
@@ -28,6 +29,7 @@ export async function startServices(adapters: Adapters): Promise<() => void> {
     loadAccountData(storedSession?.userId, files),
   ]);
   await i18n.changeLanguage(useSettingsStore.getState().language);
+  system.setThemeMode(useSettingsStore.getState().themeMode);
 
   const appStateSubscription = AppState.addEventListener('change', (status) =>
     focusManager.setFocused(status === 'active'),
@@ -41,12 +43,14 @@ export async function startServices(adapters: Adapters): Promise<() => void> {
     useSessionStore.subscribe(({ session }, previous) => {
       void sessionStorage.write(session);
       if (session?.userId === previous.session?.userId) return;
+      closeOverlays();
       void adapters.reminders.replaceReminders([]);
       // The queue and the drafts stay in storage, for the account's next sign-in after an expired session.
       void clearQueries(previous.session?.userId);
       void loadAccountData(session?.userId, files);
     }),
-    useSettingsStore.subscribe(({ language }, previous) => {
+    useSettingsStore.subscribe(({ language, themeMode }, previous) => {
+      if (themeMode !== previous.themeMode) system.setThemeMode(themeMode);
       if (language === previous.language) return;
       void i18n.changeLanguage(language);
       // Place name translations and server messages depend on Accept-Language.

@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
@@ -16,6 +17,7 @@ import { useBackHandler } from '@/hooks/useBackHandler';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -36,6 +38,7 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       accessibilityLabel={t('common.close')}
+      accessibilityHint={t('common.closeSheetHint')}
     />
   );
 }
@@ -51,7 +54,11 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const modalRef = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
+  const navigation = useNavigation();
   useBackHandler(true, onClose);
+
+  // The portal lies above the navigator, so an open sheet would cover the next screen.
+  useEffect(() => navigation.addListener('blur', () => onClose()), [navigation, onClose]);
 
   useEffect(() => {
     isMounted.current = true;
@@ -89,6 +96,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
@@ -96,13 +104,16 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: SheetP
       onDismiss={() => isMounted.current && onClose()}
     >
       {isFullHeight ? (
-        <View accessibilityViewIsModal style={[styles.fill, { paddingBottom: bottomPadding }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.fill, { paddingBottom: bottomPadding }]}>
           {header}
           {children}
         </View>
       ) : (
-        <BottomSheetScrollView accessibilityViewIsModal keyboardShouldPersistTaps="handled">
-          <View style={[styles.content, styles.gutter, { paddingBottom: bottomPadding + spacing.lg }]}>
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            onAccessibilityEscape={onClose}
+            style={[styles.content, styles.gutter, { paddingBottom: bottomPadding + spacing.lg }]}
+          >
             {header}
             {children}
           </View>

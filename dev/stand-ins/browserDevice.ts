@@ -26,6 +26,7 @@ export const browserSystem: SystemAdapter = {
     open(url, '_blank', 'noopener');
   },
   shareText: async (text) => alert(`On a phone, this shares:\n${text}`),
+  setThemeMode: () => {},
   playHaptic: () => {},
   subscribeToConnectivity(listener) {
     const controller = new AbortController();

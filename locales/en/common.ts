@@ -2,6 +2,7 @@ export const common = {
   back: 'Back',
   goBack: 'Go back',
   close: 'Close',
+  closeSheetHint: 'Closes this panel',
   cancel: 'Cancel',
   done: 'Done',
   save: 'Save',

@@ -2,6 +2,7 @@ export const common = {
   back: '戻る',
   goBack: '戻る',
   close: '閉じる',
+  closeSheetHint: 'このパネルを閉じます',
   cancel: 'キャンセル',
   done: '完了',
   save: '保存',

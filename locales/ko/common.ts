@@ -2,6 +2,7 @@ export const common = {
   back: '뒤로',
   goBack: '돌아가기',
   close: '닫기',
+  closeSheetHint: '이 창을 닫아요',
   cancel: '취소',
   done: '완료',
   save: '저장',

@@ -39,6 +39,7 @@ export function createFakeDevice({
   isOnline = true,
 }) {
   const connectivityListeners = new Set();
+  const backListeners = new Set();
   const getApiUrl = () => (device.isOnline ? process.env.TEST_API_URL : UNREACHABLE_API_URL);
 
   /** Keyed by URI. */
@@ -63,11 +64,14 @@ export function createFakeDevice({
     /** `{ fileName, bytes }` of each file handed to the share sheet. */
     sharedFiles: [],
     settingsOpenCount: 0,
+    themeMode: undefined,
     calendarEvents: [],
     reminders: [],
     reminderPermission: 'undetermined',
     /** Set while the app listens. Call it with a meetup id to press that reminder. */
     pressReminder: undefined,
+    /** Android's back button, which goes to the last listener added. */
+    pressBackButton: () => act(async () => [...backListeners].at(-1)()),
     async setOnline(isNowOnline) {
       device.isOnline = isNowOnline;
       setApiUrl(getApiUrl());
@@ -119,6 +123,7 @@ export function createFakeDevice({
         openSettings: async () => void device.settingsOpenCount++,
         openUrl: async (url) => void device.openedUrls.push(url),
         shareText: async (text) => void device.sharedTexts.push(text),
+        setThemeMode: (themeMode) => void (device.themeMode = themeMode),
         playHaptic: () => {},
         subscribeToConnectivity(listener) {
           connectivityListeners.add(listener);
@@ -126,7 +131,10 @@ export function createFakeDevice({
           return () => connectivityListeners.delete(listener);
         },
         isConnectionMetered: async () => device.isMetered,
-        interceptBackButton: () => () => {},
+        interceptBackButton(listener) {
+          backListeners.add(listener);
+          return () => backListeners.delete(listener);
+        },
       },
       documents: {
         async pick() {
