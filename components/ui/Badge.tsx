@@ -22,7 +22,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): Rea
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }, style]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
-      <Text variant="label" color={foreground}>
+      <Text variant="label" color={foreground} style={styles.label}>
         {label}
       </Text>
     </View>
@@ -34,8 +34,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    maxWidth: '100%',
     paddingHorizontal: spacing.sm,
     paddingVertical: spacing.xs,
     borderRadius: radii.badge,
   },
+  label: { flexShrink: 1 },
 });

@@ -35,8 +35,8 @@ export function Banner({ message, tone = 'neutral', icon, action, style }: Banne
         {message}
       </Text>
       {action && (
-        <Touchable hitSlop={spacing.md} onPress={() => action.onPress()}>
-          <Text variant="control" color={foreground} style={styles.action}>
+        <Touchable hitSlop={spacing.md} onPress={() => action.onPress()} style={styles.action}>
+          <Text variant="control" color={foreground} style={styles.actionLabel}>
             {action.label}
           </Text>
         </Touchable>
@@ -56,5 +56,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   message: { flex: 1 },
-  action: { textDecorationLine: 'underline' },
+  action: { maxWidth: '40%' },
+  actionLabel: { textDecorationLine: 'underline', textAlign: 'right' },
 });

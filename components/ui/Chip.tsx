@@ -83,6 +83,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: 36,
     maxWidth: '100%',
     paddingHorizontal: 14,
+    paddingVertical: spacing.xs,
     borderRadius: radii.pill,
     backgroundColor: colors.fill,
   },

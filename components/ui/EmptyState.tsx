@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { ArtworkName } from '@/constants/artwork';
-import { radii, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Artwork } from './Artwork';
@@ -33,7 +33,9 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const discSize = isCompact ? 72 : 144;
+  const { fontScale } = useWindowDimensions();
+  // Large text takes its room from the illustration, so that the action stays on screen.
+  const discSize = isCompact || fontScale > MAX_COMPACT_FONT_SCALE ? 72 : 144;
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <View style={[styles.disc, { width: discSize, height: discSize }]}>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import { navigateBack } from '@/utils/navigation';
 
 import { IconButton } from './IconButton';
@@ -36,7 +36,13 @@ export function Header({
         />
       </View>
       {title ? (
-        <Text variant="button" role="heading" numberOfLines={1} style={styles.title}>
+        <Text
+          variant="button"
+          role="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          style={styles.title}
+        >
           {title}
         </Text>
       ) : null}

@@ -62,7 +62,7 @@ export function ListRow({
     >
       <RowLabel {...labelProps} />
       {value ? (
-        <Text color="secondaryText" numberOfLines={1} style={styles.value}>
+        <Text color="secondaryText" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
       ) : null}
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   label: { fontWeight: '500' },
-  value: { maxWidth: '45%' },
+  value: { maxWidth: '45%', textAlign: 'right' },
 });

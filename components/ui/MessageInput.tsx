@@ -1,10 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { TextInput, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { MAX_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Field } from './Field';
+import { TextInput } from './TextInput';
+
+const VERTICAL_PADDING = 11;
+const LINE_HEIGHT = 22;
 
 interface MessageInputProps {
   /** Also the placeholder. */
@@ -27,7 +31,8 @@ export function MessageInput({
   children,
 }: MessageInputProps): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const singleLineHeight = 2 * VERTICAL_PADDING + LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <Field error={error}>
       <View style={styles.row}>
@@ -37,12 +42,13 @@ export function MessageInput({
           aria-disabled={isDisabled}
           aria-label={label}
           placeholder={label}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
           value={value}
           onChangeText={onChange}
-          style={[styles.input, value === '' && styles.emptyInput, isDisabled && styles.disabledInput]}
+          style={[
+            styles.input,
+            value === '' && { height: singleLineHeight },
+            isDisabled && styles.disabledInput,
+          ]}
         />
         {children}
       </View>
@@ -60,13 +66,10 @@ const useStyles = createThemedStyles((colors) => ({
     marginRight: spacing.sm,
     paddingHorizontal: 14,
     // iOS ignores paddingVertical on a multiline input.
-    paddingTop: 11,
-    paddingBottom: 11,
+    paddingTop: VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
     borderRadius: radii.control,
     backgroundColor: colors.fill,
-    color: colors.text,
-    fontSize: 16,
   },
-  emptyInput: { height: sizes.touchTarget },
   disabledInput: { opacity: 0.6 },
 }));

@@ -29,6 +29,7 @@ export function Photo({
       recyclingKey={url}
       cachePolicy="memory-disk"
       transition={150}
+      accessible={accessibilityLabel !== ''}
       accessibilityLabel={accessibilityLabel}
       style={[{ backgroundColor: colors.fill }, style]}
       {...props}

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type StyleProp, TextInput, View, type ViewStyle } from 'react-native';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { TextInput } from './TextInput';
 
 interface SearchFieldProps {
   /** Also the accessibility label. */
@@ -21,7 +22,6 @@ interface SearchFieldProps {
 export function SearchField({ onSubmit, style, ...inputProps }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   return (
     <View style={[styles.frame, style]}>
       <Icon name="search" color="secondaryText" />
@@ -29,9 +29,6 @@ export function SearchField({ onSubmit, style, ...inputProps }: SearchFieldProps
         {...inputProps}
         role="searchbox"
         aria-label={inputProps.placeholder}
-        placeholderTextColor={colors.secondaryText}
-        selectionColor={colors.accent}
-        keyboardAppearance={scheme}
         returnKeyType="search"
         autoCapitalize="none"
         onSubmitEditing={onSubmit}
@@ -59,5 +56,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: radii.control,
     backgroundColor: colors.fill,
   },
-  input: { flex: 1, minWidth: 0, minHeight: 48, fontSize: 16, color: colors.text },
+  input: { flex: 1, minWidth: 0, minHeight: 48 },
 }));

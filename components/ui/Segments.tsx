@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
-import { radii, sizes, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { Text } from './Text';
@@ -37,7 +37,12 @@ export function Segments<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, styles[variant], isSelected && styles[`${variant}Selected`]]}
           >
-            <Text variant="control" color={isSelected ? 'text' : 'secondaryText'} isCentered>
+            <Text
+              variant="control"
+              color={isSelected ? 'text' : 'secondaryText'}
+              isCentered
+              maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { type ColorName, type TextVariant, typography } from '@/constants/theme';
+import {
+  type ColorName,
+  MAX_COMPACT_FONT_SCALE,
+  MAX_FONT_SCALE,
+  type TextVariant,
+  typography,
+} from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 interface TextProps extends NativeTextProps {
@@ -21,7 +27,9 @@ export function Text({
   return (
     <NativeText
       lineBreakStrategyIOS="hangul-word"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={
+        variant === 'title' || variant === 'headline' ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE
+      }
       style={[typography[variant], { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />

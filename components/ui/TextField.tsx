@@ -1,17 +1,16 @@
-import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { radii, sizes, spacing } from '@/constants/theme';
-import { createThemedStyles, useTheme } from '@/hooks/useTheme';
+import { createThemedStyles } from '@/hooks/useTheme';
 import { formatNumber } from '@/utils/format';
 import { countCodePoints } from '@/utils/text';
 
 import { Field } from './Field';
 import { Text } from './Text';
+import { TextInput, type TextInputProps } from './TextInput';
 
-/** `maxLength` is omitted because it interrupts Korean and Japanese composition; use `characterLimit`. */
-export interface TextFieldProps extends Omit<TextInputProps, 'maxLength' | 'style'> {
-  ref?: Ref<TextInput>;
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
   value: string;
   /** Keeps the label for screen readers only. */
@@ -33,7 +32,6 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const characterCount = countCodePoints(inputProps.value);
   return (
@@ -48,9 +46,6 @@ export function TextField({
       >
         <TextInput
           aria-label={label}
-          placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          keyboardAppearance={scheme}
           style={[styles.input, inputProps.multiline ? styles.multilineInput : styles.singleLineInput]}
           onFocus={(event) => {
             setIsFocused(true);
@@ -87,7 +82,7 @@ const useStyles = createThemedStyles((colors) => ({
   singleLineFrame: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   focused: { borderColor: colors.text },
   invalid: { borderColor: colors.error },
-  input: { fontSize: 16, color: colors.text, paddingHorizontal: 0 },
+  input: { paddingHorizontal: 0 },
   singleLineInput: { flex: 1, minWidth: 0, minHeight: sizes.button - 3 },
   multilineInput: {
     minHeight: 88,

@@ -3,18 +3,33 @@ import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useTheme } from '@/hooks/useTheme';
 
-/** Pull to refresh for a scroll view. It spins until `onRefresh` resolves, and not for background refetches. */
-export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+/**
+ * Pull to refresh for a scroll view. It spins until `onRefresh` settles, and not for background refetches.
+ * `topOffset` is the height of a header that covers the view.
+ */
+export function useRefreshControl(
+  onRefresh?: () => unknown,
+  topOffset = 0,
+): ReactElement<RefreshControlProps> | undefined {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function runRefresh(): Promise<void> {
     setIsRefreshing(true);
-    await onRefresh?.();
+    await Promise.allSettled([onRefresh?.()]);
     setIsRefreshing(false);
   }
 
   return (
-    onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={runRefresh} tintColor={colors.accent} />
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        progressViewOffset={topOffset}
+        onRefresh={runRefresh}
+        tintColor={colors.accent}
+        colors={[colors.accent]}
+        progressBackgroundColor={colors.raised}
+      />
+    )
   );
 }
