@@ -3,10 +3,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { MarkerArtworkName } from '@/constants/artwork';
 import type { ColorScheme } from '@/constants/theme';
-import type { Bounds, Coordinate } from '@/utils/geo';
+import type { Coordinate } from '@/utils/geo';
 import type { Camera, CameraTarget, MapPadding, Viewport } from '@/utils/viewport';
 
-export type { Bounds, Camera, CameraTarget, Coordinate, MapPadding };
+export type { Camera, CameraTarget, Coordinate, MapPadding };
 
 interface BaseMarker {
   /** Unique within one map and stable between renders. */

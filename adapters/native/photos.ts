@@ -23,7 +23,10 @@ export const devicePhotos: PhotoAdapter = {
   async resize(uri) {
     const context = ImageManipulator.manipulate(uri);
     // Rendering applies the EXIF orientation, so these are the upright dimensions.
-    const { width, height } = await context.renderAsync();
+    const original = await context.renderAsync();
+    const { width, height } = original;
+    // A 48-megapixel bitmap takes 190 MB, which would stay allocated until the next garbage collection.
+    original.release();
     if (Math.max(width, height) > MAX_EDGE_PIXELS) {
       context.resize(width >= height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
     }

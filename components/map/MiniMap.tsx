@@ -7,7 +7,7 @@ import { BaseMap } from '@/components/map/BaseMap';
 import type { MarkerArtworkName } from '@/constants/artwork';
 import { radii } from '@/constants/theme';
 
-export interface MiniMapPlace {
+interface MiniMapPlace {
   coordinate: Coordinate;
   artwork: MarkerArtworkName;
   accessibilityLabel: string;
