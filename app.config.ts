@@ -61,6 +61,7 @@ const config: ExpoConfig = {
     })),
     blockedPermissions: [
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
     ],
@@ -88,8 +89,14 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    // The module stops the app at launch unless the calendar description exists. Only iOS 16 and older prompt.
-    ['expo-calendar', { calendarPermission: englishTexts.ios.NSCalendarsUsageDescription }],
+    // The module stops the app at launch unless both descriptions exist. Only iOS 16 and older prompt, for the calendar.
+    [
+      'expo-calendar',
+      {
+        calendarPermission: englishTexts.ios.NSCalendarsUsageDescription,
+        remindersPermission: englishTexts.ios.NSRemindersUsageDescription,
+      },
+    ],
     ['expo-notifications', { icon: './assets/images/monochrome-icon.png', color: '#C2410C' }],
     [
       'expo-splash-screen',

@@ -80,5 +80,5 @@ module.exports = defineConfig(
       ],
     },
   },
-  { files: ['**/*.config.js', 'plugins/**'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 );
