@@ -3,12 +3,15 @@ const KATAKANA_TO_HIRAGANA_OFFSET = 0x60;
 // Only U+0300-036F are accents. Other combining marks carry meaning in kana (パ, ハ) and Thai.
 const IGNORED_CHARACTERS = /[\u0300-\u036f]|\p{Variation_Selector}|['’`ʼ]/gu;
 const SEPARATORS = /[^\p{L}\p{N}\p{M}]+/gu;
+/** Most names and all readings. Skipping the Unicode normalisation for them shortens an import. */
+const PLAIN_TEXT = /^[a-zA-Z\d가-힣]+(?: [a-zA-Z\d가-힣]+)*$/;
 
 /**
  * The form in which names and queries are compared: lower case, no accents, hiragana for katakana,
  * and single spaces for punctuation. It does not depend on the database's locale.
  */
 export function normalizeText(text: string): string {
+  if (PLAIN_TEXT.test(text)) return text.toLowerCase();
   return text
     .normalize('NFKD')
     .toLowerCase()

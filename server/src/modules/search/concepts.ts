@@ -1,4 +1,5 @@
 /** A concept is a glossary entry: a dish, cuisine, ingredient, kind of venue or diet. */
+import { memoizeByText } from '../../text/memoize.js';
 import { glossaryEntries, type GlossaryEntry } from '../glossary/index.js';
 import { buildTermIndex, findTerms, scanText, toTermKey } from './term-matcher.js';
 
@@ -36,13 +37,13 @@ function hasMatchingToneMarks(entry: GlossaryEntry, matchedKey: string, rawText:
   );
 }
 
-/** The concepts that a name, a dish of a post or a category label mentions. */
-export function findConcepts(rawText: string): GlossaryEntry[] {
+/** The concepts that a name, a dish of a post or a category label mentions. An import asks twice for each. */
+export const findConcepts = memoizeByText((rawText): readonly GlossaryEntry[] => {
   const scanned = scanText(rawText);
   return findTerms(conceptIndex, scanned).flatMap(({ meanings, start, end }) =>
     meanings.filter((entry) => hasMatchingToneMarks(entry, scanned.text.slice(start, end), rawText)),
   );
-}
+});
 
 /** The id of `entry` and those of the entries that include it: mul-naengmyeon, naengmyeon. */
 export function listLineageIds(entry: GlossaryEntry): string[] {

@@ -1,4 +1,5 @@
 import type { LabelMap } from '../../language.js';
+import { memoizeByText } from '../../text/memoize.js';
 import { hasUnspacedScript, normalizeText } from '../../text/normalize.js';
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
 import { findCuisineEntries } from '../places/cuisines.js';
@@ -16,9 +17,9 @@ import {
   formatExactNameToken,
   formatLocalityToken,
   formatPossibleConceptToken,
+  formatTsvector,
   listNameTokens,
   listPhoneticTokens,
-  quoteToken,
   removeLocalitySuffix,
   splitAddress,
 } from './tokens.js';
@@ -62,11 +63,18 @@ function listGivenNames({ nameOriginal, nameTranslations, alternateNames }: Inde
   return listDistinct([nameOriginal, ...Object.values(nameTranslations), ...alternateNames]);
 }
 
+// A few thousand branch names recur across all chains.
+const getBranchTranslator = memoizeByText((countryCode) =>
+  memoizeByText((branch) => translateByRules(branch, 'en', countryCode)),
+);
+
 function listNameVariants(place: IndexablePlace): string[] {
   const { nameOriginal, branch, regionId } = place;
-  const translate = (text: string) => translateByRules(text, 'en', getRegion(regionId).countryCode);
-  const englishName = translate(nameOriginal);
-  const branchNames = branch ? [`${nameOriginal} ${branch}`, `${englishName} ${translate(branch)}`] : [];
+  const { countryCode } = getRegion(regionId);
+  const englishName = translateByRules(nameOriginal, 'en', countryCode);
+  const branchNames = branch
+    ? [`${nameOriginal} ${branch}`, `${englishName} ${getBranchTranslator(countryCode)(branch)}`]
+    : [];
   const secondName = PARENTHESISED_NAME.exec(nameOriginal)?.[1] ?? '';
   const names = [...listGivenNames(place), englishName, ...branchNames];
   return listDistinct([
@@ -101,23 +109,15 @@ function listDietTokens({ diets, postDiets = [] }: IndexablePlace): string[] {
 }
 
 // Thousands of places share a locality, and reading one is slow.
-const tokensByLocality = new Map<string, string[]>();
-const MAX_CACHED_LOCALITY_COUNT = 50_000;
-
-function listLocalityTokens(locality: string): string[] {
-  if (tokensByLocality.size > MAX_CACHED_LOCALITY_COUNT) tokensByLocality.clear();
-  const tokens =
-    tokensByLocality.get(locality) ??
-    splitAddress(locality).flatMap((word) => {
-      const stem = removeLocalitySuffix(word);
-      const reading = romanizeText(stem);
-      return /^[a-z ]+$/.test(reading)
-        ? [formatAddressToken(word), formatAddressToken(stem), formatLocalityToken(reading)]
-        : [formatAddressToken(word), formatAddressToken(stem)];
-    });
-  tokensByLocality.set(locality, tokens);
-  return tokens;
-}
+const listLocalityTokens = memoizeByText((locality) =>
+  splitAddress(locality).flatMap((word) => {
+    const stem = removeLocalitySuffix(word);
+    const reading = romanizeText(stem);
+    return /^[a-z ]+$/.test(reading)
+      ? [formatAddressToken(word), formatAddressToken(stem), formatLocalityToken(reading)]
+      : [formatAddressToken(word), formatAddressToken(stem)];
+  }),
+);
 
 export function buildSearchDocument(place: IndexablePlace): SearchDocument {
   const variants = listNameVariants(place);
@@ -126,20 +126,20 @@ export function buildSearchDocument(place: IndexablePlace): SearchDocument {
   const keys = listDistinct(variants.map((variant) => buildPhoneticKey(romanizeText(variant))));
   const { district, localities } = place;
   const regionNames = Object.values(getRegion(place.regionId).names);
-  const tokens = [
-    ...[...names, ...dishes].flatMap(listNameTokens),
-    ...names.map(formatExactNameToken),
-    ...keys.flatMap(listPhoneticTokens),
-    ...keys.map(formatExactKeyToken),
-    ...listConceptTokens(place),
-    ...listDietTokens(place),
-    ...splitAddress(place.address).map(formatAddressToken),
-    ...[...localities, ...Object.values(district ?? {}), ...regionNames].flatMap(listLocalityTokens),
-    ...listCellTokens(place),
+  const tokenLists = [
+    ...[...names, ...dishes].map(listNameTokens),
+    names.map(formatExactNameToken),
+    ...keys.map(listPhoneticTokens),
+    keys.map(formatExactKeyToken),
+    listConceptTokens(place),
+    listDietTokens(place),
+    splitAddress(place.address).map(formatAddressToken),
+    ...[...localities, ...Object.values(district ?? {}), ...regionNames].map(listLocalityTokens),
+    listCellTokens(place),
   ];
   return {
     names: [...names, ...dishes.map((dish) => DISH_MARKER + dish)].join('\n'),
     phoneticKeys: keys.join('\n'),
-    tokens: listDistinct(tokens).map(quoteToken).join(' '),
+    tokens: formatTsvector(tokenLists),
   };
 }

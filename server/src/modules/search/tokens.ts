@@ -10,13 +10,22 @@ import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '.
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
 
 const PREFIX_LENGTHS = [1, 2, 3, 4, 5, 7, 9];
-const MAX_INITIALS_LENGTH = 5;
+const INITIALS_LENGTHS = [1, 2, 3, 4, 5];
 const MAX_WHOLE_TOKEN_LENGTH = 60;
+const PHONETIC_GRAM_LENGTH = 4;
 const MAX_QUERY_GRAM_COUNT = 4;
 
 /** Tokens derive from normalised text, which has no quote or backslash to escape. */
 export function quoteToken(token: string): string {
   return `'${token}'`;
+}
+
+/** The text form of a tsvector. PostgreSQL removes the repeated tokens. */
+export function formatTsvector(tokenLists: readonly string[][]): string {
+  return tokenLists
+    .filter((tokens) => tokens.length > 0)
+    .map((tokens) => quoteToken(tokens.join("' '")))
+    .join(' ');
 }
 
 export function requireAll(queries: readonly string[]): string {
@@ -47,21 +56,29 @@ function listBigrams(characters: string[]): string[] {
   return characters.slice(1).map((character, index) => `${characters[index]}${truncateSyllable(character)}`);
 }
 
+/** A length beyond that of `text` yields all of `text`, once. */
+function listPrefixes(text: string, lengths: number[]): string[] {
+  const characters = [...text];
+  return lengths
+    .filter((_, index) => (lengths[index - 1] ?? 0) < characters.length)
+    .map((length) => characters.slice(0, length).join(''));
+}
+
 /** Prefixes of words in spaced scripts; unigrams, bigrams and Hangul initials for the others. */
 export function listNameTokens(name: string): string[] {
-  const prefixes = splitSegments(name)
-    .filter((segment) => !hasUnspacedScript(segment))
-    .flatMap((word) => PREFIX_LENGTHS.map((length) => [...word].slice(0, length).join('')));
-  const grams = splitSegments(removeSpaces(name))
-    .filter(hasUnspacedScript)
-    .flatMap((segment) => [...segment, ...listBigrams([...segment])]);
-  const initials = extractInitials(name).slice(0, MAX_INITIALS_LENGTH);
-  const initialsPrefixes = [...initials].map((_, index) => initials.slice(0, index + 1));
-  return [...prefixes, ...grams, ...initialsPrefixes];
+  const tokens: string[] = [];
+  for (const word of splitSegments(name)) {
+    if (!hasUnspacedScript(word)) tokens.push(...listPrefixes(word, PREFIX_LENGTHS));
+  }
+  if (!hasUnspacedScript(name)) return tokens;
+  for (const segment of splitSegments(removeSpaces(name))) {
+    if (hasUnspacedScript(segment)) tokens.push(...segment, ...listBigrams([...segment]));
+  }
+  return [...tokens, ...listPrefixes(extractInitials(name), INITIALS_LENGTHS)];
 }
 
 export function buildSegmentQuery(segment: string): string {
-  if (isInitialsOnly(segment)) return quoteToken(segment.slice(0, MAX_INITIALS_LENGTH));
+  if (isInitialsOnly(segment)) return quoteToken(segment.slice(0, INITIALS_LENGTHS.at(-1)));
   const characters = [...segment];
   if (!hasUnspacedScript(segment)) {
     const length = PREFIX_LENGTHS.findLast((prefixLength) => prefixLength <= characters.length);
@@ -81,7 +98,12 @@ export function buildSegmentQuery(segment: string): string {
 
 /** The 4-grams that start with a consonant, which halves their number and loses no syllable. */
 export function listPhoneticTokens(key: string): string[] {
-  return [...key.matchAll(/(?=([^aeiu].{3}))/g)].map(([, gram]) => `~${gram}`);
+  const tokens: string[] = [];
+  for (let start = 0; start + PHONETIC_GRAM_LENGTH <= key.length; start++) {
+    if (!'aeiu'.includes(key.charAt(start)))
+      tokens.push(`~${key.slice(start, start + PHONETIC_GRAM_LENGTH)}`);
+  }
+  return tokens;
 }
 
 export function buildPhoneticQuery(key: string): string | undefined {

@@ -1,4 +1,5 @@
 import { TokenizerBuilder, type Tokenizer } from 'lindera-wasm-nodejs-ipadic';
+import { memoizeByText } from '../../../text/memoize.js';
 import { readHanCharacters } from './han.js';
 import { convertToKatakana, romanizeKana } from './kana.js';
 
@@ -27,10 +28,11 @@ function buildTokenizer(): Tokenizer {
   return builder.build();
 }
 
-export function tokenizeJapanese(text: string): JapaneseToken[] {
+/** Cached, because a name is tokenized once for its translation and once for its reading. */
+export const tokenizeJapanese = memoizeByText((text): readonly JapaneseToken[] => {
   tokenizer ??= buildTokenizer();
   return tokenizer.tokenize(text) as JapaneseToken[];
-}
+});
 
 export function modernizeKanji(text: string): string {
   return [...text].map((character) => KANJI_VARIANTS.get(character) ?? character).join('');
