@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { MemberServices } from '@/components/root/MemberServices';
 import { Providers } from '@/components/root/Providers';
 import { useSessionStore } from '@/stores/sessionStore';
 
@@ -21,6 +22,7 @@ export default function RootLayout(): ReactElement {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
+      {session?.isOnboarded && <MemberServices />}
     </Providers>
   );
 }

@@ -1,6 +1,6 @@
 import type { TextStyle } from 'react-native';
 
-const lightColors = {
+const lightPalette = {
   accent: '#C2410C',
   onAccent: '#FFFFFF',
   accentTint: '#FFF3EC',
@@ -26,13 +26,13 @@ const lightColors = {
   onMedia: '#FFFFFF',
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof lightPalette;
 export type ColorName = keyof Colors;
 export type ColorScheme = 'light' | 'dark';
 export type ThemeMode = ColorScheme | 'system';
 
-const darkColors: Colors = {
-  ...lightColors,
+const darkPalette: Colors = {
+  ...lightPalette,
   accent: '#FF8447',
   onAccent: '#1F0E05',
   accentTint: '#33200F',
@@ -54,7 +54,7 @@ const darkColors: Colors = {
   errorFill: '#3A1B1B',
 };
 
-export const palettes: Record<ColorScheme, Colors> = { light: lightColors, dark: darkColors };
+export const palettes: Record<ColorScheme, Colors> = { light: lightPalette, dark: darkPalette };
 
 /** Each has a contrast ratio of at least 4.5 against `onMedia`. */
 export const avatarColors = ['#B4531A', '#3A67B1', '#8A4BAF', '#1F7A55', '#B23A62', '#1C7285'] as const;
@@ -63,7 +63,7 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 
 
 export const radii = { badge: 8, control: 14, card: 20, sheet: 24, pill: 999 } as const;
 
-export const sizes = { touchTarget: 44, button: 52 } as const;
+export const sizes = { touchTarget: 44, button: 52, tabBar: 56 } as const;
 
 export const floatingShadow = '0 2px 10px rgba(0, 0, 0, 0.14)';
 

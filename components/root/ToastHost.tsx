@@ -12,7 +12,7 @@ const styles = StyleSheet.create({
 });
 
 // The library keeps a hidden toast mounted off screen, where a screen reader would still find it.
-const toastConfig: ToastConfig = {
+const toastRenderers: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && text1 ? (
       <Banner tone="inverse" icon="checkmark-circle" message={text1} style={styles.toast} />
@@ -25,5 +25,5 @@ const toastConfig: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.sm} />;
+  return <Toast config={toastRenderers} topOffset={insets.top + spacing.sm} />;
 }

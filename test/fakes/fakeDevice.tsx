@@ -37,6 +37,8 @@ export function createFakeDevice({
   position = positions.seoul,
   permission = 'granted',
   isOnline = true,
+  /** The meetup whose reminder started the app. */
+  launchMeetupId = undefined,
 }) {
   const connectivityListeners = new Set();
   const backListeners = new Set();
@@ -163,6 +165,7 @@ export function createFakeDevice({
         replaceReminders: async (reminders) => void (device.reminders = reminders),
         subscribeToPress(listener) {
           device.pressReminder = listener;
+          if (launchMeetupId) listener(launchMeetupId);
           return () => void (device.pressReminder = undefined);
         },
       },
