@@ -75,14 +75,15 @@ export function callApi<M extends Method, P extends PathWith<M>>(
   return sendRequest({ method, url, params: query, data: body, signal });
 }
 
-/** Posts a multipart body. An upload has no total time limit; it is aborted only when its progress stalls. */
+/** Posts a multipart body. An upload has no total time limit; it is aborted only when its progress stalls for `stallTimeoutMs`. */
 export async function uploadFormData<P extends PathWith<'post'>>(
   path: P,
   formData: FormData,
+  stallTimeoutMs = REQUEST_TIMEOUT_MS,
 ): Promise<ResponseBody<paths[P]['post']>> {
   const controller = new AbortController();
   const startStallTimer = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    setTimeout(() => controller.abort(), stallTimeoutMs);
   let stallTimer = startStallTimer();
   let isSettled = false;
   try {

@@ -64,11 +64,11 @@ describe('getDirectionsLinks', () => {
     expect(new URL(naver.url).searchParams.get('dname')).toBe('Fish & Chips #1?');
   });
 
-  it('keeps a name with a comma and a slash in one path field', () => {
-    const [, kakao] = getDirectionsLinks({ ...seoulShop, name: 'Eat, Drink 24/7' }, ios);
+  it('keeps a name with a comma, a percent sign and a slash in one path field', () => {
+    const [, kakao] = getDirectionsLinks({ ...seoulShop, name: 'Eat, Drink 100% 24/7' }, ios);
 
     expect(decodeURI(kakao.fallbackUrl)).toBe(
-      'https://map.kakao.com/link/to/Eat Drink 24 7,37.5625,126.9856',
+      'https://map.kakao.com/link/to/Eat Drink 100 24 7,37.5625,126.9856',
     );
   });
 });

@@ -71,9 +71,9 @@ function buildAppleUrls({ name, lat, lng, isApproximate }: Destination): LinkUrl
   return { url, fallbackUrl: url };
 }
 
-/** Commas and slashes separate the fields of these URL paths, so a name must not contain them. */
+/** Commas and slashes separate the fields of these URL paths, and Kakao misreads an escaped comma or percent sign. */
 function encodePathField(name: string): string {
-  return encodeURIComponent(name.replace(/\s*[,/]\s*/g, ' '));
+  return encodeURIComponent(name.replace(/\s*[,/%]\s*/g, ' '));
 }
 
 const urlBuilders = {
