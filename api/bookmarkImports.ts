@@ -9,6 +9,8 @@ import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
 
 const PROGRESS_INTERVAL_MS = 700;
+/** The server reads the whole file before it answers, and gives up after 60 s. */
+const READ_TIMEOUT_MS = 70_000;
 
 export function useBookmarkImports(): PagedQuery<Schemas['BookmarkImportSummary']> {
   return usePagedQuery({
@@ -33,21 +35,21 @@ export function useBookmarkImport(id: string): UseQueryResult<Schemas['BookmarkI
 export function useStartImport(): UseMutationResult<Schemas['BookmarkImport'], Error, LocalFile> {
   const { files } = useAdapters();
   return useMutation({
-    mutationFn: async (file) => uploadFormData('/bookmark-imports', await files.createFormData(file)),
+    mutationFn: async (file) =>
+      uploadFormData('/bookmark-imports', await files.createFormData(file), READ_TIMEOUT_MS),
     meta: { hasInlineError: true },
     onSuccess: () => void invalidateQueries('bookmarkImports'),
   });
 }
 
-/** A null `placeId` skips the row. */
 export function useResolveRow(
   id: string,
-): UseMutationResult<undefined, Error, { rowNumber: number; placeId: string | null }> {
+): UseMutationResult<undefined, Error, { rowNumber: number; resolution: Schemas['RowResolution'] }> {
   return useMutation({
-    mutationFn: ({ rowNumber, placeId }) =>
+    mutationFn: ({ rowNumber, resolution }) =>
       callApi('put', '/bookmark-imports/{id}/rows/{rowNumber}', {
         path: { id, rowNumber },
-        body: { placeId },
+        body: resolution,
       }),
     onSuccess: () => invalidateQueries('bookmarkImport'),
   });

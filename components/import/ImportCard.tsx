@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { showErrorToast } from '@/utils/toast';
 
-const MAX_FILE_BYTES = 10 * 1024 * 1024;
+const MAX_FILE_BYTES = 30 * 1024 * 1024;
 
 const sources = ['takeout', 'myMaps', 'other'] as const;
 

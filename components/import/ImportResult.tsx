@@ -2,67 +2,22 @@ import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useResolveRow } from '@/api/bookmarkImports';
 import type { Schemas } from '@/api/types';
-import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { formatNumber } from '@/utils/format';
-import { joinMetadata } from '@/utils/text';
 
+import { RowResolutionSheet } from './RowResolutionSheet';
+import { UnresolvedRow } from './UnresolvedRow';
 import { useImportSummary } from './useImportSummary';
 
-type Row = Schemas['UnresolvedRow'];
-
-interface UnresolvedRowProps {
-  row: Row;
-  isBusy: boolean;
-  onFind: () => void;
-  onSkip: () => void;
-}
-
-function UnresolvedRow({ row, isBusy, onFind, onSkip }: UnresolvedRowProps): ReactElement {
-  const { t } = useTranslation();
-  const name = row.name || t('transfer.row.unnamed', { rowNumber: row.rowNumber });
-  return (
-    <View style={styles.row}>
-      <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
-          {name}
-        </Text>
-        <Text variant="caption" color="secondaryText" numberOfLines={3}>
-          {joinMetadata(t(`transfer.reasons.${row.reason}`), row.address)}
-        </Text>
-      </View>
-      <Button
-        size="small"
-        variant="secondary"
-        icon="search"
-        label={t('transfer.row.find')}
-        accessibilityLabel={`${t('transfer.row.find')}: ${name}`}
-        isBusy={isBusy}
-        onPress={onFind}
-      />
-      <IconButton
-        icon="close"
-        size={20}
-        color="secondaryText"
-        accessibilityLabel={t('transfer.row.skip', { name })}
-        isDisabled={isBusy}
-        onPress={onSkip}
-      />
-    </View>
-  );
-}
-
-/** The counts of a finished import, and the rows that the user can resolve by search. */
+/** The counts of a finished import, and the rows that the user can resolve. */
 export function ImportResult({
   bookmarkImport,
 }: {
@@ -72,7 +27,7 @@ export function ImportResult({
   const { id, status, duplicateCount, unresolvedRows } = bookmarkImport;
   const summary = useImportSummary()(bookmarkImport);
   const resolveRow = useResolveRow(id);
-  const [searchedRow, setSearchedRow] = useState<Row>();
+  const [searchedRow, setSearchedRow] = useState<Schemas['UnresolvedRow']>();
   const busyRowNumber = resolveRow.isPending ? resolveRow.variables.rowNumber : undefined;
 
   return (
@@ -102,7 +57,7 @@ export function ImportResult({
             row={row}
             isBusy={row.rowNumber === busyRowNumber}
             onFind={() => setSearchedRow(row)}
-            onSkip={() => resolveRow.mutate({ rowNumber: row.rowNumber, placeId: null })}
+            onSkip={() => resolveRow.mutate({ rowNumber: row.rowNumber, resolution: { placeId: null } })}
           />
         )}
       />
@@ -110,18 +65,10 @@ export function ImportResult({
         <Button label={t('transfer.result.showMap')} onPress={() => router.dismissTo('/?layer=own')} />
       </ScreenFooter>
       {searchedRow && (
-        <PlacePickerSheet
-          initialText={searchedRow.name}
-          center={
-            searchedRow.lat === null || searchedRow.lng === null
-              ? undefined
-              : { lat: searchedRow.lat, lng: searchedRow.lng }
-          }
+        <RowResolutionSheet
+          row={searchedRow}
+          onResolve={(resolution) => resolveRow.mutate({ rowNumber: searchedRow.rowNumber, resolution })}
           onClose={() => setSearchedRow(undefined)}
-          onPick={(place) => {
-            resolveRow.mutate({ rowNumber: searchedRow.rowNumber, placeId: place.id });
-            setSearchedRow(undefined);
-          }}
         />
       )}
     </>
@@ -129,13 +76,5 @@ export function ImportResult({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.gutter,
-    paddingRight: spacing.sm,
-    paddingVertical: 10,
-  },
-  texts: { flex: 1, gap: 2, marginRight: spacing.sm },
   banner: { marginHorizontal: spacing.gutter },
 });

@@ -8,9 +8,11 @@ export function useImportSummary(): (bookmarkImport: Schemas['BookmarkImportSumm
   const { t } = useTranslation();
   return ({ status, importedCount, unresolvedCount }) => {
     if (status === 'running') return t('transfer.progress.title');
-    const imported = t('transfer.result.imported', { importedCount: formatNumber(importedCount) });
-    return unresolvedCount > 0
-      ? `${imported}, ${t('transfer.result.unresolved', { count: unresolvedCount })}`
-      : imported;
+    const counts = {
+      importedCount: formatNumber(importedCount),
+      unresolvedCount: formatNumber(unresolvedCount),
+    };
+    if (unresolvedCount > 0) return t('transfer.result.unresolved', { ...counts, count: unresolvedCount });
+    return importedCount > 0 ? t('transfer.result.imported', counts) : t('transfer.result.nothingNew');
   };
 }

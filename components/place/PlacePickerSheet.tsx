@@ -8,6 +8,7 @@ import { useNearbyPlaces, usePlaceSearch } from '@/api/places';
 import type { Schemas } from '@/api/types';
 import { getSearchText } from '@/components/own-map/searchText';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { SearchField } from '@/components/ui/SearchField';
@@ -33,6 +34,8 @@ interface PlacePickerSheetProps {
   initialText?: string;
   /** Where to search. Defaults to the member's position. */
   center?: Coordinate;
+  /** Offers the map, for a place that the search cannot find. */
+  onMapPress?: () => void;
 }
 
 function filterPlaces(places: readonly Place[], text: string): Place[] {
@@ -50,6 +53,7 @@ export function PlacePickerSheet({
   offlinePlaces,
   initialText = '',
   center,
+  onMapPress,
 }: PlacePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
@@ -108,11 +112,21 @@ export function PlacePickerSheet({
         />
       )}
       <PlaceAttribution places={isOffline ? offlineMatches : (query.data ?? [])} style={styles.attribution} />
+      {onMapPress && (
+        <Button
+          variant="secondary"
+          icon="location-outline"
+          label={t('place.picker.map')}
+          onPress={onMapPress}
+          style={styles.mapButton}
+        />
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  mapButton: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
   attribution: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

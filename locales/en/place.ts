@@ -20,6 +20,7 @@ export const place = {
     title: 'Choose a place',
     nearby: 'Nearby',
     offline: 'You’re offline. These are the places saved on this phone.',
+    map: 'Not listed? Pick on the map',
     startTitle: 'Where did you have in mind?',
   },
   search: {

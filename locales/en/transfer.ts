@@ -4,7 +4,7 @@ export const transfer = {
     title: 'Bring your saved places',
     message: 'They become private want-to-go pins on your map.',
     choose: 'Choose a file',
-    tooLarge: 'Choose a file of up to 10 MB.',
+    tooLarge: 'Choose a file of up to 30 MB.',
   },
   sources: {
     takeout: {
@@ -40,8 +40,9 @@ export const transfer = {
   },
   result: {
     imported: '{{importedCount}} imported',
-    unresolved_one: '{{count}} needs a location',
-    unresolved_other: '{{count}} need a location',
+    unresolved_one: '{{importedCount}} imported, {{unresolvedCount}} needs a location',
+    unresolved_other: '{{importedCount}} imported, {{unresolvedCount}} need a location',
+    nothingNew: 'Nothing new to add',
     duplicates: '{{duplicateCount}} already on your map',
     failed:
       'The import stopped because your want-to-go list is full. Remove some places and import the file again.',

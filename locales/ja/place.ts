@@ -19,6 +19,7 @@ export const place = {
     title: 'お店を選ぶ',
     nearby: '近くのお店',
     offline: 'オフラインです。この端末に保存されたお店を表示しています。',
+    map: '見つからないときは地図で選ぶ',
     startTitle: 'どのお店をお探しですか？',
   },
   search: {

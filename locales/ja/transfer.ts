@@ -4,7 +4,7 @@ export const transfer = {
     title: '保存したお店を取り込む',
     message: '自分だけに見える「行きたい」としてマップに追加されます。',
     choose: 'ファイルを選ぶ',
-    tooLarge: '10MB以下のファイルを選んでください。',
+    tooLarge: '30MB以下のファイルを選んでください。',
   },
   sources: {
     takeout: {
@@ -40,7 +40,8 @@ export const transfer = {
   },
   result: {
     imported: '{{importedCount}}件を追加',
-    unresolved_other: '{{count}}件は場所の確認が必要',
+    unresolved_other: '{{importedCount}}件を追加、{{unresolvedCount}}件は位置の確認が必要',
+    nothingNew: '新しく追加されたお店はありません',
     duplicates: '{{duplicateCount}}件は登録済み',
     failed: '「行きたい」が上限に達したため中断しました。いくつか削除してから、もう一度取り込んでください。',
     showMap: 'マップで見る',

@@ -19,6 +19,7 @@ export const place = {
     title: '장소 선택',
     nearby: '내 주변',
     offline: '오프라인이에요. 이 휴대폰에 저장된 장소만 보여요.',
+    map: '목록에 없나요? 지도에서 선택',
     startTitle: '어디를 찾고 있나요?',
   },
   search: {

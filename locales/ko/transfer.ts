@@ -4,7 +4,7 @@ export const transfer = {
     title: '저장해 둔 장소 가져오기',
     message: '나만 볼 수 있는 ‘가고 싶은 곳’으로 지도에 추가돼요.',
     choose: '파일 선택',
-    tooLarge: '10MB 이하의 파일을 선택해 주세요.',
+    tooLarge: '30MB 이하의 파일을 선택해 주세요.',
   },
   sources: {
     takeout: {
@@ -40,7 +40,8 @@ export const transfer = {
   },
   result: {
     imported: '{{importedCount}}곳 추가',
-    unresolved_other: '{{count}}곳 위치 확인 필요',
+    unresolved_other: '{{importedCount}}곳 추가, {{unresolvedCount}}곳 위치 확인 필요',
+    nothingNew: '새로 추가된 곳이 없어요',
     duplicates: '{{duplicateCount}}곳은 이미 지도에 있어요',
     failed: '가고 싶은 곳이 가득 차서 가져오기를 멈췄어요. 일부를 삭제한 뒤 다시 가져와 주세요.',
     showMap: '지도에서 보기',

@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { MAX_BOOKMARK_COUNT } from '../src/modules/bookmarks/limits.js';
+import { createManyBookmarks } from './support/factories/bookmarks.js';
 import { BERLIN, createPlace, MYEONGDONG } from './support/factories/places.js';
 import { createPost } from './support/factories/posts.js';
 import { createMember } from './support/factories/users.js';
@@ -11,7 +13,8 @@ const BLOCK_DEGREES = 0.001;
 
 function buildList(...rows) {
   const lines = rows.map(
-    ({ name, lat, lng }) => `${name},A note,${lat ? `"https://maps.google.com/?q=${lat},${lng}"` : ''}`,
+    ({ name, note = 'A note', lat, lng }) =>
+      `${name},${note},${lat ? `"https://maps.google.com/?q=${lat},${lng}"` : ''}`,
   );
   return ['Title,Note,URL', ...lines].join('\n');
 }
@@ -98,8 +101,60 @@ describe('an import', () => {
     await (await createMember(server)).client.get(`/bookmark-imports/${id}`).expect(404);
   });
 
-  it('refuses a file over 10 MB', async () => {
-    await uploadList(await createMember(server), Buffer.alloc(10 * 2 ** 20 + 1, 'a')).expect(413);
+  it('refuses a file over 30 MB', async () => {
+    await uploadList(await createMember(server), Buffer.alloc(30 * 2 ** 20 + 1, 'a')).expect(413);
+  });
+
+  it('answers with the problem that the reader process reports', async () => {
+    const { body } = await uploadList(await createMember(server), '{"features": [').expect(422);
+
+    expect(body.code).toBe('damaged_file');
+  });
+
+  it('does not bookmark a place that the member has visited', async () => {
+    const [member, place] = await Promise.all([
+      createMember(server),
+      createPlace(server, { nameOriginal: '다녀온집' }),
+    ]);
+    await createPost(server, member, { places: [{ placeId: place.id }] });
+
+    const result = await runImport(member, buildList({ ...place, name: '다녀온집', note: '' }));
+
+    expect(result).toMatchObject({ importedCount: 0, duplicateCount: 1 });
+    expect(await listBookmarks(member)).toEqual([]);
+  });
+});
+
+describe('an imported note', () => {
+  const kiosk = { name: 'Kiosk', ...BERLIN };
+
+  it('is kept whole, and can be saved again', async () => {
+    const member = await createMember(server);
+    const note = '맛'.repeat(10_000);
+    await runImport(member, buildList({ ...kiosk, note }));
+    const [bookmark] = await listBookmarks(member);
+
+    const { body } = await member.client.put(`/bookmarks/${bookmark.placeId}`).send({ note: bookmark.note });
+
+    expect(body.note).toBe(note);
+  });
+
+  it('is joined to the notes of other rows and lists for the same place', async () => {
+    const member = await createMember(server);
+    await runImport(member, buildList({ ...kiosk, note: 'First' }, { ...kiosk, note: 'Second' }));
+
+    await runImport(member, buildList({ ...kiosk, note: 'Third' }));
+
+    expect(await listBookmarks(member)).toMatchObject([{ note: 'First\n\nSecond\n\nThird' }]);
+  });
+
+  it('is not repeated by a second import', async () => {
+    const member = await createMember(server);
+    await runImport(member, buildList(kiosk));
+
+    await runImport(member, buildList(kiosk));
+
+    expect(await listBookmarks(member)).toMatchObject([{ note: 'A note' }]);
   });
 });
 
@@ -111,6 +166,20 @@ describe('an unresolved row', () => {
     await member.client.put(`/bookmark-imports/${id}/rows/1`).send({ placeId: place.id }).expect(204);
 
     expect(await listBookmarks(member)).toMatchObject([{ placeId: place.id, note: 'A note' }]);
+  });
+
+  it('becomes a private place at the chosen point', async () => {
+    const member = await createMember(server);
+    const { id } = await runImport(member, buildList({ name: 'Lost' }));
+
+    await member.client
+      .put(`/bookmark-imports/${id}/rows/1`)
+      .send({ name: 'Found', ...BERLIN })
+      .expect(204);
+
+    expect(await listBookmarks(member)).toMatchObject([
+      { note: 'A note', place: { nameOriginal: 'Found', source: 'user', ...BERLIN } },
+    ]);
   });
 
   it('cannot be resolved by another member', async () => {
@@ -126,7 +195,7 @@ describe('an unresolved row', () => {
 });
 
 describe.each(['geojson', 'kml'])('a .%s export', (extension) => {
-  const note = '<b>Tom & Jerry\'s</b> "special"\n=1+1';
+  const note = '<b>Tom & Jerry\'s</b> "special" ]]>\n=1+1';
 
   async function exportMap(member) {
     return (await member.client.get(`/me/map.${extension}`).buffer().expect(200)).text;
@@ -151,6 +220,17 @@ describe.each(['geojson', 'kml'])('a .%s export', (extension) => {
         }),
       ]),
     );
+  });
+
+  it('of a full want-to-go list is accepted as an import', async () => {
+    const member = await createMember(server);
+    await createManyBookmarks(server, member, MAX_BOOKMARK_COUNT);
+
+    const { body } = await uploadList(member, await exportMap(member)).expect(202);
+
+    // Its 200 batches would delay the jobs of the next test.
+    await server.database.deleteFrom('bookmarkImports').where('id', '=', body.id).execute();
+    expect(body.rowCount).toBe(MAX_BOOKMARK_COUNT);
   });
 
   it("does not give another account the exporter's private place", async () => {

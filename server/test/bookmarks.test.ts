@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { insertBookmarks, MAX_BOOKMARK_COUNT } from '../src/modules/bookmarks/service.js';
+import { MAX_BOOKMARK_COUNT } from '../src/modules/bookmarks/limits.js';
+import { createManyBookmarks } from './support/factories/bookmarks.js';
 import { createPlace, MYEONGDONG } from './support/factories/places.js';
 import { createPost } from './support/factories/posts.js';
 import { createBlock, createFollow, createMember, type Member } from './support/factories/users.js';
@@ -16,16 +16,6 @@ beforeEach(async () => {
 async function createBookmark(body = {}) {
   const place = await createPlace(server);
   return (await member.client.put(`/bookmarks/${place.id}`).send(body).expect(200)).body;
-}
-
-async function createManyBookmarks(bookmarkCount: number) {
-  const { rows } = await sql<{ placeId: string }>`
-    INSERT INTO places (provider_id, source, name_original, lat, lng, region_id, first_seen_at)
-    SELECT gen_random_uuid(), 'imported', 'Cafe', 37, 127, 'KR-11', now() FROM generate_series(1, ${bookmarkCount})
-    RETURNING id AS place_id`.execute(server.database);
-  await server.database
-    .transaction()
-    .execute((transaction) => insertBookmarks(transaction, member.id, rows, server.clock.now()));
 }
 
 async function createTappedPost(visibility: string) {
@@ -68,12 +58,12 @@ describe('PUT /bookmarks/:placeId', () => {
     expect(body.note).toBe(expectedNote);
   });
 
-  it('refuses a note over 500 characters', async () => {
+  it('refuses a note over 10,000 characters', async () => {
     const place = await createPlace(server);
 
     const { body } = await member.client
       .put(`/bookmarks/${place.id}`)
-      .send({ note: '가'.repeat(501) })
+      .send({ note: '가'.repeat(10_001) })
       .expect(422);
 
     expect(body.errors).toHaveProperty('note');
@@ -95,7 +85,7 @@ describe('PUT /bookmarks/:placeId', () => {
   });
 
   it('refuses a bookmark past the limit', async () => {
-    await createManyBookmarks(MAX_BOOKMARK_COUNT);
+    await createManyBookmarks(server, member, MAX_BOOKMARK_COUNT);
     const place = await createPlace(server);
 
     const { body } = await member.client.put(`/bookmarks/${place.id}`).expect(409);
@@ -133,7 +123,7 @@ describe('GET /bookmarks', () => {
   });
 
   it('pages through bookmarks of the same instant without a repeat', async () => {
-    await createManyBookmarks(3);
+    await createManyBookmarks(server, member, 3);
 
     const firstPage = await listBookmarks({ limit: 2 });
     const secondPage = await listBookmarks({ limit: 2, cursor: firstPage.nextCursor });
@@ -228,7 +218,7 @@ describe('GET /bookmarks/changes', () => {
   });
 
   it('continues a long list on the next page', async () => {
-    await createManyBookmarks(260);
+    await createManyBookmarks(server, member, 260);
 
     const firstPage = await getChanges();
     const secondPage = await getChanges(firstPage.syncToken);

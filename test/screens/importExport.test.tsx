@@ -1,7 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
-import { pressControl, renderApp } from '../support/renderApp';
+import { pressMapPoint } from '../fakes/FakeMap';
+import { createMember, createPost, listNearbyPlaces, positions } from '../support/accounts';
+import { enterText, pressControl, renderApp } from '../support/renderApp';
 
 const TAKEOUT_LIST = [
   'Title,Note,URL',
@@ -29,6 +30,28 @@ it('resolves a row by search', async () => {
   await pressControl(/^명동교자 · Myeongdong Kyoja$/);
 
   expect(await screen.findByText('2 imported, 1 needs a location')).toBeOnTheScreen();
+});
+
+it('pins a row that the search cannot find', async () => {
+  await importFile(TAKEOUT_LIST);
+  await pressControl('Find: Lost');
+  await pressControl('Not listed? Pick on the map');
+  await screen.findByTestId('point-map');
+
+  pressMapPoint(positions.berlin);
+  await pressControl('Add this place');
+
+  expect(await screen.findByText('2 imported, 1 needs a location')).toBeOnTheScreen();
+});
+
+it('names a pin that the file leaves unnamed', async () => {
+  await importFile('Title,Note,URL\n,,"https://www.google.com/maps/search/52.52,13.405"');
+  await pressControl('Find: Row 1');
+
+  await enterText('Name this place', 'Kiosk');
+  await pressControl('Add this place');
+
+  expect(await screen.findByText('1 imported')).toBeOnTheScreen();
 });
 
 it('shows the imported place on the map', async () => {

@@ -17,6 +17,9 @@ import { createTestConfig } from './config.js';
 import { createTestDatabase } from './database.js';
 import { FakeClock, FakeMailer, START_TIME } from './fakes.js';
 
+// Vitest compiles only its own process. The server's child processes inherit these arguments.
+process.execArgv = ['--import', 'tsx'];
+
 /** `runOnce` can return while the last job still locks its named queue, so it repeats until those are empty. */
 async function runDueJobs(pool: pg.Pool, dependencies: Dependencies): Promise<void> {
   const events: WorkerEvents = new EventEmitter();

@@ -1,37 +1,14 @@
-import { sql } from 'kysely';
 import { z } from 'zod';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import { Problem } from '../../http/problem.js';
 import { defineJob, defineScheduledJob, enqueueJob, type Job } from '../../jobs/job.js';
-import { insertBookmarks, lockBookmarks } from '../bookmarks/service.js';
-import { type ImportRow, matchRows, type RowMatch } from './matching.js';
+import { lockBookmarks } from '../bookmarks/service.js';
+import { saveMatches } from './bookmarking.js';
+import { matchRows } from './matching.js';
 
 const BATCH_SIZE = 100;
 const RETENTION_MS = 30 * DAY_MS;
-
-/** Bookmarks the matched rows, and records each row's outcome. */
-export async function saveMatches(
-  transaction: Database,
-  userId: string,
-  matches: { row: ImportRow; match: RowMatch }[],
-  now: Date,
-): Promise<void> {
-  const bookmarks = matches.flatMap(({ row, match }) =>
-    'placeId' in match ? { ...match, note: row.note } : [],
-  );
-  const addedIds = new Set(await insertBookmarks(transaction, userId, bookmarks, now));
-  const outcomes = matches.map(({ row, match }) => {
-    // Deleting the id makes a second row for the same place a duplicate.
-    const outcome =
-      'reason' in match ? match.reason : addedIds.delete(match.placeId) ? 'imported' : 'duplicate';
-    return { import_id: row.importId, row_number: row.rowNumber, outcome };
-  });
-  await sql`
-    UPDATE bookmark_import_rows AS stored SET outcome = result.outcome
-    FROM jsonb_populate_recordset(NULL::bookmark_import_rows, ${JSON.stringify(outcomes)}) AS result
-    WHERE (stored.import_id, stored.row_number) = (result.import_id, result.row_number)`.execute(transaction);
-}
 
 async function setStatus(
   database: Database,

@@ -80,7 +80,10 @@ export async function matchRows(transaction: Database, userId: string, rows: Imp
   const ownPlaceIds = new Map(ownPlaces.map((place) => [formatKey(place.nameOriginal, place), place.id]));
   const exportedIds = rows.flatMap(({ exportedPlaceId }) => exportedPlaceId ?? []);
   const visibleIds = await findVisiblePlaceIds(transaction, userId, exportedIds);
-  const candidates = await findCandidates(transaction, rows);
+  const candidates = await findCandidates(
+    transaction,
+    rows.filter(({ exportedPlaceId }) => !exportedPlaceId || !visibleIds.has(exportedPlaceId)),
+  );
   const newPlaces = new Map<string, TappedPlace>();
 
   function matchRow(row: ImportRow): RowMatch {

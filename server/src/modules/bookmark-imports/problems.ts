@@ -1,8 +1,10 @@
 import { Problem } from '../../http/problem.js';
 import type { LabelMap } from '../../language.js';
+import { MAX_BOOKMARK_COUNT, MAX_NOTE_LENGTH } from '../bookmarks/limits.js';
 
-export const MAX_FILE_MEGABYTES = 10;
-export const MAX_ROW_COUNT = 10_000;
+// Both hold the export of a full want-to-go list and as many visited places.
+export const MAX_FILE_MEGABYTES = 30;
+export const MAX_ROW_COUNT = 2 * MAX_BOOKMARK_COUNT;
 
 const FILE_FAULTS = {
   unsupported_file: {
@@ -53,6 +55,12 @@ const FILE_FAULTS = {
     ko: `압축을 풀면 ${MAX_FILE_MEGABYTES}MB가 넘는 파일이에요. 레이어를 나눠서 내보내 주세요.`,
     ja: `展開すると${MAX_FILE_MEGABYTES}MBを超えます。レイヤーごとに書き出してください。`,
   },
+  file_too_complex: {
+    status: 413,
+    en: 'This file is too large to read. Export it without lines and tracks, or one layer at a time.',
+    ko: '파일이 너무 커서 읽을 수 없어요. 선과 이동 경로를 빼거나 레이어를 나눠서 내보내 주세요.',
+    ja: 'ファイルが大きすぎて読み込めません。線や軌跡を除くか、レイヤーごとに書き出してください。',
+  },
   too_many_rows: {
     status: 413,
     en: `A file can hold up to ${MAX_ROW_COUNT.toLocaleString('en')} places. Split it and import each part.`,
@@ -64,6 +72,20 @@ const FILE_FAULTS = {
 export function createFileProblem(code: keyof typeof FILE_FAULTS, detail: string): Problem {
   const { status, ...message } = FILE_FAULTS[code];
   return new Problem({ status, code, detail, message });
+}
+
+export function createLongNoteProblem(placeName: string): Problem {
+  const limit = MAX_NOTE_LENGTH.toLocaleString('en');
+  return new Problem({
+    status: 422,
+    code: 'note_too_long',
+    detail: `A note has more than ${MAX_NOTE_LENGTH} characters.`,
+    message: {
+      en: `The note for “${placeName}” has more than ${limit} characters. Shorten it and try again.`,
+      ko: `‘${placeName}’ 메모가 ${limit}자를 넘어요. 메모를 줄인 뒤 다시 시도해 주세요.`,
+      ja: `「${placeName}」のメモが${limit}文字を超えています。短くしてからお試しください。`,
+    },
+  });
 }
 
 /** Runs a parser, and reports its exception as a damaged file. */

@@ -44,13 +44,12 @@ export const bookmarkImportRoutes = [
   }),
   defineRoute({
     operationId: 'resolveBookmarkImportRow',
-    summary: 'Choose the place of an unresolved row, or skip the row',
+    summary: 'Choose the place or the point of an unresolved row, or skip the row',
     method: 'put',
     path: '/bookmark-imports/:id/rows/:rowNumber',
     access: 'member',
     params: rowParamsSchema,
     body: rowResolutionSchema,
-    handler: ({ viewer, params, body }, dependencies) =>
-      resolveRow(dependencies, viewer.id, params, body.placeId),
+    handler: ({ viewer, params, body }, dependencies) => resolveRow(dependencies, viewer.id, params, body),
   }),
 ];

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { createPageSchema } from '../../http/pagination.js';
-import { createQueryNumberSchema, timestampSchema, uuidSchema } from '../../http/schemas.js';
+import {
+  coordinateSchema,
+  createQueryNumberSchema,
+  createTextSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../../http/schemas.js';
+import { MAX_NAME_LENGTH } from './text.js';
 
 export const UNRESOLVED_REASONS = ['no_location', 'no_name', 'several_matches'] as const;
 export type UnresolvedReason = (typeof UNRESOLVED_REASONS)[number];
@@ -47,5 +54,13 @@ export type BookmarkImport = z.infer<typeof importSchema>;
 export const rowParamsSchema = z.object({ id: uuidSchema, rowNumber: createQueryNumberSchema(z.int32()) });
 
 export const rowResolutionSchema = z
-  .object({ placeId: uuidSchema.nullable() })
-  .meta({ id: 'RowResolution', description: 'A null `placeId` skips the row.' });
+  .union([
+    z.object({ placeId: uuidSchema.nullable() }),
+    z.object({ name: createTextSchema({ min: 1, max: MAX_NAME_LENGTH }), ...coordinateSchema.shape }),
+  ])
+  .meta({
+    id: 'RowResolution',
+    description:
+      'An existing place, or a point that becomes a private place. A null `placeId` skips the row.',
+  });
+export type RowResolution = z.infer<typeof rowResolutionSchema>;

@@ -1,17 +1,21 @@
+import { splitIntoBatches } from '../../batches.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { enqueueJob } from '../../jobs/job.js';
 import { lockBookmarks } from '../bookmarks/service.js';
+import { createTappedPlace } from '../places/service.js';
 import { findVisiblePlaceIds } from '../posts/post-places.js';
-import { importBookmarksJob, saveMatches } from './jobs.js';
+import { saveMatches } from './bookmarking.js';
+import { importBookmarksJob } from './jobs.js';
 import { getImport } from './queries.js';
-import { cleanText, readSavedPlaces } from './readers/index.js';
-import { type BookmarkImport, UNRESOLVED_REASONS } from './schemas.js';
+import { readInChildProcess } from './readers/process.js';
+import { type BookmarkImport, type RowResolution, UNRESOLVED_REASONS } from './schemas.js';
+import { cleanText, truncateText } from './text.js';
 
 const MAX_FILE_NAME_LENGTH = 100;
-// PostgreSQL takes 65,535 parameters a statement.
-const INSERT_BATCH_SIZE = 2000;
+// Small enough that building a statement does not delay other requests.
+const INSERT_BATCH_SIZE = 500;
 
 /** Reads the whole file before it stores anything, then leaves the matching to a job. */
 export async function startImport(
@@ -19,8 +23,8 @@ export async function startImport(
   userId: string,
   file: { originalname: string; buffer: Buffer },
 ): Promise<BookmarkImport> {
-  const places = readSavedPlaces(file.buffer);
-  const fileName = cleanText(file.originalname, MAX_FILE_NAME_LENGTH);
+  const places = await readInChildProcess(file.buffer);
+  const fileName = truncateText(cleanText(file.originalname), MAX_FILE_NAME_LENGTH);
 
   return runTransaction(database, async (transaction) => {
     const { id: importId } = await transaction
@@ -34,23 +38,20 @@ export async function startImport(
       ...place,
       ...location,
     }));
-    for (let start = 0; start < rows.length; start += INSERT_BATCH_SIZE) {
-      await transaction
-        .insertInto('bookmarkImportRows')
-        .values(rows.slice(start, start + INSERT_BATCH_SIZE))
-        .execute();
+    for (const batch of splitIntoBatches(rows, INSERT_BATCH_SIZE)) {
+      await transaction.insertInto('bookmarkImportRows').values(batch).execute();
     }
     await enqueueJob(transaction, importBookmarksJob, { importId, userId });
     return getImport(transaction, userId, importId);
   });
 }
 
-/** Bookmarks the place that the user chose for an unresolved row, or skips the row when `placeId` is null. */
+/** Bookmarks the place or the point that the user chose for an unresolved row, or skips the row. */
 export function resolveRow(
   { database, clock }: Dependencies,
   userId: string,
   { id: importId, rowNumber }: { id: string; rowNumber: number },
-  placeId: string | null,
+  resolution: RowResolution,
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await lockBookmarks(transaction, userId);
@@ -67,10 +68,21 @@ export function resolveRow(
       .returningAll()
       .executeTakeFirst();
     if (!row) throw createNotFoundProblem('unresolved row');
+
+    const now = clock.now();
+    const placeId =
+      'placeId' in resolution
+        ? resolution.placeId
+        : await createTappedPlace(transaction, {
+            ...resolution,
+            address: row.address,
+            createdBy: userId,
+            now,
+          });
     if (placeId === null) return;
 
     const visibleIds = await findVisiblePlaceIds(transaction, userId, [placeId]);
     if (!visibleIds.has(placeId)) throw createNotFoundProblem('place');
-    await saveMatches(transaction, userId, [{ row, match: { placeId } }], clock.now());
+    await saveMatches(transaction, userId, [{ row, match: { placeId } }], now);
   });
 }

@@ -12,7 +12,7 @@ interface BookmarkRow {
 }
 
 /** The user's bookmarks whose place they may still see. Pass the rows to `mapBookmarkRows`. */
-export function selectVisibleBookmarks(database: Database, userId: string) {
+function selectVisibleBookmarks(database: Database, userId: string) {
   return database
     .selectFrom('bookmarks')
     .innerJoin('places', 'places.id', 'bookmarks.placeId')

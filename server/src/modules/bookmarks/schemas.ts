@@ -2,8 +2,7 @@ import { z } from 'zod';
 import { createCursorSchema, createPageSchema } from '../../http/pagination.js';
 import { createTextSchema, timestampSchema, uuidSchema } from '../../http/schemas.js';
 import { placeSchema } from '../places/schemas.js';
-
-export const MAX_NOTE_LENGTH = 500;
+import { MAX_NOTE_LENGTH } from './limits.js';
 
 export const bookmarkSchema = z
   .object({ placeId: z.uuid(), place: placeSchema, note: z.string(), createdAt: timestampSchema })

@@ -4,11 +4,9 @@ import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createNotFoundProblem, Problem } from '../../http/problem.js';
 import { findVisiblePlaceIds } from '../posts/post-places.js';
+import { MAX_BOOKMARK_COUNT } from './limits.js';
 import { loadBookmarks } from './queries.js';
 import type { Bookmark } from './schemas.js';
-
-// The app keeps every bookmark on the phone.
-export const MAX_BOOKMARK_COUNT = 20_000;
 
 interface NewBookmark {
   placeId: string;

@@ -1,13 +1,12 @@
-import { toKML } from '@placemarkio/tokml';
-import type { FeatureCollection } from 'geojson';
 import { defineRoute, type Route } from '../../http/route.js';
-import { buildMapCollection } from './service.js';
+import { formatKml } from './kml.js';
+import { buildMapCollection, type MapCollection } from './service.js';
 
 interface ExportFormat {
   operationId: string;
   extension: string;
   contentType: string;
-  serialize: (collection: FeatureCollection) => string;
+  serialize: (collection: MapCollection) => string;
 }
 
 function defineExportRoute({ operationId, extension, contentType, serialize }: ExportFormat): Route {
@@ -36,6 +35,6 @@ export const mapExportRoutes = [
     operationId: 'exportMapAsKml',
     extension: 'kml',
     contentType: 'application/vnd.google-earth.kml+xml',
-    serialize: (collection) => `<?xml version="1.0" encoding="UTF-8"?>\n${toKML(collection)}`,
+    serialize: formatKml,
   }),
 ];

@@ -4,17 +4,26 @@ import type { Database } from '../../database/connection.js';
 import type { Language } from '../../language.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 
+export type MapCollection = FeatureCollection<
+  Point,
+  { name: string } & Record<string, string | number | undefined>
+>;
+
 /** XML cannot hold control characters other than tab and line breaks, nor U+FFFE and U+FFFF. */
 function removeControlCharacters(text: string): string {
   return text.replace(/[^\P{Cc}\t\n\r]|[\uFFFE\uFFFF]/gu, '');
 }
 
-/** One point per place that the user has posted or bookmarked. The importer reads these properties. */
+function formatOptionalText(text: string | null | undefined): string | undefined {
+  return text ? removeControlCharacters(text) : undefined;
+}
+
+/** One point per place that the user has posted or bookmarked. The importer reads these properties; empty ones are left out. */
 export async function buildMapCollection(
   database: Database,
   userId: string,
   language: Language,
-): Promise<FeatureCollection<Point>> {
+): Promise<MapCollection> {
   const visitCounts = database
     .selectFrom('visits')
     .select(['placeId', sql<number>`count(*)`.as('visitCount')])
@@ -50,11 +59,11 @@ export async function buildMapCollection(
       geometry: { type: 'Point', coordinates: [row.lng, row.lat] },
       properties: {
         name: removeControlCharacters(row.nameOriginal),
-        translatedName: removeControlCharacters(row.nameTranslations[language] ?? row.nameOriginal),
-        address: removeControlCharacters(row.address),
-        note: removeControlCharacters(row.note ?? ''),
-        visitCount: row.visitCount ?? 0,
-        accuracy: row.isApproximate ? 'approximate' : 'exact',
+        translatedName: formatOptionalText(row.nameTranslations[language]),
+        address: formatOptionalText(row.address),
+        note: formatOptionalText(row.note),
+        visitCount: row.visitCount ?? undefined,
+        accuracy: row.isApproximate ? 'approximate' : undefined,
         platepinId: row.id,
       },
     })),

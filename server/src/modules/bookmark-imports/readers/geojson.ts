@@ -6,6 +6,9 @@ import { createLocation, type SavedPlace } from './saved-place.js';
 /** Any other feature is a place, and is listed for the user when it has no usable point. */
 const LINE_AND_AREA_TYPES = ['LineString', 'MultiLineString', 'Polygon', 'MultiPolygon'];
 
+/** Not `comment`, in which Takeout writes "No location information is available". */
+const NOTE_KEYS = ['note', 'notes', 'usercomment', 'description', 'desc', 'cmt'];
+
 const recordSchema = z.record(z.string(), z.unknown()).catch({});
 const featureSchema = z
   .object({
@@ -38,6 +41,12 @@ function findText(properties: Properties, ...keys: string[]): string {
   );
 }
 
+/** Every field that holds a note, except one whose text another repeats. */
+function readNote(properties: Properties): string {
+  const texts = [...new Set(NOTE_KEYS.map((key) => findText(properties, key)))].filter(Boolean);
+  return texts.filter((text) => !texts.some((other) => other !== text && other.includes(text))).join('\n');
+}
+
 function readFeature({ geometry, properties: rawProperties }: z.output<typeof featureSchema>): SavedPlace {
   const properties = readProperties(rawProperties);
   const takeoutLocation = readProperties(properties.location);
@@ -49,8 +58,7 @@ function readFeature({ geometry, properties: rawProperties }: z.output<typeof fe
       findText(takeoutLocation, 'name', 'business name') ||
       findText(properties, 'name', 'title') ||
       readUrlName(url),
-    // Not `comment`, in which Takeout writes "No location information is available".
-    note: findText(properties, 'note', 'usercomment', 'description', 'desc', 'cmt'),
+    note: readNote(properties),
     address: findText(takeoutLocation, 'address') || findText(properties, 'address'),
     location:
       createLocation(

@@ -5,8 +5,6 @@ import { assertRowCount, createFileProblem, parseOrRefuse } from '../problems.js
 import { readGeoJson } from './geojson.js';
 import type { SavedPlace } from './saved-place.js';
 
-const MAX_DESCRIPTION_LENGTH = 5000;
-
 const convertHtmlToText = compile({
   wordwrap: false,
   preserveNewlines: true,
@@ -20,7 +18,7 @@ const convertHtmlToText = compile({
 /** A KML description is HTML, which the converter returns either as a string or as `{value}`. */
 function readDescription(description: string | { value?: string } | undefined): string {
   const html = typeof description === 'object' ? description?.value : description;
-  return convertHtmlToText(String(html ?? '').slice(0, MAX_DESCRIPTION_LENGTH));
+  return convertHtmlToText(String(html ?? ''));
 }
 
 /** The placemarks of a KML document or the waypoints of a GPX document. Entities are never resolved. */
