@@ -1,135 +1,52 @@
-import {
-  queryOptions,
-  useMutation,
-  type UseMutationResult,
-  useMutationState,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import memoizeOne from 'memoize-one';
 
-import { callApi } from './client';
-import { isUnavailableError } from './errors';
-import { invalidateQueries, queryClient } from './queryClient';
+import { type BookmarkWrite, queueBookmarkWrite, useBookmarkOutbox } from './bookmarkOutbox';
+import { applyChanges, type Bookmark, bookmarksQuery } from './bookmarkSync';
 import type { Schemas } from './types';
 
-export type Bookmark = Schemas['Bookmark'];
+export type { Bookmark };
 
-interface BookmarkSnapshot {
-  /** In the order of their last change, so that an addition rewrites only the end of the stored copy. */
-  items: Bookmark[];
-  syncToken?: string;
+interface BookmarksQuery extends Pick<UseQueryResult, 'error' | 'refetch'> {
+  /** Undefined until something is loaded, cached or queued. */
+  data: Bookmark[] | undefined;
 }
 
-interface BookmarkWrite {
-  placeId: string;
-  isBookmarked: boolean;
-}
-
-const BOOKMARKS_KEY = ['bookmarks'];
-const TOGGLE_KEY = ['bookmarks', 'toggle'];
-// Mutations of one scope run in order, so quick presses reach the server as they were made.
-const WRITE_SCOPE = { id: 'bookmarks' };
-
-function applyChanges(items: Bookmark[], changedItems: Bookmark[], deletedPlaceIds: string[]): Bookmark[] {
-  const outdatedIds = new Set([...deletedPlaceIds, ...changedItems.map(({ placeId }) => placeId)]);
-  if (outdatedIds.size === 0) return items;
-  return [...items.filter(({ placeId }) => !outdatedIds.has(placeId)), ...changedItems];
-}
-
-/** Saves a bookmark that a restored database lacks. Returns nothing when its place is missing too. */
-async function resendBookmark({ placeId, note }: Bookmark, signal: AbortSignal): Promise<Bookmark[]> {
-  try {
-    return [await callApi('put', '/bookmarks/{placeId}', { path: { placeId }, body: { note }, signal })];
-  } catch (error) {
-    if (isUnavailableError(error)) return [];
-    throw error;
-  }
-}
-
-/** Fetches only what changed since the cached snapshot. */
-async function syncBookmarks(signal: AbortSignal): Promise<BookmarkSnapshot> {
-  let snapshot = queryClient.getQueryData<BookmarkSnapshot>(BOOKMARKS_KEY) ?? { items: [] };
-  // After a reset, the server reports every bookmark that it has or has deleted. It has lost any other.
-  let lostItems: Bookmark[] = [];
-  let changes: Schemas['BookmarkChanges'];
-  do {
-    changes = await callApi('get', '/bookmarks/changes', { query: { since: snapshot.syncToken }, signal });
-    const reportedIds = [...changes.deletedPlaceIds, ...changes.items.map(({ placeId }) => placeId)];
-    lostItems = applyChanges(
-      changes.isReset ? [...lostItems, ...snapshot.items] : lostItems,
-      [],
-      reportedIds,
-    );
-    snapshot = {
-      items: applyChanges(changes.isReset ? [] : snapshot.items, changes.items, changes.deletedPlaceIds),
-      syncToken: changes.syncToken,
-    };
-  } while (changes.hasMore);
-
-  for (const bookmark of lostItems) {
-    snapshot = { ...snapshot, items: [...snapshot.items, ...(await resendBookmark(bookmark, signal))] };
-  }
-  return snapshot;
-}
-
-export const bookmarksQuery = queryOptions({
-  queryKey: BOOKMARKS_KEY,
-  queryFn: ({ signal }) => syncBookmarks(signal),
-  // `applyChanges` keeps unchanged items; a deep comparison by index would copy them after a removal.
-  structuralSharing: false,
-  meta: { isPersisted: true },
+// One result for all screens, so that thousands of bookmarks are merged once for each change.
+const mergeWrites = memoizeOne((syncedItems: Bookmark[] | undefined, writes: BookmarkWrite[]) => {
+  if (writes.length === 0) return syncedItems;
+  const syncedById = new Map(syncedItems?.map((bookmark) => [bookmark.placeId, bookmark]));
+  const savedItems = writes
+    .filter(({ isBookmarked }) => isBookmarked)
+    .map(({ place, note, createdAt }) => {
+      const bookmark = syncedById.get(place.id) ?? { placeId: place.id, place, note: '', createdAt };
+      return { ...bookmark, note: note ?? bookmark.note };
+    });
+  const writtenIds = writes.map(({ place }) => place.id);
+  return applyChanges(syncedItems ?? [], savedItems, writtenIds);
 });
 
-const selectItems = ({ items }: BookmarkSnapshot): Bookmark[] => items;
+const indexByPlaceId = memoizeOne(
+  (bookmarks: Bookmark[] | undefined) => new Map(bookmarks?.map((bookmark) => [bookmark.placeId, bookmark])),
+);
 
-/** Every bookmark of the account, readable offline. */
-export function useBookmarks(): UseQueryResult<Bookmark[]> {
-  return useQuery({ ...bookmarksQuery, select: selectItems });
+/** Every bookmark of the account, with the changes that the server has yet to receive. It works offline. */
+export function useBookmarks(): BookmarksQuery {
+  const { data: snapshot, error, refetch } = useQuery(bookmarksQuery);
+  const { writes } = useBookmarkOutbox();
+  return { data: mergeWrites(snapshot?.items, writes), error, refetch };
 }
 
 export function useBookmark(placeId: string): Bookmark | undefined {
-  return useBookmarks().data?.find((bookmark) => bookmark.placeId === placeId);
+  return indexByPlaceId(useBookmarks().data).get(placeId);
 }
 
-/** Shows a write at once, and restarts any sync that began before it. */
-function cacheWrite(placeId: string, bookmark: Bookmark | undefined): void {
-  queryClient.setQueryData<BookmarkSnapshot>(BOOKMARKS_KEY, (snapshot) => ({
-    ...snapshot,
-    items: applyChanges(snapshot?.items ?? [], bookmark ? [bookmark] : [], [placeId]),
-  }));
-  void invalidateQueries('bookmarks');
+/** Without `note`, an existing note is kept. It works offline. */
+export function saveBookmark(place: Schemas['Place'], note?: string): void {
+  queueBookmarkWrite({ place, note, isBookmarked: true, createdAt: new Date().toISOString() });
 }
 
-/** `isBookmarked` is optimistic: it follows the last press, and reverts if the server refuses it. */
-export function useBookmarkToggle(placeId: string): { isBookmarked: boolean; toggleBookmark: () => void } {
-  const bookmark = useBookmark(placeId);
-  const pendingWrites = useMutationState({
-    filters: { mutationKey: TOGGLE_KEY, status: 'pending' },
-    select: ({ state }) => state.variables as BookmarkWrite,
-  });
-  const { mutate } = useMutation({
-    mutationKey: TOGGLE_KEY,
-    scope: WRITE_SCOPE,
-    mutationFn: ({ isBookmarked, ...path }: BookmarkWrite): Promise<Bookmark | undefined> =>
-      isBookmarked
-        ? callApi('put', '/bookmarks/{placeId}', { path, body: {} })
-        : callApi('delete', '/bookmarks/{placeId}', { path }),
-    onSuccess: (savedBookmark, write) =>
-      cacheWrite(write.placeId, write.isBookmarked ? savedBookmark : undefined),
-  });
-
-  const isBookmarked =
-    pendingWrites.findLast((write) => write.placeId === placeId)?.isBookmarked ?? bookmark !== undefined;
-  return { isBookmarked, toggleBookmark: () => mutate({ placeId, isBookmarked: !isBookmarked }) };
-}
-
-export function useSaveBookmarkNote(
-  placeId: string,
-): UseMutationResult<Bookmark, Error, Schemas['BookmarkInput']> {
-  return useMutation({
-    scope: WRITE_SCOPE,
-    mutationFn: (body) => callApi('put', '/bookmarks/{placeId}', { path: { placeId }, body }),
-    meta: { hasInlineError: true },
-    onSuccess: (bookmark) => cacheWrite(placeId, bookmark),
-  });
+/** It works offline. */
+export function removeBookmark(place: Schemas['Place']): void {
+  queueBookmarkWrite({ place, isBookmarked: false, createdAt: new Date().toISOString() });
 }

@@ -7,7 +7,7 @@ import { createMember, createPost, listNearbyPlaces } from '@/test/support/accou
 import { listServerPosts } from '@/test/support/postDrafts';
 
 import { loadAccountData } from './accountData';
-import { bookmarksQuery } from './bookmarks';
+import { bookmarksQuery } from './bookmarkSync';
 import { setApiUrl } from './client';
 import { getSyncedPosts, syncedPostsQuery } from './postSync';
 import { sendQueuedPosts } from './postUpload';

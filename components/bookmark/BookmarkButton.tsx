@@ -3,27 +3,30 @@ import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { useAdapters } from '@/adapters';
-import { useBookmark, useBookmarkToggle } from '@/api/bookmarks';
+import { removeBookmark, saveBookmark, useBookmark } from '@/api/bookmarks';
+import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { IconButton } from '@/components/ui/IconButton';
 import { requestConfirmation } from '@/stores/overlayStore';
 
 interface BookmarkButtonProps {
-  place: Pick<Schemas['Place'], 'id' | 'nameOriginal'>;
+  place: Schemas['Place'];
   /** `floating` sits over a map or photo; `filled` stands in a row of buttons. */
   variant?: 'plain' | 'floating' | 'filled';
   style?: StyleProp<ViewStyle>;
 }
 
 /** Toggles "Want to go" with one press. It asks first only when a note would be lost. */
-export function BookmarkButton({ place, variant, style }: BookmarkButtonProps): ReactElement {
+export function BookmarkButton({ place, variant, style }: BookmarkButtonProps): ReactElement | null {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const note = useBookmark(place.id)?.note;
-  const { isBookmarked, toggleBookmark } = useBookmarkToggle(place.id);
+  const bookmark = useBookmark(place.id);
+  const isBookmarked = bookmark !== undefined;
+  // The server has no id for a point that was tapped offline.
+  if (isLocalPlace(place)) return null;
 
   async function handlePress(): Promise<void> {
-    if (isBookmarked && note) {
+    if (bookmark?.note) {
       const isConfirmed = await requestConfirmation({
         title: t('bookmark.remove.title'),
         message: t('bookmark.remove.message'),
@@ -33,7 +36,8 @@ export function BookmarkButton({ place, variant, style }: BookmarkButtonProps): 
       if (!isConfirmed) return;
     }
     system.playHaptic('light');
-    toggleBookmark();
+    if (isBookmarked) removeBookmark(place);
+    else saveBookmark(place);
   }
 
   return (

@@ -4,10 +4,9 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { type Bookmark, useBookmark, useSaveBookmarkNote } from '@/api/bookmarks';
+import { type Bookmark, saveBookmark, useBookmark } from '@/api/bookmarks';
 import { limits } from '@/api/limits';
 import { Button } from '@/components/ui/Button';
-import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Icon } from '@/components/ui/Icon';
 import { Sheet } from '@/components/ui/Sheet';
@@ -23,12 +22,12 @@ function NoteEditor({ bookmark }: { bookmark: Bookmark }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [isEditing, setIsEditing] = useState(false);
-  const saveNote = useSaveBookmarkNote(bookmark.placeId);
   // The form outlives the sheet, so text survives an accidental dismissal.
   const form = useForm({ resolver: zodResolver(noteFormSchema), values: { note: bookmark.note } });
-  const submitNote = form.handleSubmit((values) =>
-    saveNote.mutate(values, { onSuccess: () => setIsEditing(false) }),
-  );
+  const submitNote = form.handleSubmit(({ note }) => {
+    saveBookmark(bookmark.place, note);
+    setIsEditing(false);
+  });
 
   return (
     <>
@@ -54,8 +53,7 @@ function NoteEditor({ bookmark }: { bookmark: Bookmark }): ReactElement {
             characterLimit={limits.BookmarkInput.note.maxLength}
             multiline
           />
-          <ErrorBanner error={saveNote.error} />
-          <Button label={t('common.save')} isBusy={saveNote.isPending} onPress={submitNote} />
+          <Button label={t('common.save')} onPress={submitNote} />
         </Sheet>
       )}
     </>

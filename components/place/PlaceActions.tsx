@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { AddToRouteButton } from '@/components/route/AddToRouteButton';
@@ -26,7 +25,7 @@ export function PlaceActions({ place }: { place: Schemas['Place'] }): ReactEleme
         style={styles.button}
       />
       <AddToRouteButton place={place} style={styles.button} />
-      {!isLocalPlace(place) && <BookmarkButton place={place} variant="filled" />}
+      <BookmarkButton place={place} variant="filled" />
     </View>
   );
 }

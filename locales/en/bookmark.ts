@@ -6,6 +6,7 @@ export const bookmark = {
     message: 'Your note about this place will be deleted too.',
     confirm: 'Remove',
   },
+  signOut: 'Your latest changes to Want to go haven’t been sent yet, and will be lost.',
   note: {
     add: 'Add a note',
     edit: 'Edit note: {{note}}',

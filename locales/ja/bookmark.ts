@@ -6,6 +6,7 @@ export const bookmark = {
     message: 'このお店のメモも削除されます。',
     confirm: '外す',
   },
+  signOut: '「行きたい」の変更がまだ送信されていないため、失われます。',
   note: {
     add: 'メモを追加',
     edit: 'メモを編集: {{note}}',

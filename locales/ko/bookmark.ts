@@ -6,6 +6,7 @@ export const bookmark = {
     message: '이 장소에 남긴 메모도 함께 삭제돼요.',
     confirm: '빼기',
   },
+  signOut: '가고 싶은 곳에서 바꾼 내용이 아직 전송되지 않아 사라져요.',
   note: {
     add: '메모 추가',
     edit: '메모 수정: {{note}}',
