@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { MemberServices } from '@/components/root/MemberServices';
 import { Providers } from '@/components/root/Providers';
 import { useSessionStore } from '@/stores/sessionStore';
+import { stackScreenOptions } from '@/utils/navigation';
 
 export { CrashScreen as ErrorBoundary } from '@/components/root/CrashScreen';
 
@@ -11,7 +12,7 @@ export default function RootLayout(): ReactElement {
   const session = useSessionStore((state) => state.session);
   return (
     <Providers>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenOptions={stackScreenOptions}>
         <Stack.Protected guard={session?.isOnboarded === true}>
           <Stack.Screen name="(member)" />
         </Stack.Protected>
