@@ -28,6 +28,5 @@ afterEach(async () => {
   queryClient.clear();
   useOverlayStore.setState(useOverlayStore.getInitialState());
   await AsyncStorage.clear();
-  // A closing handshake keeps a 30-second timer, and with it the worker process.
   for (const socket of WebSocket.instances.splice(0)) socket.terminate();
 });

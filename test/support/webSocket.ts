@@ -16,3 +16,7 @@ class TestWebSocket extends WebSocket {
 }
 
 globalThis.WebSocket = TestWebSocket;
+
+// reconnecting-websocket leaves its backoff timer running after close(), which would keep a Jest worker alive.
+const startTimer = globalThis.setTimeout;
+globalThis.setTimeout = (...timerArguments) => startTimer(...timerArguments).unref();
