@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
-import { useAdapters } from '@/adapters';
 import { APPLICATION_ID } from '@/constants/brand';
 import { showActionMenu } from '@/stores/overlayStore';
 import { type DirectionsLink, getDirectionsLinks } from '@/utils/directions';
 import type { Coordinate } from '@/utils/geo';
-import { showErrorToast } from '@/utils/toast';
+
+import { useOpenUrl } from './useOpenUrl';
 
 export interface DirectionsPlace extends Coordinate {
   nameOriginal: string;
@@ -17,14 +17,8 @@ export interface DirectionsPlace extends Coordinate {
 /** Returns a function that offers the navigation apps for a place, or opens the only one. */
 export function useDirectionsMenu(): (place: DirectionsPlace) => void {
   const { t } = useTranslation();
-  const { system } = useAdapters();
-
-  function openLink({ url, fallbackUrl }: DirectionsLink): void {
-    system
-      .openUrl(url)
-      .catch(() => system.openUrl(fallbackUrl))
-      .catch(() => showErrorToast(t('place.linkFailed')));
-  }
+  const openUrl = useOpenUrl();
+  const openLink = ({ url, fallbackUrl }: DirectionsLink): void => openUrl(url, fallbackUrl);
 
   return ({ nameOriginal, lat, lng, isApproximate = false, region }) => {
     const links = getDirectionsLinks(

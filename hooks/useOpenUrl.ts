@@ -3,9 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import { showErrorToast } from '@/utils/toast';
 
-/** Opens a URL in another app, and tells the user when none handles it. */
-export function useOpenUrl(): (url: string) => void {
+/** Opens `url`, or else `fallbackUrl`, in another app, and tells the user when no app handles either. */
+export function useOpenUrl(): (url: string, fallbackUrl?: string) => void {
   const { t } = useTranslation();
   const { system } = useAdapters();
-  return (url) => void system.openUrl(url).catch(() => showErrorToast(t('place.linkFailed')));
+  return (url, fallbackUrl) =>
+    void system
+      .openUrl(url)
+      .catch((error) => (fallbackUrl ? system.openUrl(fallbackUrl) : Promise.reject(error)))
+      .catch(() => showErrorToast(t('place.linkFailed')));
 }

@@ -5,7 +5,7 @@ import { useAdapters } from '@/adapters';
 import type { Schemas } from '@/api/types';
 import { ListRow } from '@/components/ui/ListRow';
 import { useLanguage } from '@/hooks/useLanguage';
-import { requestConfirmation } from '@/stores/overlayStore';
+import { useSettingsPrompt } from '@/hooks/useSettingsPrompt';
 import { formatArea } from '@/utils/labels';
 import { showErrorToast } from '@/utils/toast';
 
@@ -19,7 +19,8 @@ interface AddToCalendarRowProps {
 export function AddToCalendarRow({ title, notes, event }: AddToCalendarRowProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { calendar, system } = useAdapters();
+  const { calendar } = useAdapters();
+  const promptForSettings = useSettingsPrompt();
   const { startsAt, endsAt, timeZone, place } = event;
 
   async function openEventEditor(): Promise<void> {
@@ -32,12 +33,10 @@ export function AddToCalendarRow({ title, notes, event }: AddToCalendarRowProps)
       timeZone: timeZone.id,
     });
     if (result !== 'denied') return;
-    const isConfirmed = await requestConfirmation({
+    await promptForSettings({
       title: t('schedule.calendar.deniedTitle'),
       message: t('schedule.calendar.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
     });
-    if (isConfirmed) await system.openSettings();
   }
 
   return (
