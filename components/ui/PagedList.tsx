@@ -46,6 +46,7 @@ export function PagedList<Item>({
   emptyState,
   skeleton,
   onRefresh,
+  getItemType,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -64,6 +65,8 @@ export function PagedList<Item>({
       {...listProps}
       data={items}
       keyExtractor={getKey}
+      // During a deferred render, FlashList can ask for an index that the new data lacks.
+      getItemType={(item: Item | undefined, index) => item && getItemType?.(item, index)}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
