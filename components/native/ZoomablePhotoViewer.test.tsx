@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { Image } from 'react-native';
+import { Image, Platform } from 'react-native';
 
 import { ZoomablePhotoViewer } from './ZoomablePhotoViewer';
 
@@ -7,6 +7,7 @@ jest.mock('react-native/Libraries/Image/Image', () =>
   jest.requireActual('react-native/Libraries/Image/Image'),
 );
 
+// With React Native's `reduceDefaultPropsInImage` flag on, Android drops the headers of an object source.
 it('hands the authorization header to the native image view', () => {
   const headers = { Authorization: 'Bearer token' };
   jest.spyOn(Image, 'getSizeWithHeaders').mockImplementation(() => {});
@@ -20,5 +21,5 @@ it('hands the authorization header to the native image view', () => {
   );
 
   const { props } = screen.UNSAFE_getByType('RCTImageView');
-  expect(process.env.EXPO_OS === 'android' ? props.headers : props.source[0].headers).toEqual(headers);
+  expect(Platform.OS === 'android' ? props.headers : props.source[0].headers).toEqual(headers);
 });
