@@ -1,6 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/constants/theme';
@@ -26,17 +30,19 @@ interface ScreenSectionProps {
 }
 
 interface ScreenBodyProps extends ScreenSectionProps {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   /** Enables pull to refresh. */
   onRefresh?: () => unknown;
 }
 
 /** Scrolling content with the gutter. It keeps a focused field above the keyboard and the footer. */
-export function ScreenBody({ style, onRefresh, children }: ScreenBodyProps): ReactElement {
+export function ScreenBody({ ref, style, onRefresh, children }: ScreenBodyProps): ReactElement {
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
+      ref={ref}
       bottomOffset={sizes.button * 2 + spacing.lg}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
