@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { ScrollView, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { MAX_COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
@@ -24,8 +24,8 @@ export function Segments<Value extends string>({
   style,
 }: SegmentsProps<Value>): ReactElement {
   const styles = useStyles();
-  return (
-    <View role="tablist" style={[styles[`${variant}Track`], style]}>
+  const tabs = (
+    <View role="tablist" style={styles[`${variant}Track`]}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -50,6 +50,19 @@ export function Segments<Value extends string>({
       })}
     </View>
   );
+  if (variant === 'pill') return <View style={style}>{tabs}</View>;
+  // Sections can be many, so their labels scroll instead of breaking inside a word.
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroller, style]}
+      contentContainerStyle={styles.scrollerContent}
+    >
+      {tabs}
+    </ScrollView>
+  );
 }
 
 const useStyles = createThemedStyles((colors) => ({
@@ -57,10 +70,11 @@ const useStyles = createThemedStyles((colors) => ({
   pillTrack: { flexDirection: 'row', padding: 3, borderRadius: radii.control, backgroundColor: colors.fill },
   pill: { flex: 1, minHeight: 36, borderRadius: radii.control - 3 },
   pillSelected: { backgroundColor: colors.raised, boxShadow: `0 1px 3px ${colors.border}` },
-  underlineTrack: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  scrollerContent: { flexGrow: 1 },
+  underlineTrack: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.border },
   underline: {
     flexGrow: 1,
-    flexShrink: 1,
     minHeight: sizes.touchTarget,
     marginBottom: -1,
     borderBottomWidth: 2,
