@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import type { IconName } from '@/constants/icons';
@@ -54,10 +54,11 @@ export function Chip({
 }
 
 /** One horizontally scrolling line of chips. It spans the screen and supplies the gutter itself. */
-export function ChipRow({ children }: { children: ReactNode }): ReactElement {
+export function ChipRow({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
