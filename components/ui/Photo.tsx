@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { getMediaSource } from '@/api/media';
 import { useTheme } from '@/hooks/useTheme';
@@ -21,8 +22,23 @@ export function Photo({
   ...props
 }: PhotoProps): ReactElement {
   const { colors } = useTheme();
+  const [hasFailed, setHasFailed] = useState(false);
+  const [retryCount, setRetryCount] = useState(0);
+
+  // A failed image loads again only when it is remounted.
+  useEffect(() => {
+    if (!hasFailed) return undefined;
+    return onlineManager.subscribe((isOnline) => {
+      if (!isOnline) return;
+      setHasFailed(false);
+      setRetryCount((count) => count + 1);
+    });
+  }, [hasFailed]);
+
   return (
     <Image
+      key={retryCount}
+      onError={() => setHasFailed(true)}
       source={getMediaSource(url)}
       placeholder={thumbnailUrl && getMediaSource(thumbnailUrl)}
       placeholderContentFit="cover"
