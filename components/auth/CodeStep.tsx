@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRequestCode, useVerifyCode } from '@/api/account';
+import { getErrorStatus } from '@/api/errors';
 import { Button } from '@/components/ui/Button';
 import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
@@ -44,12 +45,20 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const verifyCode = useVerifyCode();
   useBackHandler(true, onBack);
 
+  /** A refused code is cleared for the next attempt; after a network failure it stays for a retry. */
+  function submitCode(completeCode: string): void {
+    verifyCode.mutate(
+      { email, code: completeCode },
+      { onError: (error) => getErrorStatus(error) === 422 && setCode('') },
+    );
+  }
+
   function changeCode(newCode: string): void {
-    // An unchanged code would spend another of the five tries.
+    // An unchanged code would spend another of the five attempts.
     if (verifyCode.isPending || newCode === code) return;
     setCode(newCode);
     verifyCode.reset();
-    if (newCode.length === CODE_LENGTH) verifyCode.mutate({ email, code: newCode });
+    if (newCode.length === CODE_LENGTH) submitCode(newCode);
   }
 
   async function pasteCode(): Promise<void> {
@@ -61,7 +70,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   function resendCode(): void {
     requestCode.mutate(email, {
       onSuccess: () => {
-        changeCode('');
+        setCode('');
+        verifyCode.reset();
         setResendCount(resendCount + 1);
         showToast(t('auth.code.resent'));
       },
@@ -85,7 +95,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
           label={t('auth.code.submit')}
           isBusy={verifyCode.isPending}
           isDisabled={code.length < CODE_LENGTH}
-          onPress={() => verifyCode.mutate({ email, code })}
+          onPress={() => submitCode(code)}
         />
       </ScreenFooter>
     </Screen>

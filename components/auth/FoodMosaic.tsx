@@ -5,16 +5,19 @@ import { ArtworkTile } from '@/components/ui/Artwork';
 import { getTagArtwork } from '@/constants/artwork';
 import { radii, spacing } from '@/constants/theme';
 
+/** What the rest of the screen needs at the default text size. */
+const FORM_HEIGHT = 590;
+
 const columns = [
   { tagIds: ['sushi', 'dumplings'], offset: spacing.xl },
   { tagIds: ['noodles', 'dessert'], offset: 0 },
   { tagIds: ['street-food', 'barbecue'], offset: spacing.xl },
 ];
 
-/** The illustration of the sign-in screen. It shrinks on short phones to keep the email field in view. */
+/** The illustration of the sign-in screen. It shrinks on short phones and with large text, to keep the email field in view. */
 export function FoodMosaic(): ReactElement {
-  const { height } = useWindowDimensions();
-  const tileSize = Math.min(108, Math.max(48, (height - 590) / 2));
+  const { height, fontScale } = useWindowDimensions();
+  const tileSize = Math.min(108, Math.max(48, (height - FORM_HEIGHT * fontScale) / 2));
   return (
     <View style={styles.mosaic}>
       {columns.map(({ tagIds, offset }) => (

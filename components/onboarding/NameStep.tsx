@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,9 +7,9 @@ import { z } from 'zod';
 import { useMe, useUpdateMe } from '@/api/account';
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
+import { LegalLinks } from '@/components/legal/LegalLinks';
 import { Button } from '@/components/ui/Button';
 import { Checkbox } from '@/components/ui/Checkbox';
-import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Field } from '@/components/ui/Field';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -69,16 +68,7 @@ export function NameStep({ onSaved }: { onSaved: () => void }): ReactElement {
             </Field>
           )}
         />
-        <ChipGroup>
-          {(['terms', 'privacy'] as const).map((document) => (
-            <Chip
-              key={document}
-              label={t(`onboarding.terms.${document}`)}
-              trailingIcon="chevron-forward"
-              onPress={() => router.push(`/legal/${document}`)}
-            />
-          ))}
-        </ChipGroup>
+        <LegalLinks />
       </ScreenBody>
       <ScreenFooter>
         <ErrorBanner error={updateMe.error} />

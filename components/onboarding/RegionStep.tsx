@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
+import { useIsTyping } from '@/hooks/useIsTyping';
 
 interface RegionStepProps {
   region: Schemas['Region'] | undefined;
@@ -17,11 +18,15 @@ interface RegionStepProps {
 
 export function RegionStep({ region, onChange, onContinue }: RegionStepProps): ReactElement {
   const { t } = useTranslation();
+  // On a small phone, the keyboard would leave no room for the results.
+  const isTyping = useIsTyping();
   return (
     <>
-      <View style={{ paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm }}>
-        <PageTitle title={t('onboarding.region.title')} message={t('onboarding.region.message')} />
-      </View>
+      {!isTyping && (
+        <View style={{ paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm }}>
+          <PageTitle title={t('onboarding.region.title')} message={t('onboarding.region.message')} />
+        </View>
+      )}
       <RegionPicker value={region} onChange={onChange} />
       <ScreenFooter>
         <Button label={t('onboarding.continue')} isDisabled={!region} onPress={onContinue} />

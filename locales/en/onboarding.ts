@@ -9,8 +9,6 @@ export const onboarding = {
   terms: {
     label: 'I agree to the terms of use and the privacy policy',
     required: 'Agree to the terms to continue.',
-    terms: 'Terms of use',
-    privacy: 'Privacy policy',
   },
   tastes: {
     title: 'What do you love\nto eat?',

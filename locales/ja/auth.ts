@@ -10,7 +10,7 @@ export const auth = {
   },
   code: {
     title: 'メールを送りました',
-    message: '{{email}} にお送りしたコードを、10分以内に入力してください。',
+    message: '{{email}} に届いたコードを入力してください。有効期限は10分です。',
     label: '6桁のコード',
     paste: 'コードを貼り付け',
     nothingToPaste: '先にメールのコードをコピーしてください。',

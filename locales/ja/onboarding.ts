@@ -3,14 +3,12 @@ export const onboarding = {
   continue: '次へ',
   name: {
     title: 'お名前を\n教えてください',
-    message: '投稿やプロフィールに表示される名前です。',
+    message: '投稿やプロフィールに表示されます。',
     label: '表示名',
   },
   terms: {
     label: '利用規約とプライバシーポリシーに同意する',
     required: '続けるには規約への同意が必要です。',
-    terms: '利用規約',
-    privacy: 'プライバシーポリシー',
   },
   tastes: {
     title: '好きな食べものは\n何ですか？',

@@ -9,8 +9,6 @@ export const onboarding = {
   terms: {
     label: '이용약관과 개인정보 처리방침에 동의해요',
     required: '계속하려면 약관에 동의해 주세요.',
-    terms: '이용약관',
-    privacy: '개인정보 처리방침',
   },
   tastes: {
     title: '어떤 음식을\n좋아하세요?',

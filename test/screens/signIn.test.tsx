@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEmailAddress, createMember, readSignInCode, signInAccount } from '../support/accounts';
 import {
@@ -51,6 +51,15 @@ describe('sign-in', () => {
 
     expect(await screen.findByText(/code.*(isn.t|expired|wrong)/i)).toBeOnTheScreen();
     expect(device.session).toBeNull();
+  });
+
+  it('clears a wrong code for the next attempt', async () => {
+    await renderApp();
+    const code = await requestCode(createEmailAddress());
+
+    await enterText('6-digit code', code === '000000' ? '111111' : '000000');
+
+    await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
   });
 
   it('keeps the address and shows a retry message when offline', async () => {
