@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { callApi } from './client';
-import { refreshCrews } from './crews';
+import { refreshCrew, refreshCrews } from './crews';
 import type { Schemas } from './types';
 
 export type CrewSpot = Schemas['CrewSpot'];
@@ -49,6 +49,8 @@ export function useRemoveSpot({ crewId, placeId }: CrewSpot): UseMutationResult<
 export function useSetVote(id: string): UseMutationResult<undefined, Error, string | null> {
   return useMutation({
     mutationFn: (placeId) => callApi('put', '/crews/{id}/vote', { path: { id }, body: { placeId } }),
-    onSettled: refreshCrews,
+    onSettled: () => refreshCrew(id),
+    // Quick successive votes reach the server in order.
+    scope: { id: `vote ${id}` },
   });
 }

@@ -60,7 +60,7 @@ export function refreshCrews(): Promise<void> {
   return invalidateQueries('crews', 'outings');
 }
 
-/** For another member's change. It leaves the ranking of other crews alone, which is the costly query. */
+/** Unlike `refreshCrews`, it leaves out the ranking of other crews, which is the costly query. */
 export function refreshCrew(id: string): Promise<void> {
   return queryClient.invalidateQueries({
     predicate: ({ queryKey }) => {

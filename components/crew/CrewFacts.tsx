@@ -15,7 +15,15 @@ export function CrewFacts({ crew }: { crew: Crew }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   return (
-    <View style={{ flexDirection: 'row', alignItems: 'center', gap: spacing.sm }}>
+    <View
+      style={{
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: spacing.sm,
+        rowGap: spacing.xs,
+      }}
+    >
       {crew.memberPreview.length > 0 && <AvatarStack users={crew.memberPreview} />}
       <Text variant="caption" color="secondaryText" style={{ flexShrink: 1 }}>
         {joinMetadata(

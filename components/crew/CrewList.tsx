@@ -7,7 +7,7 @@ import type { PagedQuery } from '@/api/paging';
 import { ArtworkTile } from '@/components/ui/Artwork';
 import { Card } from '@/components/ui/Card';
 import { PagedList } from '@/components/ui/PagedList';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { Text } from '@/components/ui/Text';
 import { getTagArtwork } from '@/constants/artwork';
 import { spacing } from '@/constants/theme';
@@ -54,7 +54,7 @@ export function CrewList({
         query={query}
         getKey={(crew) => crew.id}
         renderItem={(crew) => <CrewCard crew={crew} />}
-        skeleton={<CardsSkeleton height={176} />}
+        skeleton={<OutlinedCardsSkeleton />}
         emptyState={emptyState}
       />
     </View>

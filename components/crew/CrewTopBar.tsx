@@ -1,24 +1,23 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { type Crew, useEndMembership } from '@/api/crews';
 import { ChatButton } from '@/components/chat/ChatButton';
 import { useModerationActions } from '@/components/moderation/useModerationActions';
-import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
 import { type MenuAction, requestConfirmation, showActionMenu } from '@/stores/overlayStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { navigateBack } from '@/utils/navigation';
 
-import { useCrewCover } from './useCrewCover';
+import { CrewCover } from './CrewCover';
+import { useInvitation } from './useInvitation';
 
 function useCrewActions(crew: Crew): MenuAction[] {
   const { t } = useTranslation();
   const userId = useSessionStore(({ session }) => session?.userId);
   const endMembership = useEndMembership(crew.id, navigateBack);
+  const sendInvitation = useInvitation(crew);
   const isMember = crew.viewerState === 'active';
   const moderationActions = useModerationActions()(
     { targetType: 'crew', targetId: crew.id, author: crew.owner },
@@ -36,6 +35,11 @@ function useCrewActions(crew: Crew): MenuAction[] {
     if (isConfirmed && userId) endMembership.mutate(userId);
   }
 
+  const inviteAction: MenuAction = {
+    label: t('crew.invite.label'),
+    icon: 'person-add-outline',
+    onPress: sendInvitation,
+  };
   const editAction: MenuAction = {
     label: t('crew.form.editTitle'),
     icon: 'create-outline',
@@ -47,25 +51,21 @@ function useCrewActions(crew: Crew): MenuAction[] {
     isDestructive: true,
     onPress: confirmLeaving,
   };
-  return [...(crew.isOwner ? [editAction] : moderationActions), ...(isMember ? [leaveAction] : [])];
+  if (!isMember) return moderationActions;
+  return [inviteAction, ...(crew.isOwner ? [editAction] : moderationActions), leaveAction];
 }
 
-/** It has the cover's tint and reaches under the status bar, so the screen must be full-bleed. */
 export function CrewTopBar({ crew }: { crew: Crew }): ReactElement {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
-  const { backgroundColor } = useCrewCover(crew);
   const actions = useCrewActions(crew);
   return (
-    <View style={{ paddingTop: insets.top, backgroundColor }}>
-      <Header>
-        {crew.chatId && <ChatButton chatId={crew.chatId} />}
-        <IconButton
-          icon="ellipsis-horizontal"
-          accessibilityLabel={t('common.more')}
-          onPress={() => showActionMenu({ title: crew.name, actions })}
-        />
-      </Header>
-    </View>
+    <CrewCover tagIds={crew.tagIds}>
+      {crew.chatId && <ChatButton chatId={crew.chatId} />}
+      <IconButton
+        icon="ellipsis-horizontal"
+        accessibilityLabel={t('common.more')}
+        onPress={() => showActionMenu({ title: crew.name, actions })}
+      />
+    </CrewCover>
   );
 }

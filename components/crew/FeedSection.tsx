@@ -1,17 +1,18 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { refreshCrews, useCrewFeed } from '@/api/crews';
+import { ContentCardSkeleton } from '@/components/content/ContentCardSkeleton';
 import { FeedItemCard } from '@/components/feed/FeedItemCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
 
 import type { CrewSectionProps } from './section';
+import { useCrewPostMenu } from './useCrewPostMenu';
 
 export function FeedSection({ crew, header }: CrewSectionProps): ReactElement {
   const { t } = useTranslation();
+  const openPostMenu = useCrewPostMenu({ returnTo: `/crew/${crew.id}` });
   return (
     <PagedList
       query={useCrewFeed(crew.id)}
@@ -19,17 +20,14 @@ export function FeedSection({ crew, header }: CrewSectionProps): ReactElement {
       getKey={(item) => item.id}
       renderItem={(item) => <FeedItemCard item={item} />}
       ListHeaderComponent={header}
-      skeleton={<CardsSkeleton height={300} />}
+      skeleton={<ContentCardSkeleton />}
       emptyState={
         <EmptyState
           isCompact
           artwork="camera"
           title={t('crew.feed.emptyTitle')}
           message={t('crew.feed.emptyMessage')}
-          action={{
-            label: t('crew.feed.post'),
-            onPress: () => router.push({ pathname: '/post/new', params: { returnTo: `/crew/${crew.id}` } }),
-          }}
+          action={{ label: t('crew.feed.post'), onPress: openPostMenu }}
         />
       }
     />

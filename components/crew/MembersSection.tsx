@@ -15,6 +15,7 @@ import { Divider } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { UnavailableState } from '@/components/ui/ErrorState';
 import { IconButton } from '@/components/ui/IconButton';
+import { ListRow } from '@/components/ui/ListRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Section } from '@/components/ui/Section';
 import { spacing } from '@/constants/theme';
@@ -23,6 +24,7 @@ import { formatTimeAgo } from '@/utils/format';
 
 import { MemberRow } from './MemberRow';
 import type { CrewSectionProps } from './section';
+import { useInvitation } from './useInvitation';
 
 function RequestRow({ request }: { request: CrewMember }): ReactElement {
   const { t } = useTranslation();
@@ -72,6 +74,8 @@ function RequestList({ crewId }: { crewId: string }): ReactElement {
 }
 
 export function MembersSection({ crew, header }: CrewSectionProps): ReactElement {
+  const { t } = useTranslation();
+  const sendInvitation = useInvitation(crew);
   return (
     <PagedList
       query={useCrewMembers(crew.id, 'active')}
@@ -82,6 +86,11 @@ export function MembersSection({ crew, header }: CrewSectionProps): ReactElement
         <>
           {header}
           {crew.requestCount > 0 && <RequestList crewId={crew.id} />}
+          {!crew.isFull && (
+            <View style={{ paddingHorizontal: spacing.gutter }}>
+              <ListRow icon="person-add-outline" label={t('crew.invite.label')} onPress={sendInvitation} />
+            </View>
+          )}
         </>
       }
       // The viewer is a member, so the list is empty only between a removal and the refresh.

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { refreshCrews } from '@/api/crews';
 import { useOutings } from '@/api/outings';
-import { invalidateQueries } from '@/api/queryClient';
 import { VoteCard } from '@/components/crew-spot/VoteCard';
 import { OutingCard } from '@/components/outing/OutingCard';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 
 import type { CrewSectionProps } from './section';
 
@@ -22,7 +22,7 @@ export function OutingsSection({ crew, header }: CrewSectionProps): ReactElement
     <>
       <PagedList
         query={query}
-        onRefresh={() => invalidateQueries('crews')}
+        onRefresh={refreshCrews}
         getKey={(outing) => outing.id}
         renderItem={(outing) => <OutingCard outing={outing} />}
         ListHeaderComponent={
@@ -31,7 +31,7 @@ export function OutingsSection({ crew, header }: CrewSectionProps): ReactElement
             <VoteCard crewId={crew.id} />
           </>
         }
-        skeleton={<CardsSkeleton />}
+        skeleton={<OutlinedCardsSkeleton />}
         emptyState={
           <EmptyState
             isCompact

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { refreshCrews } from '@/api/crews';
 import { useCrewSpots } from '@/api/crewSpots';
 import type { Schemas } from '@/api/types';
 import { NoSpotsState } from '@/components/crew-spot/NoSpotsState';
@@ -14,6 +15,7 @@ import { Button } from '@/components/ui/Button';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { spacing } from '@/constants/theme';
 
 import type { CrewSectionProps } from './section';
@@ -28,6 +30,7 @@ export function SpotsSection({ crew, header }: CrewSectionProps): ReactElement {
     <>
       <PagedList
         query={query}
+        onRefresh={refreshCrews}
         getKey={(spot) => spot.placeId}
         renderItem={(spot) => <SpotRow spot={spot} isOwner={crew.isOwner} />}
         ListHeaderComponent={
@@ -46,6 +49,7 @@ export function SpotsSection({ crew, header }: CrewSectionProps): ReactElement {
             )}
           </>
         }
+        skeleton={<OutlinedCardsSkeleton />}
         emptyState={<NoSpotsState isCompact />}
       />
       <ScreenFooter>

@@ -59,6 +59,10 @@ export const crew = {
     lockedTitle: 'Members only',
     lockedMessage: 'Join to see the feed, shared spots, outings and chat.',
   },
+  invite: {
+    label: 'Invite friends',
+    text: 'Join “{{name}}” on Platepin. Search for it under Crews, or open {{url}}',
+  },
   leave: {
     label: 'Leave crew',
     title: 'Leave this crew?',

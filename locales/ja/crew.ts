@@ -20,8 +20,8 @@ export const crew = {
   },
   own: {
     title: 'マイクルー',
-    emptyTitle: '食の好みが合う仲間を見つけましょう',
-    emptyMessage: 'クルーではお気に入りのお店を共有し、お出かけを計画できます。',
+    emptyTitle: '好みの合う仲間を探しましょう',
+    emptyMessage: 'クルーではお気に入りのお店を共有したり、お出かけを計画したりできます。',
     browse: '好みに合うクルーを見る',
   },
   form: {
@@ -30,7 +30,7 @@ export const crew = {
     name: '名前',
     namePlaceholder: '東京ラーメン部',
     description: '紹介文',
-    descriptionPlaceholder: '何を食べ、どのくらい集まりますか？',
+    descriptionPlaceholder: '食べたいものや集まる頻度など',
     tags: '好み',
     region: '地域',
     regionRequired: '活動する地域を選んでください。',
@@ -52,17 +52,21 @@ export const crew = {
     open: 'クルーに参加',
     request: '参加をリクエスト',
     withdraw: 'リクエストを取り消す',
-    pending: 'オーナーが確認したらお知らせします。',
+    pending: '返答があればお知らせします。',
     removed: 'このクルーのメンバーから外れました。再参加にはオーナーの承認が必要です。',
     full: 'このクルーは満員です。',
     lockedTitle: 'メンバー限定',
     lockedMessage: '参加すると、フィード、スポット、お出かけ、チャットを見られます。',
   },
+  invite: {
+    label: '友だちを招待',
+    text: 'Platepinのクルー「{{name}}」に参加しませんか？クルーのタブで検索するか、リンクを開いてください。 {{url}}',
+  },
   leave: {
     label: 'クルーを退会',
     title: 'クルーを退会しますか？',
     message: 'フィード、スポット、お出かけ、チャットを見られなくなり、出欠の回答も削除されます。',
-    ownerMessage: '最も古いメンバーがオーナーになり、クルーの内容は見られなくなります。',
+    ownerMessage: '参加歴の最も長いメンバーがオーナーになり、クルーの内容は見られなくなります。',
     lastMessage: '最後のメンバーのため、クルーとその内容はすべて削除されます。',
   },
   sections: {
@@ -84,7 +88,7 @@ export const crew = {
     approveName: '{{name}}さんを承認',
     declineName: '{{name}}さんを見送る',
     joined: '{{date}}に参加',
-    options: '{{name}}さんのオプション',
+    options: '{{name}}さんのメニュー',
     remove: {
       label: 'クルーから外す',
       title: '{{name}}さんを外しますか？',
@@ -109,7 +113,7 @@ export const crew = {
     count_other: '{{count}}件のスポット',
     showMap: '地図で見る',
     mapTitle: 'クルーのスポット',
-    options: '{{name}}のオプション',
+    options: '{{name}}の操作',
     emptyTitle: 'まだスポットがありません',
     emptyMessage: 'クルーにおすすめしたいお店を共有しましょう。',
     remove: {

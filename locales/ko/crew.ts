@@ -58,6 +58,10 @@ export const crew = {
     lockedTitle: '멤버만 볼 수 있어요',
     lockedMessage: '가입하면 피드, 맛집, 나들이, 채팅을 볼 수 있어요.',
   },
+  invite: {
+    label: '친구 초대하기',
+    text: 'Platepin의 ‘{{name}}’ 크루에서 함께해요. 크루 탭에서 검색하거나 링크를 열어 보세요. {{url}}',
+  },
   leave: {
     label: '크루 나가기',
     title: '크루에서 나갈까요?',
@@ -84,7 +88,7 @@ export const crew = {
     approveName: '{{name}}님 승인',
     declineName: '{{name}}님 거절',
     joined: '{{date}} 가입',
-    options: '{{name}}님 옵션',
+    options: '{{name}}님 메뉴',
     remove: {
       label: '크루에서 내보내기',
       title: '{{name}}님을 내보낼까요?',
@@ -104,7 +108,7 @@ export const crew = {
     note: '메모 (선택)',
     notePlaceholder: '어떤 메뉴를 추천하나요?',
     editNote: '메모 수정',
-    addedBy: '{{name}}님이 공유',
+    addedBy: '{{name}}님 추천',
     ratingCount_other: '멤버 평가 {{count}}개',
     count_other: '맛집 {{count}}곳',
     showMap: '지도로 보기',

@@ -55,6 +55,15 @@ describe('a crew', () => {
     expect(await screen.findByRole('button', { name: 'Options for Mate' })).toBeOnTheScreen();
   });
 
+  it('shares an invitation with its name and link', async () => {
+    const crew = await createCrew();
+    const device = await renderApp({ account: crew.owner, path: `${crew.path}?section=members` });
+
+    await pressControl('Invite friends');
+
+    expect(device.sharedTexts).toEqual([expect.stringMatching(new RegExp(`Test crew.*crew/${crew.id}$`))]);
+  });
+
   it('passes to the member whom the owner chooses', async () => {
     const crew = await createCrew();
     const member = await addCrewMember(crew);

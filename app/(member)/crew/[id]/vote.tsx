@@ -6,12 +6,13 @@ import { useCrewSpots, useSetVote } from '@/api/crewSpots';
 import { isUnavailableError } from '@/api/errors';
 import { NoSpotsState } from '@/components/crew-spot/NoSpotsState';
 import { VoteOption } from '@/components/crew-spot/VoteOption';
-import { countVotes, findLeadingSpot } from '@/components/crew-spot/votes';
+import { applyVote, countVotes, findLeadingSpot } from '@/components/crew-spot/votes';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
@@ -20,14 +21,15 @@ export default function CrewVoteScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCrewSpots(id);
   const setVote = useSetVote(id);
-  const spots = isUnavailableError(query.error) ? [] : (query.data ?? []);
+  const data = query.data && setVote.isPending ? applyVote(query.data, setVote.variables) : query.data;
+  const spots = isUnavailableError(query.error) ? [] : (data ?? []);
   const leader = findLeadingSpot(spots);
   const totalVoteCount = countVotes(spots);
   return (
     <Screen>
       <Header title={t('crew.vote.title')} />
       <PagedList
-        query={query}
+        query={{ data, error: query.error, refetch: query.refetch }}
         getKey={(spot) => spot.placeId}
         renderItem={(spot) => (
           <VoteOption
@@ -44,6 +46,7 @@ export default function CrewVoteScreen(): ReactElement {
             {t('crew.vote.hint')}
           </Text>
         }
+        skeleton={<OutlinedCardsSkeleton />}
         emptyState={<NoSpotsState />}
       />
       <ScreenFooter>
