@@ -18,6 +18,8 @@ export interface MeetupFilter {
 }
 
 const MAX_PAGE_SIZE = 100;
+/** A meetup or an outing starts and ends by the clock, which sends no frame. */
+export const STATUS_REFETCH_INTERVAL_MS = 60_000;
 
 /** The map shows one page, so it asks for the largest. */
 export function useNearbyMeetups(
@@ -61,6 +63,7 @@ export function useMeetup(location: DeviceLocation, id: string): UseQueryResult<
     enabled: !location.isPending,
     // Other people change the seats.
     staleTime: 0,
+    refetchInterval: STATUS_REFETCH_INTERVAL_MS,
   });
 }
 

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { callApi } from './client';
 import { refreshCrews } from './crews';
+import { STATUS_REFETCH_INTERVAL_MS } from './meetups';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
@@ -26,6 +27,7 @@ export function useOuting(id: string): UseQueryResult<OutingDetail> {
     queryKey: ['outings', 'detail', id],
     queryFn: ({ signal }) => callApi('get', '/outings/{id}', { path: { id }, signal }),
     staleTime: 0,
+    refetchInterval: STATUS_REFETCH_INTERVAL_MS,
   });
 }
 

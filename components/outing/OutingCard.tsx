@@ -25,12 +25,9 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
       <Touchable onPress={() => router.push(`/outing/${outing.id}`)} style={styles.row}>
         <DateTile outing={outing} />
         <View style={styles.fill}>
-          <View style={styles.title}>
-            <Text variant="section" numberOfLines={2} style={styles.titleText}>
-              {outing.title}
-            </Text>
-            <OutingBadge outing={outing} />
-          </View>
+          <Text variant="section" numberOfLines={2}>
+            {outing.title}
+          </Text>
           <Text variant="caption" color="secondaryText">
             {formatZonedDateTime(outing.startsAt, outing.timeZone, language)}
           </Text>
@@ -38,7 +35,10 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       </Touchable>
-      <RsvpSummary outing={outing} />
+      <View style={styles.footer}>
+        <RsvpSummary outing={outing} />
+        <OutingBadge outing={outing} />
+      </View>
       {isOutingOpen(outing) && <RsvpButtons key={outing.id} outing={outing} />}
     </Card>
   );
@@ -47,7 +47,6 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  title: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  titleText: { flexShrink: 1 },
+  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
   fill: { flex: 1, gap: 2 },
 });

@@ -1,21 +1,18 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { type OutingDetail, useOutingReviews } from '@/api/outings';
-import { PostCard } from '@/components/post/PostCard';
-import { Divider } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import type { OutingDetail } from '@/api/outings';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Header } from '@/components/ui/Header';
-import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
-import { Section } from '@/components/ui/Section';
-import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { Segments } from '@/components/ui/Segments';
 import { spacing } from '@/constants/theme';
 
+import { OutingDetails } from './OutingDetails';
+import { OutingHeading } from './OutingHeading';
 import { OutingMenuButton } from './OutingMenuButton';
-import { OutingOverview } from './OutingOverview';
+import { ReviewList } from './ReviewList';
 import { isOutingOpen } from './rsvp';
 import { RsvpButtons } from './RsvpButtons';
 import { WriteReviewButton } from './WriteReviewButton';
@@ -27,51 +24,47 @@ interface OutingDetailViewProps {
   onRefresh: () => unknown;
 }
 
-function OverviewWithReviews({ outing, onRefresh }: Omit<OutingDetailViewProps, 'error'>): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <PagedList
-      query={useOutingReviews(outing.id)}
-      onRefresh={onRefresh}
-      getKey={(post) => post.id}
-      renderItem={(post) => <PostCard post={post} />}
-      skeleton={<RowsSkeleton rowCount={2} />}
-      ListHeaderComponent={
-        <View style={{ gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm }}>
-          <OutingOverview outing={outing} />
-          <Divider />
-          <Section title={t('outing.reviews.title')} />
-        </View>
-      }
-      emptyState={
-        <EmptyState
-          isCompact
-          artwork="camera"
-          title={t('outing.reviews.emptyTitle')}
-          message={t('outing.reviews.emptyMessage')}
-        />
-      }
-    />
-  );
-}
-
+/** Reviews get a section once the outing has started, and come first once it is done. */
 export function OutingDetailView({ outing, error, onRefresh }: OutingDetailViewProps): ReactElement {
   const { t } = useTranslation();
-  const isReviewable = outing.status === 'started' || outing.status === 'done';
+  const [chosenSection, setChosenSection] = useState<'details' | 'reviews'>();
+  const isDone = outing.status === 'done';
+  const isReviewable = isDone || outing.status === 'started';
+  const defaultSection = isDone ? 'reviews' : 'details';
+  const section = isReviewable ? (chosenSection ?? defaultSection) : 'details';
+
+  const header = (
+    <View style={{ gap: spacing.sm }}>
+      <OutingHeading outing={outing} />
+      {isReviewable && (
+        <Segments
+          variant="underline"
+          options={[
+            { value: 'details', label: t('outing.details') },
+            { value: 'reviews', label: t('outing.reviews.title') },
+          ]}
+          value={section}
+          onChange={setChosenSection}
+        />
+      )}
+    </View>
+  );
+
   return (
     <Screen>
       <Header title={t('outing.title')}>{outing.canEdit && <OutingMenuButton outing={outing} />}</Header>
-      {isReviewable ? (
-        <OverviewWithReviews outing={outing} onRefresh={onRefresh} />
+      {section === 'reviews' ? (
+        <ReviewList outingId={outing.id} header={header} onRefresh={onRefresh} />
       ) : (
         <ScreenBody onRefresh={onRefresh}>
-          <OutingOverview outing={outing} />
+          {header}
+          <OutingDetails outing={outing} />
         </ScreenBody>
       )}
       <ScreenFooter>
         <ErrorBanner error={error} onRetry={onRefresh} />
-        {isOutingOpen(outing) && <RsvpButtons outing={outing} />}
-        {isReviewable && <WriteReviewButton outing={outing} />}
+        {section === 'details' && isOutingOpen(outing) && <RsvpButtons outing={outing} />}
+        {(section === 'reviews' || isDone) && <WriteReviewButton outing={outing} />}
       </ScreenFooter>
     </Screen>
   );

@@ -13,6 +13,7 @@ import type { Schemas } from '@/api/types';
 import { PlaceField } from '@/components/schedule/PlaceField';
 import {
   getDefaultStart,
+  omitStartError,
   scheduleFieldSchemas,
   usePlaceTimeZone,
 } from '@/components/schedule/scheduleFields';
@@ -107,10 +108,7 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
               label={t('meetup.form.start')}
               error={fieldState.error?.message}
               value={field.value}
-              onChange={(value) => {
-                field.onChange(value);
-                if (saveOuting.isError) saveOuting.reset();
-              }}
+              onChange={field.onChange}
               rules={timeZone.rules}
               maxDaysAhead={MAX_DAYS_AHEAD}
             />
@@ -119,7 +117,7 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
         {outing && <Banner icon="notifications-outline" message={t('outing.form.editHint')} />}
       </ScreenBody>
       <ScreenFooter>
-        <ErrorBanner error={timeZone.error ?? saveOuting.error} />
+        <ErrorBanner error={timeZone.error ?? omitStartError(saveOuting.error)} />
         <Button
           label={t(outing ? 'common.save' : 'outing.form.submit')}
           isBusy={isSubmitting || saveOuting.isPending}

@@ -1,6 +1,7 @@
 import { startOfTomorrow } from 'date-fns';
 import { z } from 'zod';
 
+import { getProblem } from '@/api/errors';
 import { useTimeZoneRules } from '@/api/timeZones';
 import type { Schemas } from '@/api/types';
 import { i18n } from '@/locales';
@@ -35,4 +36,9 @@ export function usePlaceTimeZone(place: Schemas['Place'] | null): PlaceTimeZone 
   }
 
   return { rules, error, resolveInstant };
+}
+
+/** Null when the server refused `startsAt`, because that field shows the message itself. */
+export function omitStartError(error: Error | null): Error | null {
+  return getProblem(error)?.errors?.startsAt ? null : error;
 }

@@ -1,5 +1,6 @@
 export const outing = {
   title: 'Outing',
+  details: 'Details',
   plan: 'Plan an outing',
   planHere: 'Plan an outing here',
   emptyTitle: 'No outings yet',

@@ -1,5 +1,6 @@
 export const outing = {
   title: 'お出かけ',
+  details: '詳細',
   plan: 'お出かけを計画する',
   planHere: 'ここでお出かけを計画',
   emptyTitle: 'まだお出かけがありません',

@@ -1,5 +1,6 @@
 export const outing = {
   title: '나들이',
+  details: '정보',
   plan: '나들이 만들기',
   planHere: '여기로 나들이 만들기',
   emptyTitle: '아직 나들이가 없어요',

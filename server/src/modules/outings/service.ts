@@ -12,7 +12,7 @@ import { notify } from '../notifications/service.js';
 import { getDiscoverablePosition } from '../places/discoverable.js';
 import { consumeRateLimit, type RateLimit } from '../rate-limits/service.js';
 import { getLocalDate } from '../time-zones/service.js';
-import { createClosedOutingProblem, createStartRangeProblem } from './problems.js';
+import { createClosedOutingProblem, createLateStartProblem, createPastStartProblem } from './problems.js';
 import { getOuting, getOutingRecord } from './queries.js';
 import type { OutingDetail, OutingInput, OutingUpdate, RsvpResponse } from './schemas.js';
 import { getStatus } from './status.js';
@@ -30,7 +30,8 @@ const MAX_LEAD_TIME_MS = 365 * DAY_MS;
 const CREATE_LIMIT: RateLimit = { name: 'outings_per_user_hour', maxRequests: 60, windowMs: HOUR_MS };
 
 function assertStartInRange(startsAt: Date, now: Date): void {
-  if (startsAt <= now || startsAt > addMilliseconds(now, MAX_LEAD_TIME_MS)) throw createStartRangeProblem();
+  if (startsAt <= now) throw createPastStartProblem();
+  if (startsAt > addMilliseconds(now, MAX_LEAD_TIME_MS)) throw createLateStartProblem();
 }
 
 export async function createOuting(
