@@ -10,12 +10,12 @@ import { IconButton } from '@/components/ui/IconButton';
 
 interface ChatButtonProps {
   chatId: string;
-  /** `primary` and `secondary` are labelled buttons; the others are those of `IconButton`. */
-  variant?: 'primary' | 'secondary' | 'plain' | 'floating' | 'filled';
+  /** A labelled button instead of an icon. */
+  isPrimary?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function ChatButton({ chatId, variant = 'plain', style }: ChatButtonProps): ReactElement {
+export function ChatButton({ chatId, isPrimary, style }: ChatButtonProps): ReactElement {
   const { t } = useTranslation();
   const unreadCount = useChat(chatId).data?.unreadCount ?? 0;
   const buttonProps = {
@@ -25,11 +25,7 @@ export function ChatButton({ chatId, variant = 'plain', style }: ChatButtonProps
   } as const;
   return (
     <CountBadge count={unreadCount} style={style}>
-      {variant === 'primary' || variant === 'secondary' ? (
-        <Button {...buttonProps} variant={variant} label={t('chat.title')} />
-      ) : (
-        <IconButton {...buttonProps} variant={variant} />
-      )}
+      {isPrimary ? <Button {...buttonProps} label={t('chat.shortTitle')} /> : <IconButton {...buttonProps} />}
     </CountBadge>
   );
 }

@@ -41,17 +41,19 @@ export function MessageBubble({
     <View>
       {isFirstOfDay && <DaySeparator timestamp={message.at} />}
       <View style={[styles.row, isFirstOfGroup && styles.firstRow]}>
-        <View style={styles.avatar}>
-          {author && isFirstOfGroup && (
-            <Touchable
-              aria-label={author.displayName}
-              hitSlop={5}
-              onPress={() => router.push(`/user/${author.id}`)}
-            >
-              <Avatar user={author} size={AVATAR_SIZE} />
-            </Touchable>
-          )}
-        </View>
+        {!isOwn && (
+          <View style={styles.avatar}>
+            {author && isFirstOfGroup && (
+              <Touchable
+                aria-label={author.displayName}
+                hitSlop={5}
+                onPress={() => router.push(`/user/${author.id}`)}
+              >
+                <Avatar user={author} size={AVATAR_SIZE} />
+              </Touchable>
+            )}
+          </View>
+        )}
         <View style={[styles.column, isOwn && styles.ownColumn]}>
           {author && isFirstOfGroup && (
             <Text variant="label" color="secondaryText" numberOfLines={1} aria-hidden>

@@ -3,26 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import type { Meetup } from '@/api/meetups';
 import { Section } from '@/components/ui/Section';
-import { useTagLabels } from '@/hooks/useLabels';
 import { usePosition } from '@/hooks/usePosition';
 
 import { IconLine } from '@/components/ui/IconLine';
 import { formatRoundedDistance } from './labels';
+import { useTagList } from './useTagList';
 
 /** One line per term of the match score. */
 export function MatchReasons({ meetup }: { meetup: Meetup }): ReactElement {
   const { t } = useTranslation();
   const { position } = usePosition();
-  const tags = useTagLabels()(meetup.sharedTagIds).join(', ');
+  const tags = useTagList(meetup.sharedTagIds);
   const distance = formatRoundedDistance(meetup, t);
   return (
     <Section title={t('meetup.reasons.title')}>
-      <IconLine
-        icon="heart-outline"
-        text={
-          meetup.sharedTagIds.length > 0 ? t('meetup.reasons.tastes', { tags }) : t('meetup.reasons.noTastes')
-        }
-      />
+      {meetup.tagIds.length > 0 && (
+        <IconLine
+          icon="heart-outline"
+          text={
+            meetup.sharedTagIds.length > 0
+              ? t('meetup.reasons.tastes', { tags })
+              : t('meetup.reasons.noTastes')
+          }
+        />
+      )}
       <IconLine
         icon="navigate-outline"
         text={t(position ? 'meetup.reasons.distance' : 'meetup.reasons.homeDistance', { distance })}

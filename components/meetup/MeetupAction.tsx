@@ -96,7 +96,7 @@ function AttendeeActions({ meetup }: MeetupProps): ReactElement {
         onPress={confirmExit}
         style={styles.button}
       />
-      {meetup.chatId && <ChatButton chatId={meetup.chatId} variant="primary" style={styles.button} />}
+      {meetup.chatId && <ChatButton chatId={meetup.chatId} isPrimary style={styles.button} />}
     </View>
   );
 }

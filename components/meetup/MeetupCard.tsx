@@ -11,20 +11,20 @@ import { Text } from '@/components/ui/Text';
 import { getCategoryArtwork } from '@/constants/artwork';
 import { languageNames } from '@/constants/languages';
 import { spacing } from '@/constants/theme';
-import { useTagLabels } from '@/hooks/useLabels';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
 import { formatZonedDateTime } from '@/utils/zonedTime';
 
 import { formatRoundedDistance } from './labels';
 import { isEnded } from './state';
+import { useTagList } from './useTagList';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
 
 export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const tagLabels = useTagLabels()(meetup.tagIds);
+  const tags = useTagList(meetup.tagIds);
   return (
     <Card onPress={() => router.push(`/meetup/${meetup.id}`)} style={styles.card}>
       <View style={styles.row}>
@@ -38,11 +38,7 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
         <View style={styles.fill}>
           <PlaceName place={meetup.place} />
           <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {joinMetadata(
-              formatRoundedDistance(meetup, t),
-              languageNames[meetup.language],
-              tagLabels.join(', '),
-            )}
+            {joinMetadata(formatRoundedDistance(meetup, t), languageNames[meetup.language], tags)}
           </Text>
         </View>
       </View>

@@ -1,14 +1,15 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
 import { useCreateMeetup } from '@/api/meetups';
 import type { Schemas } from '@/api/types';
 import { PlaceField } from '@/components/schedule/PlaceField';
-import { usePlaceTimeZone } from '@/components/schedule/scheduleFields';
+import { omitStartError, usePlaceTimeZone } from '@/components/schedule/scheduleFields';
 import { ZonedDateTimeField } from '@/components/schedule/ZonedDateTimeField';
 import { TagPickerRow } from '@/components/tag/TagPickerRow';
 import { Button } from '@/components/ui/Button';
@@ -31,14 +32,21 @@ const MAX_DAYS_AHEAD = 30;
 
 export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }): ReactElement {
   const { t } = useTranslation();
-  const form = useMeetupForm(initialPlace);
+  const { form, suggestTags } = useMeetupForm(initialPlace);
   const { control } = form;
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
   const timeZone = usePlaceTimeZone(useWatch({ control, name: 'place' }));
   const createMeetup = useCreateMeetup();
   const disableDiscardGuard = useDiscardGuard(isDirty);
   const { confirmSafety, safetySheet } = useSafetyConfirmation();
   const { requestPermission } = useReminderPermission();
+
+  // The first two fields are pickers, which cannot take the focus that reveals a text field's error.
+  const bodyRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const pickerError = errors.place ?? errors.startsAt;
+  useEffect(() => {
+    if (pickerError) bodyRef.current?.scrollTo({ y: 0 });
+  }, [pickerError]);
 
   function openMeetup({ id }: Schemas['MeetupDetail']): void {
     disableDiscardGuard();
@@ -59,12 +67,19 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
   return (
     <Screen>
       <Header leading="close" title={t('meetup.form.title')} />
-      <ScreenBody>
+      <ScreenBody ref={bodyRef}>
         <Controller
           control={control}
           name="place"
           render={({ field, fieldState }) => (
-            <PlaceField value={field.value} onChange={field.onChange} error={fieldState.error?.message} />
+            <PlaceField
+              value={field.value}
+              onChange={(place) => {
+                field.onChange(place);
+                suggestTags(place);
+              }}
+              error={fieldState.error?.message}
+            />
           )}
         />
         <Controller
@@ -76,10 +91,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
               hint={t('meetup.form.startHint')}
               error={fieldState.error?.message}
               value={field.value}
-              onChange={(value) => {
-                field.onChange(value);
-                if (createMeetup.isError) createMeetup.reset();
-              }}
+              onChange={field.onChange}
               rules={timeZone.rules}
               maxDaysAhead={MAX_DAYS_AHEAD}
             />
@@ -115,7 +127,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
         />
       </ScreenBody>
       <ScreenFooter>
-        <ErrorBanner error={timeZone.error ?? createMeetup.error} />
+        <ErrorBanner error={timeZone.error ?? omitStartError(createMeetup.error)} />
         <Button
           label={t('meetup.form.submit')}
           isBusy={isSubmitting || createMeetup.isPending}

@@ -4,7 +4,7 @@ import type { Meetup } from '@/api/meetups';
 import type { PagedQuery } from '@/api/paging';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PagedList } from '@/components/ui/PagedList';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { spacing } from '@/constants/theme';
 
 import { MeetupCard } from './MeetupCard';
@@ -22,7 +22,7 @@ export function MeetupList({
         query={query}
         getKey={(meetup) => meetup.id}
         renderItem={(meetup) => <MeetupCard meetup={meetup} />}
-        skeleton={<CardsSkeleton height={176} />}
+        skeleton={<OutlinedCardsSkeleton />}
         emptyState={emptyState}
       />
       <PlaceAttribution

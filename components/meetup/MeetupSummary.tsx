@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Meetup } from '@/api/meetups';
+import type { MeetupDetail } from '@/api/meetups';
 import { PlaceName } from '@/components/place/PlaceName';
 import { TagList } from '@/components/tag/TagList';
 import { ArtworkTile } from '@/components/ui/Artwork';
@@ -18,19 +18,22 @@ import { isEnded } from './state';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
 
-export function MeetupSummary({ meetup }: { meetup: Meetup }): ReactElement {
+export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const guests = meetup.members.map(({ user }) => user).filter(({ id }) => id !== meetup.hostId);
   return (
     <View style={styles.summary}>
       <View style={styles.top}>
-        <ArtworkTile name={getCategoryArtwork(meetup.place.categoryIds)} size={72} />
-        <MeetupBadge meetup={meetup} />
+        <ArtworkTile name={getCategoryArtwork(meetup.place.categoryIds)} size={64} />
+        <View style={styles.time}>
+          <MeetupBadge meetup={meetup} />
+          <Text variant="section" color={isEnded(meetup) ? 'secondaryText' : 'accent'}>
+            {formatZonedDateTime(meetup.startsAt, meetup.timeZone, language)}
+          </Text>
+        </View>
       </View>
       <View style={styles.heading}>
-        <Text variant="section" color={isEnded(meetup) ? 'secondaryText' : 'accent'}>
-          {formatZonedDateTime(meetup.startsAt, meetup.timeZone, language)}
-        </Text>
         <PlaceName place={meetup.place} variant="headline" numberOfLines={0} />
         <Text variant="caption" color="secondaryText">
           {joinMetadata(
@@ -41,13 +44,14 @@ export function MeetupSummary({ meetup }: { meetup: Meetup }): ReactElement {
       </View>
       {meetup.note ? <Text selectable>{meetup.note}</Text> : null}
       <TagList tagIds={meetup.tagIds} />
-      <SeatsRow meetup={meetup} />
+      <SeatsRow meetup={meetup} guests={guests} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
-  top: { flexDirection: 'row', alignItems: 'flex-start', justifyContent: 'space-between' },
+  top: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  time: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   heading: { gap: spacing.xs },
 });

@@ -76,7 +76,7 @@ export function RequestsSection({ meetup }: { meetup: MeetupDetail }): ReactElem
   const isFull = meetup.status === 'full';
   if (isFull && requests.length === 0) return null;
   return (
-    <Section title={t('meetup.requests.title', { total: requests.length })}>
+    <Section title={t('meetup.requests.title')}>
       {isFull && <Text color="secondaryText">{t('meetup.requests.full')}</Text>}
       {requests.length === 0 && <Text color="secondaryText">{t('meetup.requests.none')}</Text>}
       {requests.map((request) => (

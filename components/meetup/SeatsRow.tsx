@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Meetup } from '@/api/meetups';
+import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
@@ -13,8 +14,14 @@ import { formatAvailability } from './labels';
 
 const SEAT_SIZE = 28;
 
-/** The host, an anonymous disc per other taken seat, an outline per free one, and the count in words. */
-export function SeatsRow({ meetup }: { meetup: Meetup }): ReactElement {
+interface SeatsRowProps {
+  meetup: Meetup;
+  /** The attendees other than the host, if the viewer may see them. */
+  guests?: Schemas['UserSummary'][];
+}
+
+/** A face or an anonymous disc per taken seat, an outline per free one, and the count in words. */
+export function SeatsRow({ meetup, guests = [] }: SeatsRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const guestCount = meetup.seats - meetup.seatsLeft - 1;
@@ -26,9 +33,13 @@ export function SeatsRow({ meetup }: { meetup: Meetup }): ReactElement {
         </View>
         {Array.from({ length: meetup.seats - 1 }, (_, index) => (
           <View key={index} style={[styles.ring, { zIndex: meetup.seats - 1 - index }]}>
-            <View style={[styles.seat, index < guestCount ? styles.taken : styles.free]}>
-              {index < guestCount && <Icon name="person" size={14} color="secondaryText" />}
-            </View>
+            {guests[index] ? (
+              <Avatar user={guests[index]} size={SEAT_SIZE} />
+            ) : (
+              <View style={[styles.seat, index < guestCount ? styles.taken : styles.free]}>
+                {index < guestCount && <Icon name="person" size={14} color="secondaryText" />}
+              </View>
+            )}
           </View>
         ))}
       </View>

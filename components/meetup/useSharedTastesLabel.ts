@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Schemas } from '@/api/types';
-import { useTagLabels } from '@/hooks/useLabels';
+
+import { useTagList } from './useTagList';
 
 /** "You both like Noodles, Spicy", or undefined without a shared taste. */
 export function useSharedTastesLabel({ sharedTagIds }: Schemas['MeetupParticipant']): string | undefined {
   const { t } = useTranslation();
-  const tags = useTagLabels()(sharedTagIds).join(', ');
+  const tags = useTagList(sharedTagIds);
   return tags ? t('meetup.detail.sharedTastes', { tags }) : undefined;
 }

@@ -1,5 +1,6 @@
 export const chat = {
   title: 'Group chat',
+  shortTitle: 'Chat',
   titleWithUnread: 'Group chat, {{unreadCount}} unread',
   newMessages: 'New messages',
   tabWithUnread: '{{title}}, new messages',

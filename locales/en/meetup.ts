@@ -6,6 +6,7 @@ export const meetup = {
   showList: 'Show list',
   eventTitle: 'Meetup at {{place}}',
   match: '{{percent}}% match',
+  tagSeparator: ', ',
   closeBy: 'Under 0.5 km',
   seatsLeft_one: '{{count}} seat left',
   seatsLeft_other: '{{count}} seats left',
@@ -91,7 +92,7 @@ export const meetup = {
     later: 'More than 2 days away',
   },
   requests: {
-    title: 'Requests · {{total}}',
+    title: 'Requests to join',
     none: 'No requests waiting. We’ll tell you when someone asks to join.',
     full: 'The table is full. You can accept someone if a seat opens.',
     accept: 'Accept',

@@ -1,5 +1,6 @@
 export const chat = {
   title: 'グループチャット',
+  shortTitle: 'チャット',
   titleWithUnread: 'グループチャット、未読{{unreadCount}}件',
   newMessages: '新着メッセージ',
   tabWithUnread: '{{title}}、新着メッセージあり',

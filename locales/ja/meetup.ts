@@ -6,6 +6,7 @@ export const meetup = {
   showList: 'リストで見る',
   eventTitle: '{{place}}で食事会',
   match: '相性{{percent}}%',
+  tagSeparator: '、',
   closeBy: '0.5 km以内',
   seatsLeft_other: '残り{{count}}席',
   status: {
@@ -22,7 +23,7 @@ export const meetup = {
     title: '近くで探す',
     anyDay: 'すべて',
     week: '7日以内',
-    homeRegion: '位置情報がないため、{{region}}周辺を表示しています。',
+    homeRegion: '位置情報がオフのため{{region}}周辺を表示中',
     useLocation: 'オンにする',
     emptyTitle: '近くの食事会はまだありません',
     emptyMessage: '気になるお店を選んで、一緒に食べる人を募りましょう。',
@@ -72,8 +73,8 @@ export const meetup = {
     hostedBy: 'ホスト：{{name}}',
     language: '使用言語：{{language}}',
     place: 'アクセス',
-    members: '参加メンバー {{taken}}/{{seats}}',
-    membersPrivate: '参加が決まると、ほかのメンバーが表示されます。',
+    members: '参加メンバー · {{taken}}/{{seats}}',
+    membersPrivate: '参加が決まると、全員が表示されます。',
     host: 'ホスト',
     blocked: 'ブロック中のユーザーです',
     memberOptions: '{{name}}さんのメニュー',
@@ -90,7 +91,7 @@ export const meetup = {
     later: '開催まで2日以上あります',
   },
   requests: {
-    title: '参加リクエスト {{total}}',
+    title: '参加リクエスト',
     none: '返答待ちのリクエストはありません。届いたらお知らせします。',
     full: '満席です。空きが出ると承認できます。',
     accept: '承認',
@@ -110,7 +111,7 @@ export const meetup = {
   leave: {
     label: '辞退する',
     title: '参加を辞退しますか？',
-    message: '席はほかの人に開放され、チャットからも退出します。',
+    message: '席はほかの人に譲られ、チャットからも退出します。',
   },
   cancel: {
     label: '中止する',

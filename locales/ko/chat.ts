@@ -1,5 +1,6 @@
 export const chat = {
   title: '그룹 채팅',
+  shortTitle: '채팅',
   titleWithUnread: '그룹 채팅, 읽지 않음 {{unreadCount}}개',
   newMessages: '새 메시지가 있어요',
   tabWithUnread: '{{title}}, 새 메시지',

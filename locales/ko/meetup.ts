@@ -6,6 +6,7 @@ export const meetup = {
   showList: '목록으로 보기',
   eventTitle: '{{place}} 모임',
   match: '매칭 {{percent}}%',
+  tagSeparator: ', ',
   closeBy: '0.5 km 이내',
   seatsLeft_other: '{{count}}자리 남음',
   status: {
@@ -90,7 +91,7 @@ export const meetup = {
     later: '이틀 넘게 남았어요',
   },
   requests: {
-    title: '참여 신청 · {{total}}',
+    title: '참여 신청',
     none: '기다리는 신청이 없어요. 신청이 오면 알려 드릴게요.',
     full: '자리가 모두 찼어요. 자리가 나면 수락할 수 있어요.',
     accept: '수락',

@@ -55,7 +55,7 @@ describe('creating a meetup', () => {
     await pressControl('Create meetup');
     await confirmSafety();
 
-    expect(await screen.findAllByText('Choose a time at least 1 hour from now.')).not.toEqual([]);
+    expect(await screen.findByText('Choose a time at least 1 hour from now.')).toBeOnTheScreen();
     expect((await account.http.get('/me/meetups')).data.items).toEqual([]);
   });
 
@@ -71,6 +71,21 @@ describe('creating a meetup', () => {
     expect((await account.http.get('/me/meetups')).data.items).toMatchObject([
       { startsAt: `${date}T10:00:00.000Z` },
     ]);
+  });
+
+  it('starts with the tags of what the place serves', async () => {
+    const account = await createMember({ adultConfirmed: true });
+    const place = (await listNearbyPlaces(account)).find(({ categoryIds }) =>
+      categoryIds.includes('noodles'),
+    );
+    await renderApp({ account, path: '/meetup/new' });
+    await pressControl('Choose a place');
+    await pressControl(new RegExp(place.nameOriginal));
+
+    await pressControl('Create meetup');
+
+    await screen.findByRole('button', { name: 'Cancel meetup' });
+    expect((await account.http.get('/me/meetups')).data.items[0].tagIds).toContain('noodles');
   });
 });
 
