@@ -1,69 +1,77 @@
 import type { Schemas } from '@/api/types';
 
-import { defineScene, type SceneContext } from './defineScene';
+import { findCrewId, openSection } from './crewSteps';
+import { defineScene } from './defineScene';
+import { clickButton, createNewMember, DEMO_MEMBER } from './sceneSteps';
 
-const ALEX = { email: 'alex@example.com' };
-
-async function openSection({ page, t }: SceneContext, name: 'spots' | 'outings' | 'members'): Promise<void> {
-  await page.getByRole('tab', { name: t(`crew.sections.${name}`) }).click();
-}
-
-async function openOwnCrew({ page, request }: SceneContext): Promise<void> {
-  const { items } = await request<Schemas['CrewPage']>('GET', '/crews?q=Seoul Noodle Club');
-  await page.goto(`/crew/${items[0]?.id}`);
-  await page.getByRole('heading', { name: 'Seoul Noodle Club' }).waitFor();
-}
-
-defineScene('crews tab', ALEX, async ({ page, t, capture }) => {
+defineScene('crews tab', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
   await page.goto('/crews');
-  const card = page.getByRole('button', { name: /Market Mornings/ });
-  await card.waitFor();
+  await page.getByRole('button', { name: /Market Mornings/ }).waitFor();
   await capture('crews');
-  await card.click();
-  await capture('crew-preview');
-  await page.getByRole('button', { name: t('common.back'), exact: true }).click();
+  await lengthenNames();
   await page.getByRole('tab', { name: t('crew.own.title') }).click();
   await capture('crews-own');
-  await page.getByRole('button', { name: t('crew.createShort'), exact: true }).click();
-  await capture('crew-form');
+  await page.getByRole('tab', { name: t('crew.browse.title') }).click();
+  await clickButton(page, /Market Mornings/);
+  await capture('crew-preview');
 });
 
-defineScene('crew home', ALEX, async (context) => {
+defineScene('new crew', createNewMember(), async (context) => {
   const { page, t, capture } = context;
-  const goBack = (): Promise<void> =>
-    page.getByRole('button', { name: t('common.back'), exact: true }).click();
-  await openOwnCrew(context);
+  await page.goto('/crew/new');
+  await clickButton(page, t('crew.form.submit'));
+  await capture('crew-form');
+  await page.getByLabel(t('crew.form.name'), { exact: true }).fill(t('crew.form.namePlaceholder'));
+  await clickButton(page, t('crew.form.submit'));
+  await page.getByText(t('crew.feed.emptyTitle')).waitFor();
+  await page.getByText(t('crew.form.created')).waitFor({ state: 'hidden' });
+  await capture('crew-feed-empty');
+  await openSection(context, 'outings');
+  await capture('crew-outings-empty');
+  await clickButton(page, t('common.more'));
+  await clickButton(page, t('crew.leave.label'));
+  await page.getByText(t('crew.leave.lastMessage')).waitFor();
+  await capture('crew-leave');
+  await page
+    .getByTestId('confirmation')
+    .getByRole('button', { name: t('crew.leave.label') })
+    .click();
+  await page.getByRole('tab', { name: t('crew.title') }).click();
+  await page.getByRole('tab', { name: t('crew.own.title') }).click();
+  await capture('crews-own-empty');
+});
+
+defineScene('crew home', DEMO_MEMBER, async (context) => {
+  const { page, t, capture, lengthenNames } = context;
+  await page.goto(`/crew/${await findCrewId(context)}`);
+  await page.getByRole('heading', { name: 'Seoul Noodle Club' }).waitFor();
   await capture('crew-feed');
+  await openSection(context, 'outings');
+  await capture('crew-outings');
+  await lengthenNames();
   await openSection(context, 'members');
   await capture('crew-members');
   await openSection(context, 'spots');
   await capture('crew-spots');
-  await page.getByRole('button', { name: t('crew.spots.showMap') }).click();
+  await clickButton(page, t('crew.spots.showMap'));
   await capture('crew-map');
-  await goBack();
-  await openSection(context, 'outings');
-  await capture('crew-outings');
-  await page.getByText(t('crew.vote.title')).click();
+});
+
+defineScene('crew spot', DEMO_MEMBER, async (context) => {
+  const { page, t, capture, request, lengthenNames } = context;
+  await lengthenNames();
+  await page.goto(`/crew/${await findCrewId(context)}/vote`);
+  await page.getByRole('radio').first().waitFor();
   await capture('crew-vote');
-  await goBack();
-  await page.getByRole('button', { name: /Kalguksu night/ }).click();
-  await capture('outing');
-  await goBack();
-  await page.getByRole('button', { name: t('outing.plan') }).click();
-  await capture('outing-form');
+  const { items } = await request<Schemas['PlaceSearchResult']>('GET', '/places/search?q=Myeongdong Kyoja');
+  await page.goto(`/place/${items[0]?.id}`);
+  await clickButton(page, t('crew.spots.shareToCrew'));
+  await capture('crew-spot-choice');
+  await clickButton(page, /Seoul Noodle Club/);
+  await capture('crew-spot-note');
 });
 
-defineScene('outing reviews', ALEX, async ({ page, t, capture, request }) => {
-  const crews = await request<Schemas['CrewPage']>('GET', '/crews?q=Seoul Noodle Club');
-  const outings = await request<Schemas['OutingPage']>('GET', `/crews/${crews.items[0]?.id}/outings`);
-  await page.goto(`/outing/${outings.items.at(-1)?.id}`);
-  await page
-    .getByRole('heading', { name: t('outing.reviews.title') })
-    .evaluate((heading) => heading.scrollIntoView());
-  await capture('outing-reviews');
-});
-
-defineScene('crew map layer', ALEX, async ({ page, t, capture }) => {
+defineScene('crew map layer', DEMO_MEMBER, async ({ page, t, capture }) => {
   await page.goto('/');
   await page.getByRole('checkbox', { name: t('homeMap.layers.crew.chip') }).click();
   await capture('map-crew');
