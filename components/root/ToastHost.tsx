@@ -5,7 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { NotificationToast } from '@/components/notification/NotificationToast';
 import { Banner } from '@/components/ui/Banner';
-import { floatingShadow, spacing } from '@/constants/theme';
+import { floatingShadow, sizes, spacing } from '@/constants/theme';
 
 const styles = StyleSheet.create({
   toast: { alignSelf: 'stretch', marginHorizontal: spacing.gutter, boxShadow: floatingShadow },
@@ -25,5 +25,6 @@ const toastRenderers: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastRenderers} topOffset={insets.top + spacing.sm} />;
+  // Below the header, whose buttons it would otherwise cover.
+  return <Toast config={toastRenderers} topOffset={insets.top + sizes.button + spacing.xs} />;
 }
