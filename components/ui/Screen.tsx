@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { createContext, type ReactElement, type ReactNode, type Ref, use, useState } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -7,10 +7,16 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 import { useRefreshControl } from './useRefreshControl';
+
+/** The height of the screen's footer above the home indicator, which `ScreenFooter` reports to `ScreenBody`. */
+const FooterContext = createContext({ footerHeight: 0, setFooterHeight: (_height: number): void => {} });
+
+/** Leaves room below the caret for a field's counter and error. */
+const CARET_MARGIN = 56;
 
 interface ScreenProps {
   /** Lets a map or photo extend under the status bar. */
@@ -21,7 +27,12 @@ interface ScreenProps {
 export function Screen({ isFullBleed, children }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  return <View style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}>{children}</View>;
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <FooterContext value={{ footerHeight, setFooterHeight }}>
+      <View style={[styles.screen, !isFullBleed && { paddingTop: insets.top }]}>{children}</View>
+    </FooterContext>
+  );
 }
 
 interface ScreenSectionProps {
@@ -40,10 +51,11 @@ export function ScreenBody({ ref, style, onRefresh, children }: ScreenBodyProps)
   const styles = useStyles();
   const refreshControl = useRefreshControl(onRefresh);
   const insets = useSafeAreaInsets();
+  const { footerHeight } = use(FooterContext);
   return (
     <KeyboardAwareScrollView
       ref={ref}
-      bottomOffset={sizes.button * 2 + spacing.lg}
+      bottomOffset={footerHeight + CARET_MARGIN}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       style={styles.screen}
@@ -58,8 +70,12 @@ export function ScreenBody({ ref, style, onRefresh, children }: ScreenBodyProps)
 export function ScreenFooter({ style, children }: ScreenSectionProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { setFooterHeight } = use(FooterContext);
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
+    >
       <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }, style]}>{children}</View>
     </KeyboardStickyView>
   );
