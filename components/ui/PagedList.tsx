@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isUnavailableError } from '@/api/errors';
@@ -47,6 +48,7 @@ export function PagedList<Item>({
   skeleton,
   onRefresh,
   getItemType,
+  contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
@@ -54,6 +56,9 @@ export function PagedList<Item>({
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const items = isUnavailableError(query.error) ? [] : (query.data ?? []);
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  // An empty state is centred, unless the keyboard would cover it there.
+  const isCentered = items.length === 0 && !isKeyboardVisible;
 
   function renderEmptyContent(): ReactElement {
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
@@ -61,9 +66,10 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
+    <FlashList<Item>
       {...listProps}
       data={items}
+      contentContainerStyle={[contentContainerStyle, isCentered && styles.centered]}
       keyExtractor={getKey}
       // During a deferred render, FlashList can ask for an index that the new data lacks.
       getItemType={(item: Item | undefined, index) => item && getItemType?.(item, index)}
@@ -95,5 +101,6 @@ export function PagedList<Item>({
 }
 
 const styles = StyleSheet.create({
+  centered: { flexGrow: 1 },
   footer: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
 });
