@@ -1,38 +1,8 @@
-import type { Selectable } from 'kysely';
-import type { Places } from '../../database/schema.js';
 import { getRegion } from '../regions/catalog.js';
 import { describeCuisines } from './cuisines.js';
 import { computeDistanceM, type Position } from './geometry.js';
+import type { PlaceRow } from './row.js';
 import { DIET_IDS, type Place } from './schemas.js';
-
-/** What `mapPlace` reads. Parsing rows is a large part of a list's time, so no other column is selected. */
-export const PLACE_COLUMNS = [
-  'id',
-  'providerId',
-  'source',
-  'nameOriginal',
-  'nameTranslations',
-  'branch',
-  'lat',
-  'lng',
-  'isApproximate',
-  'address',
-  'regionId',
-  'district',
-  'categoryIds',
-  'cuisines',
-  'diets',
-  'postDiets',
-  'website',
-  'openingHours',
-  'isClosed',
-  'firstSeenAt',
-  'postCount',
-  'ratingSum',
-  'saveCount7d',
-] as const;
-
-export type PlaceRow = Pick<Selectable<Places>, (typeof PLACE_COLUMNS)[number]>;
 
 function mapDiets({ diets, postDiets }: PlaceRow): Place['diets'] {
   return DIET_IDS.filter((id) => diets.includes(id) || postDiets.includes(id)).map((id) => ({
@@ -63,7 +33,7 @@ export function mapPlace(row: PlaceRow, position?: Position): Place {
     website: row.website,
     openingHours: row.openingHours,
     isClosed: row.isClosed,
-    firstSeenAt: row.firstSeenAt.toISOString(),
+    firstSeenAt: new Date(row.firstSeenAt).toISOString(),
     postCount: row.postCount,
     saveCount7d: row.saveCount7d,
     averageRating: row.postCount > 0 ? Math.round((row.ratingSum / row.postCount) * 10) / 10 : null,

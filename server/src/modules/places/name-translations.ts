@@ -6,18 +6,26 @@ import { defineScheduledJob } from '../../jobs/job.js';
 import { type Language, LANGUAGES } from '../../language.js';
 import { getRegion } from '../regions/catalog.js';
 import { isNameInLanguage, translateByRules } from '../translation/index.js';
-import type { PlaceRow } from './mapper.js';
+import type { PlaceRow } from './row.js';
 
 const RETRY_DELAY_MS = HOUR_MS;
 const BATCH_SIZE = 8;
 const MAX_BATCHES_PER_RUN = 25;
 
-function translateMissingNames({ nameOriginal, nameTranslations, regionId }: PlaceRow) {
+function listMissingLanguages({ nameOriginal, nameTranslations, regionId }: PlaceRow): Language[] {
   const { countryCode } = getRegion(regionId);
+  return LANGUAGES.filter(
+    (language) => !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, countryCode),
+  );
+}
+
+function translateMissingNames(row: PlaceRow) {
+  const { countryCode } = getRegion(row.regionId);
   return Object.fromEntries(
-    LANGUAGES.filter(
-      (language) => !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, countryCode),
-    ).map((language) => [language, translateByRules(nameOriginal, language, countryCode)]),
+    listMissingLanguages(row).map((language) => [
+      language,
+      translateByRules(row.nameOriginal, language, countryCode),
+    ]),
   );
 }
 
@@ -27,6 +35,8 @@ function translateMissingNames({ nameOriginal, nameTranslations, regionId }: Pla
  * A locked row is skipped, so a read never waits for an import or for another request.
  */
 export async function completeTranslations(database: Database, rows: PlaceRow[]): Promise<PlaceRow[]> {
+  if (rows.every((row) => listMissingLanguages(row).length === 0)) return rows;
+
   const completions = rows.map((row) => ({ row, translations: translateMissingNames(row) }));
   const updates = completions
     .filter(({ translations }) => Object.keys(translations).length > 0)
@@ -36,25 +46,23 @@ export async function completeTranslations(database: Database, rows: PlaceRow[])
       translations,
       origins: Object.fromEntries(Object.keys(translations).map((language) => [language, 'rules'])),
     }));
-  if (updates.length > 0) {
-    await sql`
-      WITH locked AS (
-        SELECT updates.*, places.is_discoverable
-        FROM jsonb_to_recordset(${JSON.stringify(updates)})
-          AS updates (id uuid, name text, translations jsonb, origins jsonb)
-        JOIN places ON places.id = updates.id AND places.name_original = updates.name
-        WHERE NOT places.translation_origins ?& ARRAY(SELECT jsonb_object_keys(updates.origins))
-        FOR NO KEY UPDATE OF places SKIP LOCKED
-      ), cached AS (
-        UPDATE places SET
-          name_translations = locked.translations || places.name_translations,
-          translation_origins = locked.origins || places.translation_origins
-        FROM locked WHERE places.id = locked.id
-      )
-      INSERT INTO place_translation_requests (place_id, language)
-      SELECT id, jsonb_object_keys(origins) FROM locked WHERE is_discoverable
-      ON CONFLICT DO NOTHING`.execute(database);
-  }
+  await sql`
+    WITH locked AS (
+      SELECT updates.*, places.is_discoverable
+      FROM jsonb_to_recordset(${JSON.stringify(updates)})
+        AS updates (id uuid, name text, translations jsonb, origins jsonb)
+      JOIN places ON places.id = updates.id AND places.name_original = updates.name
+      WHERE NOT places.translation_origins ?& ARRAY(SELECT jsonb_object_keys(updates.origins))
+      FOR NO KEY UPDATE OF places SKIP LOCKED
+    ), cached AS (
+      UPDATE places SET
+        name_translations = locked.translations || places.name_translations,
+        translation_origins = locked.origins || places.translation_origins
+      FROM locked WHERE places.id = locked.id
+    )
+    INSERT INTO place_translation_requests (place_id, language)
+    SELECT id, jsonb_object_keys(origins) FROM locked WHERE is_discoverable
+    ON CONFLICT DO NOTHING`.execute(database);
   return completions.map(({ row, translations }) => ({
     ...row,
     nameTranslations: { ...translations, ...row.nameTranslations },

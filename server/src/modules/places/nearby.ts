@@ -1,8 +1,9 @@
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { type BoundingBox, getBoundingBoxes, type Position, selectDistanceM } from './geometry.js';
+import { PLACE_ROW_JSON } from './row.js';
 
-export interface NearbyRow {
+interface NearbyRow {
   id: string;
   /** `saveCount7d` when sorting by popularity, else 0. */
   popularity: number;
@@ -49,15 +50,16 @@ function selectWithinBox({ centre, latSpan, lngSpan }: BoundingBox, criteria: Ne
 }
 
 /** Discoverable places within `radiusM` of `centre`, by popularity if asked, then by distance. */
-function selectNearbyRows(criteria: NearbyCriteria): RawBuilder<NearbyRow> {
+export async function findNearbyRows(database: Database, criteria: NearbyCriteria) {
   const selections = getBoundingBoxes(criteria.centre, criteria.radiusM).map((box) =>
     selectWithinBox(box, criteria),
   );
-  return sql`
-    SELECT * FROM (${sql.join(selections, sql` UNION `)}) AS nearby
-    ORDER BY popularity DESC, distance_m, id LIMIT ${criteria.limit}`;
-}
-
-export async function findNearbyRows(database: Database, criteria: NearbyCriteria): Promise<NearbyRow[]> {
-  return (await selectNearbyRows(criteria).execute(database)).rows;
+  const { rows } = await sql<NearbyRow & { placeJson: string }>`
+    SELECT page.*, (SELECT ${PLACE_ROW_JSON} FROM places WHERE places.id = page.id) AS place_json
+    FROM (
+      SELECT * FROM (${sql.join(selections, sql` UNION `)}) AS nearby
+      ORDER BY popularity DESC, distance_m, id LIMIT ${criteria.limit}
+    ) AS page
+    ORDER BY popularity DESC, distance_m, id`.execute(database);
+  return rows;
 }

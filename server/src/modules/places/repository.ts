@@ -1,12 +1,23 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import type { Position } from './geometry.js';
-import { mapPlace, PLACE_COLUMNS } from './mapper.js';
+import { mapPlace } from './mapper.js';
 import { completeTranslations } from './name-translations.js';
+import { parsePlaceRow, PLACE_ROW_JSON } from './row.js';
 import type { Place } from './schemas.js';
 
 export function selectPlaces(database: Database, ids: readonly string[]) {
   return database.selectFrom('places').where('id', '=', sql<string>`ANY(${ids}::uuid[])`);
+}
+
+/** For rows that select `PLACE_ROW_JSON`. Translates the names that have no translation yet. */
+export async function mapPlaceRows(
+  database: Database,
+  rows: { placeJson: string }[],
+  position?: Position,
+): Promise<Place[]> {
+  const storedRows = rows.map(({ placeJson }) => parsePlaceRow(placeJson));
+  return (await completeTranslations(database, storedRows)).map((row) => mapPlace(row, position));
 }
 
 /**
@@ -19,9 +30,9 @@ export async function loadPlaces(
   position?: Position,
 ): Promise<Map<string, Place>> {
   if (ids.length === 0) return new Map();
-  const storedRows = await selectPlaces(database, ids).select(PLACE_COLUMNS).execute();
-  const rows = await completeTranslations(database, storedRows);
-  return new Map(rows.map((row) => [row.id, mapPlace(row, position)]));
+  const rows = await selectPlaces(database, ids).select(PLACE_ROW_JSON.as('placeJson')).execute();
+  const places = await mapPlaceRows(database, rows, position);
+  return new Map(places.map((place) => [place.id, place]));
 }
 
 /** As `loadPlaces`, in the order of `ids`. */

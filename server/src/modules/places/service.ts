@@ -9,7 +9,7 @@ import { locateRegion } from '../regions/locator.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import type { Position } from './geometry.js';
 import { findNearbyRows } from './nearby.js';
-import { loadPlaceList } from './repository.js';
+import { loadPlaceList, mapPlaceRows } from './repository.js';
 import type { NearbyQuery, Place } from './schemas.js';
 
 export const NEW_PERIOD_MS = 30 * DAY_MS;
@@ -51,8 +51,7 @@ export async function listNearbyPlaces(
     isSortedByPopularity: filter === 'popular',
   });
   const page = createPage(rows, limit, (row) => [row.popularity, row.distanceM, row.id]);
-  const ids = page.items.map(({ id }) => id);
-  return { ...page, items: await loadPlaceList(database, ids, centre) };
+  return { ...page, items: await mapPlaceRows(database, page.items, centre) };
 }
 
 /** The district of the nearest indexed place in the same region, for the row `point (lat, lng, region_id)`. */

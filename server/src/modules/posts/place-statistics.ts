@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { splitIntoBatches } from '../../batches.js';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
 import { defineJob, defineScheduledJob, enqueueJob } from '../../jobs/job.js';
@@ -116,8 +117,8 @@ export const decaySaveCountsJob = defineScheduledJob(
       .where('saveCount7d', '<>', saveCount)
       .execute();
 
-    for (let offset = 0; offset < staleRows.length; offset += DECAY_BATCH_SIZE) {
-      const placeIds = staleRows.slice(offset, offset + DECAY_BATCH_SIZE).map(({ id }) => id);
+    const staleIds = staleRows.map(({ id }) => id);
+    for (const placeIds of splitIntoBatches(staleIds, DECAY_BATCH_SIZE)) {
       await database.transaction().execute(async (transaction) => {
         await lockPlaces(transaction, placeIds);
         await transaction
