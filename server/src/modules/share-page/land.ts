@@ -1,64 +1,64 @@
 import { merge } from 'topojson-client';
 import type { MultiPolygon } from 'topojson-specification';
-import type { Position } from '../places/geometry.js';
 import { readBoundaryTopology } from '../regions/locator.js';
-import type { Point, Projection, Size } from './projection.js';
+import { getMercatorY, type Point, type Projection, type Size } from './projection.js';
 
 /** A vertex closer than this to the previous one is omitted. */
 const MIN_SEGMENT_PX = 2;
 
-interface Coastline {
-  vertices: Position[];
-  northWest: Position;
-  southEast: Position;
-}
-
-function createCoastline(vertices: Position[]): Coastline {
-  const lats = vertices.map(({ lat }) => lat);
+/** Mercator y is computed once, because a page may visit every vertex. */
+function createCoastline(ring: number[][]) {
+  const vertices = ring.map(([lng = 0, lat = 0]) => ({ lng, mercatorY: getMercatorY(lat) }));
   const lngs = vertices.map(({ lng }) => lng);
+  const ys = vertices.map(({ mercatorY }) => mercatorY);
   return {
     vertices,
-    northWest: { lat: Math.max(...lats), lng: Math.min(...lngs) },
-    southEast: { lat: Math.min(...lats), lng: Math.max(...lngs) },
+    west: Math.min(...lngs),
+    east: Math.max(...lngs),
+    south: Math.min(...ys),
+    north: Math.max(...ys),
   };
 }
+
+type Coastline = ReturnType<typeof createCoastline>;
 
 function readCoastlines(): Coastline[] {
   const topology = readBoundaryTopology();
   const land = merge(topology, topology.objects.regions.geometries as MultiPolygon[]);
   // Only outer rings: the holes are mostly slivers between regions from different sources.
-  return land.coordinates.map(([ring = []]) =>
-    createCoastline(ring.map(([lng = 0, lat = 0]) => ({ lat, lng }))),
-  );
+  return land.coordinates.map(([ring = []]) => createCoastline(ring));
 }
 
 let coastlines: Coastline[] | undefined;
 
 /** Clamping moves the vertices outside the viewport onto its edge, where most of them coincide. */
-function clipRing(ring: Point[], offsetX: number, { width, height }: Size): Point[] {
+function drawCoastline(coastline: Coastline, lngOffset: number, projection: Projection, size: Size): string {
+  const projectX = (lng: number) =>
+    Math.max(0, Math.min(size.width, projection.projectLongitude(lng + lngOffset)));
+  const projectY = (y: number) => Math.max(0, Math.min(size.height, projection.projectMercatorY(y)));
+  const visibleWidth = projectX(coastline.east) - projectX(coastline.west);
+  const visibleHeight = projectY(coastline.south) - projectY(coastline.north);
+  if (Math.min(visibleWidth, visibleHeight) < MIN_SEGMENT_PX) return '';
+
   const points: Point[] = [];
-  for (const vertex of ring) {
-    const x = Math.max(0, Math.min(width, Math.round(vertex.x + offsetX)));
-    const y = Math.max(0, Math.min(height, vertex.y));
-    const previous = points.at(-1);
-    if (!previous || Math.hypot(x - previous.x, y - previous.y) >= MIN_SEGMENT_PX) points.push({ x, y });
+  let previous: Point | undefined;
+  for (const { lng, mercatorY } of coastline.vertices) {
+    const x = projectX(lng);
+    const y = projectY(mercatorY);
+    if (previous && (x - previous.x) ** 2 + (y - previous.y) ** 2 < MIN_SEGMENT_PX ** 2) continue;
+    previous = { x, y };
+    points.push(previous);
   }
-  const hasArea = points.some(({ x }) => x !== points[0]?.x) && points.some(({ y }) => y !== points[0]?.y);
-  return hasArea ? points : [];
+  return points.length > 2 ? `M${points.map(({ x, y }) => `${x} ${y}`).join(' ')}z` : '';
 }
 
 /** The SVG path of the land in the viewport. It has coastlines and no borders. */
-export function getLandPath({ project, worldWidthPx }: Projection, size: Size): string {
+export function getLandPath(projection: Projection, size: Size): string {
   coastlines ??= readCoastlines();
-  return coastlines
-    .flatMap(({ vertices, northWest, southEast }) => {
-      const [min, max] = [project(northWest), project(southEast)];
-      if (max.y < 0 || min.y > size.height) return [];
-      return [-worldWidthPx, 0, worldWidthPx]
-        .filter((offsetX) => max.x + offsetX >= 0 && min.x + offsetX <= size.width)
-        .map((offsetX) => clipRing(vertices.map(project), offsetX, size));
-    })
-    .filter((points) => points.length > 2)
-    .map((points) => `M${points.map(({ x, y }) => `${x} ${y}`).join(' ')}z`)
-    .join('');
+  let path = '';
+  for (const coastline of coastlines) {
+    // A viewport across the 180° meridian shows the neighbouring copies of the world.
+    for (const lngOffset of [-360, 0, 360]) path += drawCoastline(coastline, lngOffset, projection, size);
+  }
+  return path;
 }

@@ -24,8 +24,8 @@ const englishMessages = {
   empty: 'No public places yet. Check back later.',
   unavailableHint: 'Its owner may have stopped sharing. Ask them for a new link.',
   directions: 'Directions',
-  naver: 'Naver Map',
-  kakao: 'KakaoMap',
+  naver: 'Naver',
+  kakao: 'Kakao',
   google: 'Google Maps',
   semasCredit: 'Small Enterprise and Market Service',
 };

@@ -16,7 +16,7 @@ const MIN_SPAN_DEGREES = 0.005;
 const MAX_MERCATOR_LAT = 85;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
-function getMercatorY(lat: number): number {
+export function getMercatorY(lat: number): number {
   const clampedLat = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat));
   return Math.asinh(Math.tan(clampedLat * RADIANS_PER_DEGREE)) / RADIANS_PER_DEGREE;
 }
@@ -45,15 +45,17 @@ export function fitProjection(positions: Position[], { width, height }: Size) {
     (width - 2 * PADDING_PX) / Math.max(lngSpan, MIN_SPAN_DEGREES),
     (height - 2 * PADDING_PX) / Math.max(maxY - minY, MIN_SPAN_DEGREES),
   );
+  const projectLongitude = (lng: number) => Math.round(width / 2 + (lng - centreLng) * pixelsPerDegree);
+  const projectMercatorY = (y: number) => Math.round(height / 2 - (y - centreY) * pixelsPerDegree);
   return {
-    /** The width of 360° of longitude. */
-    worldWidthPx: 360 * pixelsPerDegree,
     metresPerPixel: METRES_PER_DEGREE / Math.cosh(centreY * RADIANS_PER_DEGREE) / pixelsPerDegree,
     /** Positions west of the range are treated as 360° further east. */
     unwrapLongitude: (lng: number) => (lng < west ? lng + 360 : lng),
+    projectLongitude,
+    projectMercatorY,
     project: ({ lat, lng }: Position): Point => ({
-      x: Math.round(width / 2 + (lng - centreLng) * pixelsPerDegree),
-      y: Math.round(height / 2 - (getMercatorY(lat) - centreY) * pixelsPerDegree),
+      x: projectLongitude(lng),
+      y: projectMercatorY(getMercatorY(lat)),
     }),
   };
 }
