@@ -14,7 +14,7 @@ import {
 import { useMe } from './account';
 import { callApi } from './client';
 import { compareByVisit, type DraftPhoto, isLocalPhoto } from './postDraft';
-import { applyPostChanges, findSyncedPost, syncedPostsQuery } from './postSync';
+import { applyPostChanges, syncedPostsQuery } from './postSync';
 import type { Schemas } from './types';
 import { discardQueuedPost, invalidatePostQueries } from './uploadQueue';
 
@@ -94,12 +94,6 @@ export function useOwnPosts(): OwnPostsQuery {
   const { data: synced, error, isRefetching, refetch } = useQuery(syncedPostsQuery);
   const data = mergeOwnPosts(synced?.posts, useUploadQueueStore(), me, files);
   return { data, error, isPending: !data && !error, isRefetching, refetch };
-}
-
-/** Changes a cached post, such as its like count. Does nothing when the post is another member's. */
-export function patchOwnPost(postId: string, update: (post: Schemas['Post']) => Schemas['Post']): void {
-  const post = findSyncedPost(postId);
-  if (post) applyPostChanges({ items: [update(post)] });
 }
 
 /** Takes the post's id. A queued post is discarded at once, offline too. */

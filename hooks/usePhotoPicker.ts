@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
 import type { PhotoSource } from '@/adapters/photos';
-import { requestConfirmation, showActionMenu } from '@/stores/overlayStore';
+import { showActionMenu } from '@/stores/overlayStore';
 import { showErrorToast } from '@/utils/toast';
+
+import { useSettingsPrompt } from './useSettingsPrompt';
 
 const MAX_PHOTO_BYTES = 15 * 1024 * 1024;
 
@@ -16,22 +18,17 @@ interface PhotoPicker {
 
 export function usePhotoPicker(): PhotoPicker {
   const { t } = useTranslation();
-  const { photos, system } = useAdapters();
+  const { photos } = useAdapters();
+  const promptForSettings = useSettingsPrompt();
   const [isProcessing, setIsProcessing] = useState(false);
-
-  async function offerSettings(source: PhotoSource): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t(`common.photo.denied.${source}.title`),
-      message: t(`common.photo.denied.${source}.message`),
-      confirmLabel: t('common.openSettings'),
-    });
-    if (isConfirmed) await system.openSettings();
-  }
 
   async function pickResizedPhotos(source: PhotoSource, limit: number): Promise<string[]> {
     const pickedPhotos = await photos.pick(source, limit);
     if (pickedPhotos === 'denied') {
-      await offerSettings(source);
+      await promptForSettings({
+        title: t(`common.photo.denied.${source}.title`),
+        message: t(`common.photo.denied.${source}.message`),
+      });
       return [];
     }
     setIsProcessing(true);

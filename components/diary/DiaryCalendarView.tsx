@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type OwnPost, useOwnPosts } from '@/api/ownPosts';
 import { CachedList } from '@/components/offline/CachedList';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PostRow } from '@/components/post/PostRow';
 import { UploadBadge } from '@/components/post/UploadStatus';
 import { Button } from '@/components/ui/Button';
@@ -42,6 +43,7 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
   const latestVisitDate = posts?.[0]?.visitDate ?? today;
   const lastDate = latestVisitDate > today ? latestVisitDate : today;
   const selectedDate = chosenDate ?? lastDate;
+  const dayPosts = postsByDay.get(selectedDate) ?? [];
 
   function selectMonth(month: string): void {
     const isLastMonth = month === getMonth(lastDate);
@@ -94,10 +96,15 @@ export function DiaryCalendarView({ header, onShowList }: DiaryCalendarViewProps
   return (
     <CachedList
       ref={listRef}
-      query={{ data: posts && (postsByDay.get(selectedDate) ?? []), error, refetch }}
+      query={{ data: posts && dayPosts, error, refetch }}
       getKey={({ id }) => id}
       renderItem={(post) => (
-        <PostRow post={post} caption={post.dishes.join(', ')} trailing={<UploadBadge post={post} />} />
+        <>
+          <PostRow post={post} caption={post.dishes.join(', ')} trailing={<UploadBadge post={post} />} />
+          {post === dayPosts.at(-1) && (
+            <PlaceAttribution places={dayPosts.flatMap(({ places }) => places)} style={styles.gutter} />
+          )}
+        </>
       )}
       emptyState={
         hasPosts ? (

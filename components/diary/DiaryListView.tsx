@@ -8,6 +8,7 @@ import { EMPTY_FILTER } from '@/components/own-map/filter';
 import { NoMatchState } from '@/components/own-map/NoMatchState';
 import { OwnMapFilterBar } from '@/components/own-map/OwnMapFilterBar';
 import { useFilteredPosts } from '@/components/own-map/useOwnPlaces';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PostRow } from '@/components/post/PostRow';
 import { UploadBadge } from '@/components/post/UploadStatus';
 import { IconButton } from '@/components/ui/IconButton';
@@ -92,6 +93,10 @@ export function DiaryListView({ header, onShowCalendar }: DiaryListViewProps): R
               />
             }
           />
+          <PlaceAttribution
+            places={posts.data?.flatMap(({ places }) => places) ?? []}
+            style={styles.gutter}
+          />
         </>
       }
     />
@@ -99,6 +104,7 @@ export function DiaryListView({ header, onShowCalendar }: DiaryListViewProps): R
 }
 
 const styles = StyleSheet.create({
+  gutter: { paddingHorizontal: spacing.gutter },
   heading: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,8 +22,10 @@ export function DraftOffer({ draft: { values }, onRestore, onDiscard }: DraftOff
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
+  const [place, ...otherPlaces] = values.places;
   const summary = joinMetadata(
-    ...values.places.map((place) => formatNamePair(place, language)),
+    place && formatNamePair(place, language),
+    otherPlaces.length > 0 && t('content.morePlaces', { count: otherPlaces.length }),
     ...values.dishes,
     values.body,
   );

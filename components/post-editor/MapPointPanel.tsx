@@ -13,6 +13,7 @@ import type { Schemas } from '@/api/types';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
@@ -50,15 +51,18 @@ export function MapPointPanel({
   return (
     <View style={styles.panel}>
       {suggestions.length > 0 && (
-        <ScrollView keyboardShouldPersistTaps="handled" style={styles.suggestions}>
-          <Text variant="bodyStrong" role="heading" style={styles.gutter}>
-            {t('postEditor.point.suggestions')}
-          </Text>
-          {suggestions.map((place) => (
-            <PlaceRow key={place.id} place={place} onPress={() => onPick(place)} />
-          ))}
-          <PlaceAttribution places={suggestions} style={styles.gutter} />
-        </ScrollView>
+        <>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.suggestions}>
+            <Text variant="bodyStrong" role="heading" style={styles.gutter}>
+              {t('postEditor.point.suggestions')}
+            </Text>
+            {suggestions.map((place) => (
+              <PlaceRow key={place.id} place={place} onPress={() => onPick(place)} />
+            ))}
+            <PlaceAttribution places={suggestions} style={styles.gutter} />
+          </ScrollView>
+          <Divider />
+        </>
       )}
       <View style={[styles.form, styles.gutter]}>
         <FormTextField
@@ -77,8 +81,8 @@ export function MapPointPanel({
 }
 
 const styles = StyleSheet.create({
-  panel: { flexShrink: 1, gap: spacing.sm, paddingTop: spacing.lg, paddingBottom: spacing.md },
-  suggestions: { flexGrow: 0, maxHeight: 204 },
-  form: { gap: spacing.md },
+  panel: { flexShrink: 1, paddingBottom: spacing.md },
+  suggestions: { flexGrow: 0, maxHeight: 204, marginTop: spacing.lg },
+  form: { gap: spacing.md, paddingTop: spacing.md },
   gutter: { paddingHorizontal: spacing.gutter },
 });

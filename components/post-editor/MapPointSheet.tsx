@@ -1,6 +1,7 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { useAdapters } from '@/adapters';
 import type { MapHandle } from '@/adapters/map';
@@ -12,7 +13,7 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useOrigin } from '@/hooks/useOrigin';
 import { usePosition } from '@/hooks/usePosition';
-import { requestConfirmation } from '@/stores/overlayStore';
+import { useSettingsPrompt } from '@/hooks/useSettingsPrompt';
 import type { Coordinate } from '@/utils/geo';
 import { showErrorToast } from '@/utils/toast';
 import { MIN_ZOOM, STREET_ZOOM } from '@/utils/viewport';
@@ -39,10 +40,12 @@ export function MapPointSheet({
   ...panelProps
 }: MapPointSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { location, system } = useAdapters();
+  const { location } = useAdapters();
+  const promptForSettings = useSettingsPrompt();
   const mapRef = useRef<MapHandle>(null);
   const { origin, isDevicePosition, isPending } = useOrigin();
   const { position, requestPosition } = usePosition();
+  const isTyping = useKeyboardState(({ isVisible }) => isVisible);
   const [point, setPoint] = useState(initialPoint);
   const initialCenter = center ?? origin;
   const initialCamera = initialCenter
@@ -50,15 +53,19 @@ export function MapPointSheet({
     : { center: { lat: 0, lng: 0 }, zoom: MIN_ZOOM };
   const accessibilityLabel = t('postEditor.point.marker');
 
+  // The panel that opens under the map could otherwise push the point out of view.
+  function selectPoint(coordinate: Coordinate): void {
+    setPoint(coordinate);
+    mapRef.current?.moveCamera({ center: coordinate });
+  }
+
   async function explainMissingPosition(): Promise<void> {
     if ((await location.getPermission()) === 'granted')
       return showErrorToast(t('postEditor.point.noPosition'));
-    const isConfirmed = await requestConfirmation({
+    await promptForSettings({
       title: t('postEditor.point.deniedTitle'),
       message: t('postEditor.point.deniedMessage'),
-      confirmLabel: t('common.openSettings'),
     });
-    if (isConfirmed) await system.openSettings();
   }
 
   async function selectPosition(): Promise<void> {
@@ -70,7 +77,7 @@ export function MapPointSheet({
 
   return (
     <Sheet title={t('postEditor.places.map')} isFullHeight onClose={onClose}>
-      <View style={styles.map}>
+      <View style={[styles.map, isTyping && styles.collapsibleMap]}>
         {/* The camera is read once, so the map is remounted when a late position arrives before any tap. */}
         <BaseMap
           key={isPending && !point ? 'pending' : 'ready'}
@@ -83,7 +90,7 @@ export function MapPointSheet({
               ? [{ id: 'point', kind: 'own', artwork: 'restaurant', coordinate: point, accessibilityLabel }]
               : []
           }
-          onPress={setPoint}
+          onPress={selectPoint}
         />
         <IconButton
           variant="floating"
@@ -106,6 +113,8 @@ export function MapPointSheet({
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 120, marginTop: spacing.sm },
+  // On a small phone, the keyboard leaves room only for the name and its button.
+  collapsibleMap: { minHeight: 0, overflow: 'hidden' },
   positionButton: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   hint: { padding: spacing.gutter },
 });

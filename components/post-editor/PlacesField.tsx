@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useCachedPlaces } from '@/api/cachedPlaces';
 import type { Schemas } from '@/api/types';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceName } from '@/components/place/PlaceName';
 import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
 import { StopNumber } from '@/components/route/StopNumber';
@@ -75,6 +76,7 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
           ))}
         </View>
       </Card>
+      <PlaceAttribution places={places} />
       {openSheet === 'search' && (
         <PlacePickerSheet
           center={places.at(-1)}

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { PostDraft } from '@/api/postDraft';
 import { findPostDraft } from '@/api/uploadQueue';
@@ -29,6 +30,7 @@ function findSavedDraft(postId: string | undefined): SavedDraft | undefined {
 
 /** The post form, with an offer to continue the latest unsaved draft. */
 export function PostEditor({ postId, initialValues, errorMessage, onSaved }: PostEditorProps): ReactElement {
+  const { t } = useTranslation();
   const [blankDraft] = useState(() => ({
     postId: postId ?? randomUUID(),
     isNew: !postId,
@@ -44,7 +46,7 @@ export function PostEditor({ postId, initialValues, errorMessage, onSaved }: Pos
       isRestored={restoredDraft !== undefined}
       onSaved={onSaved}
     >
-      <OfflineBanner />
+      <OfflineBanner message={t('postEditor.offline')} />
       {errorMessage ? <Banner tone="error" message={errorMessage} /> : null}
       {offeredDraft && !restoredDraft && (
         <DraftOffer

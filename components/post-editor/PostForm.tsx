@@ -15,6 +15,7 @@ import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 import { type SavedDraft, saveVisibility } from '@/stores/postEditorStore';
 import { showErrorToast } from '@/utils/toast';
 
+import { AudienceReminder } from './AudienceReminder';
 import { DetailRows } from './DetailRows';
 import { DishesField } from './DishesField';
 import { PhotosField } from './PhotosField';
@@ -78,6 +79,7 @@ export function PostForm({ initialDraft, isRestored, onSaved, children }: PostFo
         <DetailRows control={form.control} />
       </ScreenBody>
       <ScreenFooter>
+        <AudienceReminder control={form.control} />
         <Button
           label={t(isNew ? 'postEditor.submit.new' : 'postEditor.submit.edit')}
           isBusy={save.isPending || save.isSuccess}

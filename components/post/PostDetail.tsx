@@ -11,13 +11,11 @@ import { PhotoPager } from '@/components/content/PhotoPager';
 import { usePhotoViewer } from '@/components/content/usePhotoViewer';
 import { TagList } from '@/components/tag/TagList';
 import { ArtworkTile } from '@/components/ui/Artwork';
-import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { Stars } from '@/components/ui/Rating';
 import { Text } from '@/components/ui/Text';
 import { getCategoryArtwork } from '@/constants/artwork';
 import { spacing } from '@/constants/theme';
-import { visibilityIcons } from '@/constants/visibility';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatDay } from '@/utils/format';
 import { formatArea, formatNamePair } from '@/utils/labels';
@@ -53,7 +51,9 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
         author={post.author}
         caption={joinMetadata(
           t('content.visited', { date: formatDay(post.visitDate, language) }),
-          place && formatArea(place, language),
+          post.visibility === 'public'
+            ? place && formatArea(place, language)
+            : t(`common.visibility.${post.visibility}`),
         )}
       >
         <Stars rating={post.rating} size={17} />
@@ -69,13 +69,6 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
       {post.body !== '' && <PostText post={post} />}
       <TagList tagIds={post.tagIds} />
       <LinkedPlaces places={post.places} />
-      {post.visibility !== 'public' && (
-        <Badge
-          icon={visibilityIcons[post.visibility]}
-          label={t(`common.visibility.${post.visibility}`)}
-          style={styles.visibility}
-        />
-      )}
       {viewer}
     </ContentScreen>
   );
@@ -85,5 +78,4 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   artwork: { width: '100%', height: '100%', borderRadius: 0 },
   dishes: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  visibility: { alignSelf: 'flex-start' },
 });

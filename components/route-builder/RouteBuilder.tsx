@@ -46,6 +46,7 @@ export function RouteBuilder({ route, placeId = '', onSaved }: RouteBuilderProps
     formState,
   } = useController({ control: form.control, name: 'stops' });
   const hasTitle = useWatch({ control: form.control, name: 'title', compute: (title) => title !== '' });
+  const isChoosingStops = section === 'stops' && !hasTitle;
   const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   const submitRoute = form.handleSubmit(
@@ -93,13 +94,14 @@ export function RouteBuilder({ route, placeId = '', onSaved }: RouteBuilderProps
         ) : (
           <ErrorBanner error={saveRoute.error} />
         )}
-        {section === 'stops' && !hasTitle ? (
+        {isChoosingStops && stopsField.value.length > 0 && (
           <Button
             variant={stopsField.value.length < MIN_STOP_COUNT ? 'secondary' : 'primary'}
             label={t('route.builder.next')}
             onPress={showDetails}
           />
-        ) : (
+        )}
+        {!isChoosingStops && (
           <Button label={t('route.builder.save')} isBusy={saveRoute.isPending} onPress={submitRoute} />
         )}
       </ScreenFooter>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { PlacesMap } from '@/components/place/PlacesMap';
 import { StopNumber } from '@/components/route/StopNumber';
@@ -36,6 +37,7 @@ export function StopPickerSheet({ stops, onChange, onClose }: StopPickerSheetPro
   const [mode, setMode] = useState<(typeof modes)[number]>('list');
   const ownPlaces = useOwnPlaces({ text });
   const candidates = ownPlaces.data?.flatMap((ownPlace) => createStop(ownPlace) ?? []);
+  const places = candidates?.map(({ place }) => place) ?? [];
   const getStopIndex = ({ id }: Schemas['Place']): number => stops.findIndex(({ place }) => place.id === id);
 
   function togglePlace({ id }: Schemas['Place']): void {
@@ -93,9 +95,9 @@ export function StopPickerSheet({ stops, onChange, onClose }: StopPickerSheetPro
         />
       </View>
       <View style={styles.fill}>
-        {mode === 'map' && candidates?.length ? (
+        {mode === 'map' && places.length > 0 ? (
           <PlacesMap
-            places={candidates.map(({ place }) => place)}
+            places={places}
             key={text}
             initialCamera={
               stops.length > 0 && !text ? { coordinates: stops.map(({ place }) => place) } : undefined
@@ -114,6 +116,7 @@ export function StopPickerSheet({ stops, onChange, onClose }: StopPickerSheetPro
         )}
       </View>
       <View style={styles.controls}>
+        {mode === 'list' && <PlaceAttribution places={places} />}
         <Button
           label={t('route.picker.done', { stopCount: stops.length, maxCount: MAX_STOP_COUNT })}
           onPress={onClose}

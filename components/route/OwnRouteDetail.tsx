@@ -59,7 +59,7 @@ export function OwnRouteDetail({ route }: { route: Route }): ReactElement {
     <>
       <RouteView
         route={route}
-        note={t(`common.visibility.${route.visibility}`)}
+        note={t(route.visibility === 'public' ? 'route.public' : `common.visibility.${route.visibility}`)}
         renderStopActions={({ postId }) => <ViewPostButton onPress={() => router.push(`/post/${postId}`)} />}
         headerActions={
           <IconButton

@@ -11,7 +11,7 @@ import type { Stop } from './stops';
 
 const STOP_ZOOM = 16;
 
-interface RouteMapProps extends Pick<MapProps, 'padding' | 'isInteractive' | 'style' | 'onPress'> {
+interface RouteMapProps extends Pick<MapProps, 'padding' | 'isInteractive' | 'userPosition'> {
   /** Must not be empty. */
   stops: readonly Stop[];
   /** The place to centre on. Without it, the whole path is shown. */

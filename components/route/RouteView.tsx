@@ -10,6 +10,7 @@ import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { TagList } from '@/components/tag/TagList';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { usePosition } from '@/hooks/usePosition';
 import { joinMetadata } from '@/utils/text';
 
 import { MapPanelScreen } from './MapPanelScreen';
@@ -43,6 +44,7 @@ export function RouteView({
 }: RouteViewProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { position } = usePosition();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string>();
   const scrollRef = useRef<ScrollView>(null);
   /** Keyed by place id. */
@@ -55,7 +57,13 @@ export function RouteView({
   }
 
   const renderMap = (padding: Partial<MapPadding>): ReactElement => (
-    <RouteMap stops={stops} padding={padding} selectedPlaceId={selectedPlaceId} onStopPress={revealStop} />
+    <RouteMap
+      stops={stops}
+      padding={padding}
+      userPosition={position}
+      selectedPlaceId={selectedPlaceId}
+      onStopPress={revealStop}
+    />
   );
   return (
     <MapPanelScreen {...screenProps} renderMap={stops.length > 0 ? renderMap : undefined}>
@@ -81,6 +89,7 @@ export function RouteView({
           <StopRow
             key={stop.placeId}
             stop={stop}
+            routeVisibility={route.visibility}
             isSelected={stop.placeId === selectedPlaceId}
             onPress={() => setSelectedPlaceId(stop.placeId === selectedPlaceId ? undefined : stop.placeId)}
             onLayout={({ nativeEvent }) => rowOffsets.current.set(stop.placeId, nativeEvent.layout.y)}

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
-import { visibilityIcons } from '@/constants/visibility';
+import { visibilities, type Visibility, visibilityIcons } from '@/constants/visibility';
 import { useDirectionsMenu } from '@/hooks/useDirectionsMenu';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { formatDistance } from '@/utils/format';
@@ -23,6 +23,8 @@ const LEG_ICON_SIZE = 16;
 
 interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
   stop: Schemas['RouteStop'];
+  /** A post that fewer people may see is marked. */
+  routeVisibility: Visibility;
   isSelected: boolean;
   onPress: () => void;
   /** Shown while the stop is selected. */
@@ -30,7 +32,14 @@ interface StopRowProps extends Pick<ViewProps, 'onLayout'> {
 }
 
 /** A stop, under the leg that leads to it. */
-export function StopRow({ stop, isSelected, onPress, onLayout, actions }: StopRowProps): ReactElement {
+export function StopRow({
+  stop,
+  routeVisibility,
+  isSelected,
+  onPress,
+  onLayout,
+  actions,
+}: StopRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const showDirectionsMenu = useDirectionsMenu();
@@ -54,7 +63,7 @@ export function StopRow({ stop, isSelected, onPress, onLayout, actions }: StopRo
               <PlaceName place={place} />
               <PlaceMetadata place={place} />
               {place.isClosed && <Badge label={t('place.closed')} tone="error" style={styles.badge} />}
-              {postVisibility !== 'public' && (
+              {visibilities.indexOf(postVisibility) < visibilities.indexOf(routeVisibility) && (
                 <Badge
                   label={t(`common.visibility.${postVisibility}`)}
                   icon={visibilityIcons[postVisibility]}

@@ -13,7 +13,7 @@ export async function describeAffectedRoutes(postId: string, t: TFunction): Prom
 
   const titles = routes
     .filter(({ stops }) => stops.filter((stop) => stop.postId !== postId).length < MIN_STOP_COUNT)
-    .map(({ title }) => title)
+    .map(({ title }) => t('route.quotedTitle', { title }))
     .join(', ');
   const affected = t('route.postDeletion.affected', { count: routes.length });
   return titles ? [affected, t('route.postDeletion.incomplete', { titles })] : [affected];

@@ -25,7 +25,7 @@ export function usePublishPosts(audience: Audience): PostPublisher {
     );
     const isConfirmed = await requestConfirmation({
       title: t('route.publish.title', { count: posts.length }),
-      message: [t(`route.publish.${audience}`), ...names].join('\n'),
+      message: [t(`route.publish.${audience}`), ...names].join('\n• '),
       confirmLabel: t('route.publish.action'),
     });
     if (!isConfirmed) return;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OwnPlace } from '@/components/own-map/ownPlaces';
 import type { FilteredQuery } from '@/components/own-map/useOwnPlaces';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { isPublishable } from '@/components/route/stops';
 import { usePublishPosts } from '@/components/route/usePublishPosts';
@@ -10,6 +11,7 @@ import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
 import { Sheet } from '@/components/ui/Sheet';
+import { spacing } from '@/constants/theme';
 
 interface HiddenPlacesSheetProps {
   query: FilteredQuery<OwnPlace>;
@@ -49,6 +51,10 @@ export function HiddenPlacesSheet({ query, onClose }: HiddenPlacesSheetProps): R
             action={{ label: t('common.done'), onPress: onClose }}
           />
         }
+      />
+      <PlaceAttribution
+        places={query.data?.map(({ place }) => place) ?? []}
+        style={{ paddingHorizontal: spacing.gutter }}
       />
     </Sheet>
   );

@@ -1,13 +1,15 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { type ShareLink, type ShareTarget, useCreateShareLink, useShareLinks } from '@/api/shareLinks';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { ListRow, SwitchRow } from '@/components/ui/ListRow';
-import { spacing } from '@/constants/theme';
+import { Text } from '@/components/ui/Text';
+import { radii, spacing } from '@/constants/theme';
+import { createThemedStyles } from '@/hooks/useTheme';
 
 import { useLinkActions } from './useLinkActions';
 
@@ -20,6 +22,7 @@ export function LinkControls({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const links = useShareLinks(target);
   const creation = useCreateShareLink(target);
   const { copyLink, sendLink, revokeLink } = useLinkActions();
@@ -41,12 +44,21 @@ export function LinkControls({
         <SwitchRow
           icon="link-outline"
           label={t('share.toggle')}
-          description={link?.url ?? (links.data && t('share.toggleOff'))}
+          description={links.data && !link ? t('share.toggleOff') : undefined}
           value={Boolean(link)}
           isDisabled={!links.data || creation.isPending}
           onChange={() => (link ? revokeLink(link) : creation.mutate())}
         />
-        {link && <ListRow icon="eye-outline" label={t('share.open')} onPress={() => openPreview(link)} />}
+        {link && (
+          <>
+            <View style={styles.url}>
+              <Text variant="caption" color="secondaryText" numberOfLines={1} ellipsizeMode="middle">
+                {link.url}
+              </Text>
+            </View>
+            <ListRow icon="eye-outline" label={t('share.open')} onPress={() => openPreview(link)} />
+          </>
+        )}
       </View>
       <ErrorBanner error={links.error} onRetry={links.refetch} />
       <View style={styles.buttons}>
@@ -70,7 +82,13 @@ export function LinkControls({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  url: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: colors.fill,
+  },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1 },
-});
+}));

@@ -5,7 +5,7 @@ import { useOwnPosts } from '@/api/ownPosts';
 import { type Route, usePublishRoute } from '@/api/routes';
 import { HiddenStopsNotice } from '@/components/route/HiddenStopsNotice';
 import { RouteMap } from '@/components/route/RouteMap';
-import { isPublishable, listHiddenPosts } from '@/components/route/stops';
+import { isPublishable, listHiddenPosts, MIN_STOP_COUNT } from '@/components/route/stops';
 import { formatRouteSummary } from '@/components/route/summary';
 import { usePublishPosts } from '@/components/route/usePublishPosts';
 import { Banner } from '@/components/ui/Banner';
@@ -28,7 +28,8 @@ export function RouteShareSheet({ route, onClose }: { route: Route; onClose: () 
   );
 
   // Posts and routes both start as private, so this is the state of a member's first route.
-  if (route.visibility !== 'public' && publicStops.length === 0 && (publishablePosts.length > 0 || isBusy)) {
+  const needsPublicPosts = publicStops.length < MIN_STOP_COUNT && (publishablePosts.length > 0 || isBusy);
+  if (route.visibility !== 'public' && needsPublicPosts) {
     return (
       <Sheet title={t('route.share')} onClose={onClose}>
         <EmptyState

@@ -1,8 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 import { defineScene, type SceneContext } from './defineScene';
-
-const ALEX = { email: 'alex@example.com' };
+import { clickButton, DEMO_MEMBER } from './sceneSteps';
 
 async function findRoute({ request }: SceneContext, title: string): Promise<Schemas['Route']> {
   const { items } = await request<Schemas['RoutePage']>('GET', '/routes');
@@ -11,7 +10,8 @@ async function findRoute({ request }: SceneContext, title: string): Promise<Sche
   return route;
 }
 
-defineScene('route detail', ALEX, async ({ page, t, capture }) => {
+defineScene('route detail', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
+  await lengthenNames();
   await page.goto('/profile');
   await page.getByRole('tab', { name: t('profile.tabs.routes') }).click();
   await page.getByText('A Saturday in old Seoul').waitFor();
@@ -20,57 +20,78 @@ defineScene('route detail', ALEX, async ({ page, t, capture }) => {
   await page.getByRole('button', { name: t('route.share') }).waitFor();
   await capture('route-detail');
   await page.getByRole('button', { expanded: false }).first().click();
-  await capture('route-detail-stop');
+  await page.evaluate(() => dispatchEvent(new Event('offline')));
+  await capture('route-detail-offline');
 });
 
-defineScene('route builder', ALEX, async ({ page, t, capture }) => {
+defineScene('route builder', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
+  await lengthenNames();
   await page.goto('/route/new');
   await page.getByText(t('route.builder.emptyTitle')).waitFor();
   await capture('route-builder-empty');
-  await page.getByRole('button', { name: t('route.addStops') }).click();
+  await clickButton(page, t('route.addStops'));
   for (const index of [0, 4, 3, 5]) await page.getByRole('checkbox').nth(index).click();
   await capture('route-picker');
   await page.getByRole('tab', { name: t('route.picker.map'), exact: true }).click();
   await capture('route-picker-map');
-  await page.getByRole('button', { name: t('route.picker.done', { stopCount: 4, maxCount: 12 }) }).click();
-  await page.getByRole('button', { name: t('route.builder.shortestOrder') }).click();
+  await clickButton(page, t('route.picker.done', { stopCount: 4, maxCount: 12 }));
+  await clickButton(page, t('route.builder.shortestOrder'));
   await capture('route-builder');
-  await page.getByRole('button', { name: t('route.builder.next') }).click();
-  await page.getByRole('button', { name: t('common.visibility.label') }).click();
+  await clickButton(page, t('route.builder.next'));
+  await clickButton(page, t('common.visibility.label'));
   await page.getByRole('radio').last().click();
   await capture('route-builder-details');
 });
 
-defineScene('add to route', ALEX, async (context) => {
+defineScene('add to route', DEMO_MEMBER, async (context) => {
   const { page, t, capture } = context;
   const { stops } = await findRoute(context, 'A Saturday in old Seoul');
   await page.goto(`/?focusPlaceId=${stops[0]?.placeId}`);
   await page.getByRole('button', { name: t('route.add.action') }).waitFor();
-  await capture('route-add-button');
-  await page.getByRole('button', { name: t('route.add.action') }).click();
+  await clickButton(page, t('route.add.action'));
   await page.getByText(t('route.add.included')).waitFor();
   await capture('route-add');
 });
 
-defineScene('share sheets', ALEX, async (context) => {
+defineScene('share sheets', DEMO_MEMBER, async (context) => {
   const { page, t, capture } = context;
   await page.goto(`/route/${(await findRoute(context, 'Where I take every visitor')).id}`);
-  await page.getByRole('button', { name: t('route.share') }).click();
+  await clickButton(page, t('route.share'));
   await page.getByText(t('share.open')).waitFor();
   await capture('share-route');
   await page.goto('/profile');
-  await page.getByRole('button', { name: t('share.map') }).click();
+  await clickButton(page, t('share.map'));
   await page.getByText(t('share.open')).waitFor();
   await capture('share-map');
   await page.getByRole('button', { name: t('share.review'), exact: true }).click();
   await capture('share-hidden-places');
+  await clickButton(page, t('share.publishPlace', { name: '' }).trim());
+  await capture('share-publish');
   await page.goto('/settings/share-links');
   await page.getByText('A Saturday in old Seoul').waitFor();
   await capture('share-links');
 });
 
+defineScene('private route', DEMO_MEMBER, async (context) => {
+  const { page, t, capture } = context;
+  const route = await findRoute(context, 'Where I take every visitor');
+  const stops = route.stops.map((stop) => ({ ...stop, postVisibility: 'private' }));
+  const showRoute = async (fields: object): Promise<void> => {
+    const items = [{ ...route, visibility: 'private', ...fields }];
+    await page.route('**/routes?*', (request) => request.fulfill({ json: { items, nextCursor: null } }));
+    await page.goto(`/route/${route.id}`);
+  };
+
+  await showRoute({ stops });
+  await clickButton(page, t('route.share'));
+  await capture('share-route-private');
+  await showRoute({ stops: stops.slice(0, 1) });
+  await page.getByRole('button', { name: t('route.addStops') }).waitFor();
+  await capture('route-incomplete');
+});
+
 defineScene('shared viewer', {}, async ({ page, t, capture, request }) => {
-  const { token: sessionToken } = await request<Schemas['Session']>('POST', '/dev/sessions', ALEX);
+  const { token: sessionToken } = await request<Schemas['Session']>('POST', '/dev/sessions', DEMO_MEMBER);
   const response = await page.request.post(`${process.env.TEST_API_URL}/share-links`, {
     headers: { Authorization: `Bearer ${sessionToken}` },
     data: { targetType: 'map' },
@@ -83,7 +104,7 @@ defineScene('shared viewer', {}, async ({ page, t, capture, request }) => {
   await page.getByRole('tab', { name: t('share.viewer.routes') }).click();
   await page.getByText('A Saturday in old Seoul').click();
   await capture('shared-route');
-  await page.getByRole('button', { name: t('share.viewer.join') }).click();
+  await clickButton(page, t('share.viewer.join'));
   await capture('shared-sign-in');
   await page.goto('/s/unknown');
   await page.getByText(t('share.viewer.unavailableTitle')).waitFor();

@@ -1,6 +1,6 @@
 export const offline = {
   banner: {
-    cached: 'You’re offline. Your map, diary and routes still work.',
+    cached: 'You’re offline. Map, diary and routes still work.',
     pending_one: 'You’re offline. {{count}} post will upload later.',
     pending_other: 'You’re offline. {{count}} posts will upload later.',
   },
@@ -10,7 +10,7 @@ export const offline = {
     photosFailed: 'Photo failed',
   },
   notice: {
-    pending: 'Saved on this phone. It uploads as soon as the connection allows.',
+    pending: 'Pending. It’s saved on this phone, and uploads once you’re online.',
     photosFailed_one: 'The post is saved, but {{count}} photo didn’t upload.',
     photosFailed_other: 'The post is saved, but {{count}} photos didn’t upload.',
     edit: 'Edit',

@@ -11,6 +11,8 @@ export const postEditor = {
   invalid: 'Check the fields marked in red.',
   storageFull: 'This phone couldn’t store the post. Free up some space and try again.',
   notOwn: 'This post was deleted, or isn’t yours to edit.',
+  offline: 'You’re offline. This post will upload later.',
+  audience: { followers: 'Visible to your followers', public: 'Visible to everyone' },
   photos: {
     add: 'Add photos',
     label: 'Photo {{number}}',

@@ -3,6 +3,8 @@ export const route = {
   stopCount_one: '{{count}} stop',
   stopCount_other: '{{count}} stops',
   totalDistance: '{{distance}} in straight lines',
+  quotedTitle: '“{{title}}”',
+  public: 'Public',
   stopLabel: 'Stop {{number}}: {{name}}',
   directionsLabel: 'Directions to {{name}}',
   viewPost: 'View post',
@@ -15,7 +17,7 @@ export const route = {
   noVisibleStops: 'None of this route’s stops can be shown.',
   empty: {
     title: 'No routes yet',
-    message: 'Join places from your posts into a day of eating.',
+    message: 'Connect places from your posts into a day of eating.',
   },
   delete: {
     action: 'Delete route',
@@ -24,9 +26,9 @@ export const route = {
     done: 'Route deleted',
   },
   postDeletion: {
-    affected_one: 'It also leaves {{count}} of your routes.',
-    affected_other: 'It also leaves {{count}} of your routes.',
-    incomplete: 'Left with too few stops, and so private: {{titles}}.',
+    affected_one: '{{count}} of your routes loses a stop.',
+    affected_other: '{{count}} of your routes lose a stop.',
+    incomplete: 'With too few stops left, {{titles}} will become private.',
   },
   hidden: {
     public_one: '{{count}} stop stays hidden from others, because its post isn’t public.',
@@ -36,7 +38,7 @@ export const route = {
   },
   publish: {
     action: 'Publish',
-    title_one: 'Publish {{count}} post?',
+    title_one: 'Publish this post?',
     title_other: 'Publish {{count}} posts?',
     public: 'Everyone will see the photos, the text and these places:',
     followers: 'Your followers will see the photos, the text and these places:',
@@ -45,7 +47,7 @@ export const route = {
     action: 'Add to route',
     postFirstTitle: 'Save it as a post first',
     postFirstMessage:
-      'Routes join places from your own posts. Write one for this place, and you’ll come straight back to choose a route.',
+      'A route is made of places from your own posts. Write one for this place, and you’ll come straight back to choose a route.',
     postFirstConfirm: 'Write a post',
     waitingTitle: 'Your post hasn’t uploaded yet',
     waitingMessage: 'You can choose a route as soon as it has.',
@@ -62,7 +64,7 @@ export const route = {
     titlePlaceholder: 'A Saturday in old Seoul',
     description: 'Description',
     descriptionPlaceholder: 'When to go, what to order, how to pace yourself',
-    emptyTitle: 'Where does it go?',
+    emptyTitle: 'Where will you go?',
     emptyMessage: 'Choose {{minCount}} to {{maxCount}} places from your posts.',
     tooFew: 'Choose at least {{minCount}} stops.',
     start: 'Start',
@@ -88,6 +90,6 @@ export const route = {
     limit: 'A route has at most {{maxCount}} stops.',
     noMatch: 'None of your places match',
     emptyTitle: 'No places to choose yet',
-    emptyMessage: 'Routes join places from your own posts, once they have uploaded.',
+    emptyMessage: 'A route is made of places from your uploaded posts.',
   },
 };

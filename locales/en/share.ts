@@ -20,7 +20,7 @@ export const share = {
   },
   toggle: 'Share with a link',
   toggleOff: 'No link is active.',
-  open: 'Open as a visitor sees it',
+  open: 'Preview as a visitor',
   copy: 'Copy link',
   send: 'Share',
   revoke: {

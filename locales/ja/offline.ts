@@ -9,7 +9,7 @@ export const offline = {
     photosFailed: '写真エラー',
   },
   notice: {
-    pending: 'この端末に保存しました。接続でき次第、送信されます。',
+    pending: '送信待ちです。端末に保存済みで、接続でき次第送信されます。',
     photosFailed_other: '投稿は保存しましたが、写真{{count}}枚を送信できませんでした。',
     edit: '編集',
   },

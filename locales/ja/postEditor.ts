@@ -11,6 +11,8 @@ export const postEditor = {
   invalid: '赤字の項目を確認してください。',
   storageFull: '端末に保存できませんでした。空き容量を確保して、もう一度お試しください。',
   notOwn: '削除されたか、編集できない投稿です。',
+  offline: 'オフラインです。この投稿はあとで送信されます。',
+  audience: { followers: 'フォロワーに公開されます', public: '全員に公開されます' },
   photos: {
     add: '写真を追加',
     label: '写真{{number}}',

@@ -2,6 +2,8 @@ export const route = {
   new: '新しいコース',
   stopCount_other: '{{count}}軒',
   totalDistance: '直線距離 {{distance}}',
+  quotedTitle: '「{{title}}」',
+  public: '公開中',
   stopLabel: '{{number}}軒目：{{name}}',
   directionsLabel: '{{name}}への経路',
   viewPost: '投稿を見る',
@@ -23,7 +25,7 @@ export const route = {
     done: 'コースを削除しました',
   },
   postDeletion: {
-    affected_other: '{{count}}件のコースからも外れます。',
+    affected_other: 'この投稿を含むコースが{{count}}件あります。',
     incomplete: 'お店が足りなくなり非公開になるコース：{{titles}}',
   },
   hidden: {

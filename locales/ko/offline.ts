@@ -6,25 +6,25 @@ export const offline = {
   badge: {
     pending: '대기 중',
     refused: '저장 안 됨',
-    photosFailed: '사진 실패',
+    photosFailed: '사진 오류',
   },
   notice: {
-    pending: '휴대폰에 저장했어요. 연결되는 대로 올라가요.',
+    pending: '대기 중이에요. 휴대폰에 저장해 두었다가 연결되면 올릴게요.',
     photosFailed_other: '기록은 저장했지만 사진 {{count}}장을 올리지 못했어요.',
     edit: '수정',
   },
   discard: {
-    label: '버리기',
+    label: '삭제',
     post: {
-      title: '이 기록을 버릴까요?',
+      title: '이 기록을 삭제할까요?',
       message: '아직 올라가지 않아서 글과 사진이 모두 사라져요.',
     },
     changes: {
-      title: '수정한 내용을 버릴까요?',
+      title: '수정한 내용을 삭제할까요?',
       message: '마지막으로 저장한 내용으로 돌아가요.',
     },
     photos: {
-      title: '올리지 못한 사진을 버릴까요?',
+      title: '올리지 못한 사진을 삭제할까요?',
       message: '기록은 그 사진 없이 그대로 남아요.',
     },
   },

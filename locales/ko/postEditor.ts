@@ -11,6 +11,8 @@ export const postEditor = {
   invalid: '빨간색으로 표시된 항목을 확인해 주세요.',
   storageFull: '휴대폰에 저장하지 못했어요. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
   notOwn: '삭제되었거나 수정할 수 없는 기록이에요.',
+  offline: '오프라인이에요. 이 기록은 나중에 올라가요.',
+  audience: { followers: '팔로워에게 공개돼요', public: '모두에게 공개돼요' },
   photos: {
     add: '사진 추가',
     label: '사진 {{number}}',

@@ -2,6 +2,8 @@ export const route = {
   new: '새 코스',
   stopCount_other: '{{count}}곳',
   totalDistance: '직선거리 {{distance}}',
+  quotedTitle: '‘{{title}}’',
+  public: '전체 공개',
   stopLabel: '{{number}}번째 장소: {{name}}',
   directionsLabel: '{{name}} 길찾기',
   viewPost: '기록 보기',
@@ -23,7 +25,7 @@ export const route = {
     done: '코스를 삭제했어요',
   },
   postDeletion: {
-    affected_other: '내 코스 {{count}}개에서도 빠져요.',
+    affected_other: '이 기록이 들어간 코스가 {{count}}개 있어요.',
     incomplete: '장소가 부족해져 비공개가 되는 코스: {{titles}}',
   },
   hidden: {

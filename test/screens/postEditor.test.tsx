@@ -69,6 +69,15 @@ it('offers an existing place within 50 m of a tapped point', async () => {
   expect(await screen.findByRole('button', { name: `Remove ${place.nameOriginal}` })).toBeOnTheScreen();
 });
 
+it('centres the map on a tapped point', async () => {
+  await renderApp({ account: await createMember(), path: '/post/new' });
+  const point = { lat: 37.566, lng: 126.983 };
+
+  await tapPoint(point);
+
+  await waitFor(() => expect(getMapState().camera.center).toEqual(point));
+});
+
 it('asks for a place and a rating', async () => {
   await renderApp({ account: await createMember(), path: '/post/new' });
 
@@ -108,7 +117,7 @@ it('starts the next post with the last chosen visibility', async () => {
 
   await restartApp(device, '/post/new');
 
-  expect(await screen.findByText('People who follow you can see this.')).toBeOnTheScreen();
+  expect(await screen.findByText('Visible to your followers')).toBeOnTheScreen();
 });
 
 it('offers the draft again after a restart, with its photo', async () => {

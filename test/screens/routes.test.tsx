@@ -45,8 +45,11 @@ describe('the route builder', () => {
   });
 
   it('asks for a second stop before the details', async () => {
-    const { account } = await createMemberWithPosts([]);
+    const { account, places } = await createMemberWithPosts([{}]);
     await renderApp({ account, path: '/route/new' });
+    await pressControl('Add stops');
+    await pressControl(getNamePattern(places[0]), 'checkbox');
+    await pressControl('Done (1/12)');
 
     await pressControl('Next');
 
@@ -110,10 +113,10 @@ describe('route detail', () => {
     await screen.findByText(/^3 stops/);
 
     await deletePost(posts[1]);
-    await screen.findByText(/It also leaves 1 of your routes/);
+    await screen.findByText(/1 of your routes loses a stop/);
     await pressConfirmationButton('Delete');
 
-    expect(await screen.findByText(/^2 stops.*Everyone$/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^2 stops.*Public$/)).toBeOnTheScreen();
     expect(getMarkerIds()).toEqual([places[0].id, places[2].id]);
   });
 
@@ -123,7 +126,7 @@ describe('route detail', () => {
     await screen.findByText(/^2 stops/);
 
     await deletePost(posts[0]);
-    await screen.findByText(/and so private: Noodle walk/);
+    await screen.findByText(/“Noodle walk” will become private/);
     await pressConfirmationButton('Delete');
 
     expect(await screen.findByText(/It is private now/)).toBeOnTheScreen();
