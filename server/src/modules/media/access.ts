@@ -14,6 +14,8 @@ const TARGET_CONDITIONS = {
     sql`EXISTS (SELECT FROM snaps WHERE snaps.id = media_attachments.target_id AND ${isSnapVisible(viewerId)})`,
   story: (viewerId) =>
     sql`EXISTS (SELECT FROM stories WHERE stories.id = media_attachments.target_id AND ${isStoryVisible(viewerId)})`,
+  // Evidence of an open report on the target, which only curators load (moderation/queue.ts).
+  report: () => sql`false`,
 } satisfies Record<string, (viewerId: string) => Expression<SqlBool>>;
 
 export type AttachmentType = keyof typeof TARGET_CONDITIONS;

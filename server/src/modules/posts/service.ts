@@ -6,6 +6,7 @@ import { createForbiddenProblem, createNotFoundProblem } from '../../http/proble
 import { assertTagsExist } from '../../http/references.js';
 import { deleteInteractions } from '../interactions/targets.js';
 import { deleteAttachments, setAttachments } from '../media/attachments.js';
+import { publishReviewChange } from '../outings/review-events.js';
 import { countNewPost, refreshPlaceStatistics } from './place-statistics.js';
 import { type PostIdentity, setPostPlaces } from './post-places.js';
 import { createFutureVisitProblem, createIdConflictProblem, createPostDeletedProblem } from './problems.js';
@@ -83,6 +84,7 @@ export async function createPost(
     await validateFields(transaction, input, now);
     await saveRelations(transaction, post, input, now);
     await countNewPost(transaction, await getPostPlaceIds(transaction, id), now);
+    await publishReviewChange(transaction, id);
   });
   return getPost(database, authorId, id);
 }
@@ -108,6 +110,7 @@ export async function updatePost(
     await saveRelations(transaction, post, update, now);
     const placeIds = await getPostPlaceIds(transaction, postId);
     await refreshPlaceStatistics(transaction, [...previousPlaceIds, ...placeIds], now);
+    await publishReviewChange(transaction, postId);
   });
   return getPost(database, viewerId, postId);
 }
