@@ -54,7 +54,7 @@ function buildDistrictRow(regionId: string, { code, name, ruby }: z.infer<typeof
     .map(romanizeKana)
     .join('')
     .replace(/^./, (initial) => initial.toUpperCase());
-  const hangul = parts.map(convertKanaToHangul).join('');
+  const hangul = parts.map((kana) => convertKanaToHangul(kana)).join('');
   const isPrefectureNamesake = latin === getRegion(regionId).names.en && name.endsWith('市');
   return {
     regionId,

@@ -187,6 +187,7 @@ describe('seed places', () => {
     providerId: 'semas/1',
     isApproximate: false,
     lat: 37.5629,
+    cuisines: ['korean', 'kalguksu', 'dumpling'],
     nameTranslations: { en: 'Myeongdong Kyoja' },
   };
 
@@ -195,7 +196,7 @@ describe('seed places', () => {
     expect(await listKyojaRows()).toMatchObject([{ source: 'seed', isApproximate: true }]);
   });
 
-  it('keeps its id and translations when the real record arrives', async () => {
+  it('keeps its id, translations and cuisines when the real record arrives', async () => {
     await loadSeedPlaces();
     const [{ id }] = await listKyojaRows();
     await importFeatures(server, [record]);

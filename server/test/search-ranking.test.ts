@@ -4,8 +4,9 @@ import { reindexAllPlaces } from '../src/modules/search/indexer.js';
 import { searchPlaces } from '../src/modules/search/service.js';
 import { builtInTranslator } from '../src/modules/translation/index.js';
 import { BERLIN, MYEONGDONG, SHIBUYA } from './support/factories/places.js';
+import { createPost } from './support/factories/posts.js';
 import { createMember, type Member } from './support/factories/users.js';
-import { buildFeature, deleteAllPlaces, importFeatures } from './support/place-files.js';
+import { buildFeature, deleteAllPlaces, importFeatures, listPlaceRows } from './support/place-files.js';
 import { setUpTestServer } from './support/server.js';
 
 const server = setUpTestServer();
@@ -71,12 +72,34 @@ describe('ranking', () => {
     );
   });
 
+  it('puts a local shop with a dish before its name above the exact name far away', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: '二郎' }, { lat: 34.7, lng: 135.5 }),
+      buildFeature('node/2', { name: 'ラーメン二郎' }, SHIBUYA),
+    ]);
+    expect((await search({ q: '二郎', ...SHIBUYA })).items[0].nameOriginal).toBe('ラーメン二郎');
+  });
+
+  it('orders the branches of a chain by distance when only one has the translation', async () => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: '一蘭', 'name:ko': '이치란' }, { ...SHIBUYA, lat: SHIBUYA.lat + 0.01 }),
+      buildFeature('node/2', { name: '一蘭', 'name:en': 'Ichiran' }, SHIBUYA),
+    ]);
+    expect((await search({ q: '이치란', ...SHIBUYA })).items[0].providerId).toBe('node/2');
+  });
+
+  it('finds the nearest shop when more match nearby than one search reads', async () => {
+    await importFeatures(server, buildShops('Ramen', 1000));
+    const { items } = await search({ q: 'ramen', lat: MYEONGDONG.lat + 0.01 });
+    expect(items[0].nameOriginal).toBe('Ramen 999');
+  });
+
   it('prefers the dish nearby to a far-away shop named like its description', async () => {
     await importFeatures(server, [
-      buildFeature('node/1', { name: 'Fluffy' }, SHIBUYA),
+      buildFeature('node/1', { name: 'Jiggly' }, SHIBUYA),
       buildFeature('node/2', { name: 'Happy Pancake' }),
     ]);
-    expect((await search({ q: 'fluffy pancakes' })).items[0].nameOriginal).toBe('Happy Pancake');
+    expect((await search({ q: 'jiggly pancakes' })).items[0].nameOriginal).toBe('Happy Pancake');
   });
 
   it('answers a generic word with places nearby, not with a far-away namesake', async () => {
@@ -119,6 +142,30 @@ describe('ranking', () => {
       cursor = page.nextCursor;
     }
     expect(names).toEqual(shops.map(({ properties }) => properties.name));
+  });
+});
+
+describe('a shop in two sources', () => {
+  const osmRecord = buildFeature('node/1', { name: '바나프레소' });
+  const listProviderIds = async () =>
+    (await search({ q: '바나프레소' })).items.map((place) => place.providerId).sort();
+
+  it('is listed once', async () => {
+    await importFeatures(server, [osmRecord, buildFeature('semas/1', { name: '바나프레소명동점' })]);
+    expect(await listProviderIds()).toEqual(['node/1']);
+  });
+
+  it('is listed by the record that has posts', async () => {
+    await importFeatures(server, [osmRecord, buildFeature('semas/1', { name: '바나프레소' })]);
+    const [, semasRow] = await listPlaceRows(server);
+    await createPost(server, member, { places: [{ placeId: semasRow.id }], visibility: 'public' });
+    expect(await listProviderIds()).toEqual(['semas/1']);
+  });
+
+  it('does not hide a branch in the next street', async () => {
+    const position = { ...MYEONGDONG, lat: MYEONGDONG.lat + 0.001 };
+    await importFeatures(server, [osmRecord, buildFeature('semas/1', { name: '바나프레소' }, position)]);
+    expect(await listProviderIds()).toEqual(['node/1', 'semas/1']);
   });
 });
 

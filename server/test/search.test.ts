@@ -25,7 +25,17 @@ const SHOPS = [
   [HONGDAE, '교촌치킨', { 'addr:quarter': '성산1동' }],
   [SHIBUYA, '一蘭', { cuisine: 'ramen', 'name:en': 'Ichiran' }],
   [SHIBUYA, '回転寿司まる', { 'addr:full': '東京都渋谷区宇田川町13-8' }],
-  [MYEONGDONG, '레이어드', { amenity: 'cafe' }],
+  [MYEONGDONG, '레이어드안국'],
+  [MYEONGDONG, '앤트러사이트커피로스터스', { amenity: 'cafe' }],
+  [MYEONGDONG, '다운타우너', { cuisine: 'western' }],
+  [MYEONGDONG, '노티드안국'],
+  [MYEONGDONG, '정식당'],
+  [MYEONGDONG, '홍콩반점', { cuisine: 'chinese' }],
+  [MYEONGDONG, '신서갈비', { cuisine: 'barbecue' }],
+  [MYEONGDONG, '7 Springs'],
+  [SHIBUYA, 'AFURI'],
+  [SHIBUYA, 'ストリーマー'],
+  [HANOI, "Pizza 4P's"],
   [SHIBUYA, 'パン工房'],
   [SHIBUYA, 'ハン食堂'],
   [SHIBUYA, '焼きそば太郎'],
@@ -115,6 +125,14 @@ describe('areas, addresses and diets', () => {
     expect([interpretation.area.id, names]).toEqual([areaId, expectedNames]);
   });
 
+  it('lists the category in the area when the dish is only far from it', async () => {
+    expect((await search('명동 야키소바')).names).toContain('오장동냉면');
+  });
+
+  it('takes 焼肉 in Korea as any barbecue', async () => {
+    expect((await search('明洞 焼肉')).names).toEqual(['신서갈비']);
+  });
+
   it('measures distance from the user, not from the area', async () => {
     expect((await search('ramen in Shibuya')).items[0].distanceM).toBeGreaterThan(1_000_000);
   });
@@ -171,7 +189,11 @@ describe('names', () => {
     ['スターバックス', '스타벅스'],
     ['우ㄹ', '우래옥'],
     ['ウレオク', '우래옥'],
-    ['cafe layered', '레이어드'],
+    ['카페 레이어드', '레이어드안국'],
+    ['Jungsik', '정식당'],
+    ['세븐스프링스', '7 Springs'],
+    ['아후리', 'AFURI'],
+    ['ピザフォーピース', "Pizza 4P's"],
     ['Woo Lae Oak', '우래옥'],
     ['우래옥 본점', '우래옥'],
     ['ichiran ramen', '一蘭'],
@@ -180,6 +202,20 @@ describe('names', () => {
     ['แม่สาย', 'ข้าวซอยแม่สาย'],
   ])('finds %s as %s', async (query, name) => {
     expect((await search(query)).names[0]).toBe(name);
+  });
+
+  it.each([
+    ['cafe layered', MYEONGDONG, '레이어드안국'],
+    ['anthracite coffee', MYEONGDONG, '앤트러사이트커피로스터스'],
+    ['downtowner burger', MYEONGDONG, '다운타우너'],
+    ['knotted donut', MYEONGDONG, '노티드안국'],
+    ['streamer coffee', SHIBUYA, 'ストリーマー'],
+  ])('finds %s as a local sign transcribes it', async (query, position, name) => {
+    expect((await search(query, position)).names[0]).toBe(name);
+  });
+
+  it('does not take a shop named for another dish as the name beside a dish', async () => {
+    expect((await search('충무 냉면')).names).toEqual(['오장동냉면', '우래옥']);
   });
 
   it('searches worldwide without a position', async () => {
@@ -192,6 +228,7 @@ describe('names', () => {
     ['スタバ', 'スターバックス', '스타벅스'],
     ['명동 스벅', '명동 스타벅스', '스타벅스'],
     ['naengmyoen', 'naengmyeon', '오장동냉면'],
+    ['chiken', 'chicken', '남산치킨'],
     ['ichirna', 'ichiran', '一蘭'],
   ])('corrects %s to %s', async (query, correctedQuery, name) => {
     const { names, interpretation } = await search(query);

@@ -1,7 +1,7 @@
 const MAX_ENTRY_COUNT = 10_000;
 
 /** Caches the results of a pure function of a text. Callers must not modify a result. */
-export function memoizeByText<Result extends object | string>(compute: (text: string) => Result) {
+export function memoizeByText<Result extends NonNullable<unknown>>(compute: (text: string) => Result) {
   const resultsByText = new Map<string, Result>();
   return (text: string): Result => {
     const cachedResult = resultsByText.get(text);

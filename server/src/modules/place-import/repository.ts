@@ -26,6 +26,15 @@ async function applyCorrections(transaction: Database): Promise<void> {
     WHERE places.provider_id = staged.provider_id`.execute(transaction);
 }
 
+/** A record with no cuisine says less about the food than the seed place that it was merged with. */
+async function keepSeedCuisines(transaction: Database): Promise<void> {
+  await sql`
+    UPDATE staged_places AS staged SET cuisines = places.cuisines, category_ids = places.category_ids
+    FROM places
+    WHERE places.provider_id = staged.provider_id AND places.merged_seed_id IS NOT NULL
+      AND staged.cuisines = '{}' AND places.cuisines <> '{}'`.execute(transaction);
+}
+
 /**
  * Overwrites the places that are staged again, and reopens them unless a curator closed them.
  * A generated translation stays while the name is unchanged, unless the source now has its own.
@@ -33,6 +42,7 @@ async function applyCorrections(transaction: Database): Promise<void> {
  */
 export async function updateExistingPlaces(transaction: Database, providerIds?: string[]): Promise<number> {
   await applyCorrections(transaction);
+  await keepSeedCuisines(transaction);
   const { numAffectedRows } = await sql`
     UPDATE places
     SET (${listColumns(SOURCE_COLUMNS)}) = (${listColumns(SOURCE_COLUMNS, 'staged')}),

@@ -21,7 +21,7 @@ function selectCandidates(transaction: Database) {
     .select(['id', 'providerId', 'nameOriginal', 'lat', 'lng', IS_INSERTED.as('isInserted')]);
 }
 
-/** The seed place keeps its id, and with it its posts, and takes every field of the record. */
+/** The seed place keeps its id, and with it its posts, and takes the fields of the record. */
 async function replaceSeedPlace(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
   await transaction.deleteFrom('places').where('id', '=', record.id).execute();
   await transaction
@@ -33,17 +33,20 @@ async function replaceSeedPlace(transaction: Database, seed: MergeCandidate, rec
   await indexPlaces(transaction, [seed.id]);
 }
 
-/** The record keeps its id, and takes the seed's translations where its source has none. */
+/** The record keeps its id, and takes the seed's translations and cuisines where its source has none. */
 async function absorbSeedPlace(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
   await sql`
     WITH seed AS (DELETE FROM places WHERE id = ${seed.id} RETURNING *),
     sourced AS (
-      SELECT ARRAY(SELECT key FROM jsonb_each_text(translation_origins) WHERE value IN ('source', 'curator')) AS languages
-      FROM places WHERE id = ${record.id}
+      SELECT ARRAY(SELECT key FROM jsonb_each_text(places.translation_origins) WHERE value IN ('source', 'curator')) AS languages,
+        places.cuisines = '{}' AND seed.cuisines <> '{}' AS lacks_cuisine
+      FROM places, seed WHERE places.id = ${record.id}
     )
     UPDATE places SET merged_seed_id = seed.provider_id,
       name_translations = places.name_translations || (seed.name_translations - sourced.languages),
-      translation_origins = places.translation_origins || (seed.translation_origins - sourced.languages)
+      translation_origins = places.translation_origins || (seed.translation_origins - sourced.languages),
+      cuisines = CASE WHEN lacks_cuisine THEN seed.cuisines ELSE places.cuisines END,
+      category_ids = CASE WHEN lacks_cuisine THEN seed.category_ids ELSE places.category_ids END
     FROM seed, sourced WHERE places.id = ${record.id}`.execute(transaction);
   await indexPlaces(transaction, [record.id]);
 }

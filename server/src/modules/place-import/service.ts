@@ -3,6 +3,7 @@ import { OperatorError } from '../../config.js';
 import type { Database } from '../../database/connection.js';
 import { regionEntries } from '../regions/catalog.js';
 import { flushSearchIndex, rebuildVocabulary } from '../search/indexer.js';
+import { refreshTokenStatistics } from '../search/statistics.js';
 import { readSourceFile } from './file-reader.js';
 import { mapSourceRecord, type PlaceRecord } from './place-record.js';
 import {
@@ -66,7 +67,7 @@ export async function applyRecords(
   await flushSearchIndex(transaction);
   let mergedCount = 0;
   if (insertedCount + updatedCount > 0) {
-    await sql`ANALYZE place_search_documents`.execute(transaction);
+    await refreshTokenStatistics(transaction);
     mergedCount = await mergeSeedPlaces(transaction);
     await flushSearchIndex(transaction);
     await rebuildVocabulary(transaction);

@@ -45,6 +45,14 @@ export const findConcepts = memoizeByText((rawText): readonly GlossaryEntry[] =>
   );
 });
 
+/** Whether `name` mentions a dish, and none of `concepts` or their variants: 홈메이드김밥 is no place for pasta. */
+export function mentionsOtherDish(name: string, concepts: GlossaryEntry[]): boolean {
+  const dishes = findConcepts(name).filter(({ kind }) => kind === 'dish');
+  const isRequested = (dish: GlossaryEntry) => concepts.some(({ id }) => listLineageIds(dish).includes(id));
+  const hasRequestedDish = concepts.some(({ kind }) => kind === 'dish');
+  return hasRequestedDish && dishes.length > 0 && !dishes.some(isRequested);
+}
+
 /** The id of `entry` and those of the entries that include it: mul-naengmyeon, naengmyeon. */
 export function listLineageIds(entry: GlossaryEntry): string[] {
   const parent = entry.parentId === undefined ? undefined : entriesById.get(entry.parentId);

@@ -9,6 +9,7 @@ import { translateByRules } from '../translation/index.js';
 import { findConcepts, isDishId, listLineageIds } from './concepts.js';
 import { listCellTokens } from './grid.js';
 import { romanizeText } from './readings.js';
+import { formatTsvector } from './token-query.js';
 import {
   formatAddressToken,
   formatConceptToken,
@@ -17,7 +18,6 @@ import {
   formatExactNameToken,
   formatLocalityToken,
   formatPossibleConceptToken,
-  formatTsvector,
   listNameTokens,
   listPhoneticTokens,
   removeLocalitySuffix,
@@ -50,6 +50,14 @@ export interface SearchDocument {
 }
 
 export const DISH_MARKER = '+';
+
+export function getOriginalName({ names }: Pick<SearchDocument, 'names'>): string {
+  return names.split('\n', 1)[0] ?? '';
+}
+
+export function listNames({ names }: Pick<SearchDocument, 'names'>): string[] {
+  return names.split('\n').filter((line) => !line.startsWith(DISH_MARKER));
+}
 
 const BRANCH_SUFFIX = /(?<=\S)\s*(?:[(（][^()（）]*[)）]|\s\S+[점店]|본점|本店)$/;
 // An OpenStreetMap name often repeats itself in a second script: "一蘭 Ichiran", "明洞餃子 (Myeongdong Kyoja)".

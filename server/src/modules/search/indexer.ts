@@ -4,6 +4,7 @@ import type { Places } from '../../database/schema.js';
 import { selectGeographicOrder } from '../places/geometry.js';
 import { selectPlaces } from '../places/repository.js';
 import { buildSearchDocument } from './document.js';
+import { refreshTokenStatistics } from './statistics.js';
 
 const REINDEX_BATCH_SIZE = 2000;
 
@@ -89,5 +90,6 @@ export async function reindexAllPlaces(database: Database, reportProgress: (plac
     reportProgress((placeCount += rows.length));
   }
   await flushSearchIndex(database);
+  await database.transaction().execute(refreshTokenStatistics);
   await database.transaction().execute(rebuildVocabulary);
 }

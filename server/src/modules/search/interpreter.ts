@@ -4,7 +4,8 @@ import { normalizeText } from '../../text/normalize.js';
 import type { GazetteerEntry } from '../glossary/index.js';
 import { computeDistanceM, type Position } from '../places/geometry.js';
 import { createAddressClauses, createStructuredClauses, createSubstringClause } from './clauses.js';
-import { createNameMatcher, QUALITY } from './name-matcher.js';
+import { getOriginalName } from './document.js';
+import { createNameMatcher, type NameMatcher, QUALITY } from './name-matcher.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
 import { isLocal, type RankedMatch, rankMatches, rankNameMatches } from './ranking.js';
 import { type Clause, type Match, retrieveMatches } from './retrieval.js';
@@ -24,16 +25,17 @@ function isInArea(position: Position, area: GazetteerEntry | undefined): boolean
 }
 
 /** Exact names have a clause of their own, so that partial matches nearby cannot crowd them out. */
-function createWholeTextClauses(text: string): Clause[] {
-  const { tsquery, exactTsquery, getQuality } = createNameMatcher(text);
-  return [
-    { tsquery, getQuality },
-    { tsquery: exactTsquery, getQuality, isSecondary: true, isExactName: true },
-    ...createAddressClauses(text),
-  ];
+function createExactNameClause({ exactQuery, getQuality }: NameMatcher): Clause {
+  return { query: exactQuery, getQuality, isSecondary: true, isExactName: true };
 }
 
-export async function searchWholeText(database: Database, text: string, position: Position | undefined) {
+function createWholeTextClauses(text: string): Clause[] {
+  const matcher = createNameMatcher(text);
+  const { query, getQuality } = matcher;
+  return [{ query, getQuality }, createExactNameClause(matcher), ...createAddressClauses(text)];
+}
+
+async function searchWholeText(database: Database, text: string, position: Position | undefined) {
   const matches = await retrieveMatches(database, createWholeTextClauses(text), position);
   // Among a million names, some far-away one contains any short sound by chance.
   return matches.filter((match) => match.quality > QUALITY.soundSubstring || isLocal(match));
@@ -77,7 +79,7 @@ function isNamedLikeTerms(text: string, { area }: StructuredQuery, nameMatches: 
   return nameMatches.some(
     (match) =>
       area !== undefined &&
-      match.names.split('\n', 1)[0] === normalizeText(text) &&
+      getOriginalName(match) === normalizeText(text) &&
       (isInArea(match, area) || match.distanceM <= WALKING_DISTANCE_M),
   );
 }
@@ -93,6 +95,61 @@ function isNamedWithWords(text: string, { area }: StructuredQuery, nameMatches: 
   return best !== undefined && !(isSpaced && isInArea(best, area));
 }
 
+/** A place named like the whole query is listed among the matches of its terms. */
+function createStructuredOutcome(query: StructuredQuery, matches: Match[], nameMatches: Match[]): Outcome {
+  const { area } = query;
+  const namesakes = nameMatches
+    .filter((match) => match.quality >= QUALITY.sameSound && (!area || isInArea(match, area)))
+    .map((match) => (area ? { ...match, distanceM: computeDistanceM(area, match) } : match));
+  return { matches: rankMatches([...matches, ...namesakes]), structuredQuery: query };
+}
+
+function createNameOutcome(text: string, matches: Match[]): Outcome {
+  return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
+}
+
+/** Every word of `text` is in the lexicon, so only a place with that exact name makes it a name. */
+async function interpretTerms(
+  database: Database,
+  text: string,
+  query: StructuredQuery,
+  position: Position | undefined,
+) {
+  const [exactMatches, structuredMatches] = await Promise.all([
+    retrieveMatches(database, [createExactNameClause(createNameMatcher(text))], position),
+    searchStructured(database, query, position),
+  ]);
+  const isName =
+    isNamedLikeTerms(text, query, exactMatches) || (structuredMatches.length === 0 && !query.diet);
+  const nameMatches = isName ? await searchWholeText(database, text, position) : [];
+  return nameMatches.length > 0
+    ? createNameOutcome(text, nameMatches)
+    : createStructuredOutcome(query, structuredMatches, exactMatches);
+}
+
+/** `text` has terms of the lexicon and other words, which may together be a name. */
+async function interpretMixedText(
+  database: Database,
+  text: string,
+  query: StructuredQuery,
+  position: Position | undefined,
+) {
+  const [nameMatches, structuredMatches] = await Promise.all([
+    searchWholeText(database, text, position),
+    searchStructured(database, query, position),
+  ]);
+  const isOnlyName = structuredMatches.length === 0 && nameMatches.length > 0 && !query.diet;
+  if (hasCriteria(query) && !isOnlyName && !isNamedWithWords(text, query, nameMatches)) {
+    return createStructuredOutcome(query, structuredMatches, nameMatches);
+  }
+  // `Ichiran Ramen` also means the ramen shops named Ichiran. Distances from an area are not comparable.
+  return createNameOutcome(text, query.area ? nameMatches : [...nameMatches, ...structuredMatches]);
+}
+
+function hasCriteria({ conceptGroups, area, diet }: StructuredQuery): boolean {
+  return conceptGroups.length > 0 || area !== undefined || diet !== undefined;
+}
+
 export async function interpretText(
   database: Database,
   text: string,
@@ -100,39 +157,23 @@ export async function interpretText(
 ): Promise<Outcome> {
   const query = parseQuery(text, position);
   const { area, words, partCount } = query;
-  const hasCriteria = query.conceptGroups.length > 0 || area !== undefined || query.diet !== undefined;
-
-  if (hasCriteria && partCount === 1) {
-    const extraClauses = area ? [] : [createSubstringClause(text)];
-    return {
-      matches: rankMatches(await searchStructured(database, query, position, extraClauses)),
-      structuredQuery: query,
-    };
+  if (hasCriteria(query) && partCount === 1) {
+    const matches = await searchStructured(
+      database,
+      query,
+      position,
+      area ? [] : [createSubstringClause(text)],
+    );
+    return createStructuredOutcome(query, matches, []);
   }
+  if (hasCriteria(query) && words.length === 0) return interpretTerms(database, text, query, position);
+
   // Only filler, such as `food near me`, lists what is nearby. `a` or `the` is the start of a name.
   const isNearbyRequest = words.length === 0 && position !== undefined && !/^\w{1,4}$/.test(text);
   if (isNearbyRequest && partCount === 1) {
-    const matches = await searchGenericWord(database, text, query, position);
-    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
+    return createNameOutcome(text, await searchGenericWord(database, text, query, position));
   }
-  const isStructured = hasCriteria || isNearbyRequest || (words.length > 0 && partCount > 1);
-  const [nameMatches, structuredMatches] = await Promise.all([
-    searchWholeText(database, text, position),
-    isStructured ? searchStructured(database, query, position) : [],
-  ]);
-  if (!hasCriteria) {
-    const matches = [...nameMatches, ...structuredMatches];
-    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
-  }
-
-  const isNamed = (words.length > 0 ? isNamedWithWords : isNamedLikeTerms)(text, query, nameMatches);
-  if (isNamed || (structuredMatches.length === 0 && nameMatches.length > 0 && query.diet === undefined)) {
-    // `Ichiran Ramen` also means the ramen shops named Ichiran. Distances from an area are not comparable.
-    const matches = area ? nameMatches : [...nameMatches, ...structuredMatches];
-    return { matches: rankNameMatches(text, matches), structuredQuery: undefined };
-  }
-  const namesakes = nameMatches
-    .filter((match) => match.quality >= QUALITY.sameSound && (!area || isInArea(match, area)))
-    .map((match) => (area ? { ...match, distanceM: computeDistanceM(area, match) } : match));
-  return { matches: rankMatches([...structuredMatches, ...namesakes]), structuredQuery: query };
+  if (isNearbyRequest || (words.length > 0 && partCount > 1))
+    return interpretMixedText(database, text, query, position);
+  return createNameOutcome(text, await searchWholeText(database, text, position));
 }

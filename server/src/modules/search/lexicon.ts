@@ -24,12 +24,14 @@ const FILLER_WORDS = `
   where can i get, where is, i want, to eat, find, food, foods, place, places, spot, spots, shop, shops, restaurant,
   restaurants, cuisine, options, spicy, cozy, cosy, romantic, quiet, nice, fresh, local, lunch, dinner, tonight, open now,
   cute, trendy, aesthetic, instagrammable, yummy, affordable, main branch, main store,
+  late night, open late, 24 hours, private room, must try, michelin,
+  crispy, crunchy, fluffy, juicy, creamy, handmade, homemade, traditional,
   맛집, 근처, 내 근처, 주변, 내 주변, 근방, 가까운, 맛있는, 유명한, 추천, 잘하는 집, 잘하는 곳, 먹고 싶어, 식당, 음식점,
   레스토랑, 가게, 전문점, 음식, 요리, 분위기, 좋은, 예쁜, 조용한, 매운, 저렴한, 가성비, 점심, 저녁, 혼밥,
-  감성, 본점, 노포,
+  감성, 본점, 노포, 야식, 심야, 24시, 24시간, 데이트, 회식, 현지인, 미쉐린, 미슐랭,
   近く, 近所, 周辺, 付近, 現在地, 美味しい, おいしい, うまい, 有名, 有名な, 人気, おすすめ, オススメ, 名店, お店, 専門店,
   食べたい, レストラン, 飲食店, グルメ, 料理, おしゃれ, おしゃれな, 静かな, 辛い, 安い, ランチ, ディナー,
-  かわいい, 映える, 本店, 老舗`;
+  かわいい, 映える, 本店, 老舗, 個室, 深夜, 24時間, デート, 地元, ミシュラン`;
 
 const PARTICLES = `
   station, area, city, ku, gu, dong,

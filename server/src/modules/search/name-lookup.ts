@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
-import { type Position, selectDistanceM } from '../places/geometry.js';
-import { FIRST_SCOPE_LEVEL, listScopeTokens } from './grid.js';
-import { createNameMatcher } from './name-matcher.js';
-import { quoteToken, requireAll, requireAny } from './tokens.js';
+import type { Position } from '../places/geometry.js';
+import { buildScopeQuery, WALKING_SCOPE_LEVEL } from './grid.js';
+import { createNameMatcher, type NameMatcher } from './name-matcher.js';
+import { formatTsquery, requireAny } from './token-query.js';
 
 export interface NameMatch {
   id: string;
@@ -15,7 +15,7 @@ interface NameLookup {
   /** Each has at least one letter or digit. */
   names: string[];
   centre: Position;
-  /** At most 800, which the first search scope covers in the discovery regions. */
+  /** At most 800, which the walking scope covers in the discovery regions. */
   radiusM: number;
   minQuality: number;
 }
@@ -28,26 +28,29 @@ interface Candidate {
   distanceM: number;
 }
 
-type NameMatcher = ReturnType<typeof createNameMatcher>;
-
-function selectCandidates({ centre, radiusM }: NameLookup, matchers: NameMatcher[], lookupIndex: number) {
-  const tsquery = requireAll([
-    requireAny(matchers.flatMap(({ exactTsquery, literalTsquery }) => [exactTsquery, literalTsquery])),
-    requireAny(listScopeTokens(centre, FIRST_SCOPE_LEVEL).map(quoteToken)),
-  ]);
-  const distanceM = selectDistanceM(centre, 'documents');
-  return sql`
-    SELECT ${sql.lit(lookupIndex)} AS lookup_index, place_id, names, phonetic_keys, ${distanceM} AS distance_m
-    FROM place_search_documents AS documents
-    WHERE tokens @@ ${tsquery}::tsquery AND ${distanceM} <= ${radiusM}`;
+function buildNameQuery(matchers: NameMatcher[]) {
+  return requireAny(matchers.flatMap(({ exactQuery, literalQuery }) => [exactQuery, literalQuery]));
 }
 
 /** For each lookup, the indexed places near `centre` that have one of `names`: best match first, then nearest. */
 export async function findPlacesByName(database: Database, lookups: NameLookup[]): Promise<NameMatch[][]> {
   if (lookups.length === 0) return [];
   const queries = lookups.map((lookup) => ({ lookup, matchers: lookup.names.map(createNameMatcher) }));
-  const selections = queries.map(({ lookup, matchers }, index) => selectCandidates(lookup, matchers, index));
-  const { rows } = await sql<Candidate>`${sql.join(selections, sql` UNION ALL `)}`.execute(database);
+  // One plan for all lookups: planning one costs more than running it. OFFSET 0 keeps it an index scan per lookup.
+  const { rows } = await sql<Candidate>`
+    SELECT lookup.number::int - 1 AS lookup_index, candidate.*
+    FROM unnest(
+      ${queries.map(({ matchers }) => formatTsquery(buildNameQuery(matchers)))}::tsquery[],
+      ${lookups.map(({ centre }) => formatTsquery(buildScopeQuery(centre, WALKING_SCOPE_LEVEL)))}::tsquery[],
+      ${lookups.map(({ centre }) => centre.lat)}::float8[],
+      ${lookups.map(({ centre }) => centre.lng)}::float8[],
+      ${lookups.map(({ radiusM }) => radiusM)}::float8[]
+    ) WITH ORDINALITY AS lookup (query, scope, lat, lng, radius_m, number),
+    LATERAL (
+      SELECT place_id, names, phonetic_keys, haversine_distance_m(lookup.lat, lookup.lng, lat, lng) AS distance_m
+      FROM place_search_documents WHERE tokens @@ (lookup.query && lookup.scope) OFFSET 0
+    ) AS candidate
+    WHERE distance_m <= radius_m`.execute(database);
   return queries.map(({ lookup, matchers }, index) =>
     rows
       .filter(({ lookupIndex }) => lookupIndex === index)

@@ -1,18 +1,17 @@
 import { convertToKeystrokes, extractInitials, isInitialsOnly } from '../../text/hangul.js';
+import { memoizeByText } from '../../text/memoize.js';
 import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '../../text/normalize.js';
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
-import { isNameInLanguage, translateByRules } from '../translation/index.js';
-import { DISH_MARKER, type SearchDocument } from './document.js';
+import { isNameInLanguage } from '../translation/index.js';
+import { DISH_MARKER, getOriginalName, type SearchDocument } from './document.js';
+import { listQueryKeys, MIN_EXACT_KEY_LENGTH } from './query-keys.js';
 import { isGenericText } from './query-parser.js';
-import { romanizeText } from './readings.js';
+import { requireAll, requireAny, type TokenQuery } from './token-query.js';
 import {
   buildPhoneticQuery,
   buildSegmentQuery,
   formatExactKeyToken,
   formatExactNameToken,
-  quoteToken,
-  requireAll,
-  requireAny,
 } from './tokens.js';
 
 /** How well a name matches, from 0 to 1. docs/search.md gives an example of each. */
@@ -31,29 +30,32 @@ export const QUALITY = {
   soundSubstring: 0.25,
 } as const;
 
-// Short keys collide: パン and バン share one.
-const MIN_EXACT_KEY_LENGTH = 4;
 const MIN_PARTIAL_KEY_LENGTH = 6;
 /** Someone who writes in the name's own script knows its spelling, so a homophone is a weak match. */
 const SAME_SCRIPT_FACTOR = 0.5;
 const MAX_SEGMENT_COUNT = 12;
-const SOUND_SPAN_WORD_COUNTS = [1, 2, 3];
+const MAX_SOUND_WORD_COUNT = 3;
 
 type NameDocument = Pick<SearchDocument, 'names' | 'phoneticKeys'>;
 
 export interface NameMatcher {
   /** Retrieves every match, and some that `getQuality` rejects. */
-  tsquery: string;
-  exactTsquery: string;
-  literalTsquery: string;
+  query: TokenQuery;
+  exactQuery: TokenQuery;
+  literalQuery: TokenQuery;
   /** 0 for no match. */
   getQuality: (document: NameDocument) => number;
   /** As `getQuality`, by spelling only. */
   getLiteralQuality: (document: NameDocument) => number;
 }
 
-function isQualifier(remainder: string): boolean {
-  return /(?:[점店]|branch)$/.test(remainder) || isGenericText(remainder);
+// The candidates of one search repeat the same words.
+const isGeneric = memoizeByText(isGenericText);
+const getWordKey = memoizeByText(buildPhoneticKey);
+
+/** Whether the text around a match only says what kind of shop it is, or which branch. */
+function isQualifier(before: string, after: string): boolean {
+  return isGeneric(before) && (/(?:[점店]|branch)$/.test(after) || isGeneric(after));
 }
 
 function createLiteralScorer(query: string) {
@@ -78,12 +80,11 @@ function createLiteralScorer(query: string) {
     const hasWholeWords = spacedName.includes(` ${segments.join(' ')} `);
     const isUnspacedPart = isUnspacedQuery && compactQuery.length > 1 && compactName.includes(compactQuery);
     if (hasWholeWords || isUnspacedPart) {
-      const remainder = name.includes(query)
-        ? name.replace(query, ' ')
-        : compactName.replace(compactQuery, ' ');
-      const canBeQualified = hasWholeWords || compactName.startsWith(compactQuery);
-      const isFragment = !hasWholeWords && compactQuery.length < 3;
-      if (canBeQualified && !isFragment && isQualifier(remainder.trim())) return QUALITY.qualified;
+      const [text, match] = name.includes(query) ? [name, query] : [compactName, compactQuery];
+      const start = text.indexOf(match);
+      const isFragment = !hasWholeWords && compactQuery.length < 3 && !/^\p{sc=Han}+$/u.test(compactQuery);
+      if (!isFragment && isQualifier(text.slice(0, start), text.slice(start + match.length)))
+        return QUALITY.qualified;
       if (hasWholeWords) return QUALITY.wholeWords;
     }
     const nameKeystrokes = isUnspacedQuery ? convertToKeystrokes(compactName) : compactName;
@@ -99,16 +100,19 @@ function createLiteralScorer(query: string) {
 
 /** Keys have no word breaks, so this looks for the words that sound like `queryKey` in the Latin names. */
 function getWordSoundQuality(queryKey: string, names: string): number {
-  const remainders = (names.match(/^[a-z\d ]+$/gm) ?? []).flatMap((name) => {
+  let quality = 0;
+  for (const name of names.match(/^[a-z\d ]+$/gm) ?? []) {
     const words = name.split(' ');
-    return words.flatMap((_, start) =>
-      SOUND_SPAN_WORD_COUNTS.filter(
-        (count) => buildPhoneticKey(words.slice(start, start + count).join('')) === queryKey,
-      ).map((count) => words.toSpliced(start, count).join(' ')),
-    );
-  });
-  if (remainders.length === 0) return 0;
-  return remainders.some(isQualifier) ? QUALITY.qualifiedSound : QUALITY.wholeWordsSound;
+    for (let start = 0; start < words.length; start++) {
+      for (let end = start + 1; end <= Math.min(words.length, start + MAX_SOUND_WORD_COUNT); end++) {
+        if (getWordKey(words.slice(start, end).join('')) !== queryKey) continue;
+        if (isQualifier(words.slice(0, start).join(' '), words.slice(end).join(' ')))
+          return QUALITY.qualifiedSound;
+        quality = QUALITY.wholeWordsSound;
+      }
+    }
+  }
+  return quality;
 }
 
 function getSoundQuality(
@@ -125,32 +129,6 @@ function getSoundQuality(
   return Math.max(partialQuality, getWordSoundQuality(queryKey, names));
 }
 
-/** Katakana and Hangul add a vowel to a foreign final consonant: トソクチョン is Tosokchon. */
-function removeInsertedVowels(rawQuery: string, reading: string): string {
-  if (/\p{sc=Katakana}/u.test(rawQuery)) return reading.replace(/(?<=.[kmprs])u(?![aeiou])/g, '');
-  return /\p{sc=Hangul}/u.test(rawQuery) ? reading.replace(/(?<=[bdjkpst])eu/g, '') : reading;
-}
-
-/** Older signs spell Korean vowels the English way: Woo Lae Oak is Uraeok, and Choi is Choe. */
-function respellEnglishVowels(query: string): string {
-  return query.replace(/oa(?=[kt]\b)/g, 'o').replace(/oi\b/g, 'oe');
-}
-
-/** The keys of the query's reading and of its English translation: 스타벅스 also finds Starbucks. */
-function listQueryKeys(rawQuery: string): string[] {
-  const reading = romanizeText(rawQuery);
-  const readings = [
-    reading,
-    removeInsertedVowels(rawQuery, reading),
-    respellEnglishVowels(normalizeText(rawQuery)),
-    normalizeText(translateByRules(rawQuery, 'en')),
-  ];
-  // A half-typed syllable has no reading, and the rest would match as if it were the whole name.
-  if (/[\u1100-\u11ff]/.test(normalizeText(rawQuery))) return [];
-  const keys = readings.filter((text) => /^[a-z\d ]+$/.test(text)).map(buildPhoneticKey);
-  return [...new Set(keys)].filter((key) => key.length >= MIN_EXACT_KEY_LENGTH);
-}
-
 /** Matches `rawQuery`, which has at least one letter or digit, against names by spelling and by sound. */
 export function createNameMatcher(rawQuery: string): NameMatcher {
   const query = normalizeText(rawQuery);
@@ -160,8 +138,8 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
   const queryLanguage = (['ko', 'ja'] as const).find((language) => isNameInLanguage(query, language));
 
   const segments = splitSegments(isInitialsOnly(removeSpaces(query)) ? removeSpaces(query) : query);
-  const exactQueries = [formatExactNameToken(query), ...keys.map(formatExactKeyToken)].map(quoteToken);
-  const literalTsquery = requireAll(segments.slice(0, MAX_SEGMENT_COUNT).map(buildSegmentQuery));
+  const exactQueries = [formatExactNameToken(query), ...keys.map(formatExactKeyToken)];
+  const literalQuery = requireAll(segments.slice(0, MAX_SEGMENT_COUNT).map(buildSegmentQuery));
   const phoneticQueries = keys
     .filter((key) => key.length >= MIN_PARTIAL_KEY_LENGTH)
     .flatMap((key) => buildPhoneticQuery(key) ?? []);
@@ -177,9 +155,8 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
   function getQuality(document: NameDocument): number {
     const literalQuality = getLiteralQuality(document);
     if (literalQuality >= QUALITY.sameSound) return literalQuality;
-    const [originalName = ''] = document.names.split('\n', 1);
     const soundFactor =
-      queryLanguage && isNameInLanguage(originalName, queryLanguage) ? SAME_SCRIPT_FACTOR : 1;
+      queryLanguage && isNameInLanguage(getOriginalName(document), queryLanguage) ? SAME_SCRIPT_FACTOR : 1;
     return Math.max(
       literalQuality,
       ...keys.map((key) => getSoundQuality(key, document, isShortQuery) * soundFactor),
@@ -187,9 +164,9 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
   }
 
   return {
-    tsquery: requireAny([...exactQueries, literalTsquery, ...new Set(phoneticQueries)]),
-    exactTsquery: requireAny(exactQueries),
-    literalTsquery,
+    query: requireAny([...exactQueries, literalQuery, ...phoneticQueries]),
+    exactQuery: requireAny(exactQueries),
+    literalQuery,
     getQuality,
     getLiteralQuality,
   };

@@ -1,4 +1,5 @@
 import { normalizeText } from '../../text/normalize.js';
+import { getOriginalName, listNames } from './document.js';
 import { QUALITY } from './name-matcher.js';
 import { type Match, MAX_RESULT_COUNT } from './retrieval.js';
 
@@ -48,20 +49,31 @@ function isShortText(text: string): boolean {
   return /^(?:[가-힣]{1,2}|[^\p{sc=Han}가-힣]{1,3}|.)$/u.test(normalizeText(text));
 }
 
+/** One branch of 一蘭 has the translation 이치란. The others, which only sound like it, match as exactly. */
+function shareExactQuality(matches: Match[]): Match[] {
+  const exactNames = new Set(matches.filter(({ quality }) => quality === QUALITY.exact).flatMap(listNames));
+  return matches.map((match) =>
+    match.quality === QUALITY.sameSound && exactNames.has(getOriginalName(match))
+      ? { ...match, quality: QUALITY.exact }
+      : match,
+  );
+}
+
 /** As `rankMatches`, except that the best few names that equal `text` outrank partial matches at any distance. */
-export function rankNameMatches(text: string, matches: Match[]): RankedMatch[] {
+export function rankNameMatches(text: string, nameMatches: Match[]): RankedMatch[] {
+  const matches = shareExactQuality(nameMatches);
   const maxQuality = isShortText(text) ? QUALITY.wholeWords : QUALITY.exact;
   // ブルーボトル in Tokyo means Blue Bottle Coffee there, not 블루바틀 in Seoul.
   const hasLocalShop = matches.some((match) => isLocal(match) && match.quality >= QUALITY.qualifiedSound);
   const isExact = (match: Match) =>
-    match.quality === QUALITY.exact ||
-    (match.quality === QUALITY.sameSound && (isLocal(match) || !hasLocalShop));
+    (match.quality === QUALITY.exact || match.quality === QUALITY.sameSound) &&
+    (isLocal(match) || !hasLocalShop);
   const promoted = rankMatches(matches.filter(isExact))
     .slice(0, isShortText(text) ? 1 : PROMOTED_EXACT_NAME_COUNT)
     // The fraction of the score keeps their order.
     .map((match) => ({ ...match, score: Math.max(match.score, EXACT_NAME_MIN_SCORE + match.score / 100) }));
   const others = rankMatches(
-    matches.map((match) => ({ ...match, quality: Math.min(match.quality, maxQuality) })),
+    matches.map((match) => (match.quality > maxQuality ? { ...match, quality: maxQuality } : match)),
   ).filter(({ id }) => !promoted.some((match) => match.id === id));
   return [...promoted, ...others].sort(compareRanks).slice(0, MAX_RESULT_COUNT);
 }

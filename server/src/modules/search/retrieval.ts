@@ -1,47 +1,58 @@
 import type { Database } from '../../database/connection.js';
 import { computeDistanceM, type Position } from '../places/geometry.js';
-import { FIRST_SCOPE_LEVEL, WORLD_LEVEL } from './grid.js';
+import {
+  buildScopeQuery,
+  LAST_SCOPE_LEVEL,
+  listDistantCells,
+  LOCAL_SCOPE_LEVEL,
+  partitionScope,
+  WALKING_SCOPE_LEVEL,
+} from './grid.js';
+import { QUALITY } from './name-matcher.js';
 import {
   type Candidate,
   findCandidates,
-  findCommonQueries,
-  findOccupiedCells,
-  selectByCell,
-  type Selection,
-  selectInScope,
-  selectWorldwide,
+  type Scan,
+  SCAN_FACTOR,
+  scanCells,
+  scanScope,
+  WORLDWIDE_SCAN,
 } from './repository.js';
+import {
+  estimateDocumentCount,
+  estimateFrequency,
+  getTokenStatistics,
+  type TokenStatistics,
+} from './statistics.js';
+import { isDisjunction, type TokenQuery } from './token-query.js';
 
 /** The length of a result list, over all its pages. */
 export const MAX_RESULT_COUNT = 100;
 const SECONDARY_CANDIDATE_COUNT = 40;
-/** Verification and closures remove some candidates. */
-const CANDIDATE_MARGIN_FACTOR = 1.25;
+const MAX_SCANNED_COUNT = MAX_RESULT_COUNT * SCAN_FACTOR;
+/** A scope with this many candidates, two pages of them, is not widened. */
+const SUFFICIENT_CANDIDATE_COUNT = 40;
 
-/** A name needs several tokens at once, so it is common only when each is in this fraction of all documents. */
-const COMMON_NAME_TOKEN_FREQUENCY = 0.02;
+/** A scope with fewer candidates skips a level, since the next is only 16 times as large. */
+const SPARSE_CANDIDATE_COUNT = 3;
 
-/** A scope's area over that of the one before. A level that would not fill the list at this rate is skipped. */
-const SCOPE_AREA_FACTOR = 16;
-
-/** A scope of this level spans about 50 km. */
-const LAST_LOCAL_LEVEL = 3;
-/** From this level on, a scope spans over 3,000 km. */
-const FIRST_DISTANT_LEVEL = WORLD_LEVEL - 1;
+/** The estimate for several tokens at once is rough, and reading them cell by cell is slow. */
+const MAX_UNCERTAIN_MATCH_COUNT = 20_000;
+/** A token can be this many times more frequent in one country than in the whole index. */
+const MAX_LOCAL_FREQUENCY_FACTOR = 8;
+const MAX_DISTANT_SCANNED_COUNT = 120;
 
 export interface Clause {
   /** Undefined matches every place. */
-  tsquery: string | undefined;
+  query: TokenQuery | undefined;
   /** 0 rejects the candidate. */
   getQuality(candidate: Candidate): number;
-  /** A secondary clause supplies fewer candidates, and stops widening when a primary one is full. */
+  /** A secondary clause supplies fewer candidates, and only local ones unless `isExactName`. */
   isSecondary?: boolean;
-  /** Runs worldwide when it has no local match, even if another clause has filled the list. */
+  /** Runs worldwide when it has no local candidate, even if another clause has filled the list. */
   isExactName?: boolean;
-  /** Never runs beyond `LAST_LOCAL_LEVEL`. */
+  /** Never leaves the local scope. */
   isLocal?: boolean;
-  /** Matches a dish, cuisine or diet. One with several local matches is not rare in the world. */
-  isConcept?: boolean;
 }
 
 export interface Match extends Candidate {
@@ -56,120 +67,134 @@ interface Retrieval {
   isTruncated: boolean;
 }
 
-function getRequiredCount({ isSecondary }: Clause): number {
-  return isSecondary ? SECONDARY_CANDIDATE_COUNT : MAX_RESULT_COUNT;
+interface Context {
+  database: Database;
+  origin: Position;
+  statistics: TokenStatistics;
 }
 
-function isFull({ clause, candidates }: Retrieval): boolean {
-  return candidates.length >= getRequiredCount(clause);
-}
-
-function isSparse({ candidates }: Retrieval): boolean {
-  return candidates.length < MAX_RESULT_COUNT / SCOPE_AREA_FACTOR;
+function isSufficient({ candidates }: Retrieval): boolean {
+  return candidates.length >= SUFFICIENT_CANDIDATE_COUNT;
 }
 
 function isListFull(retrievals: Retrieval[]): boolean {
-  return retrievals.some((retrieval) => isFull(retrieval) && !retrieval.clause.isSecondary);
+  return retrievals.some((retrieval) => isSufficient(retrieval) && !retrieval.clause.isSecondary);
 }
 
 function listClauses(retrievals: Retrieval[]): Clause[] {
   return retrievals.map(({ clause }) => clause);
 }
 
-/** A wider scope contains the narrower ones, so only the last retrieval of each clause counts. */
-function keepLatest(retrievals: Retrieval[]): Retrieval[] {
-  return [...new Map(retrievals.map((retrieval) => [retrieval.clause, retrieval])).values()];
+/** `retrievals`, with those of the same clauses replaced by `newRetrievals`. */
+function replaceRetrievals(retrievals: Retrieval[], newRetrievals: Retrieval[]): Retrieval[] {
+  const newClauses = listClauses(newRetrievals);
+  return [...retrievals.filter(({ clause }) => !newClauses.includes(clause)), ...newRetrievals];
 }
 
-/** Runs all of `clauses` in one statement. */
+function hasGoodMatch(retrievals: Retrieval[]): boolean {
+  return retrievals.some(({ clause, candidates }) =>
+    candidates.some((candidate) => clause.getQuality(candidate) >= QUALITY.prefix),
+  );
+}
+
+/** Runs all of `clauses` in one statement. `defaultQuery` replaces an undefined query. */
 async function runClauses(
-  database: Database,
+  { database, origin }: { database: Database; origin: Position | undefined },
   clauses: Clause[],
-  origin: Position | undefined,
-  selectDocuments: (tsquery: string | undefined) => Selection['documents'],
+  scan: Scan,
+  defaultQuery: TokenQuery = '',
 ): Promise<Retrieval[]> {
-  const selections = clauses.map((clause) => ({
-    documents: selectDocuments(clause.tsquery),
-    limit: getRequiredCount(clause) * CANDIDATE_MARGIN_FACTOR,
+  const selections = clauses.map(({ query = defaultQuery, isSecondary }) => ({
+    query,
+    limit: isSecondary ? SECONDARY_CANDIDATE_COUNT : MAX_RESULT_COUNT,
   }));
-  const results = await findCandidates(database, selections, origin);
+  const results = await findCandidates(database, selections, scan, origin);
   return clauses.map((clause, index) => ({ clause, candidates: [], isTruncated: false, ...results[index] }));
 }
 
-async function searchScope(database: Database, clauses: Clause[], origin: Position, level: number) {
-  async function searchByCell(someClauses: Clause[]) {
-    if (someClauses.length === 0) return [];
-    const cellTokens = await findOccupiedCells(database, origin, level);
-    return runClauses(database, someClauses, origin, (tsquery) => selectByCell(tsquery, cellTokens));
-  }
-
-  if (level >= FIRST_DISTANT_LEVEL) {
-    // A scope this large is slow to read at once, and only a primary match of some text or concept is relevant in it.
-    return searchByCell(clauses.filter(({ tsquery, isSecondary }) => tsquery !== undefined && !isSecondary));
-  }
-
-  const retrievals = await runClauses(database, clauses, origin, (tsquery) =>
-    selectInScope(tsquery, origin, level),
-  );
+async function searchScope(context: Context, clauses: Clause[], level: number): Promise<Retrieval[]> {
+  const scopeQuery = buildScopeQuery(context.origin, level);
+  const retrievals = await runClauses(context, clauses, scanScope(scopeQuery), scopeQuery);
   const truncated = retrievals.filter(({ isTruncated }) => isTruncated);
-  // Beside so many primary matches, it does not matter which secondary ones were read.
-  const truncatedPrimaries = truncated.filter(({ clause }) => !clause.isSecondary);
-  const repeated = truncatedPrimaries.length > 0 ? truncatedPrimaries : truncated;
-  return [
-    ...retrievals.filter((retrieval) => !repeated.includes(retrieval)),
-    ...(await searchByCell(listClauses(repeated))),
-  ];
-}
-
-/** Widens the scope around `origin`, from `firstLevel` to `lastLevel`, until a primary clause fills a result list. */
-async function searchOutwards(
-  database: Database,
-  clauses: Clause[],
-  origin: Position,
-  [firstLevel, lastLevel]: [number, number],
-): Promise<Retrieval[]> {
-  const allRetrievals: Retrieval[] = [];
-  let openClauses = clauses;
-  for (let level = firstLevel; level <= lastLevel && openClauses.length > 0;) {
-    const retrievals = await searchScope(database, openClauses, origin, level);
-    allRetrievals.push(...retrievals);
-    if (isListFull(retrievals)) break;
-    openClauses = listClauses(retrievals.filter((retrieval) => !isFull(retrieval)));
-    level += retrievals.every(isSparse) && level + 2 <= lastLevel ? 2 : 1;
-  }
-  return keepLatest(allRetrievals);
-}
-
-/** The retrievals of those `clauses` that have few enough matches in the world to be read at once. */
-async function searchRareClauses(database: Database, clauses: Clause[], origin: Position) {
-  if (clauses.length === 0) return [];
-  const minFrequency = clauses.some(({ isConcept }) => isConcept) ? 0 : COMMON_NAME_TOKEN_FREQUENCY;
-  const isCommon = await findCommonQueries(
-    database,
-    clauses.map(({ tsquery }) => tsquery),
-    minFrequency,
+  // Beside enough primary matches, it does not matter which secondary ones were read.
+  const repeated = isListFull(retrievals) ? truncated.filter(({ clause }) => !clause.isSecondary) : truncated;
+  if (repeated.length === 0 || level === 0) return retrievals;
+  const cellScan = scanCells(partitionScope(context.origin, level), MAX_SCANNED_COUNT);
+  return replaceRetrievals(
+    retrievals,
+    await runClauses(context, listClauses(repeated), cellScan, scopeQuery),
   );
-  const rareClauses = clauses.filter((_, index) => !isCommon[index]);
-  const retrievals = await runClauses(database, rareClauses, origin, selectWorldwide);
-  return retrievals.filter(({ isTruncated }) => !isTruncated);
+}
+
+/** The first level whose scope may hold enough matches of one of `clauses`, and not far too many. */
+function estimateFirstLevel({ origin, statistics }: Context, clauses: Clause[]): number {
+  const frequency = Math.max(
+    0,
+    ...clauses.map(({ query }) => (query ? estimateFrequency(statistics, query) : 1)),
+  );
+  const estimateMatchCount = (level: number) =>
+    frequency * estimateDocumentCount(statistics, buildScopeQuery(origin, level));
+  if (estimateMatchCount(WALKING_SCOPE_LEVEL) > MAX_SCANNED_COUNT / 3) return 0;
+  for (let level = WALKING_SCOPE_LEVEL; level < LOCAL_SCOPE_LEVEL; level++) {
+    if (estimateMatchCount(level) * MAX_LOCAL_FREQUENCY_FACTOR >= SUFFICIENT_CANDIDATE_COUNT) return level;
+  }
+  return LOCAL_SCOPE_LEVEL;
+}
+
+/** Widens the scope from `level` until a primary clause has enough candidates, or up to the local scope. */
+async function searchLocally(context: Context, clauses: Clause[], level: number): Promise<Retrieval[]> {
+  const retrievals = await searchScope(context, clauses, level);
+  const open = retrievals.filter((retrieval) => !isSufficient(retrieval));
+  if (level === LOCAL_SCOPE_LEVEL || open.length === 0 || isListFull(retrievals)) return retrievals;
+  const isSparse = open.every(({ candidates }) => candidates.length < SPARSE_CANDIDATE_COUNT);
+  const nextLevel = Math.min(level + (isSparse ? 2 : 1), LOCAL_SCOPE_LEVEL);
+  return replaceRetrievals(retrievals, await searchLocally(context, listClauses(open), nextLevel));
+}
+
+/** Runs those of `clauses` that may have few enough matches to be read at once. */
+function searchWorldwide(context: Context, clauses: Clause[], maxUncertainCount: number) {
+  const rareClauses = clauses.filter(
+    ({ query }) =>
+      query !== undefined &&
+      estimateDocumentCount(context.statistics, query) <
+        (isDisjunction(query) ? MAX_SCANNED_COUNT : maxUncertainCount),
+  );
+  return runClauses(context, rareClauses, WORLDWIDE_SCAN);
+}
+
+async function searchDistantCells(context: Context, clauses: Clause[]): Promise<Retrieval[]> {
+  const textClauses = clauses.filter(({ query }) => query !== undefined);
+  if (textClauses.length === 0) return [];
+  const cells = listDistantCells(context.origin, (token) => estimateDocumentCount(context.statistics, token));
+  return runClauses(context, textClauses, scanCells(cells, MAX_DISTANT_SCANNED_COUNT));
 }
 
 async function retrieveCandidates(database: Database, clauses: Clause[], origin: Position | undefined) {
-  if (!origin) return runClauses(database, clauses, origin, selectWorldwide);
-  const local = await searchOutwards(database, clauses, origin, [FIRST_SCOPE_LEVEL, LAST_LOCAL_LEVEL]);
-  const open = local.filter((retrieval) => !retrieval.clause.isLocal && !isFull(retrieval));
-  if (isListFull(local)) {
-    const missingNames = open.filter(
-      ({ clause, candidates }) => clause.isExactName && candidates.length === 0,
-    );
-    return keepLatest([...local, ...(await searchRareClauses(database, listClauses(missingNames), origin))]);
-  }
+  if (!origin) return runClauses({ database, origin }, clauses, WORLDWIDE_SCAN);
+  const context = { database, origin, statistics: await getTokenStatistics(database) };
+  const local = await searchLocally(context, clauses, estimateFirstLevel(context, clauses));
 
-  const isWidespread = local.some((retrieval) => retrieval.clause.isConcept && !isSparse(retrieval));
-  const completed = isWidespread ? [] : await searchRareClauses(database, listClauses(open), origin);
-  const otherClauses = listClauses(open).filter((clause) => !listClauses(completed).includes(clause));
-  const widened = await searchOutwards(database, otherClauses, origin, [LAST_LOCAL_LEVEL + 1, WORLD_LEVEL]);
-  return keepLatest([...local, ...completed, ...widened]);
+  const openClauses = listClauses(
+    local.filter(({ clause, candidates }) =>
+      clause.isSecondary ? clause.isExactName && candidates.length === 0 : !isListFull(local),
+    ),
+  ).filter(({ isLocal }) => !isLocal);
+  const maxUncertainCount = hasGoodMatch(local) ? MAX_SCANNED_COUNT : MAX_UNCERTAIN_MATCH_COUNT;
+  const worldwide = await searchWorldwide(context, openClauses, maxUncertainCount);
+  const completedClauses = listClauses(worldwide.filter(({ isTruncated }) => !isTruncated));
+
+  // What remains is common in the world. A list is not padded with its matches from other countries.
+  const commonClauses = openClauses.filter(
+    (clause) => !clause.isSecondary && !completedClauses.includes(clause),
+  );
+  const regional = replaceRetrievals(local, await searchScope(context, commonClauses, LAST_SCOPE_LEVEL));
+  if (commonClauses.length === 0 || isListFull(regional) || hasGoodMatch(regional)) {
+    return replaceRetrievals(
+      regional,
+      worldwide.filter(({ isTruncated }) => !isTruncated),
+    );
+  }
+  return [...regional, ...worldwide, ...(await searchDistantCells(context, commonClauses))];
 }
 
 /** The matches of each clause that are nearest to `origin`. A place appears once for each clause it matches. */
@@ -178,13 +203,16 @@ export async function retrieveMatches(
   clauses: Clause[],
   origin: Position | undefined,
 ): Promise<Match[]> {
-  return (await retrieveCandidates(database, clauses, origin))
-    .flatMap(({ clause, candidates }) =>
-      candidates.map((candidate) => ({
-        ...candidate,
-        quality: clause.getQuality(candidate),
-        distanceM: origin ? computeDistanceM(origin, candidate) : 0,
-      })),
-    )
-    .filter(({ quality }) => quality > 0);
+  const matches: Match[] = [];
+  for (const { clause, candidates } of await retrieveCandidates(database, clauses, origin)) {
+    for (const candidate of candidates) {
+      const quality = clause.getQuality(candidate);
+      if (quality === 0) continue;
+      // Copying a row by spread syntax takes several times as long.
+      const { id, lat, lng, names, phoneticKeys, source, postCount, isSeed } = candidate;
+      const distanceM = origin ? computeDistanceM(origin, candidate) : 0;
+      matches.push({ id, lat, lng, names, phoneticKeys, source, postCount, isSeed, quality, distanceM });
+    }
+  }
+  return matches;
 }

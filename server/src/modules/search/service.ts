@@ -1,9 +1,12 @@
+import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage } from '../../http/pagination.js';
 import { normalizeText } from '../../text/normalize.js';
 import { getOptionalPosition, type Position } from '../places/geometry.js';
 import { loadPlaceList } from '../places/repository.js';
-import { findCategoryConcept } from './concepts.js';
+import { listNames } from './document.js';
+import { removeDuplicateShops } from './duplicates.js';
+import { listCategoryQueries, listModelQueries, listRelaxedQueries } from './fallbacks.js';
 import { interpretText, type Outcome, searchStructured } from './interpreter.js';
 import { searchInLocalScript } from './local-script.js';
 import { mapInterpretation } from './mapper.js';
@@ -12,19 +15,24 @@ import { expandNickname } from './nicknames.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
 import { compareRanks, isLocal, rankMatches } from './ranking.js';
 import type { SearchQuery, SearchResult } from './schemas.js';
-import { correctByEdit, correctBySound, correctByVocabulary } from './spelling.js';
+import { correctByEdit, correctByForeignSound, correctBySound, correctByVocabulary } from './spelling.js';
 
 type Search = Outcome & { correctedQuery?: string };
 
-const MIN_FREE_FORM_LENGTH = 8;
+function hasLocalMatch({ matches }: Outcome, minQuality: number): boolean {
+  return matches.some((match) => isLocal(match) && match.quality >= minQuality);
+}
 
 /** A partial match nearby is more likely what the user means than a corrected query is. */
-function isConvincing({ matches, structuredQuery }: Outcome): boolean {
+function isConvincing(outcome: Outcome): boolean {
+  const { conceptGroups = [], area } = outcome.structuredQuery ?? {};
   // Beside a dish, a word that is only part of some name is more likely a description.
-  const isBesideDish = Boolean(structuredQuery?.conceptGroups.length);
-  const minLocalQuality = isBesideDish ? QUALITY.prefix : QUALITY.substring;
+  const isBesideDish = conceptGroups.length > 0;
+  if (hasLocalMatch(outcome, isBesideDish ? QUALITY.prefix : QUALITY.substring)) return true;
+  // A named area outranks the dish, and one of two dishes nearby outranks both far away.
+  if ((isBesideDish && area) || conceptGroups.length > 1) return false;
   const minDistantQuality = isBesideDish ? QUALITY.qualifiedSound : QUALITY.wholeWords;
-  return matches.some((match) => match.quality >= (isLocal(match) ? minLocalQuality : minDistantQuality));
+  return outcome.matches.some(({ quality }) => quality >= minDistantQuality);
 }
 
 /** `bibimbab` sounds like every shop named 비빔밥, but is a name only where a sign spells it so. */
@@ -33,13 +41,7 @@ function isSpelledLocally(text: string, { matches }: Outcome): boolean {
   return matches.some((match) => isLocal(match) && getLiteralQuality(match) > 0);
 }
 
-async function findCorrection(
-  { database }: Dependencies,
-  text: string,
-  query: StructuredQuery,
-  outcome: Outcome,
-) {
-  const { words } = query;
+async function findCorrection(database: Database, text: string, words: string[], outcome: Outcome) {
   const sameSoundingText = correctBySound(text, words);
   if (sameSoundingText && !isSpelledLocally(text, outcome)) {
     const isWholeName = outcome.matches.some(
@@ -48,42 +50,55 @@ async function findCorrection(
     if (!isWholeName || parseQuery(sameSoundingText, undefined).partCount === 1) return sameSoundingText;
   }
   if (isConvincing(outcome)) return undefined;
-  return correctByEdit(text, words) ?? (await correctByVocabulary(database, text, words));
+  return (
+    correctByForeignSound(text, words) ??
+    correctByEdit(text, words) ??
+    (await correctByVocabulary(database, text, words))
+  );
 }
 
-/** The model only supplies search terms, which the glossary and the gazetteer then resolve. */
-async function parseByModel({ translator }: Dependencies, text: string, position: Position | undefined) {
-  const parsed = text.length >= MIN_FREE_FORM_LENGTH ? await translator.parseQuery?.(text) : null;
-  if (!parsed) return undefined;
-  const concepts = parsed.dishWords.flatMap((dish) => parseQuery(dish, position).conceptGroups.at(-1) ?? []);
-  const { area, words: localityWords } = parseQuery(parsed.area ?? '', position);
-  return {
-    conceptGroups: concepts.length > 0 ? [concepts] : [],
-    area,
-    diet: parsed.diet ?? undefined,
-    words: [...parsed.nameWords.filter((word) => normalizeText(word) !== ''), ...localityWords],
-    partCount: 0,
-  };
+/** Tries other spellings of the unknown words of `query`. Undefined when none does better than `outcome`. */
+async function searchRespelled(
+  database: Database,
+  text: string,
+  query: StructuredQuery,
+  position: Position | undefined,
+  outcome: Outcome,
+): Promise<Search | undefined> {
+  if (position && !hasLocalMatch(outcome, QUALITY.prefix) && !correctByEdit(text, query.words)) {
+    const localOutcome = await searchInLocalScript(database, text, query, position);
+    if (localOutcome) return localOutcome;
+  }
+  const correctedQuery = await findCorrection(database, text, query.words, outcome);
+  if (!correctedQuery) return undefined;
+  const correctedOutcome = await interpretText(database, correctedQuery, position);
+  const isBetter = isConvincing(correctedOutcome) || outcome.matches.length === 0;
+  return isBetter && correctedOutcome.matches.length > 0
+    ? { ...correctedOutcome, correctedQuery }
+    : undefined;
 }
 
-/** Weaker forms of `query`: without its unknown words, then with one dish. A diet is never dropped. */
-function listRelaxedQueries(query: StructuredQuery): StructuredQuery[] {
-  const { conceptGroups, words } = query;
-  const dishGroups = conceptGroups.filter(([concept]) => concept?.kind === 'dish');
-  const mainGroup = (dishGroups.length > 0 ? dishGroups : conceptGroups).slice(-1);
-  return [
-    ...(words.length > 0 ? [{ ...query, words: [] }] : []),
-    ...(conceptGroups.length > 1 ? [{ ...query, words: [], conceptGroups: mainGroup }] : []),
-  ].filter((relaxed) => relaxed.conceptGroups.length > 0 || relaxed.diet);
-}
-
-/** When no place is known to serve the dish, its category is the next best answer. */
-function listCategoryQueries(query: StructuredQuery): StructuredQuery[] {
-  const concept = query.conceptGroups.at(-1)?.[0];
-  const category = concept && findCategoryConcept(concept.categoryId);
-  const isBroader =
-    category && category !== concept && category.kind !== 'diet' && category.id !== 'restaurant';
-  return isBroader ? [{ ...query, words: [], conceptGroups: [[category]] }] : [];
+/** The first broader form of `query` that has matches. With an area, one that has them there comes first. */
+async function searchBroadly(
+  { database, translator }: Dependencies,
+  text: string,
+  query: StructuredQuery,
+  position: Position | undefined,
+  outcome: Outcome,
+): Promise<Outcome | undefined> {
+  const broaderQueries = [
+    ...(query.words.length > 0 ? await listModelQueries(translator, text, position) : []),
+    ...listRelaxedQueries(query),
+    ...(outcome.matches.length === 0 || query.area ? listCategoryQueries(query) : []),
+  ];
+  let distantOutcome: Outcome | undefined;
+  for (const structuredQuery of broaderQueries) {
+    const matches = rankMatches(await searchStructured(database, structuredQuery, position));
+    if (matches.length === 0) continue;
+    if (!query.area || matches.some(isLocal)) return { matches, structuredQuery };
+    distantOutcome ??= { matches, structuredQuery };
+  }
+  return distantOutcome;
 }
 
 async function runSearch(
@@ -101,41 +116,21 @@ async function runSearch(
   }
 
   const outcome = await interpretText(database, text, position);
-  if (position && query.words.length > 0 && !isConvincing(outcome)) {
-    const localOutcome = await searchInLocalScript(database, text, query, position);
-    if (localOutcome) return localOutcome;
-  }
-
-  const correctedQuery = query.words.length > 0 && (await findCorrection(dependencies, text, query, outcome));
-  if (correctedQuery) {
-    const correctedOutcome = await interpretText(database, correctedQuery, position);
-    const isBetter = isConvincing(correctedOutcome) || outcome.matches.length === 0;
-    if (isBetter && correctedOutcome.matches.length > 0) return { ...correctedOutcome, correctedQuery };
-  }
+  const respelled =
+    query.words.length > 0 && (await searchRespelled(database, text, query, position, outcome));
+  if (respelled) return respelled;
   if (isConvincing(outcome)) return outcome;
-
-  const modelQuery = query.words.length > 0 ? await parseByModel(dependencies, text, position) : undefined;
-  const isUsable =
-    modelQuery && (modelQuery.area ?? modelQuery.diet ?? modelQuery.conceptGroups[0] ?? modelQuery.words[0]);
-  const fallbackQueries = [
-    ...(isUsable ? [modelQuery] : []),
-    ...listRelaxedQueries(query),
-    ...(outcome.matches.length === 0 ? listCategoryQueries(query) : []),
-  ];
-  for (const structuredQuery of fallbackQueries) {
-    const matches = await searchStructured(database, structuredQuery, position);
-    if (matches.length > 0) return { matches: rankMatches(matches), structuredQuery };
-  }
-  return outcome;
+  return (await searchBroadly(dependencies, text, query, position, outcome)) ?? outcome;
 }
 
 export async function searchPlaces(dependencies: Dependencies, query: SearchQuery): Promise<SearchResult> {
   const { q, cursor, limit } = query;
   const position = getOptionalPosition(query);
   const { matches, structuredQuery, correctedQuery } = await runSearch(dependencies, q, position);
+  const shops = removeDuplicateShops(matches, listNames);
   const remainingMatches = cursor
-    ? matches.filter((match) => compareRanks({ score: cursor[0], id: cursor[1] }, match) < 0)
-    : matches;
+    ? shops.filter((match) => compareRanks({ score: cursor[0], id: cursor[1] }, match) < 0)
+    : shops;
   const { items, nextCursor } = createPage(remainingMatches, limit, ({ score, id }) => [score, id]);
   const ids = items.map(({ id }) => id);
   return {

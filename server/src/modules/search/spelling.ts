@@ -24,9 +24,6 @@ interface Term {
   names: LabelMap;
 }
 
-// Built on first use, since reading kana loads the Japanese dictionary.
-let termsBySoundKey: Map<string | undefined, Term[]> | undefined;
-
 function indexTerms() {
   const index = new Map<string | undefined, Term[]>();
   for (const [spelling, { names }] of meaningfulTerms) {
@@ -36,20 +33,34 @@ function indexTerms() {
   return index;
 }
 
+let termsBySoundKey: ReturnType<typeof indexTerms> | undefined;
+
+/** Built on first use, since reading the kana of the terms loads the Japanese dictionary. */
+export function loadTermSounds() {
+  termsBySoundKey ??= indexTerms();
+  return termsBySoundKey;
+}
+
 function detectScriptLanguage(text: string): Language {
   if (/\p{sc=Hangul}/u.test(text)) return 'ko';
   return hasUnspacedScript(text) ? 'ja' : 'en';
 }
 
+function listTermsBySound(text: string): Term[] {
+  // `london` sounds like lontong, but is no misspelling.
+  return isEnglishWord(text) ? [] : (loadTermSounds().get(buildSoundKey(text)) ?? []);
+}
+
 /** A dish or area that sounds like `text`, in the script of `text`: kimbab → gimbap. */
 function findTermBySound(text: string): string | undefined {
-  // `london` sounds like lontong, but is no misspelling.
-  if (isEnglishWord(text)) return undefined;
-  termsBySoundKey ??= indexTerms();
-  const terms = termsBySoundKey.get(buildSoundKey(text)) ?? [];
   const language = detectScriptLanguage(text);
-  const sameScriptTerm = terms.find(({ spelling }) => detectScriptLanguage(spelling) === language);
-  return sameScriptTerm?.spelling ?? terms[0]?.names[language];
+  const term = listTermsBySound(text).find(({ spelling }) => detectScriptLanguage(spelling) === language);
+  return term?.spelling ?? findHomophoneByEdit(text);
+}
+
+/** The name of a term that sounds like `text` in another script: hansik → 한식 → Korean. */
+function findTermByForeignSound(text: string): string | undefined {
+  return listTermsBySound(text)[0]?.names[detectScriptLanguage(text)];
 }
 
 /** Every deletion, transposition, substitution and insertion of one letter. */
@@ -74,6 +85,12 @@ function findTermByEdit(text: string): string | undefined {
     (key) => key.length >= 5 && lexicon.meaningsByKey.has(key) && spellingsByTermKey.has(key),
   );
   return variant && spellingsByTermKey.get(variant);
+}
+
+/** A key that is too short to look up still confirms an edit: chiken → chicken. */
+function findHomophoneByEdit(text: string): string | undefined {
+  const term = isEnglishWord(text) ? undefined : findTermByEdit(text);
+  return term && buildPhoneticKey(toTermKey(term)) === buildPhoneticKey(toTermKey(text)) ? term : undefined;
 }
 
 /** Replaces each phrase of `query` that has an unknown word and that `findTerm` corrects. Longest first. */
@@ -102,6 +119,10 @@ function correctPhrases(
 
 export function correctBySound(query: string, unknownWords: string[]): string | undefined {
   return correctPhrases(query, unknownWords, findTermBySound);
+}
+
+export function correctByForeignSound(query: string, unknownWords: string[]): string | undefined {
+  return correctPhrases(query, unknownWords, findTermByForeignSound);
 }
 
 export function correctByEdit(query: string, unknownWords: string[]): string | undefined {

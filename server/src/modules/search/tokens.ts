@@ -1,4 +1,4 @@
-/** Each kind of index token, beside the tsquery that retrieves it. */
+/** Each kind of index token, beside the query that retrieves it. */
 import {
   extractInitials,
   isInitialsOnly,
@@ -8,33 +8,13 @@ import {
 } from '../../text/hangul.js';
 import { hasUnspacedScript, normalizeText, removeSpaces, splitSegments } from '../../text/normalize.js';
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
+import { requireAll, requireAny, type TokenQuery } from './token-query.js';
 
 const PREFIX_LENGTHS = [1, 2, 3, 4, 5, 7, 9];
 const INITIALS_LENGTHS = [1, 2, 3, 4, 5];
 const MAX_WHOLE_TOKEN_LENGTH = 60;
 const PHONETIC_GRAM_LENGTH = 4;
 const MAX_QUERY_GRAM_COUNT = 4;
-
-/** Tokens derive from normalised text, which has no quote or backslash to escape. */
-export function quoteToken(token: string): string {
-  return `'${token}'`;
-}
-
-/** The text form of a tsvector. PostgreSQL removes the repeated tokens. */
-export function formatTsvector(tokenLists: readonly string[][]): string {
-  return tokenLists
-    .filter((tokens) => tokens.length > 0)
-    .map((tokens) => quoteToken(tokens.join("' '")))
-    .join(' ');
-}
-
-export function requireAll(queries: readonly string[]): string {
-  return `(${queries.join(' & ')})`;
-}
-
-export function requireAny(queries: readonly string[]): string {
-  return `(${queries.join(' | ')})`;
-}
 
 export const formatExactNameToken = (name: string) =>
   `=${removeSpaces(name).slice(0, MAX_WHOLE_TOKEN_LENGTH)}`;
@@ -77,23 +57,23 @@ export function listNameTokens(name: string): string[] {
   return [...tokens, ...listPrefixes(extractInitials(name), INITIALS_LENGTHS)];
 }
 
-export function buildSegmentQuery(segment: string): string {
-  if (isInitialsOnly(segment)) return quoteToken(segment.slice(0, INITIALS_LENGTHS.at(-1)));
+export function buildSegmentQuery(segment: string): TokenQuery {
+  if (isInitialsOnly(segment)) return segment.slice(0, INITIALS_LENGTHS.at(-1));
   const characters = [...segment];
   if (!hasUnspacedScript(segment)) {
     const length = PREFIX_LENGTHS.findLast((prefixLength) => prefixLength <= characters.length);
-    return quoteToken(characters.slice(0, length).join(''));
+    return characters.slice(0, length).join('');
   }
 
   const [first = '', second = ''] = characters;
-  if (characters.length === 1) return quoteToken(first);
+  if (characters.length === 1) return first;
   if (characters.length === 2 && isInitialsOnly(second)) {
-    return requireAny(listTruncatedSyllables(second).map((syllable) => quoteToken(first + syllable)));
+    return requireAny(listTruncatedSyllables(second).map((syllable) => first + syllable));
   }
   // Only the last syllable can still change; a lone consonant after it is left to verification.
   const typedCharacters = isInitialsOnly(characters.at(-1) ?? '') ? characters.slice(0, -1) : characters;
   const finishedSyllables = typedCharacters.slice(1, -1).filter(isSyllable).slice(-1);
-  return requireAll([...sampleGrams(listBigrams(typedCharacters)), ...finishedSyllables].map(quoteToken));
+  return requireAll([...sampleGrams(listBigrams(typedCharacters)), ...finishedSyllables]);
 }
 
 /** The 4-grams that start with a consonant, which halves their number and loses no syllable. */
@@ -106,9 +86,9 @@ export function listPhoneticTokens(key: string): string[] {
   return tokens;
 }
 
-export function buildPhoneticQuery(key: string): string | undefined {
+export function buildPhoneticQuery(key: string): TokenQuery | undefined {
   const tokens = sampleGrams(listPhoneticTokens(key));
-  return tokens.length > 0 ? requireAll(tokens.map(quoteToken)) : undefined;
+  return tokens.length > 0 ? requireAll(tokens) : undefined;
 }
 
 const JAPANESE_ADDRESS_UNIT = /東京都|北海道|京都府|大阪府|[^\d\s]+?[県市区郡町村](?![市区町村])/g;

@@ -2,6 +2,7 @@ import type { Logger } from 'pino';
 import { builtInTranslator, translateByRules } from './built-in.js';
 import { createModelClient, type ModelConfig } from './model-client.js';
 import { createModelTranslator } from './model-translator.js';
+import { readHanCharacters } from './readings/han.js';
 import type { Translator } from './types.js';
 
 export { builtInTranslator, translateByRules } from './built-in.js';
@@ -18,5 +19,6 @@ export function createTranslator(
 ): Translator {
   // Loading the tables and the tokenizer blocks for about a second, which must not fall on the first request.
   translateByRules('渋谷', 'en');
+  readHanCharacters('明洞', 'ko');
   return modelConfig ? createModelTranslator(createModelClient(modelConfig, logger)) : builtInTranslator;
 }

@@ -68,15 +68,19 @@ export function romanizeKana(text: string): string {
   );
 }
 
-/** Hangul by the Korean loanword orthography: トウキョウ → 도쿄. Other characters are kept. */
-export function convertKanaToHangul(text: string): string {
+/**
+ * Hangul by the Korean loanword orthography: トウキョウ → 도쿄. Other characters are kept.
+ * Its rule for an initial k, t or ch applies only when `isNativeWord`, and so not to a particle or a foreign word.
+ */
+export function convertKanaToHangul(text: string, { isNativeWord } = { isNativeWord: true }): string {
   return convertToKatakana(text).replace(KANA_RUN, (run) => {
     const syllables: string[] = [];
     for (const mora of listShortMorae(run)) {
       const hangul = MORAE.get(mora)?.hangul;
       if (hangul) {
         const jamo = splitSyllable(hangul);
-        const initial = (syllables.length === 0 ? WORD_INITIALS[jamo.initial] : undefined) ?? jamo.initial;
+        const initial =
+          (isNativeWord && syllables.length === 0 ? WORD_INITIALS[jamo.initial] : undefined) ?? jamo.initial;
         syllables.push(joinSyllable({ ...jamo, initial }));
       } else {
         const final = mora === 'ン' ? 'ㄴ' : 'ㅅ';

@@ -6,6 +6,7 @@ import { convertToKatakana } from '../readings/kana.js';
 export interface JapaneseWord {
   readings: string[];
   isParticle: boolean;
+  isKatakana: boolean;
 }
 
 const KATAKANA_WORD = /^[ァ-ヶー]{2,}$/;
@@ -99,5 +100,9 @@ export function groupJapaneseWords(
       group.tokens.push(token);
     }
   });
-  return groups.map((group) => ({ readings: readWord(group.tokens), isParticle: group.isParticle }));
+  return groups.map((group) => ({
+    readings: readWord(group.tokens),
+    isParticle: group.isParticle,
+    isKatakana: group.tokens.every(({ surface }) => KATAKANA_WORD.test(surface)),
+  }));
 }

@@ -118,8 +118,15 @@ function splitRun(run: string, tokens: PositionedToken[], language: Language) {
   return findCheapestSplit(run.length, findMatch);
 }
 
-function renderWord({ readings, isParticle }: JapaneseWord, kind: Term['kind'], language: Language): Segment {
-  if (language === 'ko') return { kind, text: convertKanaToHangul(readings.join('')), isSuffix: isParticle };
+function renderWord(word: JapaneseWord, kind: Term['kind'], language: Language): Segment {
+  const { readings, isParticle, isKatakana } = word;
+  if (language === 'ko') {
+    return {
+      kind,
+      text: convertKanaToHangul(readings.join(''), { isNativeWord: !isParticle && !isKatakana }),
+      isSuffix: isParticle,
+    };
+  }
   const latin = readings.map(romanizeKana).join('');
   return { kind, text: isParticle ? latin : capitalizeWord(latin) };
 }
@@ -132,7 +139,10 @@ export function translateJapaneseRun(sourceRun: string, language: Language): Seg
     if (term?.[language]) return [{ kind: term.kind, text: term[language] }];
     const suffixReading = start > 0 ? SUFFIX_READINGS[run.slice(start, end)] : undefined;
     if (suffixReading) {
-      const text = language === 'ko' ? convertKanaToHangul(suffixReading) : `-${romanizeKana(suffixReading)}`;
+      const text =
+        language === 'ko'
+          ? convertKanaToHangul(suffixReading, { isNativeWord: false })
+          : `-${romanizeKana(suffixReading)}`;
       return [{ kind: 'word', text, isSuffix: true }];
     }
     const words = groupJapaneseWords(sliceTokens(tokens, start, end), start === 0, end === run.length);
