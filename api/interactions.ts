@@ -1,12 +1,8 @@
-import {
-  type InfiniteData,
-  skipToken,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-} from '@tanstack/react-query';
+import { skipToken, useMutation, type UseMutationResult, useQuery } from '@tanstack/react-query';
 
+import { updateCachedItems } from './cachedPages';
 import { callApi } from './client';
+import { adjustDiscoverCommentCount, invalidateChronologicalFeeds } from './feed';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -86,6 +82,14 @@ function getCommentsKey({ targetType, targetId }: ContentTarget): string[] {
   return ['comments', targetType, targetId];
 }
 
+/** Reloads the detail of the target, its comments, and the lists of its kind. */
+export async function refreshContent(target: ContentTarget): Promise<void> {
+  await Promise.all([
+    invalidateQueries(resourceNames[target.targetType]),
+    queryClient.invalidateQueries({ queryKey: getCommentsKey(target) }),
+  ]);
+}
+
 /** Oldest first. */
 export function useComments(target: ContentTarget): PagedQuery<Comment> {
   return usePagedQuery({
@@ -102,23 +106,16 @@ export function useComments(target: ContentTarget): PagedQuery<Comment> {
 /** Rewrites each cached page, and refreshes the comment counts. */
 function updateCachedComments(
   target: ContentTarget,
+  countDelta: number,
   update: (comments: Comment[], isLastPage: boolean) => Comment[],
 ): void {
   const queryKey = getCommentsKey(target);
-  const cached = queryClient.setQueryData<InfiniteData<Schemas['CommentPage']>>(
-    queryKey,
-    (data) =>
-      data && {
-        ...data,
-        pages: data.pages.map((page, index) => ({
-          ...page,
-          items: update(page.items, index === data.pages.length - 1),
-        })),
-      },
-  );
+  const isCached = updateCachedItems(queryKey, update);
   // A response that is in flight predates the change.
-  if (!cached || queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
-  void invalidateContent(target.targetType);
+  if (!isCached || queryClient.isFetching({ queryKey })) void queryClient.invalidateQueries({ queryKey });
+  adjustDiscoverCommentCount(target.targetId, countDelta);
+  void invalidateChronologicalFeeds();
+  void invalidateQueries(resourceNames[target.targetType], 'users', 'crews');
 }
 
 /** The new comment is appended at once, even before the pages that precede it are loaded. */
@@ -131,17 +128,20 @@ export function useCreateComment(target: ContentTarget): UseMutationResult<Comme
       }),
     meta: { hasInlineError: true },
     onSuccess: (comment) =>
-      updateCachedComments(target, (comments, isLastPage) =>
+      updateCachedComments(target, 1, (comments, isLastPage) =>
         isLastPage ? [...comments, comment] : comments,
       ),
   });
 }
 
-export function useDeleteComment(target: ContentTarget): UseMutationResult<undefined, Error, string> {
+export function useDeleteComment(target: ContentTarget): UseMutationResult<undefined, Error, Comment> {
   return useMutation({
-    mutationFn: (id) => callApi('delete', '/comments/{id}', { path: { id } }),
-    onSuccess: (_result, id) =>
-      updateCachedComments(target, (comments) => comments.filter((comment) => comment.id !== id)),
+    mutationFn: ({ id }) => callApi('delete', '/comments/{id}', { path: { id } }),
+    // The count already excludes a hidden comment.
+    onSuccess: (_result, { id, hidden }) =>
+      updateCachedComments(target, hidden ? 0 : -1, (comments) =>
+        comments.filter((comment) => comment.id !== id),
+      ),
   });
 }
 

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { invalidateChronologicalFeeds } from './feed';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -28,8 +29,14 @@ const subjectRootKeys: Record<Notification['subject']['type'], string[]> = {
   report: [],
 };
 
+/** The kinds that change the items or counts of a feed. */
+const FEED_KINDS: Notification['kind'][] = ['like', 'comment', 'follow_approved'];
+
 export function invalidateSubjects(notifications: Notification[]): void {
   void invalidateQueries(...new Set(notifications.flatMap(({ subject }) => subjectRootKeys[subject.type])));
+  if (notifications.some(({ kind }) => FEED_KINDS.includes(kind))) void invalidateChronologicalFeeds();
+  if (notifications.some(({ kind }) => kind === 'follow_approved'))
+    void invalidateQueries('followSuggestions', 'friends');
 }
 
 /** Refreshes the inbox, and whatever its newest unread entries are about. */

@@ -1,16 +1,12 @@
-import {
-  type InfiniteData,
-  useMutation,
-  type UseMutationResult,
-  useQuery,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { getSession } from '@/stores/sessionStore';
 
+import { updateCachedItems } from './cachedPages';
 import { callApi } from './client';
+import { invalidateChronologicalFeeds } from './feed';
 import { type PagedQuery, usePagedQuery } from './paging';
-import { invalidateQueries, queryClient } from './queryClient';
+import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
 
 type Person = Schemas['Person'];
@@ -99,18 +95,11 @@ export function useSetFollowing(userId: string): UseMutationResult<Schemas['Foll
     },
     onSuccess: async (followState) => {
       // Patched, not refetched, so that a followed suggestion stays in view and can be undone.
-      queryClient.setQueryData<InfiniteData<Schemas['PersonPage']>>(
-        ['followSuggestions'],
-        (data) =>
-          data && {
-            ...data,
-            pages: data.pages.map((page) => ({
-              ...page,
-              items: page.items.map((person) => (person.id === userId ? { ...person, followState } : person)),
-            })),
-          },
+      updateCachedItems<Person>(['followSuggestions'], (people) =>
+        people.map((person) => (person.id === userId ? { ...person, followState } : person)),
       );
-      void invalidateQueries('feed', 'friends', 'posts', 'routes');
+      void invalidateChronologicalFeeds();
+      void invalidateQueries('friends', 'posts', 'routes');
       await invalidateQueries('users');
     },
   });

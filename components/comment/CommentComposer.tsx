@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { MessageInput } from '@/components/ui/MessageInput';
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
-import { useCommentDraft } from '@/stores/commentDraftStore';
+import { useMessageDraft } from '@/stores/messageDraftStore';
 import { createTextSchema } from '@/utils/validation';
 
 const commentSchema = createTextSchema(limits.CommentInput.body);
@@ -25,7 +25,7 @@ export function CommentComposer({ target, onSent, children }: CommentComposerPro
   const { t } = useTranslation();
   const styles = useStyles();
   const { colors } = useTheme();
-  const { text, setText, removeSentText } = useCommentDraft(target.targetId);
+  const { text, setText, removeSentText } = useMessageDraft(target.targetId);
   const createComment = useCreateComment(target);
   const isEmpty = text.trim() === '';
   const validationMessage = isEmpty ? undefined : commentSchema.safeParse(text).error?.issues[0]?.message;

@@ -4,11 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ContentTarget, useComments } from '@/api/interactions';
 import type { Schemas } from '@/api/types';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 import { CommentRow } from './CommentRow';
 
@@ -21,6 +23,9 @@ function removeDuplicates(comments: Schemas['Comment'][]): Schemas['Comment'][] 
 export function CommentList({ target }: { target: ContentTarget }): ReactElement {
   const { t } = useTranslation();
   const query = useComments(target);
+  const isOnline = useIsOnline();
+  if (!isOnline && !query.data)
+    return <Banner icon="cloud-offline-outline" message={t('content.comment.offline')} />;
   return (
     <View style={styles.list}>
       {query.isPending && (

@@ -39,7 +39,7 @@ export function CommentRow({ target, comment }: CommentRowProps): ReactElement {
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deleteComment.mutate(comment.id);
+    if (isConfirmed) deleteComment.mutate(comment);
   }
 
   const deleteAction: MenuAction = {

@@ -7,6 +7,7 @@ import type { Schemas } from '@/api/types';
 import { BookmarkButton } from '@/components/bookmark/BookmarkButton';
 import { CommentsButton } from '@/components/comment/CommentsButton';
 import { LikeButton } from '@/components/like/LikeButton';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatTimeAgo } from '@/utils/format';
@@ -50,7 +51,10 @@ export function ContentCard({ targetType, content, note, place, children }: Cont
           count={content.commentCount}
           onPress={() => router.push(`/${targetType}/${content.id}?section=comments`)}
         />
-        {place && <BookmarkButton place={place} style={styles.bookmark} />}
+        <View style={styles.credit}>
+          {place && <PlaceAttribution places={[place]} style={styles.creditText} />}
+        </View>
+        {place && <BookmarkButton place={place} />}
       </View>
     </View>
   );
@@ -58,7 +62,8 @@ export function ContentCard({ targetType, content, note, place, children }: Cont
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  bookmark: { marginLeft: 'auto' },
+  credit: { flex: 1 },
+  creditText: { fontSize: 10, lineHeight: 12, textAlign: 'right' },
   menu: { marginRight: -10 },
   actions: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -10, marginTop: -spacing.xs },
 });

@@ -7,13 +7,14 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Content, ContentType } from '@/api/interactions';
+import { type Content, type ContentType, refreshContent } from '@/api/interactions';
 import { CommentComposer } from '@/components/comment/CommentComposer';
 import { CommentList } from '@/components/comment/CommentList';
 import { LikeButton } from '@/components/like/LikeButton';
 import { FloatingHeader, Header } from '@/components/ui/Header';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
+import { useRefreshControl } from '@/components/ui/useRefreshControl';
 import { sizes, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigation';
@@ -26,7 +27,7 @@ const MAX_COVER_HEIGHT = 420;
 interface ContentScreenProps {
   targetType: ContentType;
   content: Content;
-  /** Shown in the header once the cover has scrolled away. */
+  /** Shown in the header once the top of the content has scrolled away. */
   title?: string;
   /** Fills a fixed area that extends under the status bar. */
   cover?: ReactElement;
@@ -64,6 +65,7 @@ export function ContentScreen({
 
   const target = { targetType, targetId: content.id };
   const headerHeight = insets.top + sizes.button;
+  const refreshControl = useRefreshControl(() => refreshContent(target), headerHeight);
   const coverHeight = Math.min(width * 0.8 + insets.top, MAX_COVER_HEIGHT);
   const menuProps = { targetType, content, onRemoved: navigateBack };
 
@@ -78,6 +80,7 @@ export function ContentScreen({
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
         <ScrollView
           ref={scrollRef}
+          refreshControl={refreshControl}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           scrollEventThrottle={32}
@@ -130,7 +133,7 @@ export function ContentScreen({
         </FloatingHeader>
       ) : (
         <View style={[styles.header, { paddingTop: insets.top }]}>
-          <Header title={title}>
+          <Header title={isPastCover ? title : undefined}>
             <ContentMenuButton {...menuProps} />
           </Header>
         </View>

@@ -3,7 +3,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { formatNamePair } from '@/utils/labels';
 import { isLocalPlace } from '@/api/postDraft';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
@@ -11,13 +10,14 @@ import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { buildPlaceMarker } from '@/components/place/placeMarkers';
 import { PlaceName } from '@/components/place/PlaceName';
 import { PlaceMetadata } from '@/components/place/PlaceRow';
+import { StopNumber } from '@/components/route/StopNumber';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatNamePair } from '@/utils/labels';
 
 /** A mini map above its places. A row centres the map on its place, and its chevron opens the place. */
 export function LinkedPlaces({ places }: { places: readonly Schemas['Place'][] }): ReactElement {
@@ -53,13 +53,7 @@ export function LinkedPlaces({ places }: { places: readonly Schemas['Place'][] }
                 }
                 style={styles.rowContent}
               >
-                {isNumbered && (
-                  <View style={[styles.number, isDimmed && styles.dimmedNumber]}>
-                    <Text variant="label" color="onAccent" allowFontScaling={false}>
-                      {index + 1}
-                    </Text>
-                  </View>
-                )}
+                {isNumbered && <StopNumber index={index} isDimmed={isDimmed} />}
                 <View style={styles.names}>
                   <PlaceName place={place} />
                   <PlaceMetadata place={place} />
@@ -98,14 +92,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingLeft: 14,
     paddingVertical: 10,
   },
-  number: {
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
-  dimmedNumber: { backgroundColor: colors.secondaryText },
   names: { flex: 1 },
 }));

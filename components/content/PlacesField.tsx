@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { IconButton } from '@/components/ui/IconButton';
@@ -38,6 +39,7 @@ export function PlacesField({ addLabel, value, onChange, maxCount }: PlacesField
           }
         />
       ))}
+      <PlaceAttribution places={value} />
       {value.length < maxCount && (
         <ListRow
           icon="location-outline"

@@ -1,12 +1,15 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type FeedName, useFeed, useFollowingSnaps } from '@/api/feed';
 import { useOwnProfile } from '@/api/people';
+import type { Schemas } from '@/api/types';
+import { ContentCardSkeleton } from '@/components/content/ContentCardSkeleton';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PagedList } from '@/components/ui/PagedList';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
 
 import { FeedItemCard } from './FeedItemCard';
 import { FollowSuggestions } from './FollowSuggestions';
@@ -25,31 +28,38 @@ function FollowingHeader(): ReactElement {
   );
 }
 
-export function FeedList({ name }: { name: FeedName }): ReactElement {
+interface FeedListProps {
+  name: FeedName;
+  onOpenDiscover: () => void;
+}
+
+export function FeedList({ name, onOpenDiscover }: FeedListProps): ReactElement {
   const { t } = useTranslation();
   const query = useFeed(name);
   const { refetch: refetchSnaps } = useFollowingSnaps();
+  const listRef = useRef<FlashListRef<Schemas['FeedItem']>>(null);
+  useScrollToTop(listRef);
   const isFollowing = name === 'following';
   return (
     <PagedList
+      ref={listRef}
       query={query}
       onRefresh={refetchSnaps}
       getKey={(item) => item.type + item.id}
       getItemType={(item) => item.type}
       renderItem={(item) => <FeedItemCard item={item} />}
       ListHeaderComponent={isFollowing ? <FollowingHeader /> : null}
-      skeleton={<CardsSkeleton height={300} />}
+      skeleton={<ContentCardSkeleton />}
       emptyState={
         <EmptyState
           isCompact={isFollowing}
           artwork={isFollowing ? 'people' : 'bento'}
           title={t(`feed.empty.${name}.title`)}
           message={t(`feed.empty.${name}.message`)}
-          action={
-            isFollowing
-              ? { label: t('people.search.title'), onPress: () => router.push('/people') }
-              : { label: t('feed.empty.discover.action'), onPress: () => router.push('/post/new') }
-          }
+          action={{
+            label: t(`feed.empty.${name}.action`),
+            onPress: isFollowing ? onOpenDiscover : () => router.push('/post/new'),
+          }}
         />
       }
     />

@@ -39,6 +39,7 @@ export const content = {
     add: 'Add a comment',
     send: 'Send comment',
     empty: 'No comments yet. Be the first to write one.',
+    offline: 'Comments load when you’re back online.',
     loadMore: 'Show more comments',
     deletedAuthor: 'Former member',
     options: 'Options for the comment by {{name}}',

@@ -16,6 +16,7 @@ export const feed = {
     following: {
       title: 'Your feed starts with people',
       message: 'Follow a few, and their meals appear here.',
+      action: 'See what’s popular',
     },
     discover: {
       title: 'Nothing to discover yet',

@@ -1,7 +1,7 @@
 export const feed = {
   title: 'フィード',
   following: 'フォロー中',
-  discover: '見つける',
+  discover: 'おすすめ',
   create: {
     label: '新規作成',
     post: '投稿',
@@ -16,6 +16,7 @@ export const feed = {
     following: {
       title: 'フォローしてフィードを始めよう',
       message: 'フォローした人の投稿がここに表示されます。',
+      action: '人気の投稿を見る',
     },
     discover: {
       title: 'まだ投稿がありません',

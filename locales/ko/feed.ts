@@ -1,7 +1,7 @@
 export const feed = {
   title: '피드',
   following: '팔로잉',
-  discover: '발견',
+  discover: '추천',
   create: {
     label: '새로 올리기',
     post: '기록',
@@ -16,6 +16,7 @@ export const feed = {
     following: {
       title: '팔로우하면 피드가 채워져요',
       message: '팔로우한 사람들의 맛집 기록이 여기에 보여요.',
+      action: '인기 기록 보기',
     },
     discover: {
       title: '아직 올라온 글이 없어요',

@@ -37,7 +37,7 @@ export default function FeedScreen(): ReactElement {
         onChange={setFeedName}
         style={{ marginHorizontal: spacing.gutter, marginBottom: spacing.sm }}
       />
-      <FeedList key={feedName} name={feedName} />
+      <FeedList key={feedName} name={feedName} onOpenDiscover={() => setFeedName('discover')} />
     </Screen>
   );
 }

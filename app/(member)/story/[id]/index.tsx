@@ -15,7 +15,7 @@ export default function StoryScreen(): ReactElement {
   return (
     <QueryScreen query={useStory(id)}>
       {(story) => (
-        <ContentScreen targetType="story" content={story}>
+        <ContentScreen targetType="story" content={story} title={story.title}>
           <StoryArticle
             story={story}
             byline={<AuthorRow author={story.author} caption={formatDay(story.createdAt, language)} />}
