@@ -38,7 +38,7 @@ export default function PeopleScreen(): ReactElement {
         renderItem={(person) => <FollowableRow key={person.id} person={person} />}
         emptyState={
           <EmptyState
-            artwork="people"
+            artwork={searchText ? 'search' : 'people'}
             title={t(searchText ? 'people.search.emptyTitle' : 'people.search.title')}
             message={t('people.search.emptyMessage')}
           />

@@ -14,6 +14,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { i18n } from '@/locales';
+import { useMessageDraft } from '@/stores/messageDraftStore';
 import { type ReportTarget, useReportStore } from '@/stores/reportStore';
 import { showToast } from '@/utils/toast';
 import { createTextSchema } from '@/utils/validation';
@@ -32,21 +33,29 @@ function closeReportSheet(): void {
 function ReportSheet({ targetType, targetId }: ReportTarget): ReactElement {
   const { t } = useTranslation();
   const createReport = useCreateReport();
-  const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { body: '' } });
+  // A swipe closes the sheet without a question, so the details are kept for the next time.
+  const draft = useMessageDraft(`report ${targetId}`);
+  const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { body: draft.text } });
+
+  function closeWithDraft(text: string): void {
+    draft.setText(text);
+    closeReportSheet();
+  }
+
   const submitReport = form.handleSubmit((values) =>
     createReport.mutate(
       { targetType, targetId, ...values },
       {
         onSuccess: () => {
           showToast(t('moderation.report.done'));
-          closeReportSheet();
+          closeWithDraft('');
         },
       },
     ),
   );
 
   return (
-    <Sheet title={t('moderation.report.label')} onClose={closeReportSheet}>
+    <Sheet title={t('moderation.report.label')} onClose={() => closeWithDraft(form.getValues('body'))}>
       <Text color="secondaryText">{t('moderation.report.message')}</Text>
       <Controller
         control={form.control}

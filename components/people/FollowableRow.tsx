@@ -13,7 +13,7 @@ interface FollowableRowProps {
   children?: ReactNode;
 }
 
-/** A member with their taste match, or their tastes when there is no overlap. */
+/** A member with their taste match, or their tastes when the match is weak. */
 export function FollowableRow({ person, children }: FollowableRowProps): ReactElement {
   const getTasteMatchLabel = useTasteMatchLabel();
   const getTagLabels = useTagLabels();

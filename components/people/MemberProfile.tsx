@@ -6,6 +6,7 @@ import { useVisitTotals } from '@/api/people';
 import type { Schemas } from '@/api/types';
 import { useModerationActions } from '@/components/moderation/useModerationActions';
 import { ProfileHeader } from '@/components/profile/ProfileHeader';
+import type { ProfileStatistic } from '@/components/profile/StatisticRow';
 import { Badge } from '@/components/ui/Badge';
 import { ChipGroup } from '@/components/ui/Chip';
 import { Header } from '@/components/ui/Header';
@@ -25,7 +26,6 @@ import {
   MemberStoriesTab,
   type MemberTabProps,
 } from './MemberTabs';
-import { useFollowStatistics } from './useFollowStatistics';
 import { useRemoveFollowerAction } from './useRemoveFollowerAction';
 import { useTasteMatchLabel } from './useTasteMatchLabel';
 
@@ -47,21 +47,18 @@ interface ProfileProps {
 function MemberHeader({ profile }: ProfileProps): ReactElement {
   const { t } = useTranslation();
   const { data: totals } = useVisitTotals(profile.id);
-  const followStatistics = useFollowStatistics(profile);
   const matchLabel = useTasteMatchLabel()(profile.id, profile.tasteMatch);
-  const visitStatistics = totals
+  const visitStatistics: ProfileStatistic[] = totals
     ? [
-        { count: totals.placeCount, label: t('profile.statistics.places', { count: totals.placeCount }) },
-        {
-          count: totals.countryCount,
-          label: t('profile.statistics.countries', { count: totals.countryCount }),
-        },
+        { name: 'places', count: totals.placeCount },
+        { name: 'countries', count: totals.countryCount },
       ]
     : [];
   return (
     <ProfileHeader
       user={profile}
-      statistics={[...visitStatistics, ...followStatistics]}
+      visitStatistics={visitStatistics}
+      profile={profile}
       tasteIds={profile.tasteTags}
     >
       {(matchLabel ?? profile.isFollower) && (

@@ -7,6 +7,7 @@ import type { PagedQuery } from '@/api/paging';
 import { useUserPlaces, useUserPosts } from '@/api/people';
 import { useSnaps } from '@/api/snaps';
 import { useStories } from '@/api/stories';
+import { ContentCardSkeleton } from '@/components/content/ContentCardSkeleton';
 import { PlacesMap } from '@/components/place/PlacesMap';
 import { PostCard } from '@/components/post/PostCard';
 import { RouteList } from '@/components/route/RouteList';
@@ -46,7 +47,7 @@ function ContentList<Item extends { id: string }>({
       {...listProps}
       ListHeaderComponent={header}
       getKey={(item) => item.id}
-      skeleton={<CardsSkeleton height={260} />}
+      skeleton={<ContentCardSkeleton />}
       emptyState={<EmptyState isCompact artwork={emptyArtworks[kind]} title={t(`people.empty.${kind}`)} />}
     />
   );

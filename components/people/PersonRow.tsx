@@ -24,7 +24,7 @@ export function PersonRow({ user, caption, onPress, children, style }: PersonRow
     <>
       <Avatar user={user} size={44} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {user.displayName}
         </Text>
         {caption ? (

@@ -5,25 +5,23 @@ import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useOwnProfile } from '@/api/people';
-import { useTags } from '@/api/reference';
 import { summarizeVisits } from '@/components/own-map/statistics';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
-import { useFollowStatistics } from '@/components/people/useFollowStatistics';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 
-import { ProfileHeader, type ProfileStatistic } from './ProfileHeader';
+import { ProfileHeader } from './ProfileHeader';
+import type { ProfileStatistic } from './StatisticRow';
 
 /** The signed-in member's header. Its figures come from the cached posts, so they hold offline. */
 export function OwnProfileHeader(): ReactElement {
   const { t } = useTranslation();
   const { data: me, error, refetch } = useMe();
-  const { data: tags } = useTags();
-  const followStatistics = useFollowStatistics(useOwnProfile().data);
+  const { data: profile } = useOwnProfile();
   const { data: entries } = useOwnPlaces();
-  const { placeCount, regionCount, countryCount, topTasteIds } = summarizeVisits(entries ?? [], tags ?? []);
+  const { placeCount, regionCount, countryCount } = summarizeVisits(entries ?? [], []);
 
   if (!me) {
     return error ? (
@@ -36,15 +34,16 @@ export function OwnProfileHeader(): ReactElement {
   }
 
   const visitStatistics: ProfileStatistic[] = [
-    { count: placeCount, label: t('profile.statistics.places', { count: placeCount }) },
-    { count: regionCount, label: t('profile.statistics.regions', { count: regionCount }) },
-    { count: countryCount, label: t('profile.statistics.countries', { count: countryCount }) },
+    { name: 'places', count: placeCount },
+    { name: 'regions', count: regionCount },
+    { name: 'countries', count: countryCount },
   ];
   return (
     <ProfileHeader
       user={me}
-      statistics={[...(entries ? visitStatistics : []), ...followStatistics]}
-      tasteIds={topTasteIds}
+      visitStatistics={entries ? visitStatistics : []}
+      profile={profile}
+      tasteIds={me.tasteTags}
     >
       <View style={styles.actions}>
         <Button

@@ -2,38 +2,18 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import type { Schemas } from '@/api/types';
 import { Artwork } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
 import { getTagArtwork } from '@/constants/artwork';
 import { radii, spacing } from '@/constants/theme';
 import { useTagLabels } from '@/hooks/useLabels';
 import { createThemedStyles } from '@/hooks/useTheme';
-import { formatNumber } from '@/utils/format';
 
-export interface ProfileStatistic {
-  count: number;
-  /** The noun after the number, such as "places". */
-  label: string;
-  onPress?: () => void;
-}
+import { listFollowStatistics, type ProfileStatistic, StatisticRow } from './StatisticRow';
 
-function Statistic({ count, label, onPress }: ProfileStatistic): ReactElement {
-  const text = (
-    <Text variant="caption" color="secondaryText">
-      <Text variant="bodyStrong">{formatNumber(count)}</Text> {label}
-    </Text>
-  );
-  if (!onPress) return text;
-  return (
-    <Touchable hitSlop={{ top: spacing.md, bottom: spacing.md }} onPress={onPress}>
-      {text}
-    </Touchable>
-  );
-}
-
-function TopTastes({ tagIds }: { tagIds: readonly string[] }): ReactElement | null {
+function Tastes({ tagIds }: { tagIds: readonly string[] }): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
   const getTagLabels = useTagLabels();
@@ -43,7 +23,7 @@ function TopTastes({ tagIds }: { tagIds: readonly string[] }): ReactElement | nu
     <View
       accessible
       role="group"
-      aria-label={t('profile.topTastes', { tastes: labels.join(', ') })}
+      aria-label={t('profile.tastes', { tastes: labels.join(', ') })}
       style={styles.tastes}
     >
       {tagIds.map((tagId) => (
@@ -58,14 +38,22 @@ function TopTastes({ tagIds }: { tagIds: readonly string[] }): ReactElement | nu
 
 interface ProfileHeaderProps {
   user: { id: string; displayName: string | null; avatarUrl?: string | null; bio?: string | null };
-  statistics: readonly ProfileStatistic[];
+  visitStatistics: readonly ProfileStatistic[];
+  /** Supplies the follow counts, once it is loaded. */
+  profile: Schemas['Profile'] | undefined;
   tasteIds: readonly string[];
   /** Actions under the tastes, such as Follow. */
   children?: ReactNode;
 }
 
 /** The top of any member's profile. It supplies the gutter. */
-export function ProfileHeader({ user, statistics, tasteIds, children }: ProfileHeaderProps): ReactElement {
+export function ProfileHeader({
+  user,
+  visitStatistics,
+  profile,
+  tasteIds,
+  children,
+}: ProfileHeaderProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.header}>
@@ -75,15 +63,12 @@ export function ProfileHeader({ user, statistics, tasteIds, children }: ProfileH
           <Text variant="section" role="heading" numberOfLines={2}>
             {user.displayName}
           </Text>
-          <View style={styles.statistics}>
-            {statistics.map((statistic) => (
-              <Statistic key={statistic.label} {...statistic} />
-            ))}
-          </View>
+          <StatisticRow statistics={visitStatistics} />
+          <StatisticRow statistics={listFollowStatistics(profile)} />
         </View>
       </View>
       {user.bio ? <Text>{user.bio}</Text> : null}
-      <TopTastes tagIds={tasteIds} />
+      <Tastes tagIds={tasteIds} />
       {children}
     </View>
   );
@@ -92,8 +77,7 @@ export function ProfileHeader({ user, statistics, tasteIds, children }: ProfileH
 const useStyles = createThemedStyles((colors) => ({
   header: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  texts: { flex: 1, gap: 2 },
-  statistics: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
+  texts: { flex: 1 },
   tastes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   taste: {
     flexDirection: 'row',

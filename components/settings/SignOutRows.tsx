@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useMe, useSignOut, useSignOutAllDevices } from '@/api/account';
+import { useBookmarkOutbox } from '@/api/bookmarkOutbox';
 import { ListRow } from '@/components/ui/ListRow';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { useUploadQueueStore } from '@/stores/uploadQueueStore';
@@ -14,9 +15,14 @@ export function SignOutRows(): ReactElement {
 
   async function confirmSignOut(title: string, message: string, onConfirm: () => void): Promise<void> {
     const count = useUploadQueueStore.getState().posts.length;
+    const hasUnsentBookmarks = useBookmarkOutbox.getState().writes.length > 0;
+    const warnings = [
+      count > 0 && t('offline.signOut', { count }),
+      hasUnsentBookmarks && t('bookmark.signOut'),
+    ];
     const isConfirmed = await requestConfirmation({
       title,
-      message: count > 0 ? t('offline.signOut', { count }) : message,
+      message: warnings.filter(Boolean).join(' ') || message,
       confirmLabel: t('settings.signOut.label'),
       isDestructive: true,
     });

@@ -22,7 +22,7 @@ export const moderation = {
     message:
       'You won’t see each other’s profiles, posts or messages, and any follows between you end. They aren’t told.',
     confirm: 'Block',
-    done: 'You blocked {{name}}.',
+    done: 'You blocked {{name}}',
   },
   blocked: {
     title: 'Blocked users',

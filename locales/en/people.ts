@@ -17,11 +17,6 @@ export const people = {
     message: 'They’ll stop seeing what you share with followers. They aren’t told.',
     confirm: 'Remove',
   },
-  statistics: {
-    followers_one: 'follower',
-    followers_other: 'followers',
-    following: 'following',
-  },
   lists: {
     followers: {
       title: 'Followers',

@@ -1,12 +1,12 @@
 export const moderation = {
   report: {
-    label: '報告する',
-    message: '運営チームが内容を確認します。報告した人が相手に知られることはありません。',
+    label: '通報する',
+    message: 'キュレーターが内容を確認します。通報した人が相手に知られることはありません。',
     reason: 'どのような問題ですか？',
     reasonRequired: '理由を選んでください。',
     details: '詳細（任意）',
-    submit: '報告を送信',
-    done: '報告を受け付けました。',
+    submit: '通報を送信',
+    done: '通報を受け付けました',
   },
   reasons: {
     spam: 'スパム・宣伝',
@@ -22,11 +22,11 @@ export const moderation = {
     message:
       'お互いのプロフィール、投稿、メッセージが表示されなくなり、フォローも解除されます。相手には通知されません。',
     confirm: 'ブロック',
-    done: '{{name}}さんをブロックしました。',
+    done: '{{name}}さんをブロックしました',
   },
   blocked: {
     title: 'ブロックしたユーザー',
-    unblock: 'ブロック解除',
+    unblock: '解除',
     unblockName: '{{name}}さんのブロックを解除',
     emptyTitle: 'ブロック中のユーザーはいません',
     emptyMessage: 'プロフィールや投稿のメニューからブロックできます。',

@@ -3,7 +3,7 @@ export const people = {
   followsYou: 'フォローされています',
   follow: {
     none: 'フォロー',
-    pending: 'リクエスト済み',
+    pending: '承認待ち',
     accepted: 'フォロー中',
   },
   unfollow: {
@@ -16,10 +16,6 @@ export const people = {
     title: '{{name}}さんをフォロワーから削除しますか？',
     message: 'フォロワー限定の投稿が見られなくなります。相手には通知されません。',
     confirm: '削除',
-  },
-  statistics: {
-    followers_other: 'フォロワー',
-    following: 'フォロー中',
   },
   lists: {
     followers: {
@@ -73,7 +69,7 @@ export const people = {
   privacy: {
     title: 'プライバシー',
     approval: 'フォロワーを承認制にする',
-    approvalDescription: '承認した人だけがあなたをフォローできます。',
+    approvalDescription: '承認した人だけがフォローできます。',
   },
   friends: {
     ateHere_other: 'フォロー中の{{count}}人が行きました',

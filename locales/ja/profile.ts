@@ -8,9 +8,11 @@ export const profile = {
     collections: 'コレクション',
   },
   statistics: {
-    places_other: '店舗',
-    regions_other: '地域',
-    countries_other: 'か国',
+    places_other: '<strong>{{number}}</strong>店舗',
+    regions_other: '<strong>{{number}}</strong>地域',
+    countries_other: '<strong>{{number}}</strong>か国',
+    followers_other: 'フォロワー <strong>{{number}}</strong>',
+    following_other: 'フォロー中 <strong>{{number}}</strong>',
   },
-  topTastes: 'よく食べるもの: {{tastes}}',
+  tastes: '好み: {{tastes}}',
 };

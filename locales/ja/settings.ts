@@ -1,6 +1,6 @@
 export const settings = {
   title: '設定',
-  preferences: '表示設定',
+  preferences: '一般',
   language: '言語',
   theme: {
     label: '外観',

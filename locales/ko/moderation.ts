@@ -1,12 +1,12 @@
 export const moderation = {
   report: {
     label: '신고하기',
-    message: '운영진이 내용을 확인해요. 신고한 사람은 상대방에게 알려지지 않아요.',
+    message: '큐레이터가 내용을 확인해요. 누가 신고했는지는 상대방에게 알리지 않아요.',
     reason: '어떤 문제가 있나요?',
     reasonRequired: '신고 사유를 선택해 주세요.',
     details: '자세한 내용 (선택)',
-    submit: '신고 보내기',
-    done: '신고가 접수됐어요.',
+    submit: '신고 접수하기',
+    done: '신고가 접수됐어요',
   },
   reasons: {
     spam: '스팸·광고',
@@ -21,7 +21,7 @@ export const moderation = {
     title: '{{name}}님을 차단할까요?',
     message: '서로의 프로필, 기록, 메시지가 보이지 않고 팔로우도 해제돼요. 상대방에게는 알리지 않아요.',
     confirm: '차단',
-    done: '{{name}}님을 차단했어요.',
+    done: '{{name}}님을 차단했어요',
   },
   blocked: {
     title: '차단한 사용자',

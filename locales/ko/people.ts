@@ -17,10 +17,6 @@ export const people = {
     message: '팔로워 공개 기록을 더 이상 볼 수 없게 돼요. 상대방에게는 알리지 않아요.',
     confirm: '삭제',
   },
-  statistics: {
-    followers_other: '팔로워',
-    following: '팔로잉',
-  },
   lists: {
     followers: {
       title: '팔로워',
@@ -42,7 +38,7 @@ export const people = {
     title: '사람 찾기',
     placeholder: '이름으로 검색',
     suggestions: '취향이 비슷한 사람들',
-    emptyTitle: '찾는 사람이 없어요',
+    emptyTitle: '검색 결과가 없어요',
     emptyMessage: '친구의 닉네임 일부로 검색해 보세요.',
   },
   tabs: {

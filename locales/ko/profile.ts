@@ -8,9 +8,11 @@ export const profile = {
     collections: '컬렉션',
   },
   statistics: {
-    places_other: '장소',
-    regions_other: '지역',
-    countries_other: '나라',
+    places_other: '장소 <strong>{{number}}</strong>',
+    regions_other: '지역 <strong>{{number}}</strong>',
+    countries_other: '나라 <strong>{{number}}</strong>',
+    followers_other: '팔로워 <strong>{{number}}</strong>',
+    following_other: '팔로잉 <strong>{{number}}</strong>',
   },
-  topTastes: '자주 찾는 맛: {{tastes}}',
+  tastes: '취향: {{tastes}}',
 };

@@ -37,6 +37,26 @@ describe('feed', () => {
     expect(await screen.findByText('Worth the detour.')).toBeOnTheScreen();
   });
 
+  it('leads a member who follows nobody to Discover', async () => {
+    await renderApp({ account: await createMember(), path: '/feed' });
+
+    await pressControl('See what’s popular');
+
+    expect(screen.getByRole('tab', { name: 'Discover' })).toBeSelected();
+  });
+
+  it("fills when a member's approval arrives", async () => {
+    const { author } = await createAuthorWithPost();
+    await author.http.patch('/me', { requiresFollowerApproval: true });
+    const account = await createFollower(author);
+    await renderApp({ account, path: '/feed' });
+    await screen.findByText('Your feed starts with people');
+
+    await author.http.put(`/me/followers/${account.user.id}`);
+
+    expect(await screen.findByText('Worth the detour.')).toBeOnTheScreen();
+  });
+
   it('opens a story from its card', async () => {
     const author = await createMember();
     await createStory(author, { title: 'Market day' });
@@ -92,6 +112,17 @@ describe('profile', () => {
     await pressControl('Send report');
 
     expect(await screen.findByText('Thanks. We’ve received your report.')).toBeOnTheScreen();
+  });
+
+  it("keeps a report's details when its sheet is closed", async () => {
+    await renderApp({ account: await createMember(), path: `/user/${crypto.randomUUID()}` });
+    await pressControl('Report');
+    await enterText('Details (optional)', 'Sends adverts');
+    await act(async () => void fireEvent.press(screen.getAllByRole('button', { name: 'Close' }).at(-1)));
+
+    await pressControl('Report');
+
+    expect(await screen.findByLabelText('Details (optional)')).toHaveDisplayValue('Sends adverts');
   });
 
   it('can be reported after its member has blocked the viewer', async () => {
