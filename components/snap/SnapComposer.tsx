@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -58,8 +57,7 @@ export function SnapComposer({ snap }: { snap?: Schemas['Snap'] }): ReactElement
         onSuccess() {
           disableDiscardGuard();
           showToast(t(snap ? 'snap.saved' : 'snap.published'));
-          if (snap) navigateBack();
-          else router.replace(`/snap/${id}`);
+          navigateBack();
         },
         onError: (error) => applyFieldErrors(form, error),
       },

@@ -63,7 +63,7 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    aspectRatio: 1.1,
+    aspectRatio: 4 / 3,
     borderRadius: radii.card,
     overflow: 'hidden',
     backgroundColor: colors.accentTint,

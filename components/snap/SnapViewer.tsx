@@ -14,6 +14,7 @@ import { ContentMenuButton } from '@/components/content/ContentMenuButton';
 import { HiddenNotice } from '@/components/content/HiddenNotice';
 import { usePhotoViewer } from '@/components/content/usePhotoViewer';
 import { LikeButton } from '@/components/like/LikeButton';
+import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -96,12 +97,12 @@ export function SnapViewer({
               </Text>
             </Touchable>
           )}
+          {place && <PlaceAttribution places={[place]} style={styles.credit} />}
         </View>
         <LikeButton targetType="snap" content={snap} color="onMedia" />
         <CommentsButton count={snap.commentCount} color="onMedia" onPress={() => setAreCommentsOpen(true)} />
       </View>
-      {/* A sheet renders at the root, where it would cover a profile that is opened from a comment. */}
-      {areCommentsOpen && isFocused && (
+      {areCommentsOpen && (
         <CommentSheet
           target={{ targetType: 'snap', targetId: snap.id }}
           onClose={() => setAreCommentsOpen(false)}
@@ -126,5 +127,6 @@ const useStyles = createThemedStyles((colors) => ({
   tags: { flexWrap: 'wrap', gap: spacing.sm },
   footer: { paddingLeft: spacing.gutter, paddingRight: spacing.md, paddingVertical: spacing.sm },
   place: { gap: 6, minHeight: sizes.touchTarget },
+  credit: { marginTop: -spacing.sm, fontSize: 10, color: colors.onMedia, pointerEvents: 'none' },
   placeName: { flexShrink: 1 },
 }));

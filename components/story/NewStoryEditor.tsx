@@ -41,8 +41,8 @@ export function NewStoryEditor({ draft }: { draft: StoryDraft }): ReactElement {
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('story.draft.discardTitle'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
+      message: t('story.draft.discardMessage'),
+      confirmLabel: t('story.draft.discard'),
       isDestructive: true,
     });
     if (isConfirmed) clearDraft();
@@ -62,7 +62,7 @@ export function NewStoryEditor({ draft }: { draft: StoryDraft }): ReactElement {
           tone={hasWriteFailed ? 'error' : 'neutral'}
           icon={hasWriteFailed ? undefined : 'checkmark-circle-outline'}
           message={t(hasWriteFailed ? 'story.draft.failed' : 'story.draft.saved')}
-          action={{ label: t('common.discard.confirm'), onPress: confirmDiscard }}
+          action={{ label: t('story.draft.discard'), onPress: confirmDiscard }}
         />
       )}
     </StoryEditor>

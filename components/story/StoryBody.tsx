@@ -72,7 +72,7 @@ export function StoryBody({ body, photos = [], onPhotoPress }: StoryBodyProps): 
           aria-label={t('content.photo', { position: index + 1, total: photos.length })}
           onPress={() => onPhotoPress?.(index)}
         >
-          <StoryPhoto url={url} size={photos[index]} />
+          <StoryPhoto url={url} thumbnailUrl={photos[index]?.thumbnailUrl} size={photos[index]} />
         </Touchable>
       );
     },

@@ -18,6 +18,7 @@ import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { spacing, typography } from '@/constants/theme';
+import { showErrorToast } from '@/utils/toast';
 
 import { StoryArticle } from './StoryArticle';
 import { StoryBodyField } from './StoryBodyField';
@@ -60,7 +61,11 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
         onSuccess: ({ id }) => onSaved(id),
         onError: (error) => applyFieldErrors(form, error),
       }),
-    () => setIsPreviewing(false),
+    () => {
+      setIsPreviewing(false);
+      // The invalid field may be scrolled out of view.
+      showErrorToast(t('postEditor.invalid'));
+    },
   );
 
   const headerAction = isKeyboardVisible

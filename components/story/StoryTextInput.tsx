@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInput as NativeTextInput } from 'react-native';
 
-import { useTheme } from '@/hooks/useTheme';
+import { TextInput, type TextInputProps } from '@/components/ui/TextInput';
 
 /** A borderless input that grows with its text. It takes the focus when it is given a `selection`. */
 export function StoryTextInput({ style, ...props }: TextInputProps): ReactElement {
-  const { colors, scheme } = useTheme();
-  const inputRef = useRef<TextInput>(null);
+  const inputRef = useRef<NativeTextInput>(null);
 
   useEffect(() => {
     if (props.selection) inputRef.current?.focus();
@@ -17,10 +16,7 @@ export function StoryTextInput({ style, ...props }: TextInputProps): ReactElemen
       ref={inputRef}
       multiline
       scrollEnabled={false}
-      placeholderTextColor={colors.secondaryText}
-      selectionColor={colors.accent}
-      keyboardAppearance={scheme}
-      style={[{ padding: 0, color: colors.text, textAlignVertical: 'top' }, style]}
+      style={[{ padding: 0, textAlignVertical: 'top' }, style]}
       {...props}
     />
   );

@@ -8,7 +8,7 @@ export const snap = {
   caption: 'Caption',
   captionPlaceholder: 'Say something about it',
   addPlace: 'Add a place',
-  publicNotice: 'Snaps are public: anyone on Platepin can see this.',
+  publicNotice: 'Anyone on Platepin can see this snap.',
   published: 'Snap published',
   saved: 'Snap updated',
   label: 'Snap by {{name}}',

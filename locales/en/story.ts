@@ -26,10 +26,12 @@ export const story = {
     link: 'Link',
     photo: 'Add photos',
   },
-  publicNotice: 'Stories are public: anyone on Platepin can read this.',
+  publicNotice: 'Anyone on Platepin can read this story.',
   draft: {
     saved: 'Draft saved on this phone',
     failed: 'The draft couldn’t be saved on this phone.',
+    discard: 'Discard',
+    discardMessage: 'It is removed from this phone. This can’t be undone.',
     discardTitle: 'Discard this draft?',
   },
   published: 'Story published',

@@ -8,7 +8,7 @@ export const snap = {
   caption: 'キャプション',
   captionPlaceholder: 'ひとこと添えましょう',
   addPlace: 'お店を追加',
-  publicNotice: 'スナップは公開され、Platepinの誰でも見ることができます。',
+  publicNotice: 'スナップは全員に公開されます。',
   published: 'スナップを公開しました',
   saved: 'スナップを更新しました',
   label: '{{name}}さんのスナップ',

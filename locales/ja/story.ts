@@ -25,10 +25,12 @@ export const story = {
     link: 'リンク',
     photo: '写真を追加',
   },
-  publicNotice: 'ストーリーは公開され、Platepinの誰でも読むことができます。',
+  publicNotice: 'ストーリーは全員に公開されます。',
   draft: {
     saved: 'この端末に下書きを保存しました',
     failed: 'この端末に下書きを保存できませんでした。',
+    discard: '破棄する',
+    discardMessage: 'この端末から削除されます。元に戻せません。',
     discardTitle: 'この下書きを破棄しますか？',
   },
   published: 'ストーリーを公開しました',

@@ -25,10 +25,12 @@ export const story = {
     link: '링크',
     photo: '사진 추가',
   },
-  publicNotice: '스토리는 전체 공개예요. Platepin의 누구나 읽을 수 있어요.',
+  publicNotice: '스토리는 모든 회원에게 공개돼요.',
   draft: {
     saved: '이 휴대폰에 임시 저장됐어요',
     failed: '이 휴대폰에 임시 저장하지 못했어요.',
+    discard: '지우기',
+    discardMessage: '이 휴대폰에서 지워지고 되돌릴 수 없어요.',
     discardTitle: '임시 저장한 글을 지울까요?',
   },
   published: '스토리를 올렸어요',

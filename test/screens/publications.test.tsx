@@ -44,7 +44,7 @@ describe('snaps', () => {
 
     await pressControl('Publish');
 
-    await screen.findByLabelText('Zoom in on the photo');
+    await screen.findByText('Snap published');
     expect(await listOwn(account, 'snaps')).toMatchObject([
       { caption: 'Still steaming', placeId: place.id, tagIds: ['sushi'] },
     ]);
