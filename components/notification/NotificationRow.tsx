@@ -8,6 +8,7 @@ import type { Schemas } from '@/api/types';
 import { ArtworkTile } from '@/components/ui/Artwork';
 import { Avatar } from '@/components/ui/Avatar';
 import { Icon } from '@/components/ui/Icon';
+import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { ArtworkName } from '@/constants/artwork';
@@ -44,7 +45,7 @@ export function NotificationRow({ notification }: { notification: Notification }
   const { t } = useTranslation();
   const styles = useStyles();
   const language = useLanguage();
-  const { kind, title, body, actor, isRead, createdAt } = notification;
+  const { kind, title, body, actor, thumbnailUrl, isRead, createdAt } = notification;
   const { icon, artwork } = pictures[kind.split('_')[0] as keyof typeof pictures];
   const href = getNotificationHref(notification);
   const timeAgo = formatTimeAgo(createdAt, language);
@@ -72,6 +73,7 @@ export function NotificationRow({ notification }: { notification: Notification }
           {timeAgo}
         </Text>
       </View>
+      {thumbnailUrl ? <Photo url={thumbnailUrl} style={styles.thumbnail} /> : null}
       {!isRead && <View style={styles.unreadDot} />}
     </>
   );
@@ -117,5 +119,14 @@ const useStyles = createThemedStyles((colors) => ({
   unreadKindMark: { borderColor: colors.accentTint },
   texts: { flex: 1, gap: 2 },
   title: { fontWeight: '600' },
-  unreadDot: { width: 8, height: 8, marginTop: 7, borderRadius: radii.pill, backgroundColor: colors.accent },
+  thumbnail: { width: PICTURE_SIZE, height: PICTURE_SIZE, borderRadius: radii.badge },
+  unreadDot: {
+    position: 'absolute',
+    top: spacing.md + PICTURE_SIZE / 2 - 4,
+    left: 6,
+    width: 8,
+    height: 8,
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 }));

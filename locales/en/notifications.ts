@@ -11,7 +11,7 @@ export const notifications = {
     title: 'Notification settings',
     activity: 'Your activity',
     plans: 'Eating together',
-    note: 'You’ll always hear about cancellations and reviews of your content. Notifications appear while Platepin is open; meetup decisions and cancellations also come by email.',
+    note: 'You’ll always hear about cancellations and decisions on your content. Notifications appear while Platepin is open; meetup decisions and cancellations also come by email.',
   },
   category: {
     likes: {

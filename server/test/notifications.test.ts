@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { notify } from '../src/modules/notifications/service.js';
+import { createPhoto } from './support/factories/media.js';
 import { createPostWithReader, listInbox, listPushes } from './support/factories/notifications.js';
 import { hidePost } from './support/factories/posts.js';
 import { createBlock, type Member } from './support/factories/users.js';
@@ -48,6 +49,19 @@ describe('the inbox', () => {
     await like();
 
     expect(await listInbox(author)).toMatchObject([{ body: post.places[0].nameOriginal }]);
+  });
+
+  it("shows the subject's first photo", async () => {
+    const { author, post, like } = await createPostWithReader(server);
+    const photos = [await createPhoto(author), await createPhoto(author)];
+    await author.client
+      .patch(`/posts/${post.id}`)
+      .send({ photoKeys: photos.map(({ key }) => key) })
+      .expect(200);
+
+    await like();
+
+    expect(await listInbox(author)).toMatchObject([{ thumbnailUrl: photos[0].thumbnailUrl }]);
   });
 
   it('keeps a name that looks like a placeholder as typed', async () => {

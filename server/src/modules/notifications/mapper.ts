@@ -1,4 +1,5 @@
 import type { Language } from '../../language.js';
+import { getThumbnailUrl } from '../media/mapper.js';
 import { formatNamePair } from '../places/name-pair.js';
 import { mapUserSummary } from '../users/mapper.js';
 import { KINDS } from './kinds.js';
@@ -43,6 +44,7 @@ export function mapNotification(row: NotificationRow, language: Language): Notif
     body: renderBody(row, language),
     actor: row.actor && mapUserSummary(row.actor),
     subject: { type: row.subjectType, id: row.subjectId },
+    thumbnailUrl: row.photoKey && getThumbnailUrl(row.photoKey),
     meal: placeId && visitDate ? { placeId, visitDate } : null,
     isRead: row.isRead,
     createdAt: row.createdAt.toISOString(),

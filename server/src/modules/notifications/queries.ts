@@ -21,6 +21,12 @@ const excerpt = sql<string | null>`CASE
   ELSE subject_name
 END`;
 
+/** The first photo of a post, snap or story. */
+const photoKey = sql<string | null>`(
+  SELECT media_key FROM media_attachments
+  WHERE target_id = subject_id AND target_type = subject_type ORDER BY position LIMIT 1
+)`;
+
 /** The entries that their recipients may see now, with everything that their text needs. */
 export function selectNotifications(database: Database) {
   return database
@@ -30,6 +36,7 @@ export function selectNotifications(database: Database) {
     .select([
       selectUserSummary('notifications.actorId').as('actor'),
       excerpt.as('excerpt'),
+      photoKey.as('photoKey'),
       'places.nameOriginal as placeName',
       'places.nameTranslations as placeNameTranslations',
     ])

@@ -13,6 +13,7 @@ export const notificationSchema = z
     body: z.string().meta({ description: 'A comment, or the name of the subject. Can be empty.' }),
     actor: userSummarySchema.nullable(),
     subject: z.object({ type: z.enum(SUBJECT_TYPES), id: z.uuid() }),
+    thumbnailUrl: z.string().nullable().meta({ description: "The subject's first photo." }),
     meal: z
       .object({ placeId: z.uuid(), visitDate: z.iso.date() })
       .nullable()
