@@ -10,6 +10,7 @@ import { FestivalsSection } from '@/components/explore/FestivalsSection';
 import { GalleriesSection } from '@/components/explore/GalleriesSection';
 import { StoryTeaser } from '@/components/explore/StoryTeaser';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { Header } from '@/components/ui/Header';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
@@ -21,14 +22,29 @@ export default function ExploreScreen(): ReactElement {
   const { t } = useTranslation();
   const galleries = useGalleries();
   const festivals = useFestivals();
+  const stories = useStories();
+  const refreshSections = (): Promise<unknown> => Promise.all([galleries.refetch(), festivals.refetch()]);
+
+  // One message and one Retry, instead of one in each section.
+  if (stories.error && [galleries, festivals, stories].every(({ data, error }) => error && !data)) {
+    return (
+      <Screen>
+        <Header title={t('explore.title')} />
+        <ErrorState
+          error={stories.error}
+          onRetry={() => Promise.all([stories.refetch(), refreshSections()])}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen>
       <Header title={t('explore.title')} />
       <PagedList
-        query={useStories()}
+        query={stories}
         getKey={({ id }) => id}
         renderItem={(story) => <StoryTeaser story={story} />}
-        onRefresh={() => Promise.all([galleries.refetch(), festivals.refetch()])}
+        onRefresh={refreshSections}
         skeleton={<RowsSkeleton rowCount={2} />}
         ListHeaderComponent={
           <View style={styles.sections}>

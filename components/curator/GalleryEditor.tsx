@@ -14,6 +14,7 @@ import {
   LabelMapFields,
 } from '@/components/place-correction/LabelMapFields';
 import { Button } from '@/components/ui/Button';
+import { Divider } from '@/components/ui/Card';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Header } from '@/components/ui/Header';
 import { SwitchRow } from '@/components/ui/ListRow';
@@ -96,6 +97,7 @@ export function GalleryEditor({ gallery }: { gallery?: Schemas['Gallery'] }): Re
           />
         </ScreenBody>
       )}
+      <Divider />
       <ScreenFooter style={styles.footer}>
         <ErrorBanner error={saveGallery.error} />
         <SwitchRow

@@ -20,16 +20,29 @@ export function ReportActions({ item, status }: ReportActionsProps): ReactElemen
   const { targetType, targetId, author, hidden } = item;
   const { mutate, isPending, variables } = useDecideReports();
 
-  async function submitDecision(decision: Decision): Promise<void> {
-    const isConfirmed =
-      decision !== 'suspend' ||
-      (await requestConfirmation({
+  /** Asks only before a decision that a curator cannot undo completely. */
+  async function confirmDecision(decision: Decision): Promise<boolean> {
+    if (decision === 'suspend') {
+      return requestConfirmation({
         title: t('curator.reports.suspendTitle', { name: author?.displayName }),
         message: t('curator.reports.suspendMessage'),
         confirmLabel: t('curator.reports.suspendConfirm'),
         isDestructive: true,
-      }));
-    if (isConfirmed) mutate({ targetType, targetId, decision });
+      });
+    }
+    if (decision === 'hide' && targetType === 'meetup') {
+      return requestConfirmation({
+        title: t('curator.reports.hideMeetupTitle'),
+        message: t('curator.reports.hideMeetupMessage'),
+        confirmLabel: t('curator.reports.hide'),
+        isDestructive: true,
+      });
+    }
+    return true;
+  }
+
+  async function submitDecision(decision: Decision): Promise<void> {
+    if (await confirmDecision(decision)) mutate({ targetType, targetId, decision });
   }
 
   function renderButton(

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportQueueStatus } from '@/api/curation';
 import type { Schemas } from '@/api/types';
-import { IconLine } from '@/components/meetup/IconLine';
+import { IconLine } from '@/components/ui/IconLine';
 import { Byline } from '@/components/people/Byline';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDecideSuggestion } from '@/api/curation';
 import type { Schemas } from '@/api/types';
-import { IconLine } from '@/components/meetup/IconLine';
+import { IconLine } from '@/components/ui/IconLine';
 import { Byline } from '@/components/people/Byline';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';

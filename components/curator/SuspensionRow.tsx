@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useLiftSuspension } from '@/api/curation';
 import type { Schemas } from '@/api/types';
-import { Avatar } from '@/components/ui/Avatar';
+import { PersonRow } from '@/components/people/PersonRow';
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
-import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { requestConfirmation } from '@/stores/overlayStore';
 import { formatDay } from '@/utils/format';
@@ -31,32 +28,19 @@ export function SuspensionRow({
   }
 
   return (
-    <View style={styles.row}>
-      <Avatar user={member} size={44} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{member.displayName}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t('curator.suspensions.since', { date: formatDay(suspendedAt, language) })}
-        </Text>
-      </View>
+    <PersonRow
+      user={member}
+      caption={t('curator.suspensions.since', { date: formatDay(suspendedAt, language) })}
+      onPress={null}
+    >
       <Button
         size="small"
         variant="secondary"
         label={t('curator.suspensions.lift')}
+        accessibilityLabel={`${t('curator.suspensions.lift')}: ${member.displayName}`}
         isBusy={liftSuspension.isPending}
         onPress={confirmLift}
       />
-    </View>
+    </PersonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.sm,
-  },
-  texts: { flex: 1 },
-});

@@ -16,11 +16,12 @@ const CARD_COUNT = 8;
 export function FestivalsSection({ query }: { query: ReturnType<typeof useFestivals> }): ReactElement {
   const { t } = useTranslation();
   const festivals = query.data?.slice(0, CARD_COUNT);
+  const seeAllAction = { label: t('explore.seeAll'), onPress: () => router.push('/festival') };
   return (
     <View style={styles.section}>
       <Section
         title={t('explore.festivals.title')}
-        action={{ label: t('explore.seeAll'), onPress: () => router.push('/festival') }}
+        action={festivals?.length === 0 ? undefined : seeAllAction}
       >
         {!festivals && <ErrorBanner error={query.error} onRetry={query.refetch} />}
         {!festivals && !query.error && (

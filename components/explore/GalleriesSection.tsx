@@ -7,7 +7,7 @@ import type { useGalleries } from '@/api/galleries';
 import { FeaturedGallery, GalleryTile, NoGalleriesState } from '@/components/gallery/GalleryTile';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Section } from '@/components/ui/Section';
-import { CardsSkeleton } from '@/components/ui/Skeleton';
+import { DetailSkeleton } from '@/components/ui/Skeleton';
 import { spacing } from '@/constants/theme';
 
 const GRID_GALLERY_COUNT = 4;
@@ -21,7 +21,7 @@ export function GalleriesSection({ query }: { query: ReturnType<typeof useGaller
         <ErrorBanner error={query.error} onRetry={query.refetch} />
       </View>
     ) : (
-      <CardsSkeleton height={260} />
+      <DetailSkeleton />
     );
   }
   const [featuredGallery, ...galleries] = query.data;

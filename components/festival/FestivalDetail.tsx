@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useNearbyPlaces } from '@/api/places';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
-import { IconLine } from '@/components/meetup/IconLine';
+import { IconLine } from '@/components/ui/IconLine';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { ArtworkTile } from '@/components/ui/Artwork';

@@ -1,4 +1,4 @@
-import { isSameYear, parseISO } from 'date-fns';
+import { differenceInCalendarDays, isSameYear, parseISO } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,10 +20,18 @@ interface FestivalProps {
   festival: Schemas['Festival'];
 }
 
+/** Within this many days of today, a date is unambiguous without its year. */
+const YEARLESS_DAY_COUNT = 120;
+
+function isYearImplied(date: Date): boolean {
+  const now = new Date();
+  return isSameYear(date, now) || Math.abs(differenceInCalendarDays(date, now)) <= YEARLESS_DAY_COUNT;
+}
+
 export function formatFestivalDates({ startDate, endDate }: Schemas['Festival'], language: Language): string {
-  const isThisYear = [startDate, endDate].every((date) => isSameYear(parseISO(date), new Date()));
+  const isYearOmitted = [startDate, endDate].every((date) => isYearImplied(parseISO(date)));
   return [...new Set([startDate, endDate])]
-    .map((date) => formatDate(date, isThisYear ? 'day' : 'dayWithYear', language))
+    .map((date) => formatDate(date, isYearOmitted ? 'day' : 'dayWithYear', language))
     .join(' – ');
 }
 

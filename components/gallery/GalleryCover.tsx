@@ -16,12 +16,12 @@ interface GalleryCoverProps {
 
 export function GalleryCover({ photo, isLarge = false, style }: GalleryCoverProps): ReactElement {
   return (
-    <View style={[styles.frame, { backgroundColor: photo?.color }, style]}>
+    <View style={[styles.frame, style]}>
       {photo ? (
         <Photo
           url={isLarge ? photo.url : photo.thumbnailUrl}
           thumbnailUrl={photo.thumbnailUrl}
-          style={styles.fill}
+          style={[styles.fill, { backgroundColor: photo.color }]}
         />
       ) : (
         <ArtworkTile name="bento" size={isLarge ? 220 : 80} style={styles.fill} />

@@ -26,7 +26,7 @@ export const explore = {
     noNearby: '아직 근처에 등록된 곳이 없어요',
   },
   stories: {
-    title: '식탁에서 온 스토리',
+    title: '모두의 음식 스토리',
     emptyTitle: '아직 스토리가 없어요',
     write: '첫 스토리 쓰기',
   },

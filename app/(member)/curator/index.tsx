@@ -18,7 +18,7 @@ export default function CuratorScreen(): ReactElement {
   return (
     <Screen>
       <Header title={t('curator.title')} />
-      <ScreenBody>
+      <ScreenBody onRefresh={refetch}>
         <ErrorBanner error={error} onRetry={refetch} />
         <SettingsSection title={t('curator.review')}>
           <View style={styles.tiles}>

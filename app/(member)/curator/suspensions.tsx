@@ -16,7 +16,7 @@ export default function SuspensionsScreen(): ReactElement {
       <PagedList
         query={useSuspensions()}
         getKey={({ member }) => member.id}
-        renderItem={(suspension) => <SuspensionRow suspension={suspension} />}
+        renderItem={(suspension) => <SuspensionRow key={suspension.member.id} suspension={suspension} />}
         emptyState={
           <EmptyState
             artwork="people"
