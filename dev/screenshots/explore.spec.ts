@@ -1,18 +1,9 @@
-import type { Page } from '@playwright/test';
-
-import type { Schemas } from '@/api/types';
-
 import { defineScene } from './defineScene';
+import { clickButton, DEMO_MEMBER, EMPTY_PAGE, matchApiPath } from './sceneSteps';
 
-const ALEX = { email: 'alex@example.com' };
-const CURATOR = { email: 'curator@example.com' };
 const DATE_RANGE_PATTERN = / – /;
 
-function clickButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
-defineScene('explore', ALEX, async ({ page, t, capture }) => {
+defineScene('explore', DEMO_MEMBER, async ({ page, t, capture }) => {
   await page.goto('/explore');
   await page.getByText(t('explore.galleries.featured')).waitFor();
   await capture('explore');
@@ -25,13 +16,13 @@ defineScene('explore', ALEX, async ({ page, t, capture }) => {
   await capture('gallery-map');
 });
 
-defineScene('all galleries', ALEX, async ({ page, t, capture }) => {
+defineScene('all galleries', DEMO_MEMBER, async ({ page, t, capture }) => {
   await page.goto('/gallery');
   await page.getByRole('heading', { name: t('explore.galleries.title') }).waitFor();
   await capture('galleries');
 });
 
-defineScene('festivals', ALEX, async ({ page, capture }) => {
+defineScene('festivals', DEMO_MEMBER, async ({ page, capture }) => {
   await page.goto('/festival');
   await page.getByText(DATE_RANGE_PATTERN).first().waitFor();
   await capture('festivals');
@@ -39,41 +30,18 @@ defineScene('festivals', ALEX, async ({ page, capture }) => {
   await capture('festival');
 });
 
-defineScene('place correction', ALEX, async ({ page, t, capture, request }) => {
-  const { items } = await request<Schemas['PlacePage']>('GET', '/places/nearby?lat=37.5637&lng=126.9853');
-  await page.goto(`/place/${items[0]?.id}`);
-  await clickButton(page, t('correction.suggest'));
-  await capture('place-correction');
-});
-
-defineScene('curator queues', CURATOR, async ({ page, t, capture }) => {
-  await page.goto('/curator');
-  await page.getByText(t('curator.review')).waitFor();
-  await capture('curator');
-  for (const screen of ['reports', 'suggestions', 'suspensions', 'actions'] as const) {
-    await clickButton(page, t(`curator.${screen}.title`));
-    await capture(`curator-${screen}`);
-    await clickButton(page, t('common.back'));
-  }
-});
-
-defineScene('gallery editor', CURATOR, async ({ page, t, capture }) => {
-  await page.goto('/curator/galleries');
-  await page.getByText(t('curator.galleries.new')).waitFor();
-  await capture('curator-galleries');
-  await clickButton(page, t('curator.galleries.published'));
-  await capture('gallery-editor');
-  await clickButton(page, t('curator.galleries.addPosts'));
-  await capture('gallery-post-picker');
-  await page.keyboard.press('Escape');
-  await page.getByRole('tab', { name: t('curator.galleries.details') }).click();
-  await capture('gallery-editor-details');
-});
-
-defineScene('festival editor', CURATOR, async ({ page, t, capture }) => {
-  await page.goto('/curator/festivals');
-  await clickButton(page, DATE_RANGE_PATTERN);
-  await capture('festival-editor');
-  await clickButton(page, t('correction.map.pick'));
-  await capture('festival-position');
+defineScene('explore states', DEMO_MEMBER, async ({ page, t, capture }) => {
+  const listPaths = matchApiPath(/^\/(galleries|festivals|stories)$/);
+  await page.route(listPaths, () => undefined);
+  await page.goto('/explore');
+  await page.getByText(t('explore.festivals.title')).waitFor();
+  await capture('explore-loading', { isLoadingExpected: true });
+  await page.route(listPaths, (route) => route.abort());
+  await page.reload();
+  await page.getByText(t('common.error.connectionTitle')).waitFor();
+  await capture('explore-offline');
+  await page.route(listPaths, (route) => route.fulfill(EMPTY_PAGE));
+  await page.reload();
+  await page.getByText(t('explore.galleries.emptyTitle')).waitFor();
+  await capture('explore-empty');
 });
