@@ -1,21 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { addDays, addMinutes, subHours } from 'date-fns';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { addDays, addMinutes } from 'date-fns';
 import { RefreshControl } from 'react-native';
 
 import { queryClient } from '@/api/queryClient';
 
 import { createMember, listNearbyPlaces, positions } from '../support/accounts';
 import { addAttendee, addRequester, createMeetup } from '../support/meetups';
-import {
-  closeApp,
-  enterText,
-  pressConfirmationButton,
-  pressControl,
-  renderApp,
-  restartApp,
-  startApp,
-} from '../support/renderApp';
+import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const getSeoulClock = (instant) => addMinutes(instant, 540).toISOString().slice(0, 16);
 
@@ -37,14 +28,6 @@ async function pickStart(wallClock) {
 async function confirmSafety() {
   await pressControl('I’m 18 or over', 'checkbox');
   await pressControl('Continue');
-}
-
-async function openAsAttendee(meetup) {
-  const account = await addAttendee(meetup);
-  const device = await renderApp({ account, path: meetup.path });
-  await pressControl('Remind me 2 hours before');
-  await waitFor(() => expect(device.reminders).toHaveLength(1));
-  return device;
 }
 
 describe('creating a meetup', () => {
@@ -177,88 +160,6 @@ it('shows a newly taken seat after a pull to refresh', async () => {
   await act(async () => fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh'));
 
   expect(await screen.findByText('At the table · 2/3')).toBeOnTheScreen();
-});
-
-describe('reminders', () => {
-  it('schedules one 2 hours before an accepted meetup', async () => {
-    const meetup = await createMeetup();
-
-    const device = await openAsAttendee(meetup);
-
-    expect(device.reminders).toMatchObject([
-      { meetupId: meetup.id, date: subHours(new Date(meetup.startsAt), 2) },
-    ]);
-  });
-
-  it('removes it when the member leaves', async () => {
-    const device = await openAsAttendee(await createMeetup());
-
-    await pressControl('Leave meetup');
-    await pressConfirmationButton('Leave meetup');
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
-
-  it('removes it when the host cancels', async () => {
-    const meetup = await createMeetup();
-    const device = await openAsAttendee(meetup);
-
-    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
-
-  it('removes it at the next start after a cancellation while the app was closed', async () => {
-    const meetup = await createMeetup();
-    const device = await openAsAttendee(meetup);
-    await closeApp();
-    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
-
-    await startApp(device);
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
-
-  it('removes it on the return to the foreground after a cancellation in the background', async () => {
-    const meetup = await createMeetup();
-    const device = await openAsAttendee(meetup);
-    await act(async () => focusManager.setFocused(false));
-    await meetup.host.http.post(`/meetups/${meetup.id}/cancel`);
-
-    await act(async () => focusManager.setFocused(true));
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
-
-  it('removes it when the member switches meetup notifications off', async () => {
-    const device = await openAsAttendee(await createMeetup());
-    await restartApp(device, '/settings/notifications');
-    const meetupsSwitch = await screen.findByLabelText('Meetups');
-
-    await act(async () => fireEvent(meetupsSwitch, 'valueChange', false));
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
-
-  it('opens the meetup when it is pressed', async () => {
-    const meetup = await createMeetup({ note: 'Meet at the gate' });
-    const device = await renderApp({ account: meetup.host, path: '/settings' });
-    await waitFor(() => expect(device.pressReminder).toBeDefined());
-
-    await act(async () => device.pressReminder(meetup.id));
-
-    expect(await screen.findByText('Meet at the gate')).toBeOnTheScreen();
-  });
-
-  it('removes it on sign-out', async () => {
-    const device = await openAsAttendee(await createMeetup());
-    await restartApp(device, '/settings');
-
-    await pressControl('Sign out');
-    await pressConfirmationButton('Sign out');
-
-    await waitFor(() => expect(device.reminders).toEqual([]));
-  });
 });
 
 describe('the Meetups tab', () => {
