@@ -21,10 +21,13 @@ import { useTagList } from './useTagList';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
 
+/** What fits on the line. The viewer's own tastes come first. */
+const MAX_TAG_COUNT = 2;
+
 export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  const tags = useTagList(meetup.tagIds);
+  const tags = useTagList([...new Set([...meetup.sharedTagIds, ...meetup.tagIds])].slice(0, MAX_TAG_COUNT));
   return (
     <Card onPress={() => router.push(`/meetup/${meetup.id}`)} style={styles.card}>
       <View style={styles.row}>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactElement, useEffect, useRef } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { applyFieldErrors } from '@/api/formErrors';
@@ -45,7 +46,9 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
   const bodyRef = useRef<KeyboardAwareScrollViewRef>(null);
   const pickerError = errors.place ?? errors.startsAt;
   useEffect(() => {
-    if (pickerError) bodyRef.current?.scrollTo({ y: 0 });
+    if (!pickerError) return;
+    Keyboard.dismiss();
+    bodyRef.current?.scrollTo({ y: 0 });
   }, [pickerError]);
 
   function openMeetup({ id }: Schemas['MeetupDetail']): void {

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
 import { applyFieldErrors } from '@/api/formErrors';
@@ -68,6 +69,8 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
   }
 
   const submitOuting = form.handleSubmit(async (values) => {
+    // The keyboard would cover the server's error under the time field.
+    Keyboard.dismiss();
     const instant = await timeZone.resolveInstant(values.startsAt);
     if (!instant) return;
     // The field has no seconds, and dropping them must not count as rescheduling.

@@ -90,5 +90,6 @@ defineScene('meetup form', createNewMember(), async ({ page, t, capture, request
   await clickButton(page, t('meetup.cancel.label'));
   await clickOverlayButton(page, t('meetup.cancel.label'));
   await page.getByText(t('meetup.restriction.cancelled')).waitFor();
+  await page.getByText(t('meetup.form.created')).waitFor({ state: 'hidden' });
   await capture('meetup-cancelled');
 });

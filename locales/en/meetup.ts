@@ -72,7 +72,7 @@ export const meetup = {
   detail: {
     title: 'Meetup',
     hostedBy: 'Hosted by {{name}}',
-    language: 'Language: {{language}}',
+    language: 'In {{language}}',
     place: 'Getting there',
     members: 'At the table · {{taken}}/{{seats}}',
     membersPrivate: 'You’ll see who else is coming once the host accepts you.',

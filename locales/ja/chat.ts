@@ -21,8 +21,8 @@ export const chat = {
     message: 'このチャットはメンバーだけが見られます。',
   },
   unavailable: {
-    title: 'このチャットには参加していません',
-    message: '食事会やクルーの現在のメンバーだけが開けます。',
+    title: '参加していないチャットです',
+    message: '食事会やクルーのメンバー専用です。',
   },
   summary: {
     meetup: '食事会のチャット · {{memberCount}}人',

@@ -58,9 +58,9 @@ export const TERMS: DocumentSource = {
       title: { en: 'Meetups and crews', ko: '모임과 크루', ja: '食事会とクルー' },
       paragraphs: [
         {
-          en: 'Members organise meetups and outings themselves. We do not verify identities, book tables or handle payments. Meet in public, and leave if you feel unsafe.',
-          ko: '모임과 나들이는 회원이 직접 엽니다. 운영자는 신원 확인, 예약, 결제를 하지 않습니다. 공개된 장소에서 만나고, 불안하다면 자리를 떠나세요.',
-          ja: '食事会やお出かけはメンバー自身が企画します。運営者は本人確認、予約、決済を行いません。人目のある場所で会い、不安を感じたらその場を離れてください。',
+          en: 'Members organise meetups and outings themselves. You must be 18 or over to host or join a meetup. We do not verify identities, book tables or handle payments. Meet in public, and leave if you feel unsafe.',
+          ko: '모임과 나들이는 회원이 직접 엽니다. 모임은 만 18세 이상만 열거나 참여할 수 있습니다. 운영자는 신원 확인, 예약, 결제를 하지 않습니다. 공개된 장소에서 만나고, 불안하다면 자리를 떠나세요.',
+          ja: '食事会やお出かけはメンバー自身が企画します。食事会の主催と参加は18歳以上の方に限ります。運営者は本人確認、予約、決済を行いません。人目のある場所で会い、不安を感じたらその場を離れてください。',
         },
       ],
     },
