@@ -1,4 +1,5 @@
 import {
+  type InfiniteData,
   keepPreviousData,
   skipToken,
   useInfiniteQuery,
@@ -11,6 +12,7 @@ import type { Coordinate } from '@/utils/geo';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
+import { queryClient } from './queryClient';
 import type { Schemas } from './types';
 
 const NEARBY_PAGE_SIZE = 50;
@@ -19,7 +21,7 @@ const COORDINATE_DECIMALS = 4;
 
 export type DiscoveryFilter = 'new' | 'popular' | 'nearby';
 
-export function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
+function roundCoordinate({ lat, lng }: Coordinate): Coordinate {
   return { lat: Number(lat.toFixed(COORDINATE_DECIMALS)), lng: Number(lng.toFixed(COORDINATE_DECIMALS)) };
 }
 
@@ -33,10 +35,22 @@ export function getPositionQuery({ position }: DeviceLocation): Partial<Coordina
   return position ? roundCoordinate(position) : {};
 }
 
+/** The places of the nearby and search results that are still in memory. */
+export function listRecentPlaces(): Schemas['Place'][] {
+  return ['nearby', 'search']
+    .flatMap((kind) =>
+      queryClient.getQueriesData<InfiniteData<{ items: Schemas['Place'][] }>>({ queryKey: ['places', kind] }),
+    )
+    .flatMap(([, data]) => data?.pages.flatMap(({ items }) => items) ?? []);
+}
+
+/** A place from recent results is available at once, offline too, and is then refreshed. */
 export function usePlace(id: string | undefined): UseQueryResult<Schemas['Place']> {
   return useQuery({
     queryKey: ['places', 'detail', id],
     queryFn: id ? ({ signal }) => callApi('get', '/places/{id}', { path: { id }, signal }) : skipToken,
+    initialData: () => listRecentPlaces().find((place) => place.id === id),
+    initialDataUpdatedAt: 0,
   });
 }
 

@@ -8,7 +8,7 @@ const TIME_RANGES = /^\d\d?:\d\d(?:\s*[-,]\s*\d\d?:\d\d)*\+?$/;
 const RULE_SEPARATOR = new RegExp(`;|(?<=\\d|off|closed)\\s*,\\s*(?=${DAY}\\b)`);
 const WHOLE_WEEK = /^(?:Mo-Su|Su-Sa)?$/;
 
-export interface OpeningHoursRow {
+interface OpeningHoursRow {
   /** Null for a rule that is shown as written, such as one for a season or the third Tuesday. */
   days: string | null;
   hours: string[];

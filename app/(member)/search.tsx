@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { isConnectionError } from '@/api/errors';
 import { usePlaceSearch } from '@/api/places';
 import type { Schemas } from '@/api/types';
+import { OfflineResults } from '@/components/search/OfflineResults';
 import { SearchResults } from '@/components/search/SearchResults';
 import { SearchSuggestions } from '@/components/search/SearchSuggestions';
 import { IconButton } from '@/components/ui/IconButton';
@@ -37,6 +39,23 @@ export default function SearchScreen(): ReactElement {
     router.push(`/place/${place.id}`);
   }
 
+  function renderContent(): ReactElement {
+    if (text.trim() === '') return <SearchSuggestions origin={center} onSearch={submitSearch} />;
+    const { data, error, refetch } = search.query;
+    if (error && isConnectionError(error) && !data) {
+      return (
+        <OfflineResults
+          text={text}
+          origin={center}
+          error={error}
+          onRetry={refetch}
+          onPlacePress={openPlace}
+        />
+      );
+    }
+    return <SearchResults search={search} onPlacePress={openPlace} />;
+  }
+
   return (
     <Screen>
       <View style={styles.header}>
@@ -55,11 +74,7 @@ export default function SearchScreen(): ReactElement {
           style={styles.field}
         />
       </View>
-      {text.trim() === '' ? (
-        <SearchSuggestions origin={center} onSearch={submitSearch} />
-      ) : (
-        <SearchResults search={search} onPlacePress={openPlace} />
-      )}
+      {renderContent()}
     </Screen>
   );
 }

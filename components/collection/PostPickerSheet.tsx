@@ -55,7 +55,7 @@ export function PostPickerSheet({
 
   return (
     <Sheet title={t('collection.picker.title')} isFullHeight onClose={onClose}>
-      <OwnMapFilterBar subject="posts" filter={filter} onChange={setFilter} />
+      {posts.totalCount > 0 && <OwnMapFilterBar subject="posts" filter={filter} onChange={setFilter} />}
       <CachedList
         query={{ ...posts, data: uploadedPosts }}
         getKey={({ id }) => id}
@@ -63,7 +63,12 @@ export function PostPickerSheet({
           posts.totalCount > 0 ? (
             <NoMatchState onClear={() => setFilter(EMPTY_FILTER)} />
           ) : (
-            <EmptyState isCompact artwork="diary" title={t('diary.empty.title')} />
+            <EmptyState
+              isCompact
+              artwork="diary"
+              title={t('diary.empty.title')}
+              message={t('collection.picker.emptyMessage')}
+            />
           )
         }
         renderItem={(post) => (

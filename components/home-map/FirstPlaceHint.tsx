@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
-import { Touchable } from '@/components/ui/Touchable';
+import { Chip } from '@/components/ui/Chip';
 
 import { SheetNotice } from './SheetNotice';
 
@@ -13,12 +13,17 @@ export function FirstPlaceHint(): ReactElement | null {
   const { data: ownPlaces } = useOwnPlaces();
   if (ownPlaces?.length !== 0) return null;
   return (
-    <Touchable onPress={() => router.push('/post/new')}>
-      <SheetNotice
-        artwork="location"
-        title={t('homeMap.firstPlace.title')}
-        message={t('homeMap.firstPlace.message')}
+    <SheetNotice
+      artwork="location"
+      title={t('homeMap.firstPlace.title')}
+      message={t('homeMap.firstPlace.message')}
+    >
+      <Chip
+        isFloating
+        icon="download-outline"
+        label={t('homeMap.firstPlace.import')}
+        onPress={() => router.push('/import')}
       />
-    </Touchable>
+    </SheetNotice>
   );
 }

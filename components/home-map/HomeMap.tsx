@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import useLatestCallback from 'use-latest-callback';
 
 import type { Camera } from '@/adapters/map';
 import type { Schemas } from '@/api/types';
@@ -23,11 +22,11 @@ import { LocateButton } from './LocateButton';
 import { MapNotices } from './MapNotices';
 import { MapSearchBar } from './MapSearchBar';
 import { PlaceSheet } from './PlaceSheet';
-import { COLLAPSED_HEIGHT, ResultsSheet, sheetIndexes, useRestingHeight } from './ResultsSheet';
+import { ResultsSheet, sheetIndexes, useSheetHeights } from './ResultsSheet';
 import { useHomeMap } from './useHomeMap';
 
-/** The search bar and the chips. */
-const TOP_CONTROLS_HEIGHT = 116;
+/** The search bar and the chips, until they are measured. */
+const TOP_CONTROLS_HEIGHT = 108;
 
 export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElement {
   const { t } = useTranslation();
@@ -40,13 +39,14 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
   const entries = [...entriesById.values()];
   const hasSelection = selectedPlaces.length > 0;
 
-  const [sheetIndex, setSheetIndex] = useState(sheetIndexes.resting);
-  const restingHeight = useRestingHeight();
+  const { sheetIndex, setSheetIndex } = homeMap;
+  const { collapsedHeight, restingHeight } = useSheetHeights();
   const [placeSheetHeight, setPlaceSheetHeight] = useState(restingHeight);
   // The own-map search field is in the sheet, which must rise above the keyboard.
   const isTyping = useIsTyping();
-  const resultsHeight = sheetIndex === sheetIndexes.collapsed ? COLLAPSED_HEIGHT : restingHeight;
-  const topInset = insets.top + TOP_CONTROLS_HEIGHT;
+  const resultsHeight = sheetIndex === sheetIndexes.collapsed ? collapsedHeight : restingHeight;
+  const [controlsHeight, setControlsHeight] = useState(TOP_CONTROLS_HEIGHT);
+  const topInset = insets.top + spacing.sm + controlsHeight;
   const resultsPosition = useSharedValue(0);
   const placePosition = useSharedValue(0);
   const overlayStyle = useAnimatedStyle(() => ({
@@ -58,10 +58,9 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
     homeMap.selectPlaces(places);
   }
 
-  const goBack = useLatestCallback(() =>
+  useBackHandler(isFocused && (hasSelection || sheetIndex === sheetIndexes.expanded), () =>
     hasSelection ? selectPlaces([]) : setSheetIndex(sheetIndexes.resting),
   );
-  useBackHandler(isFocused && (hasSelection || sheetIndex === sheetIndexes.expanded), goBack);
 
   return (
     <>
@@ -82,16 +81,19 @@ export function HomeMap({ initialCamera }: { initialCamera: Camera }): ReactElem
         pointerEvents="box-none"
         style={[styles.overlay, { paddingTop: insets.top + spacing.sm }, overlayStyle]}
       >
-        <MapSearchBar center={camera.center} />
-        <LayerChips
-          layerId={layerId}
-          isDiscoveryAvailable={homeMap.isDiscoveryAvailable}
-          onChange={(id) => {
-            homeMap.chooseLayer(id);
-            setSheetIndex(Math.max(sheetIndex, sheetIndexes.resting));
-          }}
-        />
-        <MapNotices isOutsideDiscovery={homeMap.isOutsideDiscovery} />
+        <View
+          pointerEvents="box-none"
+          onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}
+        >
+          <MapSearchBar center={camera.center} />
+          <LayerChips
+            layerId={layerId}
+            isDiscoveryAvailable={homeMap.isDiscoveryAvailable}
+            onChange={homeMap.chooseLayer}
+          />
+        </View>
+        {/* On a small phone a banner would cover the selected pin. */}
+        {!hasSelection && <MapNotices isOutsideDiscovery={homeMap.isOutsideDiscovery} />}
         {layer.isAreaBound && mapCamera.isAreaOutdated && !hasSelection && (
           <View style={styles.searchArea}>
             <Chip

@@ -8,20 +8,21 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { Schemas } from '@/api/types';
 import { BookmarkNote } from '@/components/bookmark/BookmarkNote';
 import { FriendRatings } from '@/components/people/FriendRatings';
-import { DirectionsButton } from '@/components/place/DirectionsButton';
 import { PlaceActions } from '@/components/place/PlaceActions';
 import { PlaceHeading } from '@/components/place/PlaceHeading';
 import { PlaceResultRow } from '@/components/place/PlaceResultRow';
 import { useOwnPlace } from '@/components/place/useOwnPlace';
 import { VisitList } from '@/components/place/VisitList';
+import { Chip, ChipGroup } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { useDirectionsMenu } from '@/hooks/useDirectionsMenu';
 
 import { MapSheet } from './MapSheet';
 
-const MAX_HEIGHT_FRACTION = 0.48;
+const MAX_HEIGHT_FRACTION = 0.46;
 const HANDLE_HEIGHT = 24;
 
 type Place = Schemas['Place'];
@@ -41,21 +42,30 @@ function CloseButton({ onClose }: { onClose: () => void }): ReactElement {
 }
 
 function PlacePreview({ place, onClose }: { place: Place; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
   const visits = useOwnPlace(place.id)?.visits ?? [];
+  const showDirectionsMenu = useDirectionsMenu();
+  const openDetail = (): void => router.push(`/place/${place.id}`);
   return (
     <View style={styles.preview}>
       <View style={styles.header}>
-        <Touchable onPress={() => router.push(`/place/${place.id}`)} style={styles.fill}>
+        <Touchable onPress={openDetail} style={styles.fill}>
           <PlaceHeading place={place} />
         </Touchable>
-        <View style={styles.headerActions}>
-          <CloseButton onClose={onClose} />
-          <DirectionsButton place={place} />
-        </View>
+        <CloseButton onClose={onClose} />
       </View>
       <FriendRatings place={place} />
-      {visits.length > 0 ? <VisitList visits={visits} /> : <BookmarkNote place={place} />}
+      {/* Above the rest, so that a small phone shows the main actions without scrolling. */}
       <PlaceActions place={place} />
+      <ChipGroup>
+        <Chip
+          icon="navigate-outline"
+          label={t('place.directions.title')}
+          onPress={() => showDirectionsMenu(place)}
+        />
+        <Chip icon="information-circle-outline" label={t('homeMap.placeDetails')} onPress={openDetail} />
+      </ChipGroup>
+      {visits.length > 0 ? <VisitList visits={visits} /> : <BookmarkNote place={place} />}
     </View>
   );
 }
@@ -117,9 +127,8 @@ export function PlaceSheet({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   gutter: { paddingHorizontal: spacing.gutter },
-  content: { paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  preview: { gap: 14, paddingHorizontal: spacing.gutter },
-  headerActions: { alignItems: 'flex-end' },
+  content: { paddingBottom: spacing.lg },
+  preview: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   header: { flexDirection: 'row', alignItems: 'flex-start' },
-  close: { marginTop: -spacing.sm, marginRight: -spacing.md },
+  close: { marginTop: -spacing.sm, marginRight: -spacing.md, marginLeft: -spacing.xs },
 });

@@ -12,7 +12,7 @@ import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 import { FirstPlaceHint } from './FirstPlaceHint';
@@ -20,11 +20,19 @@ import type { MapLayer } from './layers';
 import { MapSheet } from './MapSheet';
 
 export const sheetIndexes = { collapsed: 0, resting: 1, expanded: 2 };
-export const COLLAPSED_HEIGHT = 80;
+/** The title and the subtitle, at the default text size. */
+const TITLES_HEIGHT = 44;
+const HANDLE_AND_PADDING_HEIGHT = 36;
+const MIN_RESTING_HEIGHT = 256;
 
-/** A third of the window: about two rows, with most of a small phone left for the map. */
-export function useRestingHeight(): number {
-  return Math.max(Math.round(useWindowDimensions().height / 3), 232);
+/** Collapsed, the sheet shows its header. At rest it shows about two rows, and leaves most of a phone to the map. */
+export function useSheetHeights(): { collapsedHeight: number; restingHeight: number } {
+  const { height, fontScale } = useWindowDimensions();
+  const textScale = Math.min(Math.max(fontScale, 1), MAX_COMPACT_FONT_SCALE);
+  return {
+    collapsedHeight: HANDLE_AND_PADDING_HEIGHT + Math.ceil(TITLES_HEIGHT * textScale),
+    restingHeight: Math.max(Math.round(height / 3), MIN_RESTING_HEIGHT),
+  };
 }
 
 interface ResultsSheetProps {
@@ -57,7 +65,8 @@ export function ResultsSheet(props: ResultsSheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const hasEmptyState = layer.places?.length === 0 && layer.emptyState !== null;
-  const snapPoints = [COLLAPSED_HEIGHT, useRestingHeight(), '100%'];
+  const { collapsedHeight, restingHeight } = useSheetHeights();
+  const snapPoints = [collapsedHeight, restingHeight, '100%'];
   const isExpanded = index === sheetIndexes.expanded;
   return (
     <MapSheet
@@ -74,10 +83,15 @@ export function ResultsSheet(props: ResultsSheetProps): ReactElement {
           onPress={() => onIndexChange(isExpanded ? sheetIndexes.resting : sheetIndexes.expanded)}
           style={styles.titles}
         >
-          <Text variant="section" numberOfLines={1}>
+          <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
             {layer.title}
           </Text>
-          <Text variant="caption" color="secondaryText" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="secondaryText"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+          >
             {layer.subtitle}
           </Text>
         </Touchable>
@@ -116,6 +130,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.md,
   },
-  titles: { flex: 1, minHeight: 44 },
+  titles: { flex: 1, minHeight: TITLES_HEIGHT },
   error: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { type Coordinate, getDistanceM } from '@/utils/geo';
 
 import { layerChips, type LayerId, type MapEntry, type MapLayer } from './layers';
+import { sheetIndexes } from './ResultsSheet';
 import { indexEntries, resolveSelection } from './selection';
 import { useCrewLayer } from './useCrewLayer';
 import { useDiscoveryLayer } from './useDiscoveryLayer';
@@ -34,6 +35,9 @@ interface HomeMapState {
   selectedPlaces: Place[];
   /** Counts the places that other screens have opened the map on, as after a save. */
   focusCount: number;
+  /** One of `sheetIndexes`, for the results sheet. */
+  sheetIndex: number;
+  setSheetIndex: (index: number) => void;
   chooseLayer: (layerId: LayerId) => void;
   selectPlaces: (places: Place[]) => void;
 }
@@ -51,6 +55,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
   const [ownFilter, setOwnFilter] = useState(EMPTY_FILTER);
   const [selection, setSelection] = useState<Place[]>([]);
   const [focusCount, setFocusCount] = useState(0);
+  const [sheetIndex, setSheetIndex] = useState(sheetIndexes.resting);
   const isRevealRequested = useRef(false);
 
   const isOnline = useIsOnline();
@@ -63,6 +68,7 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     isRevealRequested.current = true;
     setChosenLayerId(id);
     setSelection([]);
+    setSheetIndex((index) => Math.max(index, sheetIndexes.resting));
     mapCamera.searchVisibleArea();
   }
 
@@ -134,6 +140,8 @@ export function useHomeMap(initialCamera: Camera): HomeMapState {
     entriesById,
     selectedPlaces: resolveSelection(selection, entriesById),
     focusCount,
+    sheetIndex,
+    setSheetIndex,
     chooseLayer,
     selectPlaces,
   };

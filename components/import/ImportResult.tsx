@@ -24,43 +24,56 @@ export function ImportResult({
   bookmarkImport: Schemas['BookmarkImport'];
 }): ReactElement {
   const { t } = useTranslation();
-  const { id, status, duplicateCount, unresolvedRows } = bookmarkImport;
+  const { id, status, importedCount, duplicateCount, unresolvedRows } = bookmarkImport;
+  const isComplete = unresolvedRows.length === 0;
   const summary = useImportSummary()(bookmarkImport);
   const resolveRow = useResolveRow(id);
   const [searchedRow, setSearchedRow] = useState<Schemas['UnresolvedRow']>();
   const busyRowNumber = resolveRow.isPending ? resolveRow.variables.rowNumber : undefined;
 
+  const savedMessage = isComplete && importedCount > 0 ? t('transfer.result.saved') : undefined;
+  const message =
+    duplicateCount > 0
+      ? t('transfer.result.duplicates', { duplicateCount: formatNumber(duplicateCount) })
+      : savedMessage;
+  const header = (
+    <>
+      <EmptyState
+        artwork="map"
+        isCompact={!isComplete}
+        title={summary}
+        message={message}
+        secondaryAction={
+          isComplete
+            ? { label: t('transfer.result.another'), onPress: () => router.dismissTo('/import') }
+            : undefined
+        }
+      />
+      {status === 'failed' && (
+        <Banner tone="warning" message={t('transfer.result.failed')} style={styles.banner} />
+      )}
+    </>
+  );
+
   return (
     <>
-      <FlashList
-        data={unresolvedRows}
-        keyExtractor={(row) => String(row.rowNumber)}
-        ListHeaderComponent={
-          <>
-            <EmptyState
-              artwork="map"
-              isCompact={unresolvedRows.length > 0}
-              title={summary}
-              message={
-                duplicateCount > 0
-                  ? t('transfer.result.duplicates', { duplicateCount: formatNumber(duplicateCount) })
-                  : undefined
-              }
+      {isComplete ? (
+        header
+      ) : (
+        <FlashList
+          data={unresolvedRows}
+          keyExtractor={(row) => String(row.rowNumber)}
+          ListHeaderComponent={header}
+          renderItem={({ item: row }) => (
+            <UnresolvedRow
+              row={row}
+              isBusy={row.rowNumber === busyRowNumber}
+              onFind={() => setSearchedRow(row)}
+              onSkip={() => resolveRow.mutate({ rowNumber: row.rowNumber, resolution: { placeId: null } })}
             />
-            {status === 'failed' && (
-              <Banner tone="warning" message={t('transfer.result.failed')} style={styles.banner} />
-            )}
-          </>
-        }
-        renderItem={({ item: row }) => (
-          <UnresolvedRow
-            row={row}
-            isBusy={row.rowNumber === busyRowNumber}
-            onFind={() => setSearchedRow(row)}
-            onSkip={() => resolveRow.mutate({ rowNumber: row.rowNumber, resolution: { placeId: null } })}
-          />
-        )}
-      />
+          )}
+        />
+      )}
       <ScreenFooter>
         <Button label={t('transfer.result.showMap')} onPress={() => router.dismissTo('/?layer=own')} />
       </ScreenFooter>
@@ -76,5 +89,5 @@ export function ImportResult({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.gutter },
+  banner: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
 });

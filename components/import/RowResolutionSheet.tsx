@@ -37,7 +37,7 @@ export function RowResolutionSheet({ row, onResolve, onClose }: RowResolutionShe
       center={center}
       initialText={row.name || row.address}
       onPick={pickPlace}
-      onMapPress={() => setIsMapShown(true)}
+      onPickOnMap={() => setIsMapShown(true)}
       onClose={onClose}
     />
   );

@@ -7,7 +7,6 @@ import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { joinMetadata } from '@/utils/text';
 
 interface UnresolvedRowProps {
   row: Schemas['UnresolvedRow'];
@@ -26,7 +25,7 @@ export function UnresolvedRow({ row, isBusy, onFind, onSkip }: UnresolvedRowProp
           {name}
         </Text>
         <Text variant="caption" color="secondaryText" numberOfLines={3}>
-          {joinMetadata(t(`transfer.reasons.${row.reason}`), row.address)}
+          {row.address || t(`transfer.reasons.${row.reason}`)}
         </Text>
         {row.note !== '' && (
           <Text variant="caption" numberOfLines={2}>

@@ -9,17 +9,10 @@ interface ChoiceChipProps<Value> {
   options: readonly { value: Value; label: string; description?: string }[];
   value: Value | undefined;
   onChange: (value: Value | undefined) => void;
-  isFloating?: boolean;
 }
 
 /** A filter chip that opens a menu with one choice or "Any". */
-export function ChoiceChip<Value>({
-  title,
-  options,
-  value,
-  onChange,
-  isFloating,
-}: ChoiceChipProps<Value>): ReactElement {
+export function ChoiceChip<Value>({ title, options, value, onChange }: ChoiceChipProps<Value>): ReactElement {
   const { t } = useTranslation();
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
@@ -41,7 +34,6 @@ export function ChoiceChip<Value>({
       accessibilityLabel={selectedLabel ? `${title}: ${selectedLabel}` : title}
       trailingIcon="chevron-down"
       isSelected={value === undefined ? undefined : true}
-      isFloating={isFloating}
       onPress={showOptions}
     />
   );

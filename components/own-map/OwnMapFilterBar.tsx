@@ -1,13 +1,12 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useTags } from '@/api/reference';
 import { Chip, ChipRow } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
-import { floatingShadow, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
-import { createThemedStyles } from '@/hooks/useTheme';
 import { getLabel } from '@/utils/labels';
 
 import { ChoiceChip } from './ChoiceChip';
@@ -24,8 +23,6 @@ interface OwnMapFilterBarProps {
   onChange: (filter: OwnMapFilter) => void;
   /** `posts` leaves out everything about want-to-go places. */
   subject?: 'places' | 'posts';
-  /** Over a map. */
-  isFloating?: boolean;
   /** A control beside the search field. */
   trailing?: ReactNode;
   /** Chips before the filters. */
@@ -37,12 +34,10 @@ export function OwnMapFilterBar({
   filter,
   onChange,
   subject = 'places',
-  isFloating,
   trailing,
   children,
 }: OwnMapFilterBarProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const language = useLanguage();
   const { data: tags } = useTags();
   const { data: allEntries } = useOwnPlaces();
@@ -65,13 +60,13 @@ export function OwnMapFilterBar({
   }));
 
   return (
-    <View style={styles.bar}>
+    <View>
       <View style={styles.searchRow}>
         <SearchField
           placeholder={t(`ownMap.search.${subject}`)}
           value={filter.text}
           onChangeText={(text) => onChange({ ...filter, text })}
-          style={[styles.searchField, isFloating && styles.floating]}
+          style={styles.searchField}
         />
         {trailing}
       </View>
@@ -83,7 +78,6 @@ export function OwnMapFilterBar({
               key={status}
               label={t(`ownMap.status.${status}`)}
               isSelected={filter.status === status}
-              isFloating={isFloating}
               onPress={() => onChange({ ...filter, status: filter.status === status ? undefined : status })}
             />
           ))}
@@ -91,21 +85,18 @@ export function OwnMapFilterBar({
           title={t('ownMap.filter.rating')}
           options={ratingOptions}
           value={filter.minRating}
-          isFloating={isFloating}
           onChange={(minRating) => onChange({ ...filter, minRating })}
         />
         <ChoiceChip
           title={t('ownMap.filter.tag')}
           options={tagOptions}
           value={filter.tagId}
-          isFloating={isFloating}
           onChange={(tagId) => onChange({ ...filter, tagId })}
         />
         <ChoiceChip
           title={t('ownMap.filter.region')}
           options={regionOptions}
           value={filter.regionId}
-          isFloating={isFloating}
           onChange={(regionId) => onChange({ ...filter, regionId })}
         />
       </ChipRow>
@@ -113,8 +104,7 @@ export function OwnMapFilterBar({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  bar: { pointerEvents: 'box-none' },
+const styles = StyleSheet.create({
   searchRow: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -122,5 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.gutter,
   },
   searchField: { flex: 1 },
-  floating: { backgroundColor: colors.raised, boxShadow: floatingShadow },
-}));
+});

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { CachedList } from '@/components/offline/CachedList';
 import { PlacesMap } from '@/components/place/PlacesMap';
+import { getMarkerKind } from '@/components/place/useOwnPlace';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Text } from '@/components/ui/Text';
 import { radii, spacing } from '@/constants/theme';
@@ -15,7 +16,7 @@ import { EMPTY_FILTER } from './filter';
 import { NoMatchState } from './NoMatchState';
 import { OwnMapFilterBar } from './OwnMapFilterBar';
 import { openOwnPlace, OwnPlaceDetails, OwnPlaceRow } from './OwnPlaceRow';
-import { isWantToGo, type OwnPlace } from './ownPlaces';
+import type { OwnPlace } from './ownPlaces';
 import { PickForMeChip } from './PickForMeChip';
 import { useOwnPlaces } from './useOwnPlaces';
 
@@ -25,7 +26,7 @@ function OwnPlacesMap({ entries }: { entries: OwnPlace[] }): ReactElement {
   return (
     <PlacesMap
       places={entries.map((entry) => ({ ...entry.place, entry }))}
-      getMarkerKind={({ entry }) => (isWantToGo(entry) ? 'bookmark' : entry.isPending ? 'pending' : 'own')}
+      getMarkerKind={({ entry }) => getMarkerKind(entry)}
       renderDetails={({ entry }) => <OwnPlaceDetails entry={entry} />}
       onPlacePress={({ entry }) => openOwnPlace(entry)}
       style={styles.map}

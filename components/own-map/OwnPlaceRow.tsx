@@ -30,7 +30,7 @@ export function OwnPlaceDetails({ entry: { visits, bookmark } }: { entry: OwnPla
   if (!latestVisit) {
     return (
       <Text variant="caption" color={bookmark?.note ? 'text' : 'accent'} numberOfLines={2}>
-        {bookmark?.note || t('ownMap.status.wantToGo')}
+        {bookmark?.note || t('place.wantToGo')}
       </Text>
     );
   }
@@ -39,7 +39,7 @@ export function OwnPlaceDetails({ entry: { visits, bookmark } }: { entry: OwnPla
       <Stars rating={latestVisit.rating} />
       <Text variant="caption" color="secondaryText" numberOfLines={1} style={styles.visitText}>
         {joinMetadata(
-          t('ownMap.visitCount', { count: visits.length }),
+          t('place.visitCount', { count: visits.length }),
           formatDay(latestVisit.visitDate, language),
         )}
       </Text>

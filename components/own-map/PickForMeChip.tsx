@@ -87,14 +87,12 @@ interface PickForMeChipProps {
   filter: OwnMapFilter;
   /** Defaults to opening Place Detail. */
   onPlacePress?: (place: Schemas['Place']) => void;
-  isFloating?: boolean;
 }
 
 /** Chooses a nearby want-to-go place at random, and shows it in a sheet. */
 export function PickForMeChip({
   filter: { text, tagId, regionId },
   onPlacePress,
-  isFloating,
 }: PickForMeChipProps): ReactElement {
   const { t } = useTranslation();
   const { origin } = useOrigin();
@@ -119,7 +117,6 @@ export function PickForMeChip({
         icon="dice-outline"
         label={t('ownMap.pick.title')}
         isDisabled={!origin || !entries}
-        isFloating={isFloating}
         onPress={startPick}
       />
       {pick && (

@@ -16,7 +16,7 @@ export interface OwnMapFilter {
 
 export const EMPTY_FILTER: OwnMapFilter = { text: '' };
 
-export function isFilterActive({ text, ...choices }: OwnMapFilter): boolean {
+function isFilterActive({ text, ...choices }: OwnMapFilter): boolean {
   return text.trim() !== '' || Object.values(choices).some(Boolean);
 }
 

@@ -2,7 +2,7 @@ import type { Schemas } from '@/api/types';
 
 import { getPlaceTagIds, isWantToGo, type OwnPlace } from './ownPlaces';
 
-export interface Frequency<Value> {
+interface Frequency<Value> {
   value: Value;
   placeCount: number;
 }
@@ -39,23 +39,15 @@ interface VisitSummary {
   placeCount: number;
   regionCount: number;
   countryCount: number;
-  topTasteIds: string[];
 }
 
-const TOP_TASTE_COUNT = 3;
-
 /** Want-to-go places count towards nothing. */
-export function summarizeVisits(entries: readonly OwnPlace[], tags: readonly Schemas['Tag'][]): VisitSummary {
+export function summarizeVisits(entries: readonly OwnPlace[]): VisitSummary {
   const visitedEntries = entries.filter((entry) => !isWantToGo(entry));
   const regions = countPlacesByRegion(visitedEntries);
-  const tastes = countPlacesByTag(
-    visitedEntries,
-    tags.filter(({ kind }) => kind === 'taste'),
-  );
   return {
     placeCount: visitedEntries.length,
     regionCount: regions.length,
     countryCount: new Set(regions.map(({ value }) => value.countryCode)).size,
-    topTasteIds: tastes.slice(0, TOP_TASTE_COUNT).map(({ value }) => value.id),
   };
 }

@@ -44,24 +44,26 @@ function PlaceOverview({ place }: PlaceProps): ReactElement {
       <OfflineBanner />
       <PlaceHeading place={place} isLarge />
       {place.isClosed && <Banner tone="warning" message={t('placeDetail.notice.closed')} />}
-      <FriendRatings place={place} isExpanded />
       <BookmarkNote place={place} />
       <LocationSection place={place} />
-      {isDiscoverable && (
-        <View>
-          <HostMeetupRow place={place} />
-          <ShareToCrewRow place={place} />
-        </View>
-      )}
       <PlaceFacts place={place} />
       <PlaceNotices place={place} />
-      <CorrectionRow place={place} />
-      <PlaceAttribution places={[place]} />
       {visits.length > 0 && (
         <Section title={t('place.visits')}>
           <VisitList visits={visits} />
         </Section>
       )}
+      <FriendRatings place={place} isExpanded />
+      <View>
+        {isDiscoverable && (
+          <>
+            <HostMeetupRow place={place} />
+            <ShareToCrewRow place={place} />
+          </>
+        )}
+        <CorrectionRow place={place} />
+      </View>
+      <PlaceAttribution places={[place]} />
     </View>
   );
 }

@@ -12,5 +12,5 @@ export function PlaceNotices({ place }: { place: Schemas['Place'] }): ReactEleme
     place.source === 'user' && t('placeDetail.notice.member'),
     place.isApproximate && t('placeDetail.notice.approximate'),
   ].filter(Boolean);
-  return notices.length > 0 ? <Banner message={notices.join(' ')} /> : null;
+  return notices.length > 0 ? <Banner message={notices.join('\n')} /> : null;
 }

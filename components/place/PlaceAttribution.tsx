@@ -37,6 +37,7 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: '75%',
     paddingHorizontal: spacing.xs,
     borderRadius: spacing.xs,
+    textAlign: 'right',
     fontSize: 10,
     lineHeight: 14,
     backgroundColor: colors.surface,

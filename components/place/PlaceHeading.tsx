@@ -13,22 +13,24 @@ import { useDeviceDistance } from '@/hooks/useOrigin';
 
 import { PlaceName } from './PlaceName';
 import { PlaceMetadata } from './PlaceRow';
+import { useIsNarrow } from './useIsNarrow';
 
 interface PlaceHeadingProps {
   place: Schemas['Place'];
-  /** For a whole screen: larger, with the name never truncated. */
+  /** For a whole screen. */
   isLarge?: boolean;
 }
 
-/** A place's illustration, name pair, category, distance, area and average rating. */
+/** A place's illustration, whole name pair, category, distance, area and average rating. */
 export function PlaceHeading({ place, isLarge }: PlaceHeadingProps): ReactElement {
   const { t } = useTranslation();
   const addDistance = useDeviceDistance();
+  const tileSize = useIsNarrow() ? 48 : isLarge ? 84 : 72;
   return (
     <View style={styles.heading}>
-      <ArtworkTile name={getCategoryArtwork(place.categoryIds)} size={isLarge ? 84 : 76} />
+      <ArtworkTile name={getCategoryArtwork(place.categoryIds)} size={tileSize} />
       <View style={styles.texts}>
-        <PlaceName place={place} variant={isLarge ? 'headline' : 'section'} numberOfLines={isLarge ? 0 : 2} />
+        <PlaceName place={place} variant={isLarge ? 'headline' : 'section'} numberOfLines={0} />
         <PlaceMetadata place={addDistance(place)} />
         <View style={styles.status}>
           {place.isClosed && <Badge tone="error" label={t('place.closed')} />}
@@ -47,7 +49,7 @@ export function PlaceHeading({ place, isLarge }: PlaceHeadingProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: 14 },
   texts: { flex: 1, gap: 3 },
   status: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: spacing.xs },
 });

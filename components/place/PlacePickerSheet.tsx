@@ -6,7 +6,6 @@ import { StyleSheet, View } from 'react-native';
 import { isConnectionError } from '@/api/errors';
 import { useNearbyPlaces, usePlaceSearch } from '@/api/places';
 import type { Schemas } from '@/api/types';
-import { getSearchText } from '@/components/own-map/searchText';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -18,10 +17,10 @@ import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useDeviceDistance, useOrigin } from '@/hooks/useOrigin';
 import type { Coordinate } from '@/utils/geo';
-import { buildSearchPatterns } from '@/utils/textSearch';
 
 import { PlaceAttribution } from './PlaceAttribution';
 import { PlaceRow } from './PlaceRow';
+import { searchPlaces } from './searchPlaces';
 
 type Place = Schemas['Place'];
 
@@ -34,16 +33,8 @@ interface PlacePickerSheetProps {
   initialText?: string;
   /** Where to search. Defaults to the member's position. */
   center?: Coordinate;
-  /** Offers the map, for a place that the search cannot find. */
-  onMapPress?: () => void;
-}
-
-function filterPlaces(places: readonly Place[], text: string): Place[] {
-  const patterns = buildSearchPatterns(text);
-  const distinctPlaces = new Map(places.map((place) => [place.id, place])).values();
-  return [...distinctPlaces].filter((place) =>
-    patterns.every((pattern) => pattern.test(getSearchText(place))),
-  );
+  /** Offers the map, for a place that the search cannot find. Receives the typed text. */
+  onPickOnMap?: (text: string) => void;
 }
 
 /** Suggests nearby places until the user types, then searches. */
@@ -53,7 +44,7 @@ export function PlacePickerSheet({
   offlinePlaces,
   initialText = '',
   center,
-  onMapPress,
+  onPickOnMap,
 }: PlacePickerSheetProps): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(initialText);
@@ -66,11 +57,7 @@ export function PlacePickerSheet({
   const isSearching = text.trim() !== '';
   const query = isSearching ? search.query : nearbyQuery;
   const isOffline = offlinePlaces !== undefined && (!isOnline || isConnectionError(query.error));
-  const offlineMatches = isOffline
-    ? filterPlaces(offlinePlaces, text)
-        .map(addDistance)
-        .sort((first, second) => (first.distanceM ?? 0) - (second.distanceM ?? 0))
-    : [];
+  const offlineMatches = isOffline ? searchPlaces(offlinePlaces, text, origin) : [];
 
   const renderPlace = (place: Place): ReactElement => (
     <PlaceRow place={addDistance(place)} onPress={() => onPick(place)} />
@@ -112,12 +99,12 @@ export function PlacePickerSheet({
         />
       )}
       <PlaceAttribution places={isOffline ? offlineMatches : (query.data ?? [])} style={styles.attribution} />
-      {onMapPress && (
+      {onPickOnMap && (
         <Button
           variant="secondary"
           icon="location-outline"
           label={t('place.picker.map')}
-          onPress={onMapPress}
+          onPress={() => onPickOnMap(text.trim())}
           style={styles.mapButton}
         />
       )}

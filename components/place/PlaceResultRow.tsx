@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useDeviceDistance } from '@/hooks/useOrigin';
 
 import { PlaceRow } from './PlaceRow';
+import { useIsNarrow } from './useIsNarrow';
 import { useOwnPlace } from './useOwnPlace';
 
 export function OwnPlaceBadges({ ownPlace: { visits } }: { ownPlace: OwnPlace }): ReactElement {
@@ -37,17 +38,20 @@ interface PlaceResultRowProps {
 export function PlaceResultRow({ place, onPress }: PlaceResultRowProps): ReactElement {
   const addDistance = useDeviceDistance();
   const ownPlace = useOwnPlace(place.id);
+  // Beside a narrow row, the rating would truncate the name.
+  const isNarrow = useIsNarrow();
+  const rating = place.averageRating !== null && <AverageRating rating={place.averageRating} />;
   return (
-    <PlaceRow
-      place={addDistance(place)}
-      onPress={onPress}
-      trailing={place.averageRating !== null && <AverageRating rating={place.averageRating} />}
-    >
-      {ownPlace && <OwnPlaceBadges ownPlace={ownPlace} />}
+    <PlaceRow place={addDistance(place)} onPress={onPress} trailing={!isNarrow && rating}>
+      <View style={styles.status}>
+        {isNarrow && rating}
+        {ownPlace && <OwnPlaceBadges ownPlace={ownPlace} />}
+      </View>
     </PlaceRow>
   );
 }
 
 const styles = StyleSheet.create({
+  status: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: 2 },
 });

@@ -59,7 +59,10 @@ export function SearchResults({ search, onPlacePress }: SearchResultsProps): Rea
   );
   return (
     <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
-      <View style={styles.fill}>
+      <View
+        aria-busy={query.isPlaceholderData}
+        style={[styles.fill, query.isPlaceholderData && styles.outdated]}
+      >
         <PagedList
           // New results start at the top.
           key={places[0]?.id}
@@ -81,6 +84,7 @@ export function SearchResults({ search, onPlacePress }: SearchResultsProps): Rea
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  outdated: { opacity: 0.5 },
   list: { paddingBottom: sizes.touchTarget },
   attribution: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, textAlign: 'center' },
 });

@@ -25,7 +25,7 @@ interface TagSelectionProps {
   maxCount: number;
 }
 
-export function TagPickerSheet({
+function TagPickerSheet({
   value,
   onChange,
   maxCount,

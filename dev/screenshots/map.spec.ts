@@ -3,12 +3,14 @@ import { randomUUID } from 'node:crypto';
 import type { Locator } from '@playwright/test';
 
 import type { Schemas } from '@/api/types';
+import type { LayerId } from '@/components/home-map/layers';
 
 import { defineScene, type SceneContext } from './defineScene';
 
 const ALEX = { email: 'alex@example.com' };
+const NEARBY_REQUESTS = /\/places\/(nearby|sample)/;
 
-function getChip({ page, t }: SceneContext, id: 'new' | 'popular' | 'nearby' | 'own'): Locator {
+function getChip({ page, t }: SceneContext, id: LayerId): Locator {
   return page.getByRole('checkbox', { name: t(`homeMap.layers.${id}.chip`), exact: true });
 }
 
@@ -39,8 +41,9 @@ defineScene('map', ALEX, async (context) => {
   await capture('map-offline');
 });
 
-defineScene('map visits', ALEX, async ({ page, capture, request }) => {
+defineScene('map visits', ALEX, async ({ page, capture, request, lengthenNames }) => {
   const { items } = await request<Schemas['PostPage']>('GET', '/me/posts');
+  await lengthenNames();
   await page.goto(`/?focusPlaceId=${items[0]?.placeIds[0]}`);
   await page.getByTestId('visit').first().waitFor();
   await capture('map-visits');
@@ -48,24 +51,17 @@ defineScene('map visits', ALEX, async ({ page, capture, request }) => {
 
 defineScene(
   'map first run',
-  { storage: { locationPermission: 'denied' } },
-  async ({ page, t, capture, request }) => {
-    const { token, user } = await request<Schemas['Session']>('POST', '/dev/sessions', {
-      email: `${randomUUID()}@example.com`,
-    });
-    await page.request.patch(`${process.env.TEST_API_URL}/me`, {
-      headers: { Authorization: `Bearer ${token}` },
-      data: {
-        displayName: 'Mina',
-        tasteTags: ['noodles', 'sushi', 'cafe'],
-        homeRegionId: 'KR-11',
-        termsAccepted: true,
-      },
-    });
-    await page.addInitScript(
-      (session) => localStorage.setItem('session', session),
-      JSON.stringify({ token, userId: user.id, isOnboarded: true }),
-    );
+  {
+    email: `${randomUUID()}@example.com`,
+    profile: {
+      displayName: 'Mina',
+      tasteTags: ['noodles', 'sushi', 'cafe'],
+      homeRegionId: 'KR-11',
+      termsAccepted: true,
+    },
+    storage: { locationPermission: 'denied' },
+  },
+  async ({ page, t, capture }) => {
     await page.goto('/');
     await page.getByText(t('homeMap.firstPlace.title')).waitFor();
     await capture('map-first-run');
@@ -83,14 +79,19 @@ defineScene(
 );
 
 defineScene('map error', ALEX, async ({ page, t, capture }) => {
-  await page.route(/\/places\/(nearby|sample)/, (route) => route.abort());
+  await page.route(NEARBY_REQUESTS, (route) => route.abort());
   await page.goto('/');
-  await page.getByRole('button', { name: t('common.retry') }).waitFor();
+  const retryButton = page.getByRole('button', { name: t('common.retry') });
+  await retryButton.waitFor();
   // Starts at the edge, because a drag that starts on a pin does not move the preview's map.
   await page.mouse.move(10, 300);
   await page.mouse.down();
   await page.mouse.move(130, 260, { steps: 10 });
   await page.mouse.up();
-  await page.getByRole('button', { name: t('homeMap.searchArea') }).waitFor();
+  const searchButton = page.getByRole('button', { name: t('homeMap.searchArea') });
+  await searchButton.waitFor();
   await capture('map-error');
+  await page.route(NEARBY_REQUESTS, () => {});
+  await searchButton.click();
+  await capture('map-loading', { isLoadingExpected: true });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Schemas } from '@/api/types';
 
 import { defineScene } from './defineScene';
@@ -14,6 +16,7 @@ defineScene('search', ALEX, async ({ page, t, capture }) => {
   await capture('search-dish');
   await field.fill('yakitroi in Shinjuku');
   await field.press('Enter');
+  await page.getByText(t('search.corrected', { text: 'yakitori in Shinjuku' })).waitFor();
   await capture('search-area');
   await mapButton.click();
   await capture('search-map');
@@ -23,9 +26,12 @@ defineScene('search', ALEX, async ({ page, t, capture }) => {
   await field.fill('');
   await capture('search');
   await page.context().setOffline(true);
-  await field.fill('pho');
+  await field.fill('paella');
   await page.getByRole('button', { name: t('common.retry') }).waitFor();
   await capture('search-offline');
+  await field.fill('명동');
+  await page.getByText(t('search.offlineResults')).waitFor();
+  await capture('search-offline-matches');
 });
 
 defineScene('place detail', ALEX, async ({ page, t, capture, request }) => {
@@ -35,7 +41,7 @@ defineScene('place detail', ALEX, async ({ page, t, capture, request }) => {
   await page.getByRole('heading', { name: t('placeDetail.posts.title'), exact: true }).waitFor();
   await capture('place');
   await page.mouse.move(160, 400);
-  await page.mouse.wheel(0, 560);
+  await page.mouse.wheel(0, 800);
   await capture('place-posts');
 
   // The seed places have none of the optional facts of an imported record.
@@ -52,8 +58,11 @@ defineScene('place detail', ALEX, async ({ page, t, capture, request }) => {
     await route.fulfill({ response: await route.fetch(), json: { ...items[0], ...importedFacts } });
   });
   await page.goto(path);
-  await page.getByText(t('placeDetail.hours.title')).waitFor();
+  await page.getByText(t('placeDetail.website')).scrollIntoViewIfNeeded();
   await capture('place-facts');
   await page.getByRole('button', { name: t('placeDetail.taxi.open') }).click();
   await capture('place-taxi');
+  await page.goto(`/place/${randomUUID()}`);
+  await page.getByRole('heading').first().waitFor();
+  await capture('place-missing');
 });

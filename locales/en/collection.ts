@@ -32,6 +32,7 @@ export const collection = {
   picker: {
     title: 'Choose posts',
     done: 'Done ({{count}})',
+    emptyMessage: 'Post a meal first, or add anyone’s post from its menu.',
     limit: 'A collection holds up to {{maxCount}} posts.',
   },
   delete: {

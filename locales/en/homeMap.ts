@@ -30,14 +30,16 @@ export const homeMap = {
   showNearby: 'Show nearby places',
   searchArea: 'Search this area',
   locate: 'Show my location',
-  locationDenied: 'Location is off, so the map opens on your home region.',
+  locationDenied: 'Location is off. Showing your home region.',
   outsideDiscovery: 'New, Popular and Nearby cover Korea, Japan and Southeast Asia. You can still post here.',
   addPost: 'Post',
   addPostLabel: 'Add a post',
   firstPlace: {
     title: 'Save your first place',
     message: 'Tap a place on the map, or post a meal you loved.',
+    import: 'Import a list',
   },
+  placeDetails: 'Details',
   placesAtPoint: '{{placeCount}} places here',
   noPosition: {
     title: 'Can’t find your location',

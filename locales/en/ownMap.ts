@@ -7,8 +7,6 @@ export const ownMap = {
     visited: 'Visited',
     wantToGo: 'Want to go',
   },
-  visitCount_one: '{{count}} visit',
-  visitCount_other: '{{count}} visits',
   placeCount_one: '{{count}} place',
   placeCount_other: '{{count}} places',
   filter: {

@@ -14,7 +14,7 @@ export const place = {
   linkFailed: 'That link couldn’t be opened.',
   attribution: {
     openstreetmap: '© OpenStreetMap contributors',
-    semas: 'SEMAS',
+    semas: 'Data: SEMAS',
   },
   picker: {
     title: 'Choose a place',

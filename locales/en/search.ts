@@ -13,6 +13,7 @@ export const search = {
     otherLanguage: '비빔밥',
   },
   popular: 'Popular nearby',
+  offlineResults: 'On this phone',
   corrected: 'Showing results for “{{text}}”',
   showArea: 'Show {{area}} on the map',
   showMap: 'Map',

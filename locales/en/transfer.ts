@@ -43,6 +43,8 @@ export const transfer = {
     unresolved_one: '{{importedCount}} imported, {{unresolvedCount}} needs a location',
     unresolved_other: '{{importedCount}} imported, {{unresolvedCount}} need a location',
     nothingNew: 'Nothing new to add',
+    saved: 'They’re on your map as Want to go.',
+    another: 'Import another file',
     duplicates: '{{duplicateCount}} already on your map',
     failed:
       'The import stopped because your want-to-go list is full. Remove some places and import the file again.',
@@ -54,8 +56,8 @@ export const transfer = {
     unnamed: 'Row {{rowNumber}}',
   },
   reasons: {
-    no_location: 'The file doesn’t say exactly where this is',
-    no_name: 'The file gives it no name',
+    no_location: 'No exact location in the file',
+    no_name: 'A pin with no name',
     several_matches: 'Several places nearby have this name',
   },
 };

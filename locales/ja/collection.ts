@@ -30,6 +30,7 @@ export const collection = {
   picker: {
     title: '投稿を選ぶ',
     done: '完了（{{count}}）',
+    emptyMessage: 'まず食事を投稿するか、ほかの人の投稿をメニューから追加しましょう。',
     limit: 'コレクションに追加できる投稿は{{maxCount}}件までです。',
   },
   delete: {

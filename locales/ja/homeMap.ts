@@ -37,7 +37,9 @@ export const homeMap = {
   firstPlace: {
     title: '最初のお店を保存しましょう',
     message: '地図のお店をタップするか、お気に入りの食事を投稿しましょう。',
+    import: 'リストを取り込む',
   },
+  placeDetails: '詳細',
   placesAtPoint: 'この場所のお店 {{placeCount}}件',
   noPosition: {
     title: '現在地を取得できません',

@@ -7,7 +7,6 @@ export const ownMap = {
     visited: '行った',
     wantToGo: '行きたい',
   },
-  visitCount_other: '{{count}}回訪問',
   placeCount_other: '{{count}}件',
   filter: {
     rating: '評価',

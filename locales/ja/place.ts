@@ -1,5 +1,5 @@
 export const place = {
-  postCount_other: '({{count}}件の投稿)',
+  postCount_other: '（{{count}}件）',
   closed: '閉店',
   saveAsPost: '投稿する',
   directions: {
@@ -13,13 +13,13 @@ export const place = {
   linkFailed: 'リンクを開けませんでした。',
   attribution: {
     openstreetmap: '© OpenStreetMap contributors',
-    semas: 'SEMAS',
+    semas: '出典：SEMAS',
   },
   picker: {
     title: 'お店を選ぶ',
     nearby: '近くのお店',
     offline: 'オフラインです。この端末に保存されたお店を表示しています。',
-    map: '見つからないときは地図で選ぶ',
+    map: '地図で選ぶ',
     startTitle: 'どのお店をお探しですか？',
   },
   search: {

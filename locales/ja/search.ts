@@ -13,6 +13,7 @@ export const search = {
     otherLanguage: '비빔밥',
   },
   popular: '近くで人気',
+  offlineResults: 'この端末にあるお店',
   corrected: '「{{text}}」の検索結果です',
   showArea: '{{area}}を地図で見る',
   showMap: '地図',

@@ -1,8 +1,8 @@
 export const transfer = {
   title: '取り込み・書き出し',
   import: {
-    title: '保存したお店を取り込む',
-    message: '自分だけに見える「行きたい」としてマップに追加されます。',
+    title: 'お店を取り込む',
+    message: '非公開の「行きたい」としてマップに追加します。',
     choose: 'ファイルを選ぶ',
     tooLarge: '30MB以下のファイルを選んでください。',
   },
@@ -26,11 +26,11 @@ export const transfer = {
     title: 'マップを書き出す',
     geojson: {
       label: 'GeoJSONで書き出す',
-      description: '行ったお店と行きたいお店（メモ付き）',
+      description: '行った・行きたいお店とメモ',
     },
     kml: {
       label: 'KMLで書き出す',
-      description: 'Google マイマップ、Google Earth向け',
+      description: 'マイマップ、Google Earth向け',
     },
     preparing: 'ファイルを準備しています…',
   },
@@ -40,8 +40,10 @@ export const transfer = {
   },
   result: {
     imported: '{{importedCount}}件を追加',
-    unresolved_other: '{{importedCount}}件を追加、{{unresolvedCount}}件は位置の確認が必要',
+    unresolved_other: '{{importedCount}}件を追加、{{unresolvedCount}}件は位置が不明',
     nothingNew: '新しく追加されたお店はありません',
+    saved: '「行きたい」としてマップに保存しました。',
+    another: 'ほかのファイルを取り込む',
     duplicates: '{{duplicateCount}}件は登録済み',
     failed: '「行きたい」が上限に達したため中断しました。いくつか削除してから、もう一度取り込んでください。',
     showMap: 'マップで見る',
@@ -52,8 +54,8 @@ export const transfer = {
     unnamed: '{{rowNumber}}件目',
   },
   reasons: {
-    no_location: 'ファイルに正確な位置がありません',
-    no_name: 'ファイルに名前がありません',
-    several_matches: '近くに同じ名前のお店が複数あります',
+    no_location: '正確な位置が不明',
+    no_name: '名前のないピン',
+    several_matches: '同じ名前のお店が複数あります',
   },
 };

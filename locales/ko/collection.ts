@@ -30,6 +30,7 @@ export const collection = {
   picker: {
     title: '기록 선택',
     done: '완료 ({{count}})',
+    emptyMessage: '먼저 한 끼를 기록하거나, 다른 사람의 기록 메뉴에서 담아 보세요.',
     limit: '컬렉션에는 기록을 {{maxCount}}개까지 담을 수 있어요.',
   },
   delete: {

@@ -2,9 +2,9 @@ export const homeMap = {
   layers: {
     new: {
       chip: '신규',
-      title: '새로 생긴 곳',
+      title: '새로 등록된 곳',
       subtitle: '최근 30일 동안 추가된 곳',
-      emptyTitle: '새로 생긴 곳이 없어요',
+      emptyTitle: '새로 등록된 곳이 없어요',
       emptyMessage: '최근 30일 동안 이 지역에 추가된 곳이 없어요.',
     },
     popular: {
@@ -38,7 +38,9 @@ export const homeMap = {
   firstPlace: {
     title: '첫 장소를 저장해 보세요',
     message: '지도에서 장소를 누르거나 맛있었던 한 끼를 기록해 보세요.',
+    import: '목록 가져오기',
   },
+  placeDetails: '상세 정보',
   placesAtPoint: '이 위치의 장소 {{placeCount}}곳',
   noPosition: {
     title: '현재 위치를 찾을 수 없어요',

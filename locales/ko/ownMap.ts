@@ -7,7 +7,6 @@ export const ownMap = {
     visited: '가 본 곳',
     wantToGo: '가고 싶은 곳',
   },
-  visitCount_other: '{{count}}번 방문',
   placeCount_other: '{{count}}곳',
   filter: {
     rating: '별점',
@@ -28,7 +27,7 @@ export const ownMap = {
   },
   findPlaces: '맛집 찾기',
   pick: {
-    title: '골라 줘',
+    title: '랜덤 추천',
     message_other: '{{radius}} 안의 가고 싶은 곳 {{count}}곳 중에서 골랐어요.',
     again: '다시 고르기',
     open: '장소 보기',

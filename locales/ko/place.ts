@@ -13,7 +13,7 @@ export const place = {
   linkFailed: '링크를 열 수 없어요.',
   attribution: {
     openstreetmap: '© OpenStreetMap contributors',
-    semas: '소상공인시장진흥공단',
+    semas: '출처: 소상공인시장진흥공단',
   },
   picker: {
     title: '장소 선택',

@@ -13,6 +13,7 @@ export const search = {
     otherLanguage: 'たこ焼き',
   },
   popular: '주변 인기 장소',
+  offlineResults: '이 휴대폰에 저장된 곳',
   corrected: '“{{text}}” 검색 결과예요',
   showArea: '{{area}} 지도에서 보기',
   showMap: '지도',

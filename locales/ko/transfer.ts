@@ -42,6 +42,8 @@ export const transfer = {
     imported: '{{importedCount}}곳 추가',
     unresolved_other: '{{importedCount}}곳 추가, {{unresolvedCount}}곳 위치 확인 필요',
     nothingNew: '새로 추가된 곳이 없어요',
+    saved: '‘가고 싶은 곳’으로 지도에 저장했어요.',
+    another: '다른 파일 가져오기',
     duplicates: '{{duplicateCount}}곳은 이미 지도에 있어요',
     failed: '가고 싶은 곳이 가득 차서 가져오기를 멈췄어요. 일부를 삭제한 뒤 다시 가져와 주세요.',
     showMap: '지도에서 보기',
@@ -53,7 +55,7 @@ export const transfer = {
   },
   reasons: {
     no_location: '파일에 정확한 위치가 없어요',
-    no_name: '파일에 이름이 없어요',
+    no_name: '이름 없는 핀이에요',
     several_matches: '근처에 같은 이름의 장소가 여러 곳 있어요',
   },
 };

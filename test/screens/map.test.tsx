@@ -103,6 +103,27 @@ describe('own pins', () => {
     expect(sheet.getByRole('button', { name: /Basement bar/ })).toHaveTextContent(/1 visit$/);
   });
 
+  it('shows a long name in full on the place sheet', async () => {
+    const account = await createMember();
+    const name = 'The old noodle shop behind the night market by the river, second floor';
+    const place = await postAtPoint(account, name, positions.berlin);
+
+    await renderApp({ account, path: `/?focusPlaceId=${place.id}` });
+
+    expect((await findPlaceSheet()).getByText(name)).toHaveProp('numberOfLines', 0);
+  });
+
+  it('closes the place sheet with the back button', async () => {
+    const account = await createMember();
+    const [place] = await listNearbyPlaces(account);
+    const device = await renderApp({ account, path: `/?focusPlaceId=${place.id}` });
+    await findPlaceSheet();
+
+    await device.pressBackButton();
+
+    expect(screen.queryByTestId('place-sheet')).toBeNull();
+  });
+
   it('opens the place of focusPlaceId with its visits, and closes it on a press beside it', async () => {
     const account = await createMember();
     const [place] = await listNearbyPlaces(account, positions.tokyo);

@@ -62,6 +62,19 @@ describe('search', () => {
     expect(await screen.findByRole('button', { name: 'Remove cold noodles' })).toBeOnTheScreen();
   });
 
+  it('finds a bookmarked place offline', async () => {
+    const account = await createMember();
+    await account.http.put(`/bookmarks/${(await findPlace(account, '하동관')).id}`);
+    const device = await renderApp({ account });
+    await screen.findByTestId('map-marker-bookmark');
+    await device.setOnline(false);
+    await restartApp(device, '/search');
+
+    await enterQuery('Hadongkwan');
+
+    expect(await screen.findByRole('button', { name: /하동관.*Want to go/s })).toBeOnTheScreen();
+  });
+
   it('offers a retry offline and searches again on reconnect', async () => {
     const device = await renderApp({ account: await createMember(), path: '/search' });
     await screen.findByText('What are you craving?');
@@ -111,6 +124,17 @@ describe('place detail', () => {
 
     expect(within(screen.getByTestId('taxi-card')).getByText('이곳으로 가 주세요.')).toBeOnTheScreen();
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^명동교자.*\n서울/));
+  });
+
+  it('opens a search result after the connection is lost', async () => {
+    const device = await renderApp({ account: await createMember(), path: '/search' });
+    await enterQuery('Myeongdong Kyoja');
+    await screen.findByRole('button', { name: 'Map' });
+    await device.setOnline(false);
+
+    await pressControl(/^명동교자 · Myeongdong Kyoja$/);
+
+    expect(await screen.findByRole('button', { name: 'Show the driver' })).toBeOnTheScreen();
   });
 
   it('opens a visited place after a cold start offline', async () => {
