@@ -188,6 +188,7 @@ describe('seed places', () => {
     isApproximate: false,
     lat: 37.5629,
     cuisines: ['korean', 'kalguksu', 'dumpling'],
+    categoryIds: ['noodles', 'dumplings', 'korean'],
     nameTranslations: { en: 'Myeongdong Kyoja' },
   };
 
@@ -196,7 +197,7 @@ describe('seed places', () => {
     expect(await listKyojaRows()).toMatchObject([{ source: 'seed', isApproximate: true }]);
   });
 
-  it('keeps its id, translations and cuisines when the real record arrives', async () => {
+  it('keeps its id, translations and categories when the real record arrives', async () => {
     await loadSeedPlaces();
     const [{ id }] = await listKyojaRows();
     await importFeatures(server, [record]);
@@ -208,6 +209,14 @@ describe('seed places', () => {
     const [{ id }] = await listKyojaRows();
     await loadSeedPlaces();
     expect(await listKyojaRows()).toMatchObject([{ id, ...mergedColumns }]);
+  });
+
+  it('keeps its name as a translation when the record is named in another language', async () => {
+    await loadSeedPlaces();
+    const tags = { name: 'Myeongdong Kyoja' };
+    await importFeatures(server, [buildFeature('node/1', tags, { lat: 37.5629, lng: 126.9859 })]);
+    const row = (await listPlaceRows(server)).find(({ providerId }) => providerId === 'node/1');
+    expect(row.nameTranslations.ko).toBe('명동교자');
   });
 
   it('changes nothing when seeding and importing are repeated after a merge', async () => {

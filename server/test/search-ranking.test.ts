@@ -94,6 +94,13 @@ describe('ranking', () => {
     expect(items[0].nameOriginal).toBe('Ramen 999');
   });
 
+  it('lists another shop of a dish before the third branch of a chain', async () => {
+    const branches = [1, 2, 3].map((id) => buildFeature(`node/${id}`, { name: '본죽비빔밥' }));
+    const position = { ...MYEONGDONG, lat: MYEONGDONG.lat + 0.002 };
+    await importFeatures(server, [...branches, buildFeature('node/4', { name: '고궁비빔밥' }, position)]);
+    expect((await search({ q: 'bibimbap' })).items[2].nameOriginal).toBe('고궁비빔밥');
+  });
+
   it('prefers the dish nearby to a far-away shop named like its description', async () => {
     await importFeatures(server, [
       buildFeature('node/1', { name: 'Jiggly' }, SHIBUYA),

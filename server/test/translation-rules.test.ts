@@ -13,6 +13,7 @@ describe('Korean names in English', () => {
       '홍콩반점0410강남역점',
       'Hong Kong Banjeom 0410 (Gangnam Station Branch)',
     ],
+    ['does not repeat a name in two scripts', '비건 키친(Vegan Kitchen)', 'Vegan Kitchen'],
     ['numbers a branch', '네네치킨 2호점', 'Nene Chicken (Branch 2)'],
     ['does not take 반점 for a branch', '광주반점', 'Gwangju Chinese Restaurant'],
     ['does not take a branch in Gwangju for a pub', '네네치킨광주점', 'Nene Chicken (Gwangju Branch)'],

@@ -26,13 +26,13 @@ async function applyCorrections(transaction: Database): Promise<void> {
     WHERE places.provider_id = staged.provider_id`.execute(transaction);
 }
 
-/** A record with no cuisine says less about the food than the seed place that it was merged with. */
-async function keepSeedCuisines(transaction: Database): Promise<void> {
+/** A record that was merged with a seed place keeps its categories, and its cuisines when it has none. */
+async function keepSeedCategories(transaction: Database): Promise<void> {
   await sql`
-    UPDATE staged_places AS staged SET cuisines = places.cuisines, category_ids = places.category_ids
+    UPDATE staged_places AS staged
+    SET category_ids = places.category_ids, cuisines = coalesce(nullif(staged.cuisines, '{}'), places.cuisines)
     FROM places
-    WHERE places.provider_id = staged.provider_id AND places.merged_seed_id IS NOT NULL
-      AND staged.cuisines = '{}' AND places.cuisines <> '{}'`.execute(transaction);
+    WHERE places.provider_id = staged.provider_id AND places.merged_seed_id IS NOT NULL`.execute(transaction);
 }
 
 /**
@@ -42,7 +42,7 @@ async function keepSeedCuisines(transaction: Database): Promise<void> {
  */
 export async function updateExistingPlaces(transaction: Database, providerIds?: string[]): Promise<number> {
   await applyCorrections(transaction);
-  await keepSeedCuisines(transaction);
+  await keepSeedCategories(transaction);
   const { numAffectedRows } = await sql`
     UPDATE places
     SET (${listColumns(SOURCE_COLUMNS)}) = (${listColumns(SOURCE_COLUMNS, 'staged')}),

@@ -1,13 +1,17 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { LANGUAGES } from '../../language.js';
+import { getRegion } from '../regions/catalog.js';
 import { indexPlaces } from '../search/indexer.js';
 import { findSameShops } from '../search/same-shop.js';
+import { isNameInLanguage } from '../translation/index.js';
 import { updateExistingPlaces } from './repository.js';
 
 interface MergeCandidate {
   id: string;
   providerId: string;
   nameOriginal: string;
+  regionId: string;
   /** Inserted by this import, so that nothing refers to it yet. */
   isInserted: boolean;
 }
@@ -18,7 +22,19 @@ const IS_INSERTED = sql<boolean>`EXISTS (
 function selectCandidates(transaction: Database) {
   return transaction
     .selectFrom('places')
-    .select(['id', 'providerId', 'nameOriginal', 'lat', 'lng', IS_INSERTED.as('isInserted')]);
+    .select(['id', 'providerId', 'nameOriginal', 'regionId', IS_INSERTED.as('isInserted')]);
+}
+
+/** The record of とんき may be named Tonkatsu Tonki. The seed's name then becomes its Japanese name. */
+async function keepSeedName(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
+  const { countryCode } = getRegion(seed.regionId);
+  const language = LANGUAGES.find((code) => isNameInLanguage(seed.nameOriginal, code, countryCode));
+  if (!language || isNameInLanguage(record.nameOriginal, language, countryCode)) return;
+  await sql`
+    UPDATE places SET
+      name_translations = ${JSON.stringify({ [language]: seed.nameOriginal })} || name_translations,
+      translation_origins = ${JSON.stringify({ [language]: 'seed' })} || translation_origins
+    WHERE id = ${seed.id}`.execute(transaction);
 }
 
 /** The seed place keeps its id, and with it its posts, and takes the fields of the record. */
@@ -33,20 +49,18 @@ async function replaceSeedPlace(transaction: Database, seed: MergeCandidate, rec
   await indexPlaces(transaction, [seed.id]);
 }
 
-/** The record keeps its id, and takes the seed's translations and cuisines where its source has none. */
+/** The record keeps its id, and takes the seed's categories, and its translations and cuisines where it has none. */
 async function absorbSeedPlace(transaction: Database, seed: MergeCandidate, record: MergeCandidate) {
   await sql`
     WITH seed AS (DELETE FROM places WHERE id = ${seed.id} RETURNING *),
     sourced AS (
-      SELECT ARRAY(SELECT key FROM jsonb_each_text(places.translation_origins) WHERE value IN ('source', 'curator')) AS languages,
-        places.cuisines = '{}' AND seed.cuisines <> '{}' AS lacks_cuisine
-      FROM places, seed WHERE places.id = ${record.id}
+      SELECT ARRAY(SELECT key FROM jsonb_each_text(places.translation_origins) WHERE value IN ('source', 'curator')) AS languages
+      FROM places WHERE id = ${record.id}
     )
     UPDATE places SET merged_seed_id = seed.provider_id,
       name_translations = places.name_translations || (seed.name_translations - sourced.languages),
       translation_origins = places.translation_origins || (seed.translation_origins - sourced.languages),
-      cuisines = CASE WHEN lacks_cuisine THEN seed.cuisines ELSE places.cuisines END,
-      category_ids = CASE WHEN lacks_cuisine THEN seed.category_ids ELSE places.category_ids END
+      category_ids = seed.category_ids, cuisines = coalesce(nullif(places.cuisines, '{}'), seed.cuisines)
     FROM seed, sourced WHERE places.id = ${record.id}`.execute(transaction);
   await indexPlaces(transaction, [record.id]);
 }
@@ -76,6 +90,7 @@ export async function mergeSeedPlaces(transaction: Database): Promise<number> {
       .orderBy(sql`array_position(${ids}::uuid[], id)`)
       .execute();
     if (!record || !(record.isInserted || seed.isInserted)) continue;
+    await keepSeedName(transaction, seed, record);
     await (record.isInserted ? replaceSeedPlace : absorbSeedPlace)(transaction, seed, record);
     mergedCount++;
   }

@@ -42,20 +42,28 @@ const searchEntries = regionEntries.map(({ region, aliases }) => ({
     .flatMap(({ names }) => names.map(toNameKey)),
 }));
 
+/** Whether `queryKey` is a prefix of `first + second`, without building that text for every region. */
+function isPrefixOfPair(queryKey: string, first: string, second: string): boolean {
+  return (
+    first.startsWith(queryKey) ||
+    (queryKey.startsWith(first) && second.startsWith(queryKey.slice(first.length)))
+  );
+}
+
 /** Returns 0 for the best kind of match, higher numbers for weaker ones, and -1 for no match. */
 function getMatchRank(entry: (typeof searchEntries)[number], queryKey: string): number {
   const { nameKeys, aliasKeys, countryKeys, districtKeys } = entry;
   const hasPrefix = (key: string) => key.startsWith(queryKey);
-  const isQualified = (name: string) =>
-    countryKeys.some((country) => hasPrefix(name + country) || hasPrefix(country + name));
-  return [
-    nameKeys.includes(queryKey),
-    aliasKeys.includes(queryKey) || countryKeys.includes(queryKey),
-    nameKeys.some(hasPrefix),
-    aliasKeys.some(hasPrefix) || districtKeys.some(hasPrefix),
-    nameKeys.some(isQualified),
-    nameKeys.some((key) => key.includes(queryKey)),
-  ].indexOf(true);
+  if (nameKeys.includes(queryKey)) return 0;
+  if (aliasKeys.includes(queryKey) || countryKeys.includes(queryKey)) return 1;
+  if (nameKeys.some(hasPrefix)) return 2;
+  if (aliasKeys.some(hasPrefix) || districtKeys.some(hasPrefix)) return 3;
+  for (const name of nameKeys) {
+    for (const country of countryKeys) {
+      if (isPrefixOfPair(queryKey, name, country) || isPrefixOfPair(queryKey, country, name)) return 4;
+    }
+  }
+  return nameKeys.some((key) => key.includes(queryKey)) ? 5 : -1;
 }
 
 /** Lower is more prominent: suggested regions, then other discovery regions, then the rest. */
@@ -79,10 +87,11 @@ export function searchRegions(query: string, language: Language): Region[] {
   return searchEntries
     .map((entry) => ({ region: entry.region, rank: getMatchRank(entry, queryKey) }))
     .filter(({ rank }) => rank >= 0)
+    .map(({ region, rank }) => ({ region, rank, prominence: getProminence(region, language) }))
     .sort(
       (first, second) =>
         first.rank - second.rank ||
-        getProminence(first.region, language) - getProminence(second.region, language) ||
+        first.prominence - second.prominence ||
         collator.compare(first.region.names[language], second.region.names[language]),
     )
     .map(({ region }) => region);

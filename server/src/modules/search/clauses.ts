@@ -5,7 +5,7 @@ import { createNameMatcher, QUALITY } from './name-matcher.js';
 import type { StructuredQuery } from './query-parser.js';
 import { romanizeText } from './readings.js';
 import type { Candidate } from './repository.js';
-import type { Clause } from './retrieval.js';
+import type { Clause } from './scopes.js';
 import { requireAll, requireAny, type TokenQuery } from './token-query.js';
 import {
   formatAddressToken,

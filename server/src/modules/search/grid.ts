@@ -91,6 +91,11 @@ export function listCellTokens(position: Position): string[] {
   return CELL_SIZES.map((_, level) => formatCellToken(locateCell(position, level)));
 }
 
+/** The coarsest cell at `position`, which holds about one country. */
+export function formatCountryCellToken(position: Position): string {
+  return formatCellToken(locateCell(position, COARSEST_LEVEL));
+}
+
 export function buildScopeQuery(origin: Position, level: number): TokenQuery {
   return requireAny(listScopeCells(origin, level).map(formatCellToken));
 }

@@ -7,8 +7,9 @@ import { createAddressClauses, createStructuredClauses, createSubstringClause } 
 import { getOriginalName } from './document.js';
 import { createNameMatcher, type NameMatcher, QUALITY } from './name-matcher.js';
 import { parseQuery, type StructuredQuery } from './query-parser.js';
-import { isLocal, type RankedMatch, rankMatches, rankNameMatches } from './ranking.js';
-import { type Clause, type Match, retrieveMatches } from './retrieval.js';
+import { isLocal, type RankedMatch, rankMatches, rankNameMatches, spreadChains } from './ranking.js';
+import { type Match, retrieveMatches } from './retrieval.js';
+import { type Clause, SUFFICIENT_CANDIDATE_COUNT } from './scopes.js';
 
 export interface Outcome {
   matches: RankedMatch[];
@@ -101,7 +102,11 @@ function createStructuredOutcome(query: StructuredQuery, matches: Match[], nameM
   const namesakes = nameMatches
     .filter((match) => match.quality >= QUALITY.sameSound && (!area || isInArea(match, area)))
     .map((match) => (area ? { ...match, distanceM: computeDistanceM(area, match) } : match));
-  return { matches: rankMatches([...matches, ...namesakes]), structuredQuery: query };
+  const rankedMatches = rankMatches([...matches, ...namesakes]);
+  return {
+    matches: query.words.length === 0 ? spreadChains(rankedMatches) : rankedMatches,
+    structuredQuery: query,
+  };
 }
 
 function createNameOutcome(text: string, matches: Match[]): Outcome {
@@ -134,16 +139,19 @@ async function interpretMixedText(
   query: StructuredQuery,
   position: Position | undefined,
 ) {
-  const [nameMatches, structuredMatches] = await Promise.all([
-    searchWholeText(database, text, position),
-    searchStructured(database, query, position),
-  ]);
+  const nameMatches = await searchWholeText(database, text, position);
+  const isNamed = isNamedWithWords(text, query, nameMatches);
+  // Distances from an area are not comparable with those from the user.
+  const isComplete =
+    query.area !== undefined || nameMatches.filter(isLocal).length >= SUFFICIENT_CANDIDATE_COUNT;
+  if (isNamed && isComplete) return createNameOutcome(text, nameMatches);
+
+  const structuredMatches = await searchStructured(database, query, position);
   const isOnlyName = structuredMatches.length === 0 && nameMatches.length > 0 && !query.diet;
-  if (hasCriteria(query) && !isOnlyName && !isNamedWithWords(text, query, nameMatches)) {
-    return createStructuredOutcome(query, structuredMatches, nameMatches);
-  }
-  // `Ichiran Ramen` also means the ramen shops named Ichiran. Distances from an area are not comparable.
-  return createNameOutcome(text, query.area ? nameMatches : [...nameMatches, ...structuredMatches]);
+  // `Ichiran Ramen` also means the ramen shops named Ichiran.
+  return isNamed || isOnlyName || !hasCriteria(query)
+    ? createNameOutcome(text, [...nameMatches, ...structuredMatches])
+    : createStructuredOutcome(query, structuredMatches, nameMatches);
 }
 
 function hasCriteria({ conceptGroups, area, diet }: StructuredQuery): boolean {

@@ -15,7 +15,8 @@ import { isGenericText, type StructuredQuery } from './query-parser.js';
 import { isLocal, rankMatches } from './ranking.js';
 import { romanizeText } from './readings.js';
 import type { Candidate } from './repository.js';
-import { type Clause, retrieveMatches } from './retrieval.js';
+import { retrieveMatches } from './retrieval.js';
+import type { Clause } from './scopes.js';
 import { requireAll, requireAny } from './token-query.js';
 import { formatDietToken, listPhoneticTokens } from './tokens.js';
 

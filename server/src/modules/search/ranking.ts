@@ -1,7 +1,8 @@
-import { normalizeText } from '../../text/normalize.js';
+import { normalizeText, removeSpaces } from '../../text/normalize.js';
 import { getOriginalName, listNames } from './document.js';
 import { QUALITY } from './name-matcher.js';
-import { type Match, MAX_RESULT_COUNT } from './retrieval.js';
+import type { Match } from './retrieval.js';
+import { MAX_RESULT_COUNT } from './scopes.js';
 
 export interface RankedMatch extends Match {
   score: number;
@@ -16,6 +17,10 @@ const SEED_BONUS = 0.04;
 /** Above any partial match next door, and below a branch of the same shop nearby. */
 const EXACT_NAME_MIN_SCORE = 0.76;
 const PROMOTED_EXACT_NAME_COUNT = 2;
+const LEADING_BRANCH_COUNT = 2;
+/** As much as about three times the distance. */
+const REPEATED_BRANCH_PENALTY = 0.06;
+const MIN_CHAIN_NAME_LENGTH = 3;
 
 export function isLocal({ distanceM }: Match): boolean {
   return distanceM <= LOCAL_DISTANCE_M;
@@ -42,6 +47,22 @@ export function rankMatches(matches: Match[]): RankedMatch[] {
     .sort(compareRanks)
     .filter(({ id }) => !seenIds.has(id) && seenIds.add(id))
     .slice(0, MAX_RESULT_COUNT);
+}
+
+/** Lowers the branches of a chain after its best two, so that one chain does not fill the list of a dish. */
+export function spreadChains(matches: RankedMatch[]): RankedMatch[] {
+  const names = matches.map((match) => removeSpaces(getOriginalName(match)));
+  const isSameChain = (first: string, second: string) =>
+    Math.min(first.length, second.length) >= MIN_CHAIN_NAME_LENGTH &&
+    (first.startsWith(second) || second.startsWith(first));
+  return matches
+    .map((match, index) => {
+      const betterBranches = names.slice(0, index).filter((name) => isSameChain(name, names[index] ?? ''));
+      return betterBranches.length < LEADING_BRANCH_COUNT
+        ? match
+        : { ...match, score: match.score - REPEATED_BRANCH_PENALTY };
+    })
+    .sort(compareRanks);
 }
 
 /** Some shop somewhere is named 스타 or `sta`, but whoever types it is more likely halfway through a name. */

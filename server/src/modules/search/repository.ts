@@ -2,7 +2,7 @@ import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { type Position, selectDistanceM } from '../places/geometry.js';
 import type { Place } from '../places/schemas.js';
-import { formatTsquery, isDisjunction, type TokenQuery } from './token-query.js';
+import { formatTsquery, type TokenQuery } from './token-query.js';
 
 /** A selection reads at most this many documents for each that it returns, however common its tokens are. */
 export const SCAN_FACTOR = 8;
@@ -37,13 +37,11 @@ export function scanScope(scopeQuery: TokenQuery): Scan {
 
 /** Reads `cellTokens` in order, and stops at `maxCount` documents. */
 export function scanCells(cellTokens: string[], maxCount: number): Scan {
-  // A query that needs several tokens is bound to the cell, or each cell would seek its next match worldwide.
-  const query = sql`CASE WHEN selection.is_disjunction THEN selection.query ELSE selection.query && cell END`;
   // Cells are ordered by their centres, so the nearest place can be in the second: one cell supplies only half.
   return sql`
     SELECT documents.* FROM unnest(${cellTokens.map(formatTsquery)}::tsquery[]) AS cell,
       LATERAL (
-        ${SELECT_DOCUMENTS} WHERE tokens @@ cell AND tokens @@ ${query} LIMIT ${sql.lit(maxCount / 2)}
+        ${SELECT_DOCUMENTS} WHERE tokens @@ cell AND tokens @@ selection.query LIMIT ${sql.lit(maxCount / 2)}
       ) AS documents
     LIMIT ${sql.lit(maxCount)}`;
 }
@@ -61,9 +59,8 @@ export async function findCandidates(
     SELECT ordinal, scanned_count, lat, lng, names, phonetic_keys, places.*
     FROM unnest(
       ${selections.map(({ query }) => formatTsquery(query))}::tsquery[],
-      ${selections.map(({ query }) => isDisjunction(query))}::boolean[],
       ${selections.map(({ limit }) => limit)}::int[]
-    ) WITH ORDINALITY AS selection (query, is_disjunction, row_limit, ordinal),
+    ) WITH ORDINALITY AS selection (query, row_limit, ordinal),
     LATERAL (
       SELECT *, count(*) OVER () AS scanned_count 
       FROM (SELECT * FROM (${scan}) AS scanned LIMIT row_limit * ${sql.lit(SCAN_FACTOR)}) AS documents

@@ -55,6 +55,12 @@ function findLatinName(text: string): string | undefined {
   return wordCount >= 2 && detectNameLanguage(longest) === 'latin' ? longest : undefined;
 }
 
+/** A sign that has its name in two scripts translates to the same words twice: 비건 키친(Vegan Kitchen). */
+function removeRepetition(translation: string): string {
+  const [, name = '', repetition] = /^(.+?) ?\((.+)\)$/.exec(translation) ?? [];
+  return repetition && getTermKey(name) === getTermKey(repetition) ? name : translation;
+}
+
 function translateRun(match: RegExpExecArray, nameLanguage: NameLanguage, language: Language): Segment[] {
   const { hangul, cjk, thai, latin, other } = match.groups ?? {};
   if (hangul) return translateKoreanRun(hangul, language);
@@ -92,7 +98,7 @@ export function translateByRules(name: string, language: Language, countryCode?:
   const runs = [...text.matchAll(RUN)];
   const chain = matchChain(runs, language);
   const segments = runs.slice(chain.runCount).flatMap((run) => translateRun(run, nameLanguage, language));
-  return formatName([...chain.segments, ...segments], language) || name;
+  return removeRepetition(formatName([...chain.segments, ...segments], language)) || name;
 }
 
 export const builtInTranslator: Translator = {
