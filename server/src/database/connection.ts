@@ -19,6 +19,8 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: 10_000,
+    // A new connection has cold catalog caches, which slows its first queries.
+    idleTimeoutMillis: 600_000,
     options: PLANNER_OPTIONS,
   });
   // Without these listeners, a connection that the server closes would terminate the process.

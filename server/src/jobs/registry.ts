@@ -9,7 +9,7 @@ import {
 } from '../modules/notifications/jobs.js';
 import { translatePlaceNamesJob } from '../modules/places/name-translations.js';
 import { deleteUnusedPlacesJob } from '../modules/places/unused.js';
-import { decaySaveCountsJob, refreshPlaceStatisticsJob } from '../modules/posts/place-statistics.js';
+import { decaySaveCountsJob } from '../modules/posts/place-statistics.js';
 import { deleteExpiredRateLimitsJob } from '../modules/rate-limits/jobs.js';
 import { deleteOrphanedSnapshotsJob } from '../modules/reports/snapshots.js';
 import type { Job } from './job.js';
@@ -26,7 +26,6 @@ export const jobs: Job[] = [
   pushNotificationsJob,
   emailNotificationJob,
   decaySaveCountsJob,
-  refreshPlaceStatisticsJob,
   sendPostPromptsJob,
   translatePlaceNamesJob,
   deleteUnusedPlacesJob,

@@ -2,18 +2,19 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
-import { matchesSearchName } from '../../text/name-search.js';
-import { isUserAvailable, isUserVisible } from '../visibility/conditions.js';
+import { createSearchName, matchesSearchName } from '../../text/name-search.js';
+import { isAmongAvailableUsers, isUserVisible } from '../visibility/conditions.js';
 import { mapPerson, selectPeople } from './repository.js';
 import type { Person, PersonSearchQuery, Profile } from './schemas.js';
 
+const MATCH_COUNT = 200;
 const SUGGESTION_COUNT = 20;
 const SUGGESTION_SOURCE_ENTRY_COUNT = 300;
 
 export async function getProfile(database: Database, viewerId: string, userId: string): Promise<Profile> {
   const selectFollowCount = (ownColumn: string, otherColumn: string) => sql<number>`(
     SELECT count(*) FROM follows
-    WHERE ${sql.ref(ownColumn)} = users.id AND state = 'accepted' AND ${isUserAvailable(viewerId, otherColumn)}
+    WHERE ${sql.ref(ownColumn)} = users.id AND state = 'accepted' AND ${isAmongAvailableUsers(viewerId, otherColumn)}
   )`;
   const row = await selectPeople(database, viewerId)
     .select([
@@ -32,6 +33,16 @@ export async function getProfile(database: Database, viewerId: string, userId: s
   return { ...mapPerson(row), bio, isFollower, followerCount, followingCount };
 }
 
+/** A bounded set of matches: the first that start with `text`, exact ones included, and some that contain it. */
+function selectMatchingUserIds(text: string) {
+  const name = sql`search_name COLLATE "C"`;
+  return sql<string>`ANY(ARRAY(
+    (SELECT id FROM users WHERE starts_with(${name}, ${createSearchName(text)}) ORDER BY ${name} LIMIT ${MATCH_COUNT})
+    UNION
+    (SELECT id FROM users WHERE ${matchesSearchName('users.searchName', text)} LIMIT ${MATCH_COUNT})
+  ))`;
+}
+
 /** Shortest name first, which puts an exact match on top. */
 export async function searchPeople(
   database: Database,
@@ -40,7 +51,7 @@ export async function searchPeople(
 ): Promise<Page<Person>> {
   let query = selectPeople(database, viewerId)
     .select(sql<number>`length(users.search_name)`.as('nameLength'))
-    .where(matchesSearchName('users.searchName', q))
+    .where('users.id', '=', selectMatchingUserIds(q))
     .where('users.id', '<>', viewerId)
     .where(isUserVisible(viewerId))
     .orderBy('nameLength')

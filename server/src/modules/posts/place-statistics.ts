@@ -1,18 +1,17 @@
 import { sql } from 'kysely';
-import { z } from 'zod';
 import { splitIntoBatches } from '../../batches.js';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
-import { defineJob, defineScheduledJob, enqueueJob } from '../../jobs/job.js';
+import { defineScheduledJob } from '../../jobs/job.js';
 import { refreshTranslationRequests } from '../places/name-translations.js';
 import { DIET_IDS } from '../places/schemas.js';
 import { indexPlaces } from '../search/indexer.js';
-import { isPostPublic } from '../visibility/conditions.js';
+import { isAmongAvailableUsers, isPostPublic, isPublic } from '../visibility/conditions.js';
 
 const SAVE_WINDOW_MS = 7 * DAY_MS;
 const MAX_DISHES_PER_PLACE = 30;
-/** Recomputing reads every post at a place, which is too slow for a request above this count. */
-const MAX_IMMEDIATE_POST_COUNT = 200;
+/** Dishes and diets come from this many of the newest public posts, which bounds the cost of a write. */
+const SAMPLE_POST_COUNT = 200;
 const DECAY_BATCH_SIZE = 200;
 
 const publicPostsAtPlace = sql`
@@ -50,15 +49,22 @@ export async function refreshPlaceStatistics(
   await lockPlaces(transaction, placeIds);
   await sql`
     UPDATE places SET
-      (post_count, rating_sum) = (SELECT count(*), coalesce(sum(posts.rating), 0) FROM ${publicPostsAtPlace}),
-      save_count_7d = ${selectSaveCount(now)},
-      post_dishes = ARRAY(
-        SELECT dish FROM ${publicPostsAtPlace}, unnest(posts.dishes) AS dish
-        GROUP BY dish ORDER BY count(*) DESC, dish LIMIT ${MAX_DISHES_PER_PLACE}
+      (post_count, rating_sum) = (
+        SELECT count(*), coalesce(sum(rating), 0) FROM visits
+        WHERE place_id = places.id AND ${isPublic('visits')} AND ${isAmongAvailableUsers(null, 'visits.authorId')}
       ),
-      post_diets = ARRAY(
-        SELECT DISTINCT tag_id FROM ${publicPostsAtPlace}, unnest(posts.tag_ids) AS tag_id
-        WHERE tag_id = ANY(${DIET_IDS})
+      save_count_7d = ${selectSaveCount(now)},
+      (post_dishes, post_diets) = (
+        WITH sample AS (
+          SELECT posts.dishes, posts.tag_ids FROM ${publicPostsAtPlace}
+          ORDER BY post_places.created_at DESC LIMIT ${SAMPLE_POST_COUNT}
+        )
+        SELECT
+          ARRAY(
+            SELECT dish FROM sample, unnest(dishes) AS dish
+            GROUP BY dish ORDER BY count(*) DESC, dish LIMIT ${MAX_DISHES_PER_PLACE}
+          ),
+          ARRAY(SELECT DISTINCT tag_id FROM sample, unnest(tag_ids) AS tag_id WHERE tag_id = ANY(${DIET_IDS}))
       ),
       -- A tapped place is New from the moment that it becomes public.
       first_seen_at = CASE
@@ -70,39 +76,7 @@ export async function refreshPlaceStatistics(
   await refreshTranslationRequests(transaction, placeIds);
 }
 
-export const refreshPlaceStatisticsJob = defineJob({
-  name: 'refresh_place_statistics',
-  payload: z.object({ placeId: z.uuid() }),
-  run: ({ placeId }, { database, clock }) =>
-    database
-      .transaction()
-      .execute((transaction) => refreshPlaceStatistics(transaction, [placeId], clock.now())),
-});
-
-/**
- * As `refreshPlaceStatistics` for the places of a new post, but leaves those with many posts to a job.
- * A delay is safe only here: after any other change, a place could show what is no longer public.
- */
-export async function countNewPost(transaction: Database, placeIds: string[], now: Date): Promise<void> {
-  const popularRows = await transaction
-    .selectFrom('places')
-    .select('id')
-    .where('id', 'in', placeIds)
-    .where('postCount', '>', MAX_IMMEDIATE_POST_COUNT)
-    .orderBy('id')
-    .execute();
-  const popularIds = popularRows.map(({ id }) => id);
-  const otherIds = placeIds.filter((id) => !popularIds.includes(id));
-  await refreshPlaceStatistics(transaction, otherIds, now);
-  for (const placeId of popularIds) {
-    await enqueueJob(
-      transaction,
-      refreshPlaceStatisticsJob,
-      { placeId },
-      { jobKey: `statistics:${placeId}` },
-    );
-  }
-}
+export const countNewPost = refreshPlaceStatistics;
 
 /** Removes posts from `saveCount7d` as they leave its window. */
 export const decaySaveCountsJob = defineScheduledJob(

@@ -18,6 +18,13 @@ export function isUnblocked(viewerId: ViewerId, userColumn: string): Condition {
   )`;
 }
 
+/** The users who have a block, in either direction, with one of `userIds`. */
+function selectBlockedUserIds(userIds: ViewerId[]) {
+  return sql`
+    SELECT blocked_id FROM blocks WHERE blocker_id IN (${sql.join(userIds)})
+    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id IN (${sql.join(userIds)})`;
+}
+
 /** True also when `userColumn` is null, as for the comment of a deleted account. */
 export function isUnsuspended(userColumn: string): Condition {
   return sql`NOT EXISTS (
@@ -30,16 +37,20 @@ export function isUserAvailable(viewerId: ViewerId, userColumn: string): Conditi
   return sql`(${isUnblocked(viewerId, userColumn)} AND ${isUnsuspended(userColumn)})`;
 }
 
+/** `isUserAvailable` as one hash lookup, for a query that checks thousands of rows. `userColumn` is not null. */
+export function isAmongAvailableUsers(viewerId: string | null, userColumn: string): Condition {
+  return sql`${sql.ref(userColumn)} NOT IN (
+    ${selectBlockedUserIds([viewerId])} UNION ALL SELECT id FROM users WHERE suspended_at IS NOT NULL
+  )`;
+}
+
 /**
  * Whether a block removes the likes and comments of the user in `userColumn` from the content of `authorId`.
  * A block with the author does so for every viewer, because the author could no longer delete such a comment.
  * The array makes the query start from the few blocks, not from the content's many likes.
  */
 export function isInteractionBlocked(viewerId: ViewerId, authorId: ViewerId, userColumn: string): Condition {
-  return sql`(${sql.ref(userColumn)} = ANY(ARRAY(
-    SELECT blocked_id FROM blocks WHERE blocker_id IN (${viewerId}, ${authorId})
-    UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id IN (${viewerId}, ${authorId})
-  )))`;
+  return sql`(${sql.ref(userColumn)} = ANY(ARRAY(${selectBlockedUserIds([viewerId, authorId])})))`;
 }
 
 /** Whether the viewer is an accepted follower of the user in `userColumn`. */
