@@ -46,6 +46,7 @@ describe('the same place', () => {
       `Seoul, the "best" of\n\nTitle,Note,URL\n,,\n국수집,Go early,${POINT_URL}\n\n`,
     ],
     ['decomposed Hangul', `Title,Note,URL\n${'국수집'.normalize('NFD')},Go early,${POINT_URL}`],
+    ['a row with only an unknown column', `Title,Note,URL,Id\n,,,1\n국수집,Go early,${POINT_URL},2`],
     ['decimal commas', 'Name;Note;Latitude;Longitude\n국수집;Go early;37,57;126,98'],
     ['Mapstr GeoJSON', buildGeoJson([126.98, 37.57], { name: '국수집', userComment: 'Go early' })],
     ['KML', KML],
@@ -94,6 +95,12 @@ describe('long or repeated text', () => {
     const text = 'a'.repeat(301);
 
     expect(readFile(buildGeoJson([1, 1], { [field]: text, note: 'Go' }))[0].note).toBe(`${text}\nGo`);
+  });
+
+  it('keeps each note column of a table', () => {
+    const content = `Name,Description,URL,Notes\nShop,Cash only,${POINT_URL},Go early`;
+
+    expect(readFile(content)[0].note).toBe('Cash only\nGo early');
   });
 
   it('keeps each distinct note field', () => {

@@ -44,30 +44,39 @@ const COLUMN_LABELS = {
     'หมายเหตุ',
     'ghi chú',
     'catatan',
+    'comment',
+    '댓글',
+    'コメント',
+    'kommentar',
+    'commentaire',
+    'comentario',
   ],
-  comment: ['comment', '댓글', 'コメント', 'kommentar', 'commentaire', 'comentario'],
   address: ['address', '주소', '住所'],
   url: ['url', 'link', 'google maps url', '링크', 'リンク', '网址', '網址'],
   lat: ['latitude', 'lat', '위도', '緯度'],
   lng: ['longitude', 'lng', 'lon', '경도', '経度'],
 };
 
-type Columns = Record<keyof typeof COLUMN_LABELS, number>;
+type Columns = Record<keyof typeof COLUMN_LABELS, number[]>;
 
-/** Each column's index, or -1. Undefined when `cells` is not a header row. */
+/** The indexes of each field's columns. Undefined when `cells` is not a header row. */
 function findColumns(cells: string[]): Columns | undefined {
   const labels = cells.map(normalizeText);
   const columns = Object.fromEntries(
     Object.entries(COLUMN_LABELS).map(([column, knownLabels]) => [
       column,
-      labels.findIndex((label) => knownLabels.some((knownLabel) => normalizeText(knownLabel) === label)),
+      labels.flatMap((label, index) =>
+        knownLabels.some((knownLabel) => normalizeText(knownLabel) === label) ? index : [],
+      ),
     ]),
   ) as Columns;
+  const hasColumn = (field: keyof Columns) => columns[field].length > 0;
   // Takeout's order is the same in every language.
-  if (columns.name < 0 && columns.url === 2) return { ...columns, name: 0, note: 1 };
-  return columns.name >= 0 && (columns.url >= 0 || (columns.lat >= 0 && columns.lng >= 0))
-    ? columns
-    : undefined;
+  if (!hasColumn('name') && columns.url[0] === 2) {
+    return { ...columns, name: [0], note: [...new Set([1, ...columns.note])] };
+  }
+  const hasPosition = hasColumn('url') || (hasColumn('lat') && hasColumn('lng'));
+  return hasColumn('name') && hasPosition ? columns : undefined;
 }
 
 function parseRecords(
@@ -97,10 +106,11 @@ function findHeader(text: string) {
 }
 
 function readRecord(cells: string[], columns: Columns): SavedPlace {
-  const getCell = (column: keyof Columns) => cells[columns[column]]?.trim() ?? '';
+  const listCells = (field: keyof Columns) => columns[field].flatMap((index) => cells[index]?.trim() || []);
+  const getCell = (field: keyof Columns) => listCells(field)[0] ?? '';
   return {
     name: getCell('name') || readUrlName(getCell('url')),
-    note: [getCell('note'), getCell('comment')].filter(Boolean).join('\n'),
+    note: listCells('note').join('\n'),
     address: getCell('address'),
     location: createLocation(getCell('lat'), getCell('lng')) ?? readUrlLocation(getCell('url')),
   };
@@ -125,5 +135,6 @@ export function readCsv(text: string): SavedPlace[] {
   const headerLine = records[headerIndex]?.join();
   return dataRecords
     .filter((cells) => cells.join() !== headerLine)
-    .map((cells) => readRecord(cells, columns));
+    .map((cells) => readRecord(cells, columns))
+    .filter(({ name, note, address, location }) => name || note || address || location);
 }
