@@ -30,6 +30,14 @@ describe("a place's figures", () => {
     expect(await getPlace(id)).toMatchObject({ postCount: 3, saveCount7d: 2, averageRating: 4 });
   });
 
+  it('take no diet from a post with several places', async () => {
+    const places = [{ placeId: (await createPlace(server)).id }, { placeId: (await createPlace(server)).id }];
+
+    await createPost(server, author, { places, tagIds: ['halal'] });
+
+    expect(await getPlace(places[0].placeId)).toMatchObject({ postCount: 1, diets: [] });
+  });
+
   it('follow a changed rating', async () => {
     const { id, placeIds } = await createPost(server, author, { rating: 5 });
 

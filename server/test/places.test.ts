@@ -95,6 +95,12 @@ describe('GET /places/nearby', () => {
     expect(await listNearbyNames({ filter: 'nearby', radius: 10_000 })).toEqual(['Near', 'Far']);
   });
 
+  it('lists once a shop that two sources have', async () => {
+    await createPlace(server, { nameOriginal: '바나프레소', source: 'openstreetmap', ...moveNorth(10) });
+    await createPlace(server, { nameOriginal: '바나프레소명동점', source: 'semas', ...moveNorth(20) });
+    expect(await listNearbyNames()).toEqual(['바나프레소']);
+  });
+
   it('lists the places within 50 m of a tapped point', async () => {
     await createPlace(server, { nameOriginal: 'Inside', ...moveNorth(49) });
     await createPlace(server, { nameOriginal: 'Outside', ...moveNorth(51) });

@@ -6,6 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { locateRegion } from '../regions/locator.js';
+import { removeDuplicateShops } from '../search/duplicates.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import type { Position } from './geometry.js';
 import { findNearbyRows } from './nearby.js';
@@ -51,7 +52,9 @@ export async function listNearbyPlaces(
     isSortedByPopularity: filter === 'popular',
   });
   const page = createPage(rows, limit, (row) => [row.popularity, row.distanceM, row.id]);
-  return { ...page, items: await mapPlaceRows(database, page.items, centre) };
+  const places = await mapPlaceRows(database, page.items, centre);
+  const listNames = (place: Place) => [place.nameOriginal, ...Object.values(place.nameTranslations)];
+  return { ...page, items: removeDuplicateShops(places, listNames) };
 }
 
 /** The district of the nearest indexed place in the same region, for the row `point (lat, lng, region_id)`. */

@@ -57,6 +57,8 @@ export async function refreshPlaceStatistics(
       (post_dishes, post_diets) = (
         WITH sample AS (
           SELECT posts.dishes, posts.tag_ids FROM ${publicPostsAtPlace}
+          -- A post with several places does not say which of them served a dish.
+          WHERE NOT EXISTS (SELECT FROM post_places AS other WHERE post_id = posts.id AND place_id <> places.id)
           ORDER BY post_places.created_at DESC LIMIT ${SAMPLE_POST_COUNT}
         )
         SELECT
