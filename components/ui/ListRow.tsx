@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
   },
   labels: { flex: 1 },
   label: { fontWeight: '500' },
-  value: { maxWidth: '45%', textAlign: 'right' },
+  value: { maxWidth: '52%', textAlign: 'right' },
 });
