@@ -25,9 +25,12 @@ export function FestivalsSection({ query }: { query: ReturnType<typeof useFestiv
       >
         {!festivals && <ErrorBanner error={query.error} onRetry={query.refetch} />}
         {!festivals && !query.error && (
-          <Skeleton>
-            <SkeletonBlock height={200} radius={radii.card} />
-          </Skeleton>
+          <View style={styles.carousel}>
+            <Skeleton>
+              <SkeletonBlock width={220} height={140} radius={radii.card} />
+              <SkeletonBlock width={160} />
+            </Skeleton>
+          </View>
         )}
         {festivals?.length === 0 && <Text color="secondaryText">{t('explore.festivals.emptyTitle')}</Text>}
         {festivals && festivals.length > 0 && (

@@ -21,7 +21,7 @@ export function OwnProfileHeader(): ReactElement {
   const { data: me, error, refetch } = useMe();
   const { data: profile } = useOwnProfile();
   const { data: entries } = useOwnPlaces();
-  const { placeCount, regionCount, countryCount } = summarizeVisits(entries ?? [], []);
+  const { placeCount, regionCount, countryCount } = summarizeVisits(entries ?? []);
 
   if (!me) {
     return error ? (

@@ -53,6 +53,19 @@ describe('search', () => {
     expect(body.items.map(({ id }) => id)).toEqual([user.id]);
   });
 
+  it('finds an exact name among hundreds that contain it', async () => {
+    for (let index = 0; index < 250; index++) {
+      await Promise.all(
+        [`a${index}zora`, `zora${index}`].map((searchName) => createMember(server, { searchName })),
+      );
+    }
+    const [viewer, user] = await createPair({ searchName: 'zora' });
+
+    const { body } = await viewer.client.get('/users').query({ q: 'Zora' }).expect(200);
+
+    expect(body.items[0].id).toBe(user.id);
+  });
+
   it('leaves out a member who blocked the viewer', async () => {
     const [viewer, user] = await createPair();
     await user.client.patch('/me').send({ displayName: 'Unfindable' });

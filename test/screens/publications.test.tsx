@@ -91,10 +91,10 @@ describe('snaps', () => {
   });
 
   it('keep their photo when the caption is edited', async () => {
-    const { account } = await composeSnap();
-    await pressControl('Publish');
+    const account = await createMember();
+    const { id, photoKey } = await createSnap(account);
+    await renderApp({ account, path: `/snap/${id}` });
     await pressControl('More options');
-    const [{ photoKey }] = await listOwn(account, 'snaps');
 
     await pressControl('Edit');
     await enterText('Caption', 'All gone');
