@@ -9,7 +9,7 @@ import { findVisiblePlaceIds } from '../posts/post-places.js';
 import { saveMatches } from './bookmarking.js';
 import { importBookmarksJob } from './jobs.js';
 import { getImport } from './queries.js';
-import { readInChildProcess } from './readers/process.js';
+import { readUploadedFile } from './readers/process.js';
 import { type BookmarkImport, type RowResolution, UNRESOLVED_REASONS } from './schemas.js';
 import { cleanText, truncateText } from './text.js';
 
@@ -23,7 +23,7 @@ export async function startImport(
   userId: string,
   file: { originalname: string; buffer: Buffer },
 ): Promise<BookmarkImport> {
-  const places = await readInChildProcess(file.buffer);
+  const places = await readUploadedFile(file.buffer);
   const fileName = truncateText(cleanText(file.originalname), MAX_FILE_NAME_LENGTH);
 
   return runTransaction(database, async (transaction) => {

@@ -9,6 +9,10 @@ import { readXml } from './xml.js';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 
+export function isArchive(file: Buffer): boolean {
+  return file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+}
+
 /** The KML document of a KMZ archive. The inflater never writes more than an entry's declared size. */
 function extractKml(archive: Buffer): Uint8Array {
   let unpackedByteCount = 0;
@@ -62,8 +66,7 @@ function fitToLimits(place: SavedPlace): SavedPlace {
 
 /** Reads any supported format, recognised by content. Throws a problem that names the cause otherwise. */
 export function readSavedPlaces(file: Buffer): SavedPlace[] {
-  const isArchive = file.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-  const places = readText(decodeUtf8(isArchive ? extractKml(file) : file).trim());
+  const places = readText(decodeUtf8(isArchive(file) ? extractKml(file) : file).trim());
   if (places.length === 0) throw createFileProblem('no_places', 'The file holds no point and no named row.');
   return places.map(fitToLimits);
 }

@@ -1,9 +1,12 @@
 import { fork } from 'node:child_process';
 import { Problem } from '../../../http/problem.js';
 import { createFileProblem } from '../problems.js';
+import { isArchive, readSavedPlaces } from './index.js';
 import type { ReadResult } from './process-entry.js';
 import type { SavedPlace } from './saved-place.js';
 
+/** About 200 rows, which take less time to read than a process takes to start. */
+const MAX_INLINE_BYTE_COUNT = 32 * 1024;
 const MAX_HEAP_MEGABYTES = 1024;
 const TIMEOUT_MS = 60_000;
 
@@ -11,7 +14,7 @@ const TIMEOUT_MS = 60_000;
  * Runs `readSavedPlaces` in a child process, because parsing a large file takes seconds and its DOM can exhaust
  * the heap. A worker thread would not inherit the TypeScript loader of development and tests.
  */
-export async function readInChildProcess(file: Buffer): Promise<SavedPlace[]> {
+async function readInChildProcess(file: Buffer): Promise<SavedPlace[]> {
   const child = fork(new URL('./process-entry.js', import.meta.url), {
     execArgv: [...process.execArgv, `--max-old-space-size=${MAX_HEAP_MEGABYTES}`],
     serialization: 'advanced',
@@ -35,4 +38,10 @@ export async function readInChildProcess(file: Buffer): Promise<SavedPlace[]> {
   } finally {
     child.kill();
   }
+}
+
+/** `readSavedPlaces` without blocking the event loop. A small archive can unpack to a large file. */
+export async function readUploadedFile(file: Buffer): Promise<SavedPlace[]> {
+  const isSmall = file.length <= MAX_INLINE_BYTE_COUNT && !isArchive(file);
+  return isSmall ? readSavedPlaces(file) : readInChildProcess(file);
 }
