@@ -7,7 +7,7 @@ import { assertTagsExist } from '../../http/references.js';
 import { deleteInteractions } from '../interactions/targets.js';
 import { deleteAttachments, setAttachments } from '../media/attachments.js';
 import { publishReviewChange } from '../outings/review-events.js';
-import { countNewPost, refreshPlaceStatistics } from './place-statistics.js';
+import { refreshPlaceStatistics } from './place-statistics.js';
 import { type PostIdentity, setPostPlaces } from './post-places.js';
 import { createFutureVisitProblem, createIdConflictProblem, createPostDeletedProblem } from './problems.js';
 import { getPost } from './queries.js';
@@ -83,7 +83,7 @@ export async function createPost(
 
     await validateFields(transaction, input, now);
     await saveRelations(transaction, post, input, now);
-    await countNewPost(transaction, await getPostPlaceIds(transaction, id), now);
+    await refreshPlaceStatistics(transaction, await getPostPlaceIds(transaction, id), now);
     await publishReviewChange(transaction, id);
   });
   return getPost(database, authorId, id);
