@@ -27,10 +27,6 @@ export function removeSpaces(text: string): string {
   return text.replaceAll(' ', '');
 }
 
-export function splitWords(text: string): string[] {
-  return text.split(' ').filter((word) => word !== '');
-}
-
 /** Scripts that are written without reliable spaces between words. */
 const UNSPACED = String.raw`\p{sc=Hangul}\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー\p{sc=Thai}\p{sc=Lao}\p{sc=Khmer}\p{sc=Myanmar}`;
 const UNSPACED_CHARACTER = new RegExp(`[${UNSPACED}]`, 'u');

@@ -1,6 +1,7 @@
 /** The ways in which a Korean or Japanese sign may transcribe an English word that no dictionary lists. */
 import { buildPhoneticKey } from '../../text/phonetic-key.js';
 
+const MAX_TEXT_LENGTH = 40;
 const MAX_READING_COUNT = 2000;
 
 /**
@@ -46,9 +47,10 @@ function matchSpelling(word: string, offset: number, language: 'ko' | 'ja') {
 
 /**
  * The phonetic keys of the possible transcriptions of `text`, which has only the letters a to z and spaces:
- * `anthracite` includes that of 앤트러사이트. Empty when there are too many.
+ * `anthracite` includes that of 앤트러사이트. Empty when `text` is long or they are too many.
  */
 export function listTranscriptionKeys(text: string, language: 'ko' | 'ja'): string[] {
+  if (text.length > MAX_TEXT_LENGTH) return [];
   let prefixes = [''];
   for (const word of text.split(' ')) {
     for (let offset = 0; offset < word.length;) {

@@ -73,7 +73,7 @@ export function toTermKey(term: string): string {
   return removeSpaces(normalizeText(term));
 }
 
-export interface TermIndex<Meaning> {
+interface TermIndex<Meaning> {
   meaningsByKey: Map<string, Meaning[]>;
   keyPrefixes: Set<string>;
 }
