@@ -1,13 +1,15 @@
 import memoizeOne from 'memoize-one';
-import { useDeferredValue } from 'react';
 
 import { type Bookmark, useBookmarks } from '@/api/bookmarks';
 import { type OwnPost, useOwnPosts } from '@/api/ownPosts';
 import { useCategories, useTags } from '@/api/reference';
 import type { Schemas } from '@/api/types';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 
 import { EMPTY_FILTER, filterOwnPlaces, filterPosts, type OwnMapFilter } from './filter';
 import { groupByPlace, type OwnPlace } from './ownPlaces';
+
+const TYPING_DELAY_MS = 100;
 
 export interface FilteredQuery<Item> {
   /** Undefined until something is loaded or cached. */
@@ -23,6 +25,11 @@ const groupCachedData = memoizeOne((posts: OwnPost[] | undefined, bookmarks: Boo
   groupByPlace(posts ?? [], bookmarks ?? []),
 );
 
+/** Typing stays responsive while a long list is filtered. A chip applies at once. */
+function useDebouncedFilter(filter: OwnMapFilter): OwnMapFilter {
+  return { ...filter, text: useDebouncedValue(filter.text, TYPING_DELAY_MS) };
+}
+
 function useSearchLabels(): (Schemas['Tag'] | Schemas['Category'])[] {
   const { data: tags } = useTags();
   const { data: categories } = useCategories();
@@ -34,10 +41,9 @@ export function useOwnPlaces(filter: OwnMapFilter = EMPTY_FILTER): FilteredQuery
   const posts = useOwnPosts();
   const bookmarks = useBookmarks();
   const labels = useSearchLabels();
-  // Typing stays responsive while a long list is filtered.
-  const deferredFilter = useDeferredValue(filter);
+  const debouncedFilter = useDebouncedFilter(filter);
   const entries = groupCachedData(posts.data, bookmarks.data);
-  const matches = filterOwnPlaces(entries, deferredFilter, labels);
+  const matches = filterOwnPlaces(entries, debouncedFilter, labels);
   // The map is known to be empty only when both sources have loaded.
   const isLoaded = entries.length > 0 || (posts.data && bookmarks.data);
   return {
@@ -52,9 +58,9 @@ export function useOwnPlaces(filter: OwnMapFilter = EMPTY_FILTER): FilteredQuery
 export function useFilteredPosts(filter: OwnMapFilter): FilteredQuery<OwnPost> {
   const { data: posts, error, refetch } = useOwnPosts();
   const labels = useSearchLabels();
-  const deferredFilter = useDeferredValue(filter);
+  const debouncedFilter = useDebouncedFilter(filter);
   return {
-    data: posts && filterPosts(posts, deferredFilter, labels),
+    data: posts && filterPosts(posts, debouncedFilter, labels),
     totalCount: posts?.length ?? 0,
     error,
     refetch,
