@@ -78,8 +78,6 @@ export async function refreshPlaceStatistics(
   await refreshTranslationRequests(transaction, placeIds);
 }
 
-export const countNewPost = refreshPlaceStatistics;
-
 /** Removes posts from `saveCount7d` as they leave its window. */
 export const decaySaveCountsJob = defineScheduledJob(
   'decay_save_counts',
