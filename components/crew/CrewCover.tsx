@@ -9,7 +9,7 @@ import { sizes, spacing } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
 /** Two header buttons on each side keep the illustrations centred. */
-const BUTTONS_WIDTH = 4 * sizes.touchTarget + 2 * spacing.sm;
+const BUTTONS_WIDTH = 4 * sizes.touchTarget + 2 * spacing.gutter;
 const MAX_ARTWORK_SIZE = 72;
 const SIDE_ARTWORK_SCALE = 0.6;
 

@@ -9,7 +9,6 @@ import { ArtworkTile } from '@/components/ui/Artwork';
 import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getCategoryArtwork } from '@/constants/artwork';
-import { languageNames } from '@/constants/languages';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
@@ -30,8 +29,8 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
   const tags = useTagList([...new Set([...meetup.sharedTagIds, ...meetup.tagIds])].slice(0, MAX_TAG_COUNT));
   return (
     <Card onPress={() => router.push(`/meetup/${meetup.id}`)} style={styles.card}>
-      <View style={styles.row}>
-        <Text variant="bodyStrong" color={isEnded(meetup) ? 'secondaryText' : 'accent'} style={styles.fill}>
+      <View style={styles.top}>
+        <Text variant="bodyStrong" color={isEnded(meetup) ? 'secondaryText' : 'accent'} style={styles.time}>
           {formatZonedDateTime(meetup.startsAt, meetup.timeZone, language)}
         </Text>
         <MeetupBadge meetup={meetup} />
@@ -41,7 +40,7 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
         <View style={styles.fill}>
           <PlaceName place={meetup.place} />
           <Text variant="caption" color="secondaryText" numberOfLines={1}>
-            {joinMetadata(formatRoundedDistance(meetup, t), languageNames[meetup.language], tags)}
+            {joinMetadata(formatRoundedDistance(meetup, t), t(`meetup.languages.${meetup.language}`), tags)}
           </Text>
         </View>
       </View>
@@ -53,6 +52,14 @@ export function MeetupCard({ meetup }: { meetup: Meetup }): ReactElement {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+  top: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+  },
+  time: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   fill: { flex: 1, gap: 2 },
 });

@@ -23,7 +23,7 @@ import { Segments } from '@/components/ui/Segments';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { showToast } from '@/utils/toast';
 
-import { languageOptions } from './labels';
+import { listLanguageOptions } from './labels';
 import { SeatsField } from './SeatsField';
 import { useMeetupForm } from './useMeetupForm';
 import { useReminderPermission } from './useReminders';
@@ -110,7 +110,7 @@ export function MeetupForm({ initialPlace }: { initialPlace?: Schemas['Place'] }
           name="language"
           render={({ field }) => (
             <Field label={t('meetup.form.language')}>
-              <Segments options={languageOptions} value={field.value} onChange={field.onChange} />
+              <Segments options={listLanguageOptions(t)} value={field.value} onChange={field.onChange} />
             </Field>
           )}
         />

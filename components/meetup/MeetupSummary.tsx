@@ -8,7 +8,6 @@ import { TagList } from '@/components/tag/TagList';
 import { ArtworkTile } from '@/components/ui/Artwork';
 import { Text } from '@/components/ui/Text';
 import { getCategoryArtwork } from '@/constants/artwork';
-import { languageNames } from '@/constants/languages';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
@@ -38,7 +37,7 @@ export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElemen
         <Text variant="caption" color="secondaryText">
           {joinMetadata(
             t('meetup.detail.hostedBy', { name: meetup.host.displayName }),
-            t('meetup.detail.language', { language: languageNames[meetup.language] }),
+            t('meetup.detail.language', { language: t(`meetup.languages.${meetup.language}`) }),
           )}
         </Text>
       </View>

@@ -14,7 +14,7 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { usePosition } from '@/hooks/usePosition';
 import { getLabel } from '@/utils/labels';
 
-import { languageOptions } from './labels';
+import { listLanguageOptions } from './labels';
 import { MeetupList } from './MeetupList';
 import { MeetupsMap } from './MeetupsMap';
 
@@ -75,7 +75,7 @@ export function NearbyMeetups({ isMap }: { isMap: boolean }): ReactElement {
       <ChipRow>
         <ChoiceChip
           title={t('meetup.form.language')}
-          options={languageOptions}
+          options={listLanguageOptions(t)}
           value={filter.language}
           onChange={(language) => setFilter({ ...filter, language })}
         />

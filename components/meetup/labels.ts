@@ -1,10 +1,12 @@
 import type { TFunction } from 'i18next';
 
 import type { Meetup } from '@/api/meetups';
-import { languageNames, languages } from '@/constants/languages';
+import { type Language, languages } from '@/constants/languages';
 import { formatNumber } from '@/utils/format';
 
-export const languageOptions = languages.map((value) => ({ value, label: languageNames[value] }));
+export function listLanguageOptions(t: TFunction): { value: Language; label: string }[] {
+  return languages.map((value) => ({ value, label: t(`meetup.languages.${value}`) }));
+}
 
 /** "2 seats left", "Full", "Cancelled" or "Ended". */
 export function formatAvailability({ status, seatsLeft }: Meetup, t: TFunction): string {

@@ -25,6 +25,7 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
       <Touchable onPress={() => router.push(`/outing/${outing.id}`)} style={styles.row}>
         <DateTile outing={outing} />
         <View style={styles.fill}>
+          <OutingBadge outing={outing} />
           <Text variant="section" numberOfLines={2}>
             {outing.title}
           </Text>
@@ -35,10 +36,7 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
         </View>
         <Icon name="chevron-forward" size={18} color="secondaryText" />
       </Touchable>
-      <View style={styles.footer}>
-        <RsvpSummary outing={outing} />
-        <OutingBadge outing={outing} />
-      </View>
+      <RsvpSummary outing={outing} />
       {isOutingOpen(outing) && <RsvpButtons key={outing.id} outing={outing} />}
     </Card>
   );
@@ -47,6 +45,5 @@ export function OutingCard({ outing }: { outing: Outing }): ReactElement {
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  footer: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.sm },
-  fill: { flex: 1, gap: 2 },
+  fill: { flex: 1, alignItems: 'flex-start', gap: 2 },
 });

@@ -17,7 +17,7 @@ export function RsvpSummary({ outing: { attendeePreview, rsvpCounts } }: { outin
     t(`outing.rsvp.count.${response}`, { total: rsvpCounts[response] }),
   );
   return (
-    <View style={{ flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm }}>
+    <View style={{ flexDirection: 'row', alignItems: 'center', gap: spacing.sm }}>
       {attendeePreview.length > 0 && <AvatarStack users={attendeePreview} />}
       <Text variant="caption" color="secondaryText" style={{ flexShrink: 1 }}>
         {joinMetadata(...counts) || t('outing.rsvp.none')}

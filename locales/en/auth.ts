@@ -1,6 +1,6 @@
 export const auth = {
   headline: 'Every great meal,\npinned to your map',
-  tagline: 'Find restaurants across Korea, Japan and Southeast Asia in your own language.',
+  tagline: 'Find food across Korea, Japan and Southeast Asia in your language.',
   email: {
     label: 'Email',
     placeholder: 'you@example.com',

@@ -130,7 +130,7 @@ export const crew = {
     title: 'Where next?',
     hint: 'Everyone has one vote. Tap again to take yours back.',
     prompt: 'Vote for the next outing',
-    leader: '{{place}} is in the lead',
+    leader: 'In the lead: {{place}}',
     tie: 'It’s a tie so far',
     count_one: '{{count}} vote',
     count_other: '{{count}} votes',

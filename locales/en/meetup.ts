@@ -7,6 +7,7 @@ export const meetup = {
   eventTitle: 'Meetup at {{place}}',
   match: '{{percent}}% match',
   tagSeparator: ', ',
+  languages: { en: 'English', ko: 'Korean', ja: 'Japanese' },
   closeBy: 'Under 0.5 km',
   seatsLeft_one: '{{count}} seat left',
   seatsLeft_other: '{{count}} seats left',

@@ -7,6 +7,7 @@ export const meetup = {
   eventTitle: '{{place}}で食事会',
   match: '相性{{percent}}%',
   tagSeparator: '、',
+  languages: { en: '英語', ko: '韓国語', ja: '日本語' },
   closeBy: '0.5 km以内',
   seatsLeft_other: '残り{{count}}席',
   status: {

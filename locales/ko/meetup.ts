@@ -7,6 +7,7 @@ export const meetup = {
   eventTitle: '{{place}} 모임',
   match: '매칭 {{percent}}%',
   tagSeparator: ', ',
+  languages: { en: '영어', ko: '한국어', ja: '일본어' },
   closeBy: '0.5 km 이내',
   seatsLeft_other: '{{count}}자리 남음',
   status: {
