@@ -66,6 +66,15 @@ module.exports = defineConfig(
     files: ['app/**', 'components/**'],
     ignores: TEST_FILES,
     rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react',
+          importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+          message:
+            'FlashList changes its layout while it renders, and crashes after a discarded render. Debounce instead.',
+        },
+      ],
       'no-restricted-syntax': [
         'error',
         {

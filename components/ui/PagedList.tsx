@@ -47,7 +47,6 @@ export function PagedList<Item>({
   emptyState,
   skeleton,
   onRefresh,
-  getItemType,
   contentContainerStyle,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
@@ -66,13 +65,11 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList<Item>
+    <FlashList
       {...listProps}
       data={items}
       contentContainerStyle={[contentContainerStyle, isCentered && styles.centered]}
       keyExtractor={getKey}
-      // During a deferred render, FlashList can ask for an index that the new data lacks.
-      getItemType={(item: Item | undefined, index) => item && getItemType?.(item, index)}
       renderItem={({ item }) => renderItem(item)}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
