@@ -3,6 +3,7 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useUnreadChats } from '@/api/chats';
@@ -14,6 +15,7 @@ type TabIconName = 'map' | 'albums' | 'restaurant' | 'people' | 'person';
 export default function TabLayout(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const unreadMeetupCount = useUnreadChats('meetup').length;
   const unreadCrewCount = useUnreadChats('crew').length;
@@ -37,7 +39,13 @@ export default function TabLayout(): ReactElement {
         // At 320 points a label has 54, which holds five kana at this size and no larger.
         tabBarAllowFontScaling: false,
         tabBarLabelStyle: { fontSize: 10.5, lineHeight: 14, fontWeight: '600' },
-        tabBarBadgeStyle: { backgroundColor: colors.accent, color: colors.onAccent },
+        tabBarBadgeStyle: {
+          backgroundColor: colors.accent,
+          color: colors.onAccent,
+          // The badge has a fixed height and no option to stop its text from scaling.
+          fontSize: 12 / fontScale,
+          lineHeight: 17 / fontScale,
+        },
         tabBarStyle: { height: sizes.tabBar + insets.bottom, paddingTop: 2 },
       }}
     >
