@@ -95,7 +95,9 @@ describe('ranking', () => {
   });
 
   it('lists another shop of a dish before the third branch of a chain', async () => {
-    const branches = [1, 2, 3].map((id) => buildFeature(`node/${id}`, { name: '본죽비빔밥' }));
+    const branches = ['명동', '회현', '시청'].map((branch) =>
+      buildFeature(branch, { name: `본죽비빔밥${branch}` }),
+    );
     const position = { ...MYEONGDONG, lat: MYEONGDONG.lat + 0.002 };
     await importFeatures(server, [...branches, buildFeature('node/4', { name: '고궁비빔밥' }, position)]);
     expect((await search({ q: 'bibimbap' })).items[2].nameOriginal).toBe('고궁비빔밥');

@@ -49,9 +49,14 @@ export function rankMatches(matches: Match[]): RankedMatch[] {
     .slice(0, MAX_RESULT_COUNT);
 }
 
+/** A Korean name runs into its branch with no space (본죽앤비빔밥명동), so only its first five syllables count. */
+function getChainName(match: Match): string {
+  return removeSpaces(getOriginalName(match)).replace(/(?<=^[가-힣]{5}).+/, '');
+}
+
 /** Lowers the branches of a chain after its best two, so that one chain does not fill the list of a dish. */
 export function spreadChains(matches: RankedMatch[]): RankedMatch[] {
-  const names = matches.map((match) => removeSpaces(getOriginalName(match)));
+  const names = matches.map(getChainName);
   const isSameChain = (first: string, second: string) =>
     Math.min(first.length, second.length) >= MIN_CHAIN_NAME_LENGTH &&
     (first.startsWith(second) || second.startsWith(first));
