@@ -104,6 +104,14 @@ describe('the share page', () => {
     expect(text).toMatch(/<text class="area"[^>]*>Seoul<\/text>/);
   });
 
+  it('does not name one marker after a region that holds others too', async () => {
+    const { path } = await shareMap([{ district: null }, { lat: 37.6, district: null }]);
+
+    const { text } = await server.visitor.get(path);
+
+    expect(text).not.toContain('<text class="area"');
+  });
+
   it('ignores damaged query parameters', async () => {
     const { path } = await shareMap();
 

@@ -34,13 +34,21 @@ export function clusterMarkers(markers: Marker[]): Marker[] {
   return clusters;
 }
 
-/** The smallest named area that holds all of `groups`. */
-function getAreaName(groups: PinGroup[], language: Language): string | undefined {
-  const areaNames = groups.map(({ district, regionId }) => {
-    const region = getRegion(regionId);
-    return [district, region.names, region.countryNames].map((names) => names?.[language]);
-  });
-  return areaNames[0]?.find((name, level) => name && areaNames.every((names) => names[level] === name));
+/** The district that holds all of the marker's pins, or else a region or country that holds no other marker's. */
+function getAreaName(marker: Marker, markers: Marker[], language: Language): string | undefined {
+  const listNames = ({ groups }: Marker, getNames: (group: PinGroup) => LabelMap | null) =>
+    new Set(groups.map((group) => getNames(group)?.[language]));
+
+  const [districtName, ...otherDistrictNames] = listNames(marker, ({ district }) => district);
+  if (districtName && otherDistrictNames.length === 0) return districtName;
+
+  for (const field of ['names', 'countryNames'] as const) {
+    const getNames = ({ regionId }: PinGroup) => getRegion(regionId)[field];
+    const [name, ...otherNames] = listNames(marker, getNames);
+    const isShared = markers.some((other) => other !== marker && listNames(other, getNames).has(name));
+    if (otherNames.length === 0 && !isShared) return name;
+  }
+  return undefined;
 }
 
 /** Names the largest markers, each name once, where no other marker is in the way below them. */
@@ -54,8 +62,8 @@ export function labelMarkers(markers: Marker[], language: Language): Map<string,
     const isCovered =
       markers.some((other) => other.y > marker.y && isNear(other)) ||
       [...markersByLabel.values()].some(isNear);
-    const name = getAreaName(marker.groups, language);
-    if (name && !isCovered && !markersByLabel.has(name)) markersByLabel.set(name, marker);
+    const name = isCovered ? undefined : getAreaName(marker, markers, language);
+    if (name && !markersByLabel.has(name)) markersByLabel.set(name, marker);
     if (markersByLabel.size === MAX_LABEL_COUNT) break;
   }
   return markersByLabel;

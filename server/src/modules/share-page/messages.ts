@@ -30,7 +30,7 @@ const englishMessages = {
   semasCredit: 'Small Enterprise and Market Service',
 };
 
-export type Messages = typeof englishMessages;
+type Messages = typeof englishMessages;
 
 export const MESSAGES: Record<Language, Messages> = {
   en: englishMessages,

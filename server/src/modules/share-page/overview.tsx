@@ -19,7 +19,7 @@ const LAND_COLOR = '#f3f1ea';
 const MIN_COASTLINE_METRES_PER_PIXEL = 300;
 const MAX_SCALE_BAR_PX = 90;
 
-export interface OverviewProps {
+interface OverviewProps {
   groups: PinGroup[];
   isRoute: boolean;
 }

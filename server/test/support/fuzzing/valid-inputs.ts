@@ -8,7 +8,7 @@ const randomNumbers = fc.sample(fc.noBias(fc.nat()), {
 });
 let drawCount = 0;
 
-export function pickItem<Item>(items: Item[]): Item {
+function pickItem<Item>(items: Item[]): Item {
   drawCount += 1;
   return items[randomNumbers[drawCount % randomNumbers.length] % items.length];
 }
