@@ -26,8 +26,19 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
   const places = field.value;
   const cachedPlaces = useCachedPlaces();
   const [openSheet, setOpenSheet] = useState<'search' | 'map'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  /** The text of a search that lacked the place, offered as the name of a new one. */
+  const [searchText, setSearchText] = useState('');
   const isFull = places.length >= postLimits.places.maxItems;
+
+  function closeSheet(): void {
+    setOpenSheet(undefined);
+    setSearchText('');
+  }
+
+  function continueOnMap(text: string): void {
+    setSearchText(text);
+    setOpenSheet('map');
+  }
 
   function addPlace(place: Schemas['Place']): void {
     closeSheet();
@@ -81,6 +92,7 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
         <PlacePickerSheet
           center={places.at(-1)}
           offlinePlaces={cachedPlaces}
+          onPickOnMap={continueOnMap}
           onPick={addPlace}
           onClose={closeSheet}
         />
@@ -88,6 +100,7 @@ export function PlacesField({ control }: PostFieldProps): ReactElement {
       {openSheet === 'map' && (
         <MapPointSheet
           center={places.at(-1)}
+          initialName={searchText}
           cachedPlaces={cachedPlaces}
           onPick={addPlace}
           onClose={closeSheet}

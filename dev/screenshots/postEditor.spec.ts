@@ -45,7 +45,6 @@ defineScene('upload queue', createNewMember(), async (context) => {
   await startPost(context);
   await page.evaluate(() => dispatchEvent(new Event('offline')));
   await clickOverlayButton(page, t('postEditor.submit.new'));
-  await capture('offline-map');
   await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
   await capture('offline-diary');
   await clickButton(page, t('common.rating', { rating: 4 }));

@@ -40,7 +40,7 @@ export const postEditor = {
     name: 'Name this place',
     otherName: 'Or name a new place',
     placeholder: 'A stall, a shop, a friend’s kitchen',
-    privacy: 'Only people who can see your post see this place.',
+    privacy: 'Only you see this place, unless you share a post about it.',
     add: 'Add this place',
   },
   rating: {

@@ -39,7 +39,7 @@ export const postEditor = {
     name: 'この場所の名前',
     otherName: 'なければ新しい場所を追加',
     placeholder: '屋台、お店、友人の家など',
-    privacy: 'この場所は、投稿を見られる人にだけ表示されます。',
+    privacy: 'この場所の投稿を公開するまで、自分だけに表示されます。',
     add: 'この場所を追加',
   },
   rating: {

@@ -4,7 +4,7 @@ export const share = {
   publicPins_other: '公開中のお店{{count}}軒と公開コース',
   hiddenPins_other: '公開中の投稿がない{{count}}軒は表示されません。',
   review: '確認',
-  hiddenTitle: 'リンクに表示されないお店',
+  hiddenTitle: '表示されないお店',
   nothingHidden: 'すべてのお店が共有マップに表示されます',
   publishPlace: '{{name}}を公開',
   notPublic: 'リンクで開けるのは公開中のコースだけです。公開すると、プロフィールからも誰でも見られます。',

@@ -40,7 +40,7 @@ export const postEditor = {
     name: '장소 이름',
     otherName: '없다면 새 장소로 추가',
     placeholder: '포장마차, 가게, 친구네 집',
-    privacy: '이 장소는 기록을 볼 수 있는 사람에게만 보여요.',
+    privacy: '이곳의 기록을 공개하기 전까지는 나만 볼 수 있어요.',
     add: '이 장소 추가',
   },
   rating: {

@@ -58,6 +58,18 @@ it('adds a place found by search', async () => {
   expect(await screen.findByRole('button', { name: /^Remove 명동교자/ })).toBeOnTheScreen();
 });
 
+it('names a tapped place after a search that lacked it', async () => {
+  await renderApp({ account: await createMember(), path: '/post/new' });
+  await pressControl('Add by search');
+  await enterText('Search a dish or a place', 'Corner stall');
+
+  await pressControl(/^Not listed/);
+  await pressControl('Use my location');
+  await pressControl('Add this place');
+
+  expect(await screen.findByRole('button', { name: 'Remove Corner stall' })).toBeOnTheScreen();
+});
+
 it('offers an existing place within 50 m of a tapped point', async () => {
   const account = await createMember();
   const [place] = await listNearbyPlaces(account);
