@@ -5,29 +5,15 @@ import { ScrollView, View } from 'react-native';
 
 import { useFollowingSnaps } from '@/api/feed';
 import { SnapTile } from '@/components/snap/SnapTile';
-import { Artwork } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
-/** Takes the strip's place while it has no snap. */
-function SnapInvitation(): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  return (
-    <Touchable onPress={() => router.push('/snap/new')} style={styles.invitation}>
-      <Artwork name="camera" size={40} />
-      <View style={styles.texts}>
-        <Text variant="bodyStrong">{t('feed.newSnap')}</Text>
-        <Text variant="caption" color="secondaryText">
-          {t('snap.photoHint')}
-        </Text>
-      </View>
-      <Icon name="chevron-forward" size={18} color="secondaryText" />
-    </Touchable>
-  );
+function openComposer(): void {
+  router.push('/snap/new');
 }
 
 /** The newest snaps of the Following feed, after a tile that starts a new one. */
@@ -35,10 +21,19 @@ export function SnapStrip(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { data: snaps, isPending } = useFollowingSnaps();
-  if (!isPending && !snaps?.length) return <SnapInvitation />;
+  if (!isPending && !snaps?.length) {
+    return (
+      <LinkCard
+        icon="camera-outline"
+        title={t('feed.newSnap')}
+        description={t('snap.photoHint')}
+        onPress={openComposer}
+      />
+    );
+  }
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
-      <Touchable aria-label={t('feed.newSnap')} onPress={() => router.push('/snap/new')} style={styles.tile}>
+      <Touchable aria-label={t('feed.newSnap')} onPress={openComposer} style={styles.tile}>
         <Icon name="camera-outline" size={24} color="secondaryText" />
         <Text variant="label" color="secondaryText">
           {t('feed.create.snap')}
@@ -54,18 +49,6 @@ export function SnapStrip(): ReactElement {
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  invitation: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    marginHorizontal: spacing.gutter,
-    marginVertical: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.accentTint,
-  },
-  texts: { flex: 1 },
   tile: {
     width: 76,
     aspectRatio: 3 / 4,

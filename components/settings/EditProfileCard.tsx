@@ -1,22 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
-import { radii, spacing } from '@/constants/theme';
-import { createThemedStyles } from '@/hooks/useTheme';
+import { spacing } from '@/constants/theme';
 
 export function EditProfileCard(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { data: me } = useMe();
   return (
-    <Touchable onPress={() => router.push('/settings/profile')} style={styles.card}>
+    <Card onPress={() => router.push('/settings/profile')} style={styles.card}>
       {me && <Avatar user={me} size={52} />}
       <View style={styles.texts}>
         <Text variant="section" numberOfLines={1}>
@@ -25,19 +23,11 @@ export function EditProfileCard(): ReactElement {
         <Text color="secondaryText">{t('people.edit.title')}</Text>
       </View>
       <Icon name="chevron-forward" size={18} color="secondaryText" />
-    </Touchable>
+    </Card>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.card,
-  },
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-}));
+});

@@ -16,6 +16,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { Field } from '@/components/ui/Field';
 import { Header } from '@/components/ui/Header';
+import { IconButton } from '@/components/ui/IconButton';
 import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { spacing, typography } from '@/constants/theme';
 import { showErrorToast } from '@/utils/toast';
@@ -61,19 +62,28 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
         onSuccess: ({ id }) => onSaved(id),
         onError: (error) => applyFieldErrors(form, error),
       }),
-    () => {
+    ({ title, body }) => {
       setIsPreviewing(false);
       // The invalid field may be scrolled out of view.
-      showErrorToast(t('postEditor.invalid'));
+      showErrorToast(`${t(title ? 'story.title' : 'story.body')}: ${(title ?? body)?.message}`);
     },
   );
 
-  const headerAction = isKeyboardVisible
-    ? { label: t('common.done'), onPress: () => Keyboard.dismiss() }
-    : {
-        label: t(isPreviewing ? 'story.write' : 'story.preview'),
-        onPress: () => setIsPreviewing(!isPreviewing),
-      };
+  const headerButton = isKeyboardVisible ? (
+    <IconButton
+      icon="checkmark"
+      color="accent"
+      accessibilityLabel={t('common.done')}
+      onPress={() => Keyboard.dismiss()}
+    />
+  ) : (
+    <IconButton
+      icon={isPreviewing ? 'create-outline' : 'eye-outline'}
+      color="accent"
+      accessibilityLabel={t(isPreviewing ? 'story.write' : 'story.preview')}
+      onPress={() => setIsPreviewing(!isPreviewing)}
+    />
+  );
 
   const fields = (
     <>
@@ -129,7 +139,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
   return (
     <Screen>
       <Header leading="close" title={t(isNew ? 'story.newTitle' : 'story.editTitle')}>
-        <Button variant="text" size="small" {...headerAction} style={styles.headerButton} />
+        {headerButton}
       </Header>
       <ScreenBody style={styles.body}>{isPreviewing ? <StoryPreview form={form} /> : fields}</ScreenBody>
       <ScreenFooter>
@@ -161,5 +171,4 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
 
 const styles = StyleSheet.create({
   body: { gap: spacing.md },
-  headerButton: { paddingHorizontal: spacing.sm },
 });

@@ -25,7 +25,7 @@ export const moderation = {
     done: '{{name}}さんをブロックしました',
   },
   blocked: {
-    title: 'ブロックしたユーザー',
+    title: 'ブロックリスト',
     unblock: '解除',
     unblockName: '{{name}}さんのブロックを解除',
     emptyTitle: 'ブロック中のユーザーはいません',

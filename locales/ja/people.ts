@@ -68,7 +68,7 @@ export const people = {
   },
   privacy: {
     title: 'プライバシー',
-    approval: 'フォロワーを承認制にする',
+    approval: 'フォローを承認制にする',
     approvalDescription: '承認した人だけがフォローできます。',
   },
   friends: {
