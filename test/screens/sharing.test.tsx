@@ -2,7 +2,13 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 
 import { getMapState } from '../fakes/FakeMap';
-import { createEmailAddress, createHttpClient, createMember, readSignInCode } from '../support/accounts';
+import {
+  createEmailAddress,
+  createHttpClient,
+  createMember,
+  createPost,
+  readSignInCode,
+} from '../support/accounts';
 import {
   enterText,
   pressConfirmationButton,
@@ -44,6 +50,23 @@ describe('sharing a map', () => {
     expect(await screen.findByText('1 place')).toBeOnTheScreen();
     await waitFor(() => expect(getMapState().markers).toMatchObject([{ id: places[0].id }]));
     expect(screen.queryByText(getNamePattern(places[1]))).toBeNull();
+  });
+
+  it('loads the pins beyond the first page onto the map', async () => {
+    const { account, path } = await shareMap([]);
+    for (let postIndex = 0; postIndex < 11; postIndex++) {
+      const places = Array.from({ length: 10 }, (_, index) => ({
+        name: `Shop ${postIndex}-${index}`,
+        lat: 52.5 + postIndex / 1000,
+        lng: 13.4 + index / 1000,
+      }));
+      await createPost(account, [], { places, visibility: 'public' });
+    }
+
+    await renderApp({ path });
+
+    const countPins = () => getMapState().markers.reduce((sum, { count = 1 }) => sum + count, 0);
+    await waitFor(() => expect(countPins()).toBe(110));
   });
 
   it('shows the unavailable message after the toggle revokes the link', async () => {
