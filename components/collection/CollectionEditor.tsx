@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
@@ -56,7 +56,7 @@ export function CollectionEditor({ collection, initialPosts }: CollectionEditorP
     control: form.control,
     name: 'postIds',
   });
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const postsById = new Map([...initialPosts, ...(ownPosts ?? [])].map((post) => [post.id, post]));
 
   const submitCollection = form.handleSubmit((values) => {

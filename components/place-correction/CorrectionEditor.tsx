@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useIsCurator, useSubmitCorrection } from '@/api/curation';
@@ -29,9 +29,9 @@ export function CorrectionEditor({ place }: { place: Schemas['Place'] }): ReactE
   const [initialValues] = useState(() => createCorrectionValues(place));
   const form = useForm({ resolver: zodResolver(correctionFormSchema), defaultValues: initialValues });
   const { control } = form;
-  const { field: positionField, formState } = useController({ control, name: 'position' });
+  const { field: positionField } = useController({ control, name: 'position' });
   const { field: closedField } = useController({ control, name: 'isClosed' });
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(useFormState({ control }).isDirty);
 
   const submitForm = form.handleSubmit((values) => {
     const correction = buildCorrection(initialValues, values);

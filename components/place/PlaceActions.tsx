@@ -24,7 +24,11 @@ export function PlaceActions({ place }: { place: Schemas['Place'] }): ReactEleme
         style={styles.button}
       />
       <AddToRouteButton place={place} style={styles.button} />
-      <BookmarkButton place={place} variant="filled" style={isNarrow && styles.narrowBookmark} />
+      <BookmarkButton
+        place={place}
+        variant="filled"
+        style={[styles.bookmark, isNarrow && styles.narrowBookmark]}
+      />
     </View>
   );
 }
@@ -32,6 +36,7 @@ export function PlaceActions({ place }: { place: Schemas['Place'] }): ReactEleme
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
   button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.xs },
+  bookmark: { height: 'auto' },
   narrowRow: { gap: 6 },
   narrowBookmark: { width: sizes.touchTarget },
 });

@@ -127,6 +127,17 @@ describe('place detail', () => {
     expect(setStringAsync).toHaveBeenCalledWith(expect.stringMatching(/^명동교자.*\n서울/));
   });
 
+  it('asks before discarding a corrected name', async () => {
+    const account = await createMember();
+    await renderApp({ account, path: `/place/${(await findPlace(account, '명동교자')).id}` });
+    await pressControl('Suggest a correction');
+    await enterText('Name in English', 'Kyoja');
+
+    await pressControl('Close');
+
+    expect(await screen.findByTestId('confirmation')).toBeOnTheScreen();
+  });
+
   it('opens a search result after the connection is lost', async () => {
     const device = await renderApp({ account: await createMember(), path: '/search' });
     await enterQuery('Myeongdong Kyoja');
