@@ -37,6 +37,17 @@ describe('POST /media', () => {
     expect({ width, height, exif, xmp, orientation }).toEqual({ width: 40, height: 60 });
   });
 
+  it('gives the colour of a greyscale photo in three channels', async () => {
+    const jpeg = await sharp({ create: { width: 60, height: 40, channels: 3, background: '#808080' } })
+      .toColourspace('b-w')
+      .jpeg()
+      .toBuffer();
+
+    const { body: photo } = await uploadFile(owner, jpeg);
+
+    expect(photo.color).toBe('#808080');
+  });
+
   it('limits the photo to 2048 px and its thumbnail to 720 px', async () => {
     const { body: photo } = await uploadFile(owner, await createImage(3000, 1500).png().toBuffer());
 

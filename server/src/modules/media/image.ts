@@ -36,11 +36,11 @@ export async function processImage(input: Buffer) {
 
   const full = await encodeJpeg(input, FULL_EDGE_PX).catch(throwUnsupportedImage);
   const thumbnail = await encodeJpeg(full.data, THUMBNAIL_EDGE_PX);
-  const { dominant } = await sharp(thumbnail.data).stats();
+  const meanColor = await sharp(thumbnail.data).resize(1, 1, { fit: 'fill' }).raw().toBuffer();
   return {
     files: { full: full.data, thumbnail: thumbnail.data },
     width: full.info.width,
     height: full.info.height,
-    color: `#${Buffer.from([dominant.r, dominant.g, dominant.b]).toString('hex')}`,
+    color: `#${meanColor.toString('hex')}`,
   };
 }

@@ -10,7 +10,7 @@ export const photoSchema = z
     thumbnailUrl: z.string(),
     width: z.int(),
     height: z.int(),
-    color: z.string().meta({ description: 'The dominant colour as #rrggbb, to show while the photo loads.' }),
+    color: z.string().meta({ description: 'The mean colour as #rrggbb, to show while the photo loads.' }),
   })
   .meta({ id: 'Photo' });
 export type Photo = z.infer<typeof photoSchema>;
