@@ -22,6 +22,12 @@ defineScene('empty profile', createNewMember(), async ({ page, t, capture }) => 
   await capture('profile-empty');
   await page.getByRole('tab', { name: t('profile.tabs.routes') }).click();
   await capture('route-list-empty');
+  await clickButton(page, t('share.map'));
+  await page.getByText(t('share.toggleOff')).waitFor();
+  await capture('share-map-empty');
+  await page.goto('/settings/share-links');
+  await page.getByText(t('share.links.emptyTitle')).waitFor();
+  await capture('share-links-empty');
 });
 
 defineScene('post detail', DEMO_MEMBER, async ({ page, t, capture, request, lengthenNames }) => {
