@@ -1,4 +1,10 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  keepPreviousData,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
@@ -8,6 +14,9 @@ import type { Schemas } from './types';
 
 export type Crew = Schemas['Crew'];
 export type CrewMember = Schemas['CrewMember'];
+
+// The cards stay in place, and pressable, while the next search text loads.
+queryClient.setQueryDefaults(['crews', 'matching'], { placeholderData: keepPreviousData });
 
 /** Best match first. An empty `text` browses the crews that the member has not joined. */
 export function useMatchingCrews(location: DeviceLocation, text: string): PagedQuery<Crew> {

@@ -1,5 +1,6 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Crew } from '@/api/crews';
@@ -41,16 +42,17 @@ function CrewCard({ crew }: { crew: Crew }): ReactElement {
   );
 }
 
-export function CrewList({
-  query,
-  emptyState,
-}: {
+interface CrewListProps {
+  ref?: Ref<FlashListRef<Crew>>;
   query: PagedQuery<Crew>;
   emptyState: ReactElement;
-}): ReactElement {
+}
+
+export function CrewList({ ref, query, emptyState }: CrewListProps): ReactElement {
   return (
     <View style={styles.list}>
       <PagedList
+        ref={ref}
         query={query}
         getKey={(crew) => crew.id}
         renderItem={(crew) => <CrewCard crew={crew} />}

@@ -1,8 +1,9 @@
+import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useMatchingCrews } from '@/api/crews';
+import { type Crew, useMatchingCrews } from '@/api/crews';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
@@ -16,6 +17,10 @@ export function MatchingCrews(): ReactElement {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim());
   const query = useMatchingCrews(usePosition(), searchText);
+  const listRef = useRef<FlashListRef<Crew>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
   return (
     <>
       <SearchField
@@ -25,7 +30,7 @@ export function MatchingCrews(): ReactElement {
         style={{ marginHorizontal: spacing.gutter, marginTop: spacing.md }}
       />
       <CrewList
-        key={searchText}
+        ref={listRef}
         query={query}
         emptyState={
           <EmptyState
