@@ -13,7 +13,7 @@ export const PRIVACY: DocumentSource = {
       title: { en: 'What we store, and why', ko: '저장하는 정보와 목적', ja: '保存する情報と目的' },
       paragraphs: [
         {
-          en: 'Your email address, to sign you in and send notices about your meetups and your account. Your name, photo, bio, tastes, home region and language, for your profile and for matching. When you accepted the terms and, if you use meetups, when you confirmed that you are 18 or over.',
+          en: 'Your email address, to sign you in and send notices about your meetups and your account. Your name, photo, bio, tastes, home region and language, for your profile and for matching. The time at which you accepted the terms and, if you use meetups, confirmed that you are 18 or over.',
           ko: '로그인과 모임·계정 관련 안내를 위해 이메일 주소를 저장합니다. 프로필과 매칭을 위해 이름, 사진, 소개, 취향, 주 활동 지역, 언어를 저장합니다. 약관에 동의한 시각과, 모임을 이용하는 경우 만 18세 이상임을 확인한 시각도 저장합니다.',
           ja: 'ログインと、食事会やアカウントに関するお知らせのためにメールアドレスを、プロフィールとマッチングのために名前、写真、自己紹介、好み、ホーム地域、言語を保存します。規約に同意した日時と、食事会を利用する場合は18歳以上であることを確認した日時も保存します。',
         },
