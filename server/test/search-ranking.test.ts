@@ -103,6 +103,23 @@ describe('ranking', () => {
     expect((await search({ q: 'bibimbap' })).items[2].nameOriginal).toBe('고궁비빔밥');
   });
 
+  it('counts the spellings of an ampersand as one chain', async () => {
+    const branches = ['본죽&비빔밥서울', '본죽앤비빔밥명동', '본죽엔비빔밥충무로'].map((name) =>
+      buildFeature(name, { name }),
+    );
+    const position = { ...MYEONGDONG, lat: MYEONGDONG.lat + 0.002 };
+    await importFeatures(server, [...branches, buildFeature('node/4', { name: '고궁비빔밥' }, position)]);
+    expect((await search({ q: 'bibimbap' })).items[2].nameOriginal).toBe('고궁비빔밥');
+  });
+
+  it.each(['old town', '올드타운'])('finds for %s the local shop that joins the words', async (q) => {
+    await importFeatures(server, [
+      buildFeature('node/1', { name: '올드타운' }),
+      buildFeature('node/2', { name: 'OldTown White Coffee' }, BERLIN),
+    ]);
+    expect((await search({ q, ...BERLIN })).items[0].nameOriginal).toBe('OldTown White Coffee');
+  });
+
   it('prefers the dish nearby to a far-away shop named like its description', async () => {
     await importFeatures(server, [
       buildFeature('node/1', { name: 'Jiggly' }, SHIBUYA),

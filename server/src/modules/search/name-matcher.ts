@@ -6,10 +6,10 @@ import { isNameInLanguage } from '../translation/index.js';
 import { DISH_MARKER, getOriginalName, type SearchDocument } from './document.js';
 import { listQueryKeys, MIN_EXACT_KEY_LENGTH } from './query-keys.js';
 import { isGenericText } from './query-parser.js';
-import { requireAll, requireAny, type TokenQuery } from './token-query.js';
+import { requireAny, type TokenQuery } from './token-query.js';
 import {
+  buildLiteralQuery,
   buildPhoneticQuery,
-  buildSegmentQuery,
   formatExactKeyToken,
   formatExactNameToken,
 } from './tokens.js';
@@ -77,7 +77,9 @@ function createLiteralScorer(query: string) {
     if (isUnspacedQuery && !hasUnspacedScript(name)) return 0;
 
     const spacedName = ` ${splitSegments(name).join(' ')} `;
-    const hasWholeWords = spacedName.includes(` ${segments.join(' ')} `);
+    const hasWholeWords =
+      spacedName.includes(` ${segments.join(' ')} `) ||
+      (!isUnspacedQuery && spacedName.includes(` ${compactQuery} `));
     const isUnspacedPart = isUnspacedQuery && compactQuery.length > 1 && compactName.includes(compactQuery);
     if (hasWholeWords || isUnspacedPart) {
       const [text, match] = name.includes(query) ? [name, query] : [compactName, compactQuery];
@@ -139,7 +141,7 @@ export function createNameMatcher(rawQuery: string): NameMatcher {
 
   const segments = splitSegments(isInitialsOnly(removeSpaces(query)) ? removeSpaces(query) : query);
   const exactQueries = [formatExactNameToken(query), ...keys.map(formatExactKeyToken)];
-  const literalQuery = requireAll(segments.slice(0, MAX_SEGMENT_COUNT).map(buildSegmentQuery));
+  const literalQuery = buildLiteralQuery(segments.slice(0, MAX_SEGMENT_COUNT));
   const phoneticQueries = keys
     .filter((key) => key.length >= MIN_PARTIAL_KEY_LENGTH)
     .flatMap((key) => buildPhoneticQuery(key) ?? []);

@@ -21,6 +21,8 @@ const LEADING_BRANCH_COUNT = 2;
 /** As much as about three times the distance. */
 const REPEATED_BRANCH_PENALTY = 0.06;
 const MIN_CHAIN_NAME_LENGTH = 3;
+/** Normalisation removes `&`, which other branches of the same chain spell out. */
+const SPELLED_AMPERSAND = /(?<=..)(?: and |[앤엔]드?|あんど)(?=..)/;
 
 export function isLocal({ distanceM }: Match): boolean {
   return distanceM <= LOCAL_DISTANCE_M;
@@ -51,7 +53,8 @@ export function rankMatches(matches: Match[]): RankedMatch[] {
 
 /** A Korean name runs into its branch with no space (본죽앤비빔밥명동), so only its first five syllables count. */
 function getChainName(match: Match): string {
-  return removeSpaces(getOriginalName(match)).replace(/(?<=^[가-힣]{5}).+/, '');
+  const name = removeSpaces(getOriginalName(match).replace(SPELLED_AMPERSAND, ''));
+  return name.replace(/(?<=^[가-힣]{5}).+/, '');
 }
 
 /** Lowers the branches of a chain after its best two, so that one chain does not fill the list of a dish. */

@@ -57,14 +57,17 @@ export function listNameTokens(name: string): string[] {
   return [...tokens, ...listPrefixes(extractInitials(name), INITIALS_LENGTHS)];
 }
 
-export function buildSegmentQuery(segment: string): TokenQuery {
-  if (isInitialsOnly(segment)) return segment.slice(0, INITIALS_LENGTHS.at(-1));
-  const characters = [...segment];
-  if (!hasUnspacedScript(segment)) {
-    const length = PREFIX_LENGTHS.findLast((prefixLength) => prefixLength <= characters.length);
-    return characters.slice(0, length).join('');
-  }
+function getLongestPrefixToken(word: string): string {
+  const characters = [...word];
+  const length = PREFIX_LENGTHS.findLast((prefixLength) => prefixLength <= characters.length);
+  return characters.slice(0, length).join('');
+}
 
+function buildSegmentQuery(segment: string): TokenQuery {
+  if (isInitialsOnly(segment)) return segment.slice(0, INITIALS_LENGTHS.at(-1));
+  if (!hasUnspacedScript(segment)) return getLongestPrefixToken(segment);
+
+  const characters = [...segment];
   const [first = '', second = ''] = characters;
   if (characters.length === 1) return first;
   if (characters.length === 2 && isInitialsOnly(second)) {
@@ -74,6 +77,16 @@ export function buildSegmentQuery(segment: string): TokenQuery {
   const typedCharacters = isInitialsOnly(characters.at(-1) ?? '') ? characters.slice(0, -1) : characters;
   const finishedSyllables = typedCharacters.slice(1, -1).filter(isSyllable).slice(-1);
   return requireAll([...sampleGrams(listBigrams(typedCharacters)), ...finishedSyllables]);
+}
+
+/** Retrieves the names that have all of `segments`, or have them as one word: `old town` retrieves OldTown. */
+export function buildLiteralQuery(segments: string[]): TokenQuery {
+  const separateQuery = requireAll(segments.map(buildSegmentQuery));
+  const joinedWord = segments.join('');
+  if (hasUnspacedScript(joinedWord)) return separateQuery;
+  const joinedToken = getLongestPrefixToken(joinedWord);
+  // A token that ends within the first segment would retrieve every name with that word.
+  return segments[0]?.startsWith(joinedToken) ? separateQuery : requireAny([separateQuery, joinedToken]);
 }
 
 /** The 4-grams that start with a consonant, which halves their number and loses no syllable. */
