@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -40,14 +40,13 @@ export function RouteBuilder({ route, placeId = '', onSaved }: RouteBuilderProps
     resolver: zodResolver(routeFormSchema),
     defaultValues: createFormValues(route, ownPlace && createStop(ownPlace)),
   });
-  const {
-    field: stopsField,
-    fieldState: stopsState,
-    formState,
-  } = useController({ control: form.control, name: 'stops' });
+  const { field: stopsField, fieldState: stopsState } = useController({
+    control: form.control,
+    name: 'stops',
+  });
   const hasTitle = useWatch({ control: form.control, name: 'title', compute: (title) => title !== '' });
   const isChoosingStops = section === 'stops' && !hasTitle;
-  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
   const submitRoute = form.handleSubmit(
     ({ stops, ...fields }) =>

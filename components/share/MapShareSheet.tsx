@@ -27,12 +27,14 @@ export function MapShareSheet({ onClose }: { onClose: () => void }): ReactElemen
   const visitedPlaces = ownPlaces.data?.filter(({ visits }) => visits.length > 0) ?? [];
   const publicPlaces = visitedPlaces.filter(hasPublicPost).map(({ place }) => place);
   const hiddenPlaces = visitedPlaces.filter((ownPlace) => !hasPublicPost(ownPlace));
+  const summary =
+    publicPlaces.length > 0 ? t('share.publicPins', { count: publicPlaces.length }) : t('share.noPublicPins');
 
   return (
     <>
       <Sheet title={t('share.map')} onClose={onClose}>
         {ownPlaces.data ? (
-          <SharePreview summary={t('share.publicPins', { count: publicPlaces.length })}>
+          <SharePreview summary={summary}>
             {publicPlaces.length > 0 && (
               <ClusteredMap
                 key={publicPlaces.length}

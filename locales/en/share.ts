@@ -3,6 +3,7 @@ export const share = {
   preview: 'What visitors will see',
   publicPins_one: '{{count}} public place, and your public routes',
   publicPins_other: '{{count}} public places, and your public routes',
+  noPublicPins: 'An empty map, until you have a public post',
   hiddenPins_one: '{{count}} place stays hidden, because it has no public post.',
   hiddenPins_other: '{{count}} places stay hidden, because they have no public post.',
   review: 'Review',

@@ -2,6 +2,7 @@ export const share = {
   map: 'マップを共有',
   preview: '相手に表示される内容',
   publicPins_other: '公開中のお店{{count}}軒と公開コース',
+  noPublicPins: '公開中の投稿がないため、マップは空です',
   hiddenPins_other: '公開中の投稿がない{{count}}軒は表示されません。',
   review: '確認',
   hiddenTitle: '表示されないお店',

@@ -2,6 +2,7 @@ export const share = {
   map: '내 지도 공유',
   preview: '링크를 받은 사람에게 보이는 내용',
   publicPins_other: '공개된 장소 {{count}}곳과 공개 코스',
+  noPublicPins: '전체 공개 기록이 없어 지도가 비어 있어요',
   hiddenPins_other: '전체 공개 기록이 없는 {{count}}곳은 보이지 않아요.',
   review: '살펴보기',
   hiddenTitle: '링크에 보이지 않는 장소',

@@ -89,6 +89,17 @@ describe('the route builder', () => {
     await waitFor(() => expect(getMarkerIds()).toEqual([south, north, middle]));
   });
 
+  it('asks before closing when only the description has changed', async () => {
+    const { account, posts } = await createMemberWithPosts();
+    await renderApp({ account, path: `/route/${(await createRoute(account, posts)).id}/edit` });
+    await pressControl('Details', 'tab');
+    await enterText('Description', 'Start hungry');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('keeps the input when saving fails', async () => {
     const { account, posts } = await createMemberWithPosts();
     const device = await renderApp({
