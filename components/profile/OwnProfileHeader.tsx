@@ -15,6 +15,9 @@ import { spacing } from '@/constants/theme';
 import { ProfileHeader } from './ProfileHeader';
 import type { ProfileStatistic } from './StatisticRow';
 
+/** Ten tastes would push the diary off a small screen. */
+const SHOWN_TASTE_COUNT = 3;
+
 /** The signed-in member's header. Its figures come from the cached posts, so they hold offline. */
 export function OwnProfileHeader(): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +46,7 @@ export function OwnProfileHeader(): ReactElement {
       user={me}
       visitStatistics={entries ? visitStatistics : []}
       profile={profile}
-      tasteIds={me.tasteTags}
+      tasteIds={me.tasteTags.slice(0, SHOWN_TASTE_COUNT)}
     >
       <View style={styles.actions}>
         <Button

@@ -37,7 +37,7 @@ export const people = {
   search: {
     title: 'Find people',
     placeholder: 'Search by name',
-    suggestions: 'People with your taste',
+    suggestions: 'Suggested for you',
     emptyTitle: 'No one found',
     emptyMessage: 'Try a friend’s display name, or part of it.',
   },

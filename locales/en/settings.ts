@@ -4,7 +4,7 @@ export const settings = {
   language: 'Language',
   theme: {
     label: 'Appearance',
-    system: 'Match my phone',
+    system: 'System',
     light: 'Light',
     dark: 'Dark',
   },

@@ -2,7 +2,7 @@ export const snap = {
   newTitle: 'New snap',
   editTitle: 'Edit snap',
   addPhoto: 'Add a photo',
-  photoHint: 'One photo of what you’re eating',
+  photoHint: 'Show what you’re eating',
   changePhoto: 'Change photo',
   photoRequired: 'Add a photo to publish a snap.',
   caption: 'Caption',

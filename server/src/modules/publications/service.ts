@@ -80,13 +80,7 @@ export async function assertPlacesPublic(
   });
 }
 
-/** Deletes `target` with its photos, likes and comments. It checks no permission. */
-export async function deletePublication(transaction: Database, target: PublicationTarget): Promise<void> {
-  await transaction.deleteFrom(TARGET_TYPES[target.type].table).where('id', '=', target.id).execute();
-  await deleteInteractions(transaction, target);
-  await deleteAttachments(transaction, target);
-}
-
+/** Deletes `target` with its photos, likes and comments. */
 export function deleteOwnPublication(
   database: Database,
   viewerId: string,
@@ -94,6 +88,8 @@ export function deleteOwnPublication(
 ): Promise<void> {
   return runTransaction(database, async (transaction) => {
     await lockOwnPublication(transaction, viewerId, target);
-    await deletePublication(transaction, target);
+    await transaction.deleteFrom(TARGET_TYPES[target.type].table).where('id', '=', target.id).execute();
+    await deleteInteractions(transaction, target);
+    await deleteAttachments(transaction, target);
   });
 }
