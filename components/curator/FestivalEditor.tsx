@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,12 +31,8 @@ export function FestivalEditor({ festival }: { festival?: Schemas['Festival'] })
     defaultValues: createFestivalValues(festival),
   });
   const { control } = form;
-  const {
-    field: positionField,
-    fieldState: positionState,
-    formState,
-  } = useController({ control, name: 'position' });
-  const closeEditor = useEditorExit(formState.isDirty);
+  const { field: positionField, fieldState: positionState } = useController({ control, name: 'position' });
+  const closeEditor = useEditorExit(useFormState({ control }).isDirty);
 
   const submitFestival = form.handleSubmit(
     ({ position, ...fields }) =>

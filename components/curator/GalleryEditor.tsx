@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
@@ -50,9 +50,9 @@ export function GalleryEditor({ gallery }: { gallery?: Schemas['Gallery'] }): Re
       isPublished: Boolean(gallery?.publishedAt),
     },
   });
-  const { field: postsField, formState } = useController({ control, name: 'posts' });
+  const { field: postsField } = useController({ control, name: 'posts' });
   const { field: publishedField } = useController({ control, name: 'isPublished' });
-  const closeEditor = useEditorExit(formState.isDirty);
+  const closeEditor = useEditorExit(useFormState({ control }).isDirty);
 
   const submitGallery = handleSubmit(
     ({ posts, ...fields }) =>

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -44,7 +44,7 @@ export function ProfileEditor({ me }: { me: Schemas['User'] }): ReactElement {
     resolver: zodResolver(profileFormSchema),
     defaultValues: { avatarUrl, displayName, bio: me.bio ?? '', tasteTags, homeRegion },
   });
-  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const submitProfile = form.handleSubmit(({ avatarUrl: avatarUri, homeRegion: region, ...fields }) =>
     saveProfile.mutate(
       { ...fields, homeRegionId: region?.id, avatarUri: avatarUri === avatarUrl ? undefined : avatarUri },

@@ -86,6 +86,19 @@ describe('the curator console', () => {
     expect(await screen.findByRole('button', { name: 'Ramen days' })).toHaveTextContent(/Mar 1, 2040.*Tokyo/);
   });
 
+  it.each([
+    ['galleries', 'New gallery', 'Title in English'],
+    ['festivals', 'New festival', 'Name in English'],
+  ])('asks before closing the editor of %s with only a name typed', async (resource, buttonName, label) => {
+    await renderApp({ account: curator, path: `/curator/${resource}` });
+    await pressControl(buttonName);
+    await enterText(label, 'Unsaved');
+
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
   it('hides a reported post', async () => {
     const { post } = await createOnlyReport();
     await renderApp({ account: curator, path: '/curator/reports' });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { flushPersistedQueries } from '@/api/persistedQueries';
 
@@ -62,8 +62,8 @@ describe('diary', () => {
     await pressControl('Search and list meals');
     await enterText('Search your meals', 'らーめん');
 
+    await waitFor(() => expect(queryPlaceName(secondPlace)).toBeNull());
     expect(await findPlaceName(firstPlace)).toBeOnTheScreen();
-    expect(queryPlaceName(secondPlace)).toBeNull();
   });
 });
 
