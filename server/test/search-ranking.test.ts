@@ -94,6 +94,16 @@ describe('ranking', () => {
     expect(items[0].nameOriginal).toBe('Ramen 999');
   });
 
+  it('finds an open shop beyond many closed ones', async () => {
+    await importFeatures(server, buildShops('Ramen', 100));
+    await server.database
+      .updateTable('places')
+      .set({ isClosed: true })
+      .where('nameOriginal', '<>', 'Ramen 99')
+      .execute();
+    expect((await search({ q: 'ramen' })).items.map((place) => place.nameOriginal)).toEqual(['Ramen 99']);
+  });
+
   it('lists another shop of a dish before the third branch of a chain', async () => {
     const branches = ['명동', '회현', '시청'].map((branch) =>
       buildFeature(branch, { name: `본죽비빔밥${branch}` }),

@@ -54,23 +54,27 @@ export async function findCandidates(
   origin: Position | undefined,
 ) {
   if (selections.length === 0) return [];
-  // OFFSET 0 keeps the join to one index lookup per candidate.
+  const sortKey = origin ? selectDistanceM(origin, 'documents') : sql`length(names)`;
+  // OFFSET 0 keeps the join to one index lookup per document, in sorted order until `row_limit` are discoverable.
   const { rows } = await sql<Candidate & { ordinal: number; scannedCount: number }>`
-    SELECT ordinal, scanned_count, lat, lng, names, phonetic_keys, places.*
+    SELECT ordinal, nearest.*
     FROM unnest(
       ${selections.map(({ query }) => formatTsquery(query))}::tsquery[],
       ${selections.map(({ limit }) => limit)}::int[]
     ) WITH ORDINALITY AS selection (query, row_limit, ordinal),
     LATERAL (
-      SELECT *, count(*) OVER () AS scanned_count 
-      FROM (SELECT * FROM (${scan}) AS scanned LIMIT row_limit * ${sql.lit(SCAN_FACTOR)}) AS documents
-      ORDER BY ${origin ? selectDistanceM(origin, 'documents') : sql`length(names)`}, place_id
-      LIMIT row_limit
-    ) AS nearest,
-    LATERAL (
-      SELECT id, source, post_count, (source = 'seed' OR merged_seed_id IS NOT NULL) AS is_seed FROM places
-      WHERE id = nearest.place_id AND is_discoverable OFFSET 0
-    ) AS places`.execute(database);
+      SELECT scanned_count, lat, lng, names, phonetic_keys, places.*
+      FROM (
+        SELECT *, count(*) OVER () AS scanned_count, ${sortKey} AS sort_key
+        FROM (SELECT * FROM (${scan}) AS scanned LIMIT row_limit * ${sql.lit(SCAN_FACTOR)}) AS documents
+        ORDER BY sort_key, place_id
+      ) AS sorted,
+      LATERAL (
+        SELECT id, source, post_count, (source = 'seed' OR merged_seed_id IS NOT NULL) AS is_seed FROM places
+        WHERE id = sorted.place_id AND is_discoverable OFFSET 0
+      ) AS places
+      ORDER BY sort_key, place_id LIMIT row_limit
+    ) AS nearest`.execute(database);
   return selections.map(({ limit }, index) => {
     const candidates = rows.filter(({ ordinal }) => ordinal === index + 1);
     return { candidates, isTruncated: candidates[0]?.scannedCount === limit * SCAN_FACTOR };
