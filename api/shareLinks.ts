@@ -46,7 +46,9 @@ export function useRevokeShareLink(): UseMutationResult<ShareLink, Error, string
 }
 
 function mergePages({ pages }: InfiniteData<SharedContent>): SharedContent | undefined {
-  return pages[0] && { ...pages[0], pins: pages.flatMap(({ pins }) => pins) };
+  // A place comes again when its latest post is edited or deleted between two pages.
+  const pinsByPlaceId = new Map(pages.flatMap(({ pins }) => pins.map((pin) => [pin.place.id, pin])));
+  return pages[0] && { ...pages[0], pins: [...pinsByPlaceId.values()] };
 }
 
 /** Needs no session. Every opening asks the server, because the link may have been revoked. */

@@ -1,20 +1,23 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { MapPadding } from '@/adapters/map';
 import type { Route } from '@/api/routes';
+import type { useSharedContent } from '@/api/shareLinks';
 import type { Schemas } from '@/api/types';
 import { PlacesMap } from '@/components/place/PlacesMap';
 import { MapPanelScreen } from '@/components/route/MapPanelScreen';
 import { RouteCard } from '@/components/route/RouteCard';
 import { Avatar } from '@/components/ui/Avatar';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { PagedList } from '@/components/ui/PagedList';
 import { Segments } from '@/components/ui/Segments';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
+import { useTheme } from '@/hooks/useTheme';
 
 import { SignInFooter } from './GatedControls';
 import { SharedPinRow } from './SharedPinRow';
@@ -24,18 +27,19 @@ const sections = ['places', 'routes'] as const;
 
 interface SharedMapProps {
   content: Schemas['SharedContent'];
-  query: { error: Error | null; refetch: () => Promise<unknown> };
+  query: ReturnType<typeof useSharedContent>;
   gate: MemberGate;
   onRoutePress: (routeId: string) => void;
 }
 
 export function SharedMap({
-  content: { owner, pinCount, pins, routes },
+  content: { owner, pins, pinCount = pins.length, routes },
   query,
   gate,
   onRoutePress,
 }: SharedMapProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const [section, setSection] = useState<(typeof sections)[number]>('places');
   const places = pins.map(({ place }) => place);
 
@@ -52,7 +56,11 @@ export function SharedMap({
             {t('share.viewer.placeCount', { count: pinCount })}
           </Text>
         </View>
+        {query.isFetchingNextPage && (
+          <ActivityIndicator aria-label={t('common.loading')} color={colors.accent} />
+        )}
       </Touchable>
+      {query.isFetchNextPageError && <ErrorBanner error={query.error} onRetry={query.fetchNextPage} />}
       {routes.length > 0 && (
         <Segments
           options={sections.map((value) => ({ value, label: t(`share.viewer.${value}`) }))}
@@ -68,7 +76,7 @@ export function SharedMap({
       <View style={styles.fill}>
         <PagedList<Schemas['SharedPin'] | Route>
           query={{
-            error: query.error,
+            error: query.isFetchNextPageError ? null : query.error,
             refetch: query.refetch,
             data: section === 'routes' && routes.length > 0 ? routes : pins,
           }}

@@ -8,9 +8,9 @@ import { createLogger } from './logger.js';
 import { createSmtpMailer } from './mail/mailer.js';
 import { prepareMediaDirectory } from './modules/media/storage.js';
 import { createSocketPushGateway } from './modules/notifications/push-gateway.js';
-import { loadTermSounds } from './modules/search/spelling.js';
 import { createTranslator } from './modules/translation/index.js';
 import { startServer, waitForShutdownSignal } from './server.js';
+import { loadLazyIndexes } from './warm-up.js';
 
 await runCommand(async () => {
   const config = readEnvironment(environmentSchema);
@@ -29,8 +29,7 @@ await runCommand(async () => {
     pushGateway: createSocketPushGateway(database, systemClock),
     translator: createTranslator(getModelConfig(config), logger),
   };
-  // Blocks the event loop for a second, which must not fall on a search.
-  loadTermSounds();
+  loadLazyIndexes();
   const server = await startServer({ app: createApp(dependencies), port: config.PORT, pool, dependencies });
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: server.port }, 'Server started');

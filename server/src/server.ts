@@ -5,7 +5,6 @@ import type pg from 'pg';
 import { OperatorError } from './config.js';
 import type { Dependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
-import { locateRegion } from './modules/regions/locator.js';
 import { startRealtimeServer } from './modules/realtime/server.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
@@ -22,8 +21,6 @@ interface ServerOptions {
 
 /** Starts HTTP, WebSocket and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
 export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
-  // Building the region index blocks the event loop, so no request may be the first to need it.
-  locateRegion(0, 0);
   const httpServer = createServer(app).listen(port, host);
   // Longer than the 60 s for which load balancers keep an idle connection, so that none reuses a closed one.
   httpServer.keepAliveTimeout = 65_000;

@@ -66,6 +66,16 @@ describe('search', () => {
     expect(body.items[0].id).toBe(user.id);
   });
 
+  it('finds a followee among hundreds with the same family name', async () => {
+    for (let index = 0; index < 250; index++) await createMember(server, { searchName: `남궁가${index}` });
+    const [viewer, user] = await createPair({ searchName: '남궁하' });
+    await viewer.client.put(`/follows/${user.id}`);
+
+    const { body } = await viewer.client.get('/users').query({ q: '남궁' }).expect(200);
+
+    expect(body.items[0].id).toBe(user.id);
+  });
+
   it('leaves out a member who blocked the viewer', async () => {
     const [viewer, user] = await createPair();
     await user.client.patch('/me').send({ displayName: 'Unfindable' });

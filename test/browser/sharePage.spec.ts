@@ -90,9 +90,9 @@ test.describe('the share page', () => {
     await postPlaces(owner, 2000);
 
     await page.goto((await shareMap(owner)).url);
-    await page.getByRole('link', { name: 'Next' }).click();
+    await page.getByRole('link', { name: 'More places' }).click();
 
-    await expect(page.getByText('Page 2 of 50')).toBeVisible();
+    await expect(page.getByRole('link', { name: 'Back to the latest' })).toBeVisible();
     await expect(page.getByRole('article')).toHaveCount(40);
     const clusterTexts = await page.locator('.marker').allTextContents();
     expect(clusterTexts.length).toBeLessThan(60);

@@ -33,10 +33,13 @@ export async function getProfile(database: Database, viewerId: string, userId: s
   return { ...mapPerson(row), bio, isFollower, followerCount, followingCount };
 }
 
-/** A bounded set of matches: the first that start with `text`, exact ones included, and some that contain it. */
-function selectMatchingUserIds(text: string) {
+/** A bounded set of matches: the viewer's followees, the first that start with `text`, and some that contain it. */
+function selectMatchingUserIds(viewerId: string, text: string) {
   const name = sql`search_name COLLATE "C"`;
   return sql<string>`ANY(ARRAY(
+    SELECT id FROM follows JOIN users ON users.id = followee_id
+    WHERE follower_id = ${viewerId} AND strpos(search_name, ${createSearchName(text)}) > 0
+    UNION
     (SELECT id FROM users WHERE starts_with(${name}, ${createSearchName(text)}) ORDER BY ${name} LIMIT ${MATCH_COUNT})
     UNION
     (SELECT id FROM users WHERE ${matchesSearchName('users.searchName', text)} LIMIT ${MATCH_COUNT})
@@ -51,7 +54,7 @@ export async function searchPeople(
 ): Promise<Page<Person>> {
   let query = selectPeople(database, viewerId)
     .select(sql<number>`length(users.search_name)`.as('nameLength'))
-    .where('users.id', '=', selectMatchingUserIds(q))
+    .where('users.id', '=', selectMatchingUserIds(viewerId, q))
     .where('users.id', '<>', viewerId)
     .where(isUserVisible(viewerId))
     .orderBy('nameLength')

@@ -35,9 +35,9 @@ export async function getSharedContent(
   }
   const [{ items: pins, nextCursor }, regions, routes] = await Promise.all([
     listPins(database, link, query),
-    countPinsByRegion(database, link),
+    query.cursor ? undefined : countPinsByRegion(database, link),
     query.cursor ? [] : listSharedRoutes(database, link),
   ]);
-  const pinCount = regions.reduce((sum, region) => sum + region.pinCount, 0);
+  const pinCount = regions?.reduce((sum, region) => sum + region.pinCount, 0);
   return { targetType: 'map', owner, pinCount, pins, nextCursor, routes };
 }

@@ -60,9 +60,13 @@ async function mapPins(database: Database, link: OpenLink, rows: PinRow[]): Prom
 export async function listPins(
   database: Database,
   link: OpenLink,
-  { cursor, limit }: SharedContentQuery,
+  { cursor, limit, regionId }: SharedContentQuery & { regionId?: string | undefined },
 ): Promise<Page<SharedPin>> {
   let query = selectPins(database, link).limit(limit + 1);
+  if (regionId) {
+    const placeIds = selectPublicVisits(database, link).select('placeId').where('regionId', '=', regionId);
+    query = query.where('postPlaces.placeId', 'in', placeIds);
+  }
   if (cursor) {
     const [visitDate, createdAt, postId, position] = cursor;
     query = query.where(sql<boolean>`
@@ -76,20 +80,6 @@ export async function listPins(
     row.position,
   ]);
   return { items: await mapPins(database, link, items), nextCursor };
-}
-
-/** For the web page, whose pages are numbered. */
-export async function listPinRange(
-  database: Database,
-  link: OpenLink,
-  { regionId, offset, limit }: { regionId: string | undefined; offset: number; limit: number },
-): Promise<SharedPin[]> {
-  let query = selectPins(database, link).offset(offset).limit(limit);
-  if (regionId) {
-    const placeIds = selectPublicVisits(database, link).select('placeId').where('regionId', '=', regionId);
-    query = query.where('postPlaces.placeId', 'in', placeIds);
-  }
-  return mapPins(database, link, await query.execute());
 }
 
 /** The regions that have pins, the fullest first. */

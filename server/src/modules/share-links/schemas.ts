@@ -74,7 +74,7 @@ export const sharedContentSchema = z
   .object({
     targetType: targetTypeSchema,
     owner: userSummarySchema,
-    pinCount: z.int().meta({ description: 'On all pages together.' }),
+    pinCount: z.int().optional().meta({ description: 'Of all pages together. On the first page only.' }),
     pins: z.array(sharedPinSchema).meta({ description: 'Latest visit first. Empty for a route link.' }),
     nextCursor: z.string().nullable().meta({ description: 'Continues `pins`.' }),
     routes: z

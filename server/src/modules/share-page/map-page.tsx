@@ -3,7 +3,8 @@ import { getPageHref } from '../../web/page.js';
 import { getRegion } from '../regions/catalog.js';
 import type { Route } from '../routes/schemas.js';
 import { listSharedRoutes } from '../share-links/content.js';
-import { countPinsByRegion, listPinRange } from '../share-links/pins.js';
+import { countPinsByRegion, listPins } from '../share-links/pins.js';
+import type { SharedContentQuery } from '../share-links/schemas.js';
 import { formatRouteSummary, joinMetadata } from './format.js';
 import { type PageContext, sendSharePage } from './layout.js';
 import { MESSAGES } from './messages.js';
@@ -36,26 +37,17 @@ function RouteLinks({ context: { response, language }, routes }: { context: Page
   );
 }
 
-function Pager({
-  context: { response, language },
-  page,
-  pageCount,
-}: {
-  context: PageContext;
-  page: number;
-  pageCount: number;
-}) {
-  const messages = MESSAGES[language];
-  const renderLink = (targetPage: number, label: string) => (
-    <a className="button secondary" href={`${getPageHref(response, { page: String(targetPage) })}#places`}>
+function Pager(props: { context: PageContext; isFirstPage: boolean; nextCursor: string | null }) {
+  const { response, language } = props.context;
+  const renderLink = (cursor: string | undefined, label: string) => (
+    <a className="button secondary" href={`${getPageHref(response, { cursor })}#places`}>
       {label}
     </a>
   );
   return (
     <div className="pager">
-      {page > 1 && renderLink(page - 1, messages.previousPage)}
-      <span className="caption">{messages.formatPagePosition(page, pageCount)}</span>
-      {page < pageCount && renderLink(page + 1, messages.nextPage)}
+      {!props.isFirstPage && renderLink(undefined, MESSAGES[language].firstPage)}
+      {props.nextCursor && renderLink(props.nextCursor, MESSAGES[language].nextPage)}
     </div>
   );
 }
@@ -64,19 +56,15 @@ function Pager({
 export async function sendMapPage(
   database: Database,
   context: PageContext,
-  query: { page?: number; region?: string },
+  query: Pick<SharedContentQuery, 'cursor'> & { region?: string },
 ): Promise<void> {
   const { response, link, language } = context;
   const messages = MESSAGES[language];
   const regions = await countPinsByRegion(database, link);
   const totalPinCount = regions.reduce((sum, { pinCount }) => sum + pinCount, 0);
-  const selectedRegion = regions.find(({ regionId }) => regionId === query.region);
-  const selectedRegionId = selectedRegion?.regionId;
-  const pageCount = Math.max(1, Math.ceil((selectedRegion?.pinCount ?? totalPinCount) / PINS_PER_PAGE));
-  const page = Math.min(query.page ?? 1, pageCount);
-  const range = { regionId: selectedRegionId, offset: (page - 1) * PINS_PER_PAGE, limit: PINS_PER_PAGE };
-  const [pins, groups, routes] = await Promise.all([
-    listPinRange(database, link, range),
+  const selectedRegionId = regions.find(({ regionId }) => regionId === query.region)?.regionId;
+  const [{ items: pins, nextCursor }, groups, routes] = await Promise.all([
+    listPins(database, link, { cursor: query.cursor, limit: PINS_PER_PAGE, regionId: selectedRegionId }),
     findPinGroups(database, link, selectedRegionId),
     listSharedRoutes(database, link),
   ]);
@@ -85,7 +73,7 @@ export async function sendMapPage(
   const renderRegionLink = (regionId: string | undefined, label: string) => (
     <a
       key={regionId}
-      href={getPageHref(response, { region: regionId, page: undefined })}
+      href={getPageHref(response, { region: regionId, cursor: undefined })}
       aria-current={regionId === selectedRegionId || undefined}
     >
       {label}
@@ -115,7 +103,7 @@ export async function sendMapPage(
         {routes.length > 0 && <RouteLinks context={context} routes={routes} />}
         <section id="places">
           <h2>{messages.places}</h2>
-          {pins.length === 0 && <p className="summary">{messages.empty}</p>}
+          {totalPinCount === 0 && <p className="summary">{messages.empty}</p>}
           <ul className="places">
             {pins.map((pin) => (
               <li key={pin.place.id}>
@@ -123,7 +111,7 @@ export async function sendMapPage(
               </li>
             ))}
           </ul>
-          {pageCount > 1 && <Pager context={context} page={page} pageCount={pageCount} />}
+          <Pager context={context} isFirstPage={!query.cursor} nextCursor={nextCursor} />
           <PlaceCredits places={pins.map(({ place }) => place)} language={language} />
         </section>
       </>

@@ -1,11 +1,10 @@
-import { z } from 'zod';
 import { Problem } from '../../http/problem.js';
 import { defineRoute } from '../../http/route.js';
-import { createQueryNumberSchema, referenceIdSchema, uuidSchema } from '../../http/schemas.js';
+import { referenceIdSchema, uuidSchema } from '../../http/schemas.js';
 import { pageQuerySchema } from '../../web/page.js';
 import { openShareLink } from '../share-links/access.js';
 import { getSharedRoute } from '../share-links/content.js';
-import { tokenParamsSchema } from '../share-links/schemas.js';
+import { sharedContentQuerySchema, tokenParamsSchema } from '../share-links/schemas.js';
 import { sendUnavailablePage } from './layout.js';
 import { sendMapPage } from './map-page.js';
 import { getRouteOverview, renderPreviewImage } from './overview.js';
@@ -18,7 +17,7 @@ const NO_INDEX_HEADERS = { 'X-Robots-Tag': 'noindex, nofollow' };
 const sharePageQuerySchema = pageQuerySchema.extend({
   route: uuidSchema.optional().catch(undefined).meta({ description: 'One of the routes on a shared map.' }),
   region: referenceIdSchema.optional().catch(undefined),
-  page: createQueryNumberSchema(z.int().min(1)).optional().catch(undefined),
+  cursor: sharedContentQuerySchema.shape.cursor.catch(undefined),
 });
 
 export const sharePageRoutes = [

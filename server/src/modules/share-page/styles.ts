@@ -68,7 +68,6 @@ h3 span { color: var(--secondary-text); font-weight: 500; }
 }
 @media (max-width: 380px) { .place { --thumbnail-size: 56px; gap: 12px; } }
 
-.pager { display: grid; grid-template-columns: 1fr auto 1fr; align-items: center; gap: 12px; }
-.pager .caption { grid-column: 2; }
-.credits:empty { display: none; }
+.pager { display: grid; gap: 12px; }
+.pager:empty, .credits:empty { display: none; }
 `;
