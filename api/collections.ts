@@ -5,6 +5,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { callApi } from './client';
 import { type OwnPost, useOwnPosts } from './ownPosts';
@@ -76,11 +78,13 @@ export function useCollection(id: string): CollectionQuery {
 export function useSaveCollection(
   id: string | undefined,
 ): UseMutationResult<Schemas['CollectionDetail'], Error, Schemas['CollectionInput']> {
+  // Each attempt sends the same id, so a retry after a timeout creates no duplicate.
+  const [newId] = useState(randomUUID);
   return useMutation({
     mutationFn: (body) =>
       id
         ? callApi('patch', '/collections/{id}', { path: { id }, body })
-        : callApi('post', '/collections', { body }),
+        : callApi('post', '/collections', { body: { ...body, id: newId } }),
     meta: { hasInlineError: true },
     onSuccess: (collection) => {
       queryClient.setQueryData(getDetailKey(collection.id), collection);

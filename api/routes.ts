@@ -5,6 +5,8 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import { callApi } from './client';
 import { type PagedQuery, usePagedQuery } from './paging';
@@ -83,9 +85,13 @@ export function useRoute(
 
 /** Creates a route when `id` is undefined. */
 export function useSaveRoute(id: string | undefined): UseMutationResult<Route, Error, Schemas['RouteInput']> {
+  // Each attempt sends the same id, so a retry after a timeout creates no duplicate.
+  const [newId] = useState(randomUUID);
   return useMutation({
     mutationFn: (body) =>
-      id ? callApi('patch', '/routes/{id}', { path: { id }, body }) : callApi('post', '/routes', { body }),
+      id
+        ? callApi('patch', '/routes/{id}', { path: { id }, body })
+        : callApi('post', '/routes', { body: { ...body, id: newId } }),
     meta: { hasInlineError: true },
     onSuccess: storeRoute,
   });

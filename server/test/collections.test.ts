@@ -43,6 +43,24 @@ describe('POST /collections', () => {
     expect(body.errors).toHaveProperty(field);
   });
 
+  it('replaces the fields and creates nothing when its id is resent', async () => {
+    const { id } = await createCollection({ postIds: await createPostIds(1) });
+
+    const collection = await createCollection({ id, title: 'Resent' });
+
+    expect(collection).toMatchObject({ title: 'Resent', postIds: [] });
+    expect(await collectPagedIds(owner, '/collections')).toEqual([id]);
+  });
+
+  it("refuses the id of another member's collection", async () => {
+    const { id, title } = await createCollection();
+    const member = await createMember(server);
+
+    await member.client.post('/collections').send({ id, title: 'Other' }).expect(404);
+
+    expect(await getCollection(id)).toMatchObject({ title });
+  });
+
   it('creates nothing when a post is not visible', async () => {
     const post = await createPost(server, await createMember(server), { visibility: 'private' });
 

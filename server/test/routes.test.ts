@@ -40,6 +40,25 @@ describe('creating a route', () => {
     expect(route.distanceM).toBe(2129);
   });
 
+  it('replaces the fields and creates nothing when its id is resent', async () => {
+    const { owner, posts, route } = await setUpRoute();
+
+    await createRoute(owner, posts.slice(1), { id: route.id, title: 'Resent' });
+
+    const { body } = await owner.client.get('/routes').expect(200);
+    expect(body.items).toMatchObject([{ id: route.id, title: 'Resent', stops: getStops(posts.slice(1)) }]);
+  });
+
+  it("refuses the id of another member's route", async () => {
+    const { route, readRoute } = await setUpRoute();
+    const member = await createMember(server);
+    const stops = getStops(await createStopPosts(server, member));
+
+    await member.client.post('/routes').send({ id: route.id, title: 'Other', stops }).expect(403);
+
+    expect(await readRoute()).toMatchObject({ title: route.title });
+  });
+
   it('makes it private by default', async () => {
     const { route } = await setUpRoute(undefined, { visibility: undefined });
 

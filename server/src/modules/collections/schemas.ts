@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clientIdSchema } from '../../http/client-id.js';
 import { createPageSchema } from '../../http/pagination.js';
 import {
   createSetSchema,
@@ -41,7 +42,7 @@ const collectionFields = {
 };
 
 export const collectionInputSchema = z
-  .object(collectionFields)
+  .object({ id: clientIdSchema, ...collectionFields })
   .partial({ tagIds: true, postIds: true })
   .meta({ id: 'CollectionInput' });
 export type CollectionInput = z.infer<typeof collectionInputSchema>;

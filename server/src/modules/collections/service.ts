@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -64,52 +65,58 @@ async function deletePosts(transaction: Database, collectionId: string, postIds:
     .execute();
 }
 
+async function saveFields(
+  transaction: Database,
+  ownerId: string,
+  id: string,
+  { title, tagIds, postIds }: CollectionUpdate,
+): Promise<void> {
+  const currentIds = await lockCollection(transaction, ownerId, id);
+  if (tagIds) await assertTagsExist(transaction, tagIds, 'tagIds');
+  if (title ?? tagIds) {
+    await transaction.updateTable('collections').set({ title, tagIds }).where('id', '=', id).execute();
+  }
+  if (!postIds) return;
+  await deletePosts(
+    transaction,
+    id,
+    currentIds.filter((postId) => !postIds.includes(postId)),
+  );
+  if (!(await insertPosts(transaction, ownerId, id, postIds))) throw createUnknownPostProblem();
+}
+
 export async function createCollection(
   { database, clock }: Dependencies,
   ownerId: string,
-  { title, tagIds = [], postIds = [] }: CollectionInput,
+  { id = randomUUID(), title, tagIds = [], postIds = [] }: CollectionInput,
 ): Promise<CollectionDetail> {
-  await assertTagsExist(database, tagIds, 'tagIds');
-  const collectionId = await runTransaction(database, async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction.selectFrom('users').select('id').where('id', '=', ownerId).forNoKeyUpdate().execute();
-    const existingRows = await transaction
+    const otherRows = await transaction
       .selectFrom('collections')
       .select('id')
       .where('ownerId', '=', ownerId)
+      .where('id', '<>', id)
       .execute();
-    if (existingRows.length >= MAX_COLLECTION_COUNT) throw createCollectionLimitProblem(MAX_COLLECTION_COUNT);
+    if (otherRows.length >= MAX_COLLECTION_COUNT) throw createCollectionLimitProblem(MAX_COLLECTION_COUNT);
 
-    const { id } = await transaction
+    await transaction
       .insertInto('collections')
-      .values({ ownerId, title, tagIds, createdAt: clock.now() })
-      .returning('id')
-      .executeTakeFirstOrThrow();
-    if (!(await insertPosts(transaction, ownerId, id, postIds))) throw createUnknownPostProblem();
-    return id;
+      .values({ id, ownerId, title, tagIds: [], createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await saveFields(transaction, ownerId, id, { title, tagIds, postIds });
   });
-  return getCollection(database, ownerId, collectionId);
+  return getCollection(database, ownerId, id);
 }
 
 export async function updateCollection(
   database: Database,
   ownerId: string,
   id: string,
-  { title, tagIds, postIds }: CollectionUpdate,
+  update: CollectionUpdate,
 ): Promise<CollectionDetail> {
-  await runTransaction(database, async (transaction) => {
-    const currentIds = await lockCollection(transaction, ownerId, id);
-    if (tagIds) await assertTagsExist(transaction, tagIds, 'tagIds');
-    if (title ?? tagIds) {
-      await transaction.updateTable('collections').set({ title, tagIds }).where('id', '=', id).execute();
-    }
-    if (!postIds) return;
-    await deletePosts(
-      transaction,
-      id,
-      currentIds.filter((postId) => !postIds.includes(postId)),
-    );
-    if (!(await insertPosts(transaction, ownerId, id, postIds))) throw createUnknownPostProblem();
-  });
+  await runTransaction(database, (transaction) => saveFields(transaction, ownerId, id, update));
   return getCollection(database, ownerId, id);
 }
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clientIdSchema } from '../../http/client-id.js';
 import { chronologicalPageQuerySchema, createPageSchema } from '../../http/pagination.js';
 import {
   createSetSchema,
@@ -77,7 +78,7 @@ const routeFields = {
 };
 
 export const routeInputSchema = z
-  .object(routeFields)
+  .object({ id: clientIdSchema, ...routeFields })
   .partial({ description: true, tagIds: true, visibility: true })
   .meta({ id: 'RouteInput', description: '`visibility` defaults to private.' });
 export type RouteInput = z.infer<typeof routeInputSchema>;

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import type { Database } from '../../database/connection.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
@@ -56,18 +57,39 @@ async function setStops(
     .execute();
 }
 
+async function saveFields(
+  transaction: Database,
+  viewerId: string,
+  routeId: string,
+  { stops, ...fields }: RouteUpdate,
+): Promise<Route> {
+  await lockOwnRoute(transaction, viewerId, routeId);
+  if (fields.tagIds) await assertTagsExist(transaction, fields.tagIds, 'tagIds');
+  if (stops) await setStops(transaction, viewerId, routeId, stops);
+  if (Object.keys(fields).length > 0) {
+    await transaction.updateTable('routes').set(fields).where('id', '=', routeId).execute();
+  }
+  const route = await getRoute(transaction, viewerId, routeId);
+  if (route.visibility !== 'private' && route.stops.length < MIN_STOP_COUNT)
+    throw createIncompleteRouteProblem();
+  return route;
+}
+
 export async function createRoute(
   { database, clock }: Dependencies,
   ownerId: string,
-  { title, description = '', stops, tagIds = [], visibility = 'private' }: RouteInput,
+  { id = randomUUID(), title, description = '', stops, tagIds = [], visibility = 'private' }: RouteInput,
 ): Promise<Route> {
+  const fields = { title, description, tagIds, visibility };
   await assertTagsExist(database, tagIds, 'tagIds');
   return runTransaction(database, async (transaction) => {
-    const { id } = await transaction
+    const insertedRow = await transaction
       .insertInto('routes')
-      .values({ ownerId, title, description, tagIds, visibility, createdAt: clock.now() })
+      .values({ id, ownerId, ...fields, createdAt: clock.now() })
+      .onConflict((conflict) => conflict.doNothing())
       .returning('id')
-      .executeTakeFirstOrThrow();
+      .executeTakeFirst();
+    if (!insertedRow) return saveFields(transaction, ownerId, id, { ...fields, stops });
     await setStops(transaction, ownerId, id, stops);
     return getRoute(transaction, ownerId, id);
   });
@@ -77,20 +99,9 @@ export function updateRoute(
   database: Database,
   viewerId: string,
   routeId: string,
-  { stops, ...fields }: RouteUpdate,
+  update: RouteUpdate,
 ): Promise<Route> {
-  return runTransaction(database, async (transaction) => {
-    await lockOwnRoute(transaction, viewerId, routeId);
-    if (fields.tagIds) await assertTagsExist(transaction, fields.tagIds, 'tagIds');
-    if (stops) await setStops(transaction, viewerId, routeId, stops);
-    if (Object.keys(fields).length > 0) {
-      await transaction.updateTable('routes').set(fields).where('id', '=', routeId).execute();
-    }
-    const route = await getRoute(transaction, viewerId, routeId);
-    if (route.visibility !== 'private' && route.stops.length < MIN_STOP_COUNT)
-      throw createIncompleteRouteProblem();
-    return route;
-  });
+  return runTransaction(database, (transaction) => saveFields(transaction, viewerId, routeId, update));
 }
 
 export function deleteRoute(database: Database, viewerId: string, routeId: string): Promise<void> {

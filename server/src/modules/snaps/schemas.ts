@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { clientIdSchema } from '../../http/client-id.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { createSetSchema, createTextSchema, referenceIdSchema, uuidSchema } from '../../http/schemas.js';
 import { mediaKeySchema, photoSchema } from '../media/schemas.js';
 import { placeSchema } from '../places/schemas.js';
-import { publicationIdSchema, publicationSchema } from '../publications/schemas.js';
+import { publicationSchema } from '../publications/schemas.js';
 
 export const snapSchema = publicationSchema
   .extend({
@@ -29,7 +30,7 @@ const snapFields = {
 };
 
 export const snapInputSchema = z
-  .object({ id: publicationIdSchema, ...snapFields })
+  .object({ id: clientIdSchema, ...snapFields })
   .partial({ caption: true, placeId: true, tagIds: true })
   .meta({ id: 'SnapInput' });
 export type SnapInput = z.infer<typeof snapInputSchema>;

@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { clientIdSchema } from '../../http/client-id.js';
 import { createPageSchema } from '../../http/pagination.js';
 import { createSetSchema, createTextSchema, uuidSchema } from '../../http/schemas.js';
 import { describeRule } from '../../http/validation.js';
 import { photoSchema } from '../media/schemas.js';
 import { placeSchema } from '../places/schemas.js';
-import { publicationIdSchema, publicationSchema } from '../publications/schemas.js';
+import { publicationSchema } from '../publications/schemas.js';
 import { findPhotoKeys } from './markdown.js';
 
 const MAX_PHOTO_COUNT = 20;
@@ -43,7 +44,7 @@ const storyFields = {
 };
 
 export const storyInputSchema = z
-  .object({ id: publicationIdSchema, ...storyFields })
+  .object({ id: clientIdSchema, ...storyFields })
   .partial({ placeIds: true })
   .meta({ id: 'StoryInput' });
 export type StoryInput = z.infer<typeof storyInputSchema>;
