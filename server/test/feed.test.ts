@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../src/clock.js';
 import { rankCandidates } from '../src/modules/feed/ranking.js';
 import { listTimeline, selectFollowingAuthorIds } from '../src/modules/feed/timeline.js';
+import { suspendMember } from './support/factories/curation.js';
 import { createPost } from './support/factories/posts.js';
 import { createSnap, createStory } from './support/factories/publications.js';
 import { createFollow, createMember } from './support/factories/users.js';
@@ -111,6 +112,48 @@ describe('the Discover feed', () => {
     expect(await collectPagedIds(viewer, '/feed/discover')).toEqual([likedId, newerId]);
   });
 
+  describe('with comments', () => {
+    const createComment = (member, postId) =>
+      member.client.post(`/posts/${postId}/comments`).send({ body: 'Looks good' }).expect(201);
+
+    async function arrangePosts() {
+      const viewer = await createMember(server);
+      const authors = await createFollowedAuthors(viewer, 2);
+      const [newerId, olderId] = await createPostSequence(authors);
+      return { viewer, olderAuthor: authors[0], newerId, olderId };
+    }
+
+    it('ranks a commented post above a newer one', async () => {
+      const { viewer, newerId, olderId } = await arrangePosts();
+      await createComment(viewer, olderId);
+
+      expect(await collectPagedIds(viewer, '/feed/discover')).toEqual([olderId, newerId]);
+    });
+
+    it('counts a member once however often they comment', async () => {
+      const { viewer, newerId, olderId } = await arrangePosts();
+      for (const postId of [olderId, olderId, newerId]) await createComment(viewer, postId);
+
+      expect(await collectPagedIds(viewer, '/feed/discover')).toEqual([newerId, olderId]);
+    });
+
+    it("ignores the author's own comment", async () => {
+      const { viewer, olderAuthor, newerId, olderId } = await arrangePosts();
+      await createComment(olderAuthor, olderId);
+
+      expect(await collectPagedIds(viewer, '/feed/discover')).toEqual([newerId, olderId]);
+    });
+
+    it("ignores a suspended member's comment", async () => {
+      const { viewer, newerId, olderId } = await arrangePosts();
+      const commenter = await createMember(server);
+      await createComment(commenter, olderId);
+      await suspendMember(server, commenter);
+
+      expect(await collectPagedIds(viewer, '/feed/discover')).toEqual([newerId, olderId]);
+    });
+  });
+
   it('has no repeats or gaps while likes change the ranking', async () => {
     const viewer = await createMember(server);
     const expectedIds = await createPostSequence(await createFollowedAuthors(viewer, 4));
@@ -130,7 +173,7 @@ describe('rankCandidates', () => {
     id,
     authorId,
     likeCount,
-    commentCount: 0,
+    commenterCount: 0,
     createdAt: addMilliseconds(server.clock.now(), -ageDays * DAY_MS),
   });
 

@@ -4,15 +4,21 @@ import type { Database } from '../../database/connection.js';
 import { runTransaction } from '../../database/transaction.js';
 import type { Dependencies } from '../../dependencies.js';
 import { createPage, type Page } from '../../http/pagination.js';
+import { isUnsuspended } from '../visibility/conditions.js';
 import { type FeedEntry, isEntryVisible, loadFeedItems } from './items.js';
 import { type Candidate, rankCandidates } from './ranking.js';
 import type { DiscoverQuery, FeedItem } from './schemas.js';
 
 const CANDIDATE_COUNT = 5000;
 
+/** Counts commenters other than the author, so that no member can raise an entry by commenting repeatedly. */
 async function findCandidates(database: Database): Promise<Candidate[]> {
   const { rows } = await sql<Candidate>`
-    SELECT entry.id, entry.author_id, entry.created_at, counts.like_count, counts.comment_count
+    SELECT entry.id, entry.author_id, entry.created_at, counts.like_count, (
+      SELECT count(DISTINCT comments.author_id) FROM comments
+      WHERE counts.comment_count > 0 AND target_id = entry.id AND NOT comments.hidden
+        AND comments.author_id <> entry.author_id AND ${isUnsuspended('comments.authorId')}
+    ) AS commenter_count
     FROM (
       SELECT * FROM feed_entries WHERE visibility = 'public' AND NOT hidden
       ORDER BY created_at DESC LIMIT ${CANDIDATE_COUNT}

@@ -5,7 +5,7 @@ export interface Candidate {
   authorId: string;
   createdAt: Date;
   likeCount: number;
-  commentCount: number;
+  commenterCount: number;
 }
 
 const RANKED_ENTRY_COUNT = 1000;
@@ -14,9 +14,9 @@ const RANKED_ENTRY_COUNT = 1000;
 const AUTHOR_SPACING = 4;
 
 /** Engagement that decays with age: after a day, an entry needs about five times as much to rank equally. */
-function computePopularity({ createdAt, likeCount, commentCount }: Candidate, now: Date): number {
+function computePopularity({ createdAt, likeCount, commenterCount }: Candidate, now: Date): number {
   const ageHours = Math.max(0, now.getTime() - createdAt.getTime()) / HOUR_MS;
-  return (1 + likeCount + 2 * commentCount) / (ageHours + 12) ** 1.5;
+  return (1 + likeCount + 2 * commenterCount) / (ageHours + 12) ** 1.5;
 }
 
 /** The ids in Discover order: by recent popularity, varied by author. */
