@@ -28,7 +28,7 @@ export function isUnavailableError(error: unknown): boolean {
 /** True when the same request may succeed later. */
 export function isTransientError(error: unknown): boolean {
   const status = getErrorStatus(error) ?? 0;
-  return isConnectionError(error) || status === 429 || status >= 500;
+  return isConnectionError(error) || status === 408 || status === 429 || status >= 500;
 }
 
 export function getErrorMessage(error: unknown): string {

@@ -25,10 +25,10 @@ interface UploadContext {
   isActive: () => boolean;
 }
 
-/** True when the server would answer the same request alike. A 401 and a 408 say nothing about the content. */
+/** True when the server would answer the same request alike. A 401 says nothing about the content. */
 function isRefusal(error: unknown): boolean {
   const status = getErrorStatus(error);
-  return status !== undefined && status !== 401 && status !== 408 && !isTransientError(error);
+  return status !== undefined && status !== 401 && !isTransientError(error);
 }
 
 async function runRequest<Result>(context: UploadContext, request: () => Promise<Result>): Promise<Result> {

@@ -4,6 +4,7 @@ import { flushPersistedQueries } from '@/api/persistedQueries';
 import { setSession } from '@/stores/sessionStore';
 
 import { createMember, createPost, listNearbyPlaces, positions } from '../support/accounts';
+import { injectFault } from '../support/faultProxy';
 import {
   enterText,
   pressConfirmationButton,
@@ -143,6 +144,16 @@ describe('a bookmark made offline', () => {
 
     expect(await screen.findByLabelText(getAddLabel(firstPlace))).toBeOnTheScreen();
   });
+});
+
+it.each(['lostRequest', 408, 503])('sends a bookmark again after %s', async (fault) => {
+  await renderApp({ account, path: `/place/${firstPlace.id}` });
+  const proxy = await injectFault('PUT', fault);
+
+  await pressControl(getAddLabel(firstPlace));
+
+  await waitForServerBookmarks([{ placeId: firstPlace.id }]);
+  proxy.close();
 });
 
 it('sends a removal made offline on reconnect', async () => {

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
+import { i18n } from '@/locales';
 import { formatDistance } from '@/utils/format';
 import { getDistanceM } from '@/utils/geo';
 import { formatNamePair } from '@/utils/labels';
 
 import { getMapState } from '../fakes/FakeMap';
 import { createMember, createPost } from '../support/accounts';
+import { injectFault } from '../support/faultProxy';
 import { enterText, pressConfirmationButton, pressControl, renderApp } from '../support/renderApp';
 import { createMemberWithPosts, createRoute, getNamePattern, listRoutes } from '../support/routes';
 
@@ -42,6 +44,25 @@ describe('the route builder', () => {
     expect(await listRoutes(account)).toMatchObject([
       { title: 'Lunch crawl', distanceM: expectedDistanceM, stops: stops.map(({ id }) => ({ placeId: id })) },
     ]);
+  });
+
+  it('creates one route when the save is repeated after a lost response', async () => {
+    const { account, places } = await createMemberWithPosts([{}, {}]);
+    await renderApp({ account, path: '/route/new' });
+    await pressControl('Add stops');
+    for (const place of places.slice(0, 2)) await pressControl(getNamePattern(place), 'checkbox');
+    await pressControl('Done (2/12)');
+    await pressControl('Next');
+    await enterText('Title', 'Lunch crawl');
+    const proxy = await injectFault('POST', 'lostResponse');
+    await pressControl('Save route');
+    await screen.findByText(i18n.t('common.error.connection'));
+
+    await pressControl('Save route');
+
+    await screen.findByRole('button', { name: 'Share route' });
+    expect(await listRoutes(account)).toHaveLength(1);
+    proxy.close();
   });
 
   it('asks for a second stop before the details', async () => {

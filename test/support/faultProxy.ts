@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { createServer, request as sendRequest } from 'node:http';
 
+import { setApiUrl } from '@/api/client';
+
 /**
  * A proxy in front of the test server. `getFault(request)` returns undefined to forward the request, a status
  * to answer in the server's place, 'lostRequest' or 'lostResponse'. It may be asynchronous.
@@ -24,5 +26,17 @@ export async function startFaultProxy() {
     getFault: (_request) => undefined,
     close: () => server.close().closeAllConnections(),
   };
+  return proxy;
+}
+
+/** Sends the running app's requests through a proxy that answers the first one of `method` with `fault`. */
+export async function injectFault(method, fault) {
+  const proxy = await startFaultProxy();
+  proxy.getFault = (request) => {
+    if (request.method !== method) return undefined;
+    proxy.getFault = () => undefined;
+    return fault;
+  };
+  setApiUrl(proxy.url);
   return proxy;
 }
