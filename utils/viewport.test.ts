@@ -26,6 +26,15 @@ describe('resolveCamera', () => {
     expect(coordinates.filter((coordinate) => containsCoordinate(bounds, coordinate))).toEqual(coordinates);
   });
 
+  it('fits the densest area of points that span continents', () => {
+    const nearbyPoints = [seoul, { lat: 35.18, lng: 129.08 }, { lat: 35.68, lng: 139.77 }];
+    const coordinates = [{ lat: 52.52, lng: 13.4 }, ...nearbyPoints, { lat: 40.71, lng: -74.01 }];
+
+    const camera = resolveCamera({ coordinates }, layout);
+
+    expect(camera).toEqual(resolveCamera({ coordinates: nearbyPoints }, layout));
+  });
+
   it('shows a single point at street zoom', () => {
     expect(resolveCamera({ coordinates: [seoul] }, layout).zoom).toBe(STREET_ZOOM);
   });

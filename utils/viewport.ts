@@ -1,4 +1,11 @@
-import { type Bounds, type Coordinate, getBounds, getLongitudeSpan, wrapLongitude } from '@/utils/geo';
+import {
+  type Bounds,
+  type Coordinate,
+  getBounds,
+  getDistanceM,
+  getLongitudeSpan,
+  wrapLongitude,
+} from '@/utils/geo';
 
 export interface Camera {
   /** The centre of the area inside the map's padding. */
@@ -40,6 +47,10 @@ export const NO_PADDING: MapPadding = { top: 0, right: 0, bottom: 0, left: 0 };
 const MAX_MERCATOR_LATITUDE = 85.0511;
 /** Room between a fitted coordinate and the padding, so that its marker is not clipped. */
 const MAX_FIT_MARGIN = 58;
+/** Below this, a phone's map may refuse the zoom, and clusters merge whole continents. */
+const MIN_FIT_ZOOM = 2;
+const DENSITY_CELL_DEGREES = 10;
+const DENSEST_AREA_RADIUS_M = 2_000_000;
 export const WORLD_CAMERA: Camera = { center: { lat: 20, lng: 120 }, zoom: MIN_ZOOM };
 
 function clamp(value: number, minimum: number, maximum: number): number {
@@ -83,17 +94,8 @@ function getFitLength(length: number): number {
   return Math.max(length - 2 * MAX_FIT_MARGIN, length * 0.6, 1);
 }
 
-/** Returns the camera for `target`. Coordinates are fitted inside the padding, at `STREET_ZOOM` at most. */
-export function resolveCamera(
-  target: CameraMove,
-  { width, height, padding }: MapLayout,
-  currentZoom = STREET_ZOOM,
-): Camera {
-  if ('center' in target)
-    return { center: target.center, zoom: clamp(target.zoom ?? currentZoom, MIN_ZOOM, MAX_ZOOM) };
-  if (target.coordinates.length === 0) return WORLD_CAMERA;
-
-  const bounds = getBounds(target.coordinates);
+function getFittingCamera(coordinates: readonly Coordinate[], { width, height, padding }: MapLayout): Camera {
+  const bounds = getBounds(coordinates);
   const longitudeSpan = getLongitudeSpan(bounds);
   const top = projectLatitude(bounds.north);
   const bottom = projectLatitude(bounds.south);
@@ -107,4 +109,32 @@ export function resolveCamera(
     },
     zoom: clamp(Math.log2(worldSize / TILE_SIZE), MIN_ZOOM, STREET_ZOOM),
   };
+}
+
+/** Returns the coordinates in and around the grid cell that holds the most of them. */
+function filterDensestArea(coordinates: readonly Coordinate[]): Coordinate[] {
+  const getCellKey = ({ lat, lng }: Coordinate): string =>
+    `${Math.floor(lat / DENSITY_CELL_DEGREES)},${Math.floor(lng / DENSITY_CELL_DEGREES)}`;
+  const countsByCell = new Map<string, number>();
+  const getCount = (coordinate: Coordinate): number => countsByCell.get(getCellKey(coordinate)) ?? 0;
+  for (const coordinate of coordinates) countsByCell.set(getCellKey(coordinate), getCount(coordinate) + 1);
+  const center = coordinates.reduce((densest, other) =>
+    getCount(other) > getCount(densest) ? other : densest,
+  );
+  return coordinates.filter((coordinate) => getDistanceM(center, coordinate) <= DENSEST_AREA_RADIUS_M);
+}
+
+/**
+ * Returns the camera for `target`. Coordinates are fitted inside the padding, at `STREET_ZOOM` at most.
+ * Of coordinates that span continents, only the densest area is fitted, because their midpoint may show none.
+ */
+export function resolveCamera(target: CameraMove, layout: MapLayout, currentZoom = STREET_ZOOM): Camera {
+  if ('center' in target)
+    return { center: target.center, zoom: clamp(target.zoom ?? currentZoom, MIN_ZOOM, MAX_ZOOM) };
+  if (target.coordinates.length === 0) return WORLD_CAMERA;
+
+  const camera = getFittingCamera(target.coordinates, layout);
+  return camera.zoom >= MIN_FIT_ZOOM
+    ? camera
+    : getFittingCamera(filterDensestArea(target.coordinates), layout);
 }
