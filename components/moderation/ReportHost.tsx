@@ -2,6 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactElement, useEffect } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { z } from 'zod';
 
 import { limits } from '@/api/limits';
@@ -36,45 +38,54 @@ function ReportSheet({ targetType, targetId }: ReportTarget): ReactElement {
   // A swipe closes the sheet without a question, so the details are kept for the next time.
   const draft = useMessageDraft(`report ${targetId}`);
   const form = useForm({ resolver: zodResolver(reportFormSchema), defaultValues: { body: draft.text } });
+  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
 
   function closeWithDraft(text: string): void {
     draft.setText(text);
     closeReportSheet();
   }
 
-  const submitReport = form.handleSubmit((values) =>
-    createReport.mutate(
-      { targetType, targetId, ...values },
-      {
-        onSuccess: () => {
-          showToast(t('moderation.report.done'));
-          closeWithDraft('');
+  const submitReport = form.handleSubmit(
+    (values) =>
+      createReport.mutate(
+        { targetType, targetId, ...values },
+        {
+          onSuccess: () => {
+            showToast(t('moderation.report.done'));
+            closeWithDraft('');
+          },
         },
-      },
-    ),
+      ),
+    // Shows the reasons again, with their error.
+    () => Keyboard.dismiss(),
   );
 
   return (
     <Sheet title={t('moderation.report.label')} onClose={() => closeWithDraft(form.getValues('body'))}>
-      <Text color="secondaryText">{t('moderation.report.message')}</Text>
-      <Controller
-        control={form.control}
-        name="reason"
-        render={({ field, fieldState }) => (
-          <Field label={t('moderation.report.reason')} error={fieldState.error?.message}>
-            <ChipGroup>
-              {reasons.map((reason) => (
-                <Chip
-                  key={reason}
-                  label={t(`moderation.reasons.${reason}`)}
-                  isSelected={field.value === reason}
-                  onPress={() => field.onChange(reason)}
-                />
-              ))}
-            </ChipGroup>
-          </Field>
-        )}
-      />
+      {/* On a small phone, only the details and the button fit above the keyboard. */}
+      {!isKeyboardVisible && (
+        <>
+          <Text color="secondaryText">{t('moderation.report.message')}</Text>
+          <Controller
+            control={form.control}
+            name="reason"
+            render={({ field, fieldState }) => (
+              <Field label={t('moderation.report.reason')} error={fieldState.error?.message}>
+                <ChipGroup>
+                  {reasons.map((reason) => (
+                    <Chip
+                      key={reason}
+                      label={t(`moderation.reasons.${reason}`)}
+                      isSelected={field.value === reason}
+                      onPress={() => field.onChange(reason)}
+                    />
+                  ))}
+                </ChipGroup>
+              </Field>
+            )}
+          />
+        </>
+      )}
       <FormTextField
         control={form.control}
         name="body"

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { createMember, createPost, listNearbyPlaces } from '../support/accounts';
 import { createStory } from '../support/publications';
@@ -112,6 +113,18 @@ describe('profile', () => {
     await pressControl('Send report');
 
     expect(await screen.findByText('Thanks. We’ve received your report.')).toBeOnTheScreen();
+  });
+
+  it("gives the reasons' space to a report's details while the keyboard is open", async () => {
+    await renderApp({ account: await createMember(), path: `/user/${crypto.randomUUID()}` });
+    const selectOpenKeyboardState = (selector) => selector({ isVisible: true, height: 300 });
+
+    await jest.mocked(useKeyboardState).withImplementation(selectOpenKeyboardState, async () => {
+      await pressControl('Report');
+      await screen.findByLabelText('Details (optional)');
+    });
+
+    expect(screen.queryByText('Spam or ads')).toBeNull();
   });
 
   it("keeps a report's details when its sheet is closed", async () => {
