@@ -22,7 +22,7 @@ export function SignOutRows(): ReactElement {
     ];
     const isConfirmed = await requestConfirmation({
       title,
-      message: warnings.filter(Boolean).join(' ') || message,
+      message: `${warnings.filter(Boolean).join(' ') || message}\n${t('settings.signOut.drafts')}`,
       confirmLabel: t('settings.signOut.label'),
       isDestructive: true,
     });

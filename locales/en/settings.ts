@@ -12,6 +12,7 @@ export const settings = {
   signOut: {
     label: 'Sign out',
     title: 'Sign out?',
-    message: 'Your map stays in your account. Sign in with your email to see it again.',
+    message: 'Your map stays in your account.',
+    drafts: 'Drafts and unsent messages on this phone are deleted.',
   },
 };

@@ -12,6 +12,7 @@ export const settings = {
   signOut: {
     label: '로그아웃',
     title: '로그아웃할까요?',
-    message: '지도는 계정에 그대로 남아요. 이메일로 로그인하면 다시 볼 수 있어요.',
+    message: '지도는 계정에 그대로 남아요.',
+    drafts: '이 휴대폰에 임시 저장한 글과 보내지 못한 메시지는 지워져요.',
   },
 };

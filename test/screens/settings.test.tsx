@@ -42,6 +42,14 @@ describe('settings', () => {
     expect(device.sharedFiles[0].bytes.includes('profile.json')).toBe(true);
   });
 
+  it('says before a sign-out that drafts are deleted', async () => {
+    await renderApp({ account: await createMember(), path: '/settings' });
+
+    await pressControl(/^Sign out(?! of)/);
+
+    expect(await screen.findByText(/Drafts and unsent messages on this phone are deleted/)).toBeOnTheScreen();
+  });
+
   it('ends the session of another device too', async () => {
     const account = await createMember();
     const otherDevice = await signInAccount(account.user.email);
