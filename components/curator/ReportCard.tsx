@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ReportQueueStatus } from '@/api/curation';
 import type { Schemas } from '@/api/types';
-import { IconLine } from '@/components/ui/IconLine';
 import { Byline } from '@/components/people/Byline';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/Chip';
+import { IconLine } from '@/components/ui/IconLine';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
@@ -35,20 +35,24 @@ export function ReportCard({ item, status }: ReportCardProps): ReactElement {
             t('curator.reports.count', { count: item.reportCount }),
           )}
         </Text>
-        {item.hidden && <Badge tone="warning" icon="eye-off-outline" label={t('curator.reports.hidden')} />}
         <Text variant="caption" color="secondaryText">
           {formatTimeAgo(item.reportedAt, language)}
         </Text>
       </View>
       {item.author ? (
-        <Byline
-          user={item.author}
-          note={item.isAuthorSuspended ? t('curator.reports.suspended') : undefined}
-        />
+        <Byline user={item.author} />
       ) : (
         <Text variant="caption" color="secondaryText">
           {t('curator.deletedAccount')}
         </Text>
+      )}
+      {(item.hidden || item.isAuthorSuspended) && (
+        <ChipGroup>
+          {item.hidden && <Badge tone="warning" icon="eye-off-outline" label={t('curator.reports.hidden')} />}
+          {item.isAuthorSuspended && (
+            <Badge tone="warning" icon="ban-outline" label={t('curator.reports.suspended')} />
+          )}
+        </ChipGroup>
       )}
       {item.reportedVersions.map((version, index) => (
         <ReportedContent key={index} content={version} caption={t('curator.reports.reportedVersion')} />
@@ -76,6 +80,6 @@ export function ReportCard({ item, status }: ReportCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: spacing.gutter, marginTop: spacing.md },
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  title: { flexGrow: 1 },
+  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
+  title: { flex: 1 },
 });

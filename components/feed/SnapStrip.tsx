@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { LinkCard } from '@/components/ui/LinkCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import { radii, spacing } from '@/constants/theme';
+import { MAX_COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 
 function openComposer(): void {
@@ -35,7 +35,7 @@ export function SnapStrip(): ReactElement {
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
       <Touchable aria-label={t('feed.newSnap')} onPress={openComposer} style={styles.tile}>
         <Icon name="camera-outline" size={24} color="secondaryText" />
-        <Text variant="label" color="secondaryText">
+        <Text variant="label" color="secondaryText" maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}>
           {t('feed.create.snap')}
         </Text>
       </Touchable>

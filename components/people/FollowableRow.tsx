@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { useTagLabels } from '@/hooks/useLabels';
+import { useTagList } from '@/components/meetup/useTagList';
 
 import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
@@ -16,9 +16,8 @@ interface FollowableRowProps {
 /** A member with their taste match, or their tastes when the match is weak. */
 export function FollowableRow({ person, children }: FollowableRowProps): ReactElement {
   const getTasteMatchLabel = useTasteMatchLabel();
-  const getTagLabels = useTagLabels();
-  const caption =
-    getTasteMatchLabel(person.id, person.tasteMatch) ?? getTagLabels(person.tasteTags.slice(0, 3)).join(', ');
+  const tastes = useTagList(person.tasteTags.slice(0, 3));
+  const caption = getTasteMatchLabel(person.id, person.tasteMatch) ?? tastes;
   return (
     <PersonRow user={person} caption={caption}>
       {children ?? <FollowButton person={person} />}

@@ -60,4 +60,4 @@ export function LabelMapFields<Values extends FieldValues, Output>({
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: spacing.md } });
+const styles = StyleSheet.create({ fields: { gap: spacing.gutter } });

@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   },
   side: { flexGrow: 1, flexBasis: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
   trailing: { justifyContent: 'flex-end' },
-  title: { maxWidth: '56%', fontSize: 17 },
+  title: { maxWidth: '70%', fontSize: 17 },
   tabHeader: { minHeight: 60, paddingLeft: spacing.gutter, paddingRight: spacing.md },
   tabTitle: { flex: 1 },
   floatingHeader: {

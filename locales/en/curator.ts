@@ -6,7 +6,7 @@ export const curator = {
   publish: 'In Explore',
   records: 'Records',
   incomplete: 'Some details are missing or too long.',
-  fallbackHint: 'Left empty, English is shown.',
+  fallbackHint: 'English is shown for a language left empty.',
   description: 'Description',
   deletedAccount: 'Deleted account',
   galleries: {
@@ -56,7 +56,7 @@ export const curator = {
     reportedVersion: 'As it was reported',
     currentVersion: 'As it is now',
     readAll: 'Read all',
-    suspended: 'Suspended',
+    suspended: 'Author suspended',
     hide: 'Hide',
     hideMeetupTitle: 'Hide this meetup?',
     hideMeetupMessage: 'It is cancelled and its members are told. Restoring it later won’t undo that.',
@@ -103,7 +103,7 @@ export const curator = {
   },
   suggestions: {
     title: 'Place suggestions',
-    moved: 'Moved by {{distance}}, from 1 to 2',
+    moved: 'Moved by {{distance}}, from pin 1 to pin 2',
     automatic: 'Automatic translation',
     current: 'Now: {{value}}',
     accept: 'Accept',

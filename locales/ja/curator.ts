@@ -55,7 +55,7 @@ export const curator = {
     reportedVersion: '通報時の内容',
     currentVersion: '現在の内容',
     readAll: '全文を見る',
-    suspended: '利用停止中',
+    suspended: '投稿者は利用停止中',
     hide: '非表示にする',
     hideMeetupTitle: 'この食事会を非表示にしますか？',
     hideMeetupMessage: '食事会は中止され、参加者に通知されます。あとで再表示しても中止は取り消せません。',
@@ -102,7 +102,7 @@ export const curator = {
   },
   suggestions: {
     title: 'お店の修正提案',
-    moved: '1から2へ{{distance}}移動',
+    moved: 'ピン1からピン2へ{{distance}}移動',
     automatic: '自動翻訳',
     current: '現在: {{value}}',
     accept: '反映する',

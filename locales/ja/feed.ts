@@ -20,7 +20,7 @@ export const feed = {
     },
     discover: {
       title: 'まだ投稿がありません',
-      message: '最初の一皿をみんなに紹介しましょう。',
+      message: '最初の一皿を紹介しましょう。',
       action: '投稿する',
     },
   },

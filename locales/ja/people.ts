@@ -37,7 +37,7 @@ export const people = {
   search: {
     title: 'ユーザーを探す',
     placeholder: '名前で検索',
-    suggestions: '好みが近い人',
+    suggestions: 'おすすめの人',
     emptyTitle: 'ユーザーが見つかりません',
     emptyMessage: '表示名の一部で検索してみてください。',
   },

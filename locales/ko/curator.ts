@@ -55,7 +55,7 @@ export const curator = {
     reportedVersion: '신고 당시 내용',
     currentVersion: '현재 내용',
     readAll: '전체 보기',
-    suspended: '이용 정지',
+    suspended: '작성자 정지 중',
     hide: '숨기기',
     hideMeetupTitle: '이 모임을 숨길까요?',
     hideMeetupMessage: '모임이 취소되고 참여자에게 알려요. 나중에 복원해도 취소는 되돌릴 수 없어요.',
@@ -102,7 +102,7 @@ export const curator = {
   },
   suggestions: {
     title: '장소 수정 제안',
-    moved: '1에서 2로 {{distance}} 이동',
+    moved: '1번 핀에서 2번 핀으로 {{distance}} 이동',
     automatic: '자동 번역',
     current: '현재: {{value}}',
     accept: '반영',

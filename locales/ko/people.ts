@@ -37,7 +37,7 @@ export const people = {
   search: {
     title: '사람 찾기',
     placeholder: '이름으로 검색',
-    suggestions: '취향이 비슷한 사람들',
+    suggestions: '추천 사용자',
     emptyTitle: '검색 결과가 없어요',
     emptyMessage: '친구의 닉네임 일부로 검색해 보세요.',
   },
