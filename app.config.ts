@@ -20,7 +20,7 @@ function requireForBuild(
 if (process.env.EAS_BUILD_PROFILE !== 'development')
   requireForBuild('EXPO_PUBLIC_API_URL', process.env.EXPO_PUBLIC_API_URL);
 
-/** Share links open in the app only from an HTTPS host, which serves the association files. */
+/** Share links and crew invitations open in the app only from an HTTPS host, which serves the association files. */
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 const shareLinkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
 
@@ -56,7 +56,7 @@ const config: ExpoConfig = {
     intentFilters: shareLinkHosts.map((host) => ({
       action: 'VIEW',
       autoVerify: true,
-      data: [{ scheme: 'https', host, pathPrefix: '/s/' }],
+      data: ['/s/', '/invite/'].map((pathPrefix) => ({ scheme: 'https', host, pathPrefix })),
       category: ['BROWSABLE', 'DEFAULT'],
     })),
     blockedPermissions: [

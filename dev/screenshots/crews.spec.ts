@@ -1,8 +1,10 @@
+import { randomUUID } from 'node:crypto';
+
 import type { Schemas } from '@/api/types';
 
 import { findCrewId, openSection } from './crewSteps';
 import { defineScene } from './defineScene';
-import { clickButton, createNewMember, DEMO_MEMBER } from './sceneSteps';
+import { clickButton, createNewMember, DEMO_MEMBER, matchApiPath } from './sceneSteps';
 
 defineScene('crews tab', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
   await page.goto('/crews');
@@ -14,6 +16,24 @@ defineScene('crews tab', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }
   await page.getByRole('tab', { name: t('crew.browse.title') }).click();
   await clickButton(page, /Market Mornings/);
   await capture('crew-preview');
+});
+
+defineScene('crew list paging', DEMO_MEMBER, async ({ page, capture, request }) => {
+  const { items } = await request<Schemas['CrewPage']>('GET', '/crews?limit=1');
+  await page.route(matchApiPath(/^\/crews$/), async (route) => {
+    const isFirstPage = !route.request().url().includes('cursor=');
+    if (isFirstPage) await route.fulfill({ json: { items, nextCursor: 'next' } });
+  });
+  await page.goto('/crews');
+  await page.getByText(items[0]?.name ?? '').waitFor();
+  await page.getByRole('progressbar').waitFor();
+  await capture('crews-next-page', { isLoadingExpected: true });
+});
+
+defineScene('crew invitation', {}, async ({ page, t, capture }) => {
+  await page.goto(`/invite/${randomUUID()}`);
+  await page.getByText(t('crew.invite.title')).waitFor();
+  await capture('crew-invitation');
 });
 
 defineScene('new crew', createNewMember(), async (context) => {

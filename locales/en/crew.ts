@@ -61,7 +61,9 @@ export const crew = {
   },
   invite: {
     label: 'Invite friends',
-    text: 'Join “{{name}}” on Platepin. Search for it under Crews, or open {{url}}',
+    text: 'Join my crew “{{name}}” on Platepin: {{url}}',
+    title: 'You’re invited to a crew',
+    signIn: 'Sign in to see it',
   },
   leave: {
     label: 'Leave crew',

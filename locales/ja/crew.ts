@@ -21,7 +21,7 @@ export const crew = {
   own: {
     title: 'マイクルー',
     emptyTitle: '好みの合う仲間を探しましょう',
-    emptyMessage: 'クルーではお気に入りのお店を共有したり、お出かけを計画したりできます。',
+    emptyMessage: 'クルーではお店を共有したり、お出かけを計画したりできます。',
     browse: '好みに合うクルーを見る',
   },
   form: {
@@ -60,7 +60,9 @@ export const crew = {
   },
   invite: {
     label: '友だちを招待',
-    text: 'Platepinのクルー「{{name}}」に参加しませんか？クルーのタブで検索するか、リンクを開いてください。 {{url}}',
+    text: 'Platepinのクルー「{{name}}」に参加しませんか？ {{url}}',
+    title: 'クルーに招待されました',
+    signIn: 'ログインしてクルーを見る',
   },
   leave: {
     label: 'クルーを退会',

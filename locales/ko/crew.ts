@@ -60,7 +60,9 @@ export const crew = {
   },
   invite: {
     label: '친구 초대하기',
-    text: 'Platepin의 ‘{{name}}’ 크루에서 함께해요. 크루 탭에서 검색하거나 링크를 열어 보세요. {{url}}',
+    text: 'Platepin의 ‘{{name}}’ 크루에서 함께해요. {{url}}',
+    title: '크루에 초대받았어요',
+    signIn: '로그인하고 크루 보기',
   },
   leave: {
     label: '크루 나가기',

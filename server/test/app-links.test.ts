@@ -20,13 +20,13 @@ describe('association files', () => {
     },
   );
 
-  it('gives share links to the iOS app', async () => {
+  it('gives share links and invitations to the iOS app', async () => {
     configureServer({ APPLE_TEAM_ID: 'ABCDE12345' });
 
     const { body } = await server.visitor.get('/.well-known/apple-app-site-association').expect(200);
 
     expect(body.applinks.details).toEqual([
-      { appIDs: ['ABCDE12345.app.platepin'], components: [{ '/': '/s/*' }] },
+      { appIDs: ['ABCDE12345.app.platepin'], components: [{ '/': '/s/*' }, { '/': '/invite/*' }] },
     ]);
   });
 

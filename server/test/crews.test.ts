@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { listCrews } from '../src/modules/crews/queries.js';
 import {
@@ -170,5 +171,25 @@ describe('the feed', () => {
     const post = await createPost(server, crew.owner);
 
     expect(getIds(await fetchItems(member, '/feed/following'))).toEqual([post.id]);
+  });
+});
+
+describe('the invitation page', () => {
+  it('offers a visitor a link into the app', async () => {
+    const crew = await createCrew(server);
+
+    const page = await server.visitor.get(`/invite/${crew.id}`).query({ lang: 'ko' }).expect(200);
+
+    expect(page.text).toContain(`href="platepin://invite/${crew.id}">Platepin에서 열기`);
+  });
+
+  it('is the same for a crew and for an unknown id', async () => {
+    const crew = await createCrew(server);
+    const unknownId = randomUUID();
+
+    const crewPage = await server.visitor.get(`/invite/${crew.id}`).expect(200);
+    const unknownPage = await server.visitor.get(`/invite/${unknownId}`).expect(200);
+
+    expect(crewPage.text.replace(crew.id, unknownId)).toBe(unknownPage.text);
   });
 });

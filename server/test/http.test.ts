@@ -21,6 +21,7 @@ describe('access', () => {
       'get /categories',
       'get /categories/:id/artwork',
       'get /health',
+      'get /invite/:id',
       'get /legal-documents/:id',
       'get /legal/:id',
       'get /s/:token',

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { createEmailAddress, createMember, readSignInCode, signInAccount } from '../support/accounts';
+import { createCrew } from '../support/crews';
 import {
   enterText,
   pressConfirmationButton,
@@ -14,6 +15,17 @@ async function requestCode(email) {
   await pressControl('Continue with email');
   await screen.findByText('Check your email');
   return readSignInCode(email);
+}
+
+async function completeOnboarding() {
+  await enterText('Display name', 'Mina');
+  await pressControl(/I agree/, 'checkbox');
+  await pressControl('Continue');
+  for (const taste of ['Noodles', 'Sushi', 'Spicy']) await pressControl(taste, 'checkbox');
+  await pressControl('Continue with 3 tastes');
+  await pressControl(/Seoul/, 'radio');
+  await pressControl('Continue');
+  await pressControl('Use my location');
 }
 
 describe('sign-in', () => {
@@ -129,16 +141,20 @@ describe('onboarding', () => {
   it('ends on a map with no personal pins and the first-place hint', async () => {
     await renderApp({ account: await signInAccount(), permission: 'undetermined' });
 
-    await enterText('Display name', 'Mina');
-    await pressControl(/I agree/, 'checkbox');
-    await pressControl('Continue');
-    for (const taste of ['Noodles', 'Sushi', 'Spicy']) await pressControl(taste, 'checkbox');
-    await pressControl('Continue with 3 tastes');
-    await pressControl(/Seoul/, 'radio');
-    await pressControl('Continue');
-    await pressControl('Use my location');
+    await completeOnboarding();
 
     expect(await screen.findByText('Save your first place')).toBeOnTheScreen();
     expect(screen.queryAllByTestId(/^map-marker-own/)).toEqual([]);
+  });
+
+  it('ends on the crew whose invitation started the app', async () => {
+    const crew = await createCrew();
+    await renderApp({ path: `/invite/${crew.id}` });
+    await pressControl('Sign in to see it');
+    await enterText('6-digit code', await requestCode(createEmailAddress()));
+
+    await completeOnboarding();
+
+    expect(await screen.findByRole('button', { name: 'Join crew' })).toBeOnTheScreen();
   });
 });

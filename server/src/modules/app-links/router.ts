@@ -1,4 +1,4 @@
-/** The association files with which iOS and Android open share links in the app. */
+/** The association files with which iOS and Android open share links and crew invitations in the app. */
 import { z } from 'zod';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { defineRoute } from '../../http/route.js';
@@ -19,7 +19,7 @@ export const appLinkRoutes = [
     handler(_input, { config }) {
       if (!config.APPLE_TEAM_ID) throw createNotFoundProblem('association file');
       const appIDs = [`${config.APPLE_TEAM_ID}.${APPLICATION_ID}`];
-      return { applinks: { details: [{ appIDs, components: [{ '/': '/s/*' }] }] } };
+      return { applinks: { details: [{ appIDs, components: [{ '/': '/s/*' }, { '/': '/invite/*' }] }] } };
     },
   }),
   defineRoute({

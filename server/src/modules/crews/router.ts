@@ -1,8 +1,10 @@
 import { chronologicalPageQuerySchema } from '../../http/pagination.js';
 import { defineRoute } from '../../http/route.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { pageQuerySchema } from '../../web/page.js';
 import { feedPageSchema } from '../feed/schemas.js';
 import { optionalPositionQuerySchema } from '../places/schemas.js';
+import { sendInvitationPage } from './invitation-page.js';
 import { listMemberPosts, listMembers } from './members.js';
 import { approveMember, endMembership, joinCrew, transferOwnership } from './membership.js';
 import { getCrew, listCrews, listOwnCrews } from './queries.js';
@@ -63,6 +65,18 @@ export const crewRoutes = [
     query: optionalPositionQuerySchema,
     response: crewSchema,
     handler: ({ viewer, params, query }, { database }) => getCrew(database, viewer.id, params.id, query),
+  }),
+  defineRoute({
+    operationId: 'getCrewInvitationPage',
+    summary: 'Show a web page that opens the crew in the app',
+    method: 'get',
+    path: '/invite/:id',
+    access: 'visitor',
+    params: idParamsSchema,
+    query: pageQuerySchema,
+    contentType: 'text/html',
+    handler: ({ params, query, language, response }) =>
+      sendInvitationPage(response, params.id, query.lang ?? language),
   }),
   defineRoute({
     operationId: 'updateCrew',

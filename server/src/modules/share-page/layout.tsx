@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { ComponentChildren } from 'preact';
 import type { Config } from '../../config.js';
 import type { Language } from '../../language.js';
+import { OpenInAppLink } from '../../web/open-in-app-link.js';
 import { sendPage } from '../../web/page.js';
 import type { OpenLink } from '../share-links/access.js';
 import { mapSharedOwner } from '../share-links/mapper.js';
@@ -57,12 +58,7 @@ export function sendSharePage(
         <meta name="twitter:card" content="summary_large_image" />
       </>
     ),
-    // A universal link to the page's own host would stay in the browser.
-    headerAction: (
-      <a className="button" href={`platepin://s/${link.token}${query}`}>
-        {MESSAGES[language].openInApp}
-      </a>
-    ),
+    headerAction: <OpenInAppLink path={`s/${link.token}${query}`} language={language} />,
     content: (
       <div className="shared">
         <div className="introduction">

@@ -3,7 +3,6 @@ import type { Language } from '../../language.js';
 const formatCount = (count: number) => count.toLocaleString('en-US');
 
 const englishMessages = {
-  openInApp: 'Open in Platepin',
   formatMapTitle: (name: string) => `${name}’s food map`,
   formatRouteOwner: (name: string) => `A route by ${name}`,
   formatPlaceCount: (count: number) => (count === 1 ? '1 place' : `${formatCount(count)} places`),
@@ -34,7 +33,6 @@ type Messages = typeof englishMessages;
 export const MESSAGES: Record<Language, Messages> = {
   en: englishMessages,
   ko: {
-    openInApp: 'Platepin에서 열기',
     formatMapTitle: (name) => `${name} 님의 맛집 지도`,
     formatRouteOwner: (name) => `${name} 님의 코스`,
     formatPlaceCount: (count) => `맛집 ${formatCount(count)}곳`,
@@ -60,7 +58,6 @@ export const MESSAGES: Record<Language, Messages> = {
     semasCredit: '소상공인시장진흥공단',
   },
   ja: {
-    openInApp: 'Platepinで開く',
     formatMapTitle: (name) => `${name}さんのグルメマップ`,
     formatRouteOwner: (name) => `${name}さんのコース`,
     formatPlaceCount: (count) => `${formatCount(count)}軒のお店`,
