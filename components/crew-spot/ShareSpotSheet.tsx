@@ -4,31 +4,39 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { useShareSpot } from '@/api/crewSpots';
+import { useCrewSpots, useShareSpot } from '@/api/crewSpots';
 import { limits } from '@/api/limits';
 import type { Schemas } from '@/api/types';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { ErrorState } from '@/components/ui/ErrorState';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
+import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/utils/toast';
 import { createTextSchema } from '@/utils/validation';
 
 interface ShareSpotSheetProps {
   place: Schemas['Place'];
   crewId: string;
-  /** Defined when the member edits their own spot. */
-  currentNote?: string;
+  /** Words the sheet as a change of the note. */
+  isEditing?: boolean;
   onClose: () => void;
 }
 
 const noteFormSchema = z.object({ note: createTextSchema(limits.CrewSpotInput.note) });
 
-export function ShareSpotSheet({ place, crewId, currentNote, onClose }: ShareSpotSheetProps): ReactElement {
+function NoteForm({
+  place,
+  crewId,
+  isEditing,
+  initialNote,
+  onClose,
+}: ShareSpotSheetProps & { initialNote: string }): ReactElement {
   const { t } = useTranslation();
-  const isEditing = currentNote !== undefined;
-  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: currentNote ?? '' } });
+  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: initialNote } });
   const shareSpot = useShareSpot(place.id);
 
   function finishSharing(): void {
@@ -41,8 +49,7 @@ export function ShareSpotSheet({ place, crewId, currentNote, onClose }: ShareSpo
   );
 
   return (
-    <Sheet title={t(isEditing ? 'crew.spots.editNote' : 'crew.spots.shareToCrew')} onClose={onClose}>
-      <PlaceRow place={place} style={{ paddingHorizontal: 0, paddingVertical: 0 }} />
+    <>
       <FormTextField
         control={form.control}
         name="note"
@@ -57,6 +64,23 @@ export function ShareSpotSheet({ place, crewId, currentNote, onClose }: ShareSpo
         isBusy={shareSpot.isPending}
         onPress={submitSpot}
       />
+    </>
+  );
+}
+
+/** Sharing one's own spot again replaces its note, so the form starts with that note. */
+export function ShareSpotSheet(props: ShareSpotSheetProps): ReactElement {
+  const { place, crewId, isEditing, onClose } = props;
+  const { t } = useTranslation();
+  const userId = useSessionStore(({ session }) => session?.userId);
+  const { data: spots, error, refetch } = useCrewSpots(crewId);
+  const ownSpot = spots?.find(({ placeId, addedBy }) => placeId === place.id && addedBy?.id === userId);
+  return (
+    <Sheet title={t(isEditing ? 'crew.spots.editNote' : 'crew.spots.shareToCrew')} onClose={onClose}>
+      <PlaceRow place={place} style={{ paddingHorizontal: 0, paddingVertical: 0 }} />
+      {spots && <NoteForm {...props} initialNote={ownSpot?.note ?? ''} />}
+      {!spots && error && <ErrorState isCompact error={error} onRetry={refetch} />}
+      {!spots && !error && <RowsSkeleton rowCount={2} />}
     </Sheet>
   );
 }

@@ -77,7 +77,7 @@ export function SpotRow({ spot, isOwner }: { spot: CrewSpot; isOwner: boolean })
         <ShareSpotSheet
           place={editedSpot.place}
           crewId={crewId}
-          currentNote={editedSpot.note}
+          isEditing
           onClose={() => setEditedSpot(undefined)}
         />
       )}

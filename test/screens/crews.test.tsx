@@ -53,7 +53,17 @@ describe('a crew', () => {
 
     await pressControl('Invite friends');
 
-    expect(device.sharedTexts).toEqual([expect.stringMatching(new RegExp(`Test crew.*crew/${crew.id}$`))]);
+    expect(device.sharedTexts).toEqual([
+      `Join my crew “Test crew” on Platepin: ${process.env.TEST_API_URL}/invite/${crew.id}`,
+    ]);
+  });
+
+  it('opens from an invitation', async () => {
+    const crew = await createCrew();
+
+    await renderApp({ account: await createMember(), path: `/invite/${crew.id}` });
+
+    expect(await screen.findByRole('heading', { name: 'Test crew' })).toBeOnTheScreen();
   });
 
   it('passes to the member whom the owner chooses', async () => {
@@ -97,6 +107,20 @@ describe('a spot', () => {
     expect(await screen.findByText('Ask for extra kimchi')).toBeOnTheScreen();
   });
 
+  it('keeps its note when its author shares the place again', async () => {
+    const crew = await createCrew();
+    await shareSpot(crew);
+    await renderApp({ account: crew.owner, path: `/place/${crew.place.id}` });
+    await pressControl('Share to crew');
+    await pressControl(/Test crew/);
+
+    await pressControl('Share');
+
+    await screen.findByText('Shared with your crew');
+    const { data } = await crew.owner.http.get(`/crews/${crew.id}/spots`);
+    expect(data.items).toMatchObject([{ note: 'Go early' }]);
+  });
+
   it("shows another member's vote on the open screen", async () => {
     const crew = await createCrew();
     const member = await addCrewMember(crew);
@@ -117,7 +141,7 @@ describe('a spot', () => {
 
     await pressControl('Plan an outing at the top spot');
 
-    expect(await screen.findByRole('button', { name: 'Change' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Change place' })).toBeOnTheScreen();
   });
 
   it('is listed in the crew layer of the Home Map', async () => {
