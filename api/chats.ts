@@ -32,8 +32,10 @@ function invalidateUnreadState(chatId: string): void {
 
 /** A chat that is already listed as unread needs no new list, which spares a busy crew a request per message. */
 function handleUnreadMessage(chatId: string): void {
-  const unreadChats = queryClient.getQueryData<Schemas['UnreadChats']>(UNREAD_CHATS_KEY)?.chats;
-  if (unreadChats?.some(({ id }) => id === chatId)) invalidateSummary(chatId);
+  const state = queryClient.getQueryState<Schemas['UnreadChats']>(UNREAD_CHATS_KEY);
+  // An invalidated list is about to be replaced by a response that may predate this message.
+  const isListed = !state?.isInvalidated && state?.data?.chats.some(({ id }) => id === chatId);
+  if (isListed) invalidateSummary(chatId);
   else invalidateUnreadState(chatId);
 }
 
