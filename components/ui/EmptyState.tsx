@@ -9,6 +9,10 @@ import { Artwork } from './Artwork';
 import { Button } from './Button';
 import { Text } from './Text';
 
+/** Keeps a sentence from leaving one word on its second line on a wide phone. */
+const MAX_TEXT_WIDTH = 300;
+const MIN_REGULAR_HEIGHT = 740;
+
 interface Action {
   label: string;
   onPress: () => unknown;
@@ -33,15 +37,16 @@ export function EmptyState({
   isCompact,
 }: EmptyStateProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  // Large text takes its room from the illustration, so that the action stays on screen.
-  const discSize = isCompact || fontScale > MAX_COMPACT_FONT_SCALE ? 72 : 144;
+  const { height, fontScale } = useWindowDimensions();
+  // Large text or a short phone takes its room from the illustration, so that the action stays on screen.
+  const regularDiscSize = height < MIN_REGULAR_HEIGHT ? 96 : 144;
+  const discSize = isCompact || fontScale > MAX_COMPACT_FONT_SCALE ? 72 : regularDiscSize;
   return (
     <View style={[styles.container, isCompact && styles.compact]}>
       <View style={[styles.disc, { width: discSize, height: discSize }]}>
         <Artwork name={artwork} size={discSize * 0.58} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text variant={isCompact ? 'button' : 'section'} role="heading" isCentered>
           {title}
         </Text>
@@ -69,9 +74,10 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.gutter,
-    padding: spacing.xxl,
+    paddingHorizontal: spacing.xxl,
+    paddingVertical: spacing.lg,
   },
-  compact: { flexGrow: 0, gap: spacing.md, paddingVertical: spacing.lg },
+  compact: { flexGrow: 0, gap: spacing.md },
   disc: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -10,7 +10,7 @@ import { Skeleton, SkeletonBlock } from './Skeleton';
 export function OutlinedCardsSkeleton(): ReactElement {
   return (
     <Skeleton>
-      {[0, 1].map((index) => (
+      {[0, 1, 2].map((index) => (
         <Card key={index}>
           <View style={styles.row}>
             <SkeletonBlock width={56} height={56} />
