@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/adapters';
 import { useUpdateMe } from '@/api/account';
 import type { Schemas } from '@/api/types';
-import { ArtworkTile } from '@/components/ui/Artwork';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { PageTitle } from '@/components/ui/PageTitle';
 import { ScreenBody, ScreenFooter } from '@/components/ui/Screen';
-import { radii } from '@/constants/theme';
+
+import { NearbyIllustration } from './NearbyIllustration';
 
 /** The last step. Saving `profile` completes onboarding, and the root layout then opens the map. */
 export function LocationStep({ profile }: { profile: Schemas['UserUpdate'] }): ReactElement {
@@ -26,11 +26,7 @@ export function LocationStep({ profile }: { profile: Schemas['UserUpdate'] }): R
     <>
       <ScreenBody>
         <PageTitle title={t('onboarding.location.title')} message={t('onboarding.location.message')} />
-        <ArtworkTile
-          name="map"
-          size={220}
-          style={{ width: '100%', flexGrow: 1, borderRadius: radii.sheet }}
-        />
+        <NearbyIllustration />
       </ScreenBody>
       <ScreenFooter>
         <ErrorBanner error={updateMe.error} />

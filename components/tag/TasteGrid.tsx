@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useTags } from '@/api/reference';
 import { Artwork } from '@/components/ui/Artwork';
@@ -15,6 +15,9 @@ import { createThemedStyles } from '@/hooks/useTheme';
 import { toggleItem } from '@/utils/arrays';
 import { getLabel } from '@/utils/labels';
 
+/** A third of a phone's width holds the longest word only up to this text size. */
+const MAX_THREE_COLUMN_FONT_SCALE = 1.15;
+
 interface TasteGridProps {
   value: readonly string[];
   onChange: (tagIds: string[]) => void;
@@ -24,6 +27,8 @@ interface TasteGridProps {
 export function TasteGrid({ value, onChange, maxCount }: TasteGridProps): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
+  const { fontScale } = useWindowDimensions();
+  const cellWidth = fontScale > MAX_THREE_COLUMN_FONT_SCALE ? '50%' : '33.33%';
   const { data: tags, error, refetch } = useTags();
   if (!tags) return error ? <ErrorState error={error} onRetry={refetch} /> : <CardsSkeleton height={104} />;
   return (
@@ -33,7 +38,7 @@ export function TasteGrid({ value, onChange, maxCount }: TasteGridProps): ReactE
         .map((tag) => {
           const isSelected = value.includes(tag.id);
           return (
-            <View key={tag.id} style={styles.cell}>
+            <View key={tag.id} style={[styles.cell, { width: cellWidth }]}>
               <Touchable
                 role="checkbox"
                 aria-checked={isSelected}
@@ -60,14 +65,15 @@ export function TasteGrid({ value, onChange, maxCount }: TasteGridProps): ReactE
 
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: '33.33%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
   tile: {
     flexGrow: 1,
     minHeight: 104,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.xs,
+    paddingHorizontal: 2,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.sm,
     borderRadius: radii.card,
     borderWidth: 1.5,
     borderColor: colors.border,

@@ -1,5 +1,5 @@
 export const region = {
-  search: 'Search a city, region or country',
+  search: 'City, region or country',
   empty: {
     title: 'No matching region',
     message: 'Try the name of the province or the country.',
