@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { useCategories, useTags } from '@/api/reference';
 import { getLabel } from '@/utils/labels';
 
@@ -11,6 +13,12 @@ export function useTagLabels(): (tagIds: readonly string[]) => string[] {
     tagIds
       .flatMap((tagId) => tags.filter((tag) => tag.id === tagId))
       .map((tag) => getLabel(tag.labels, language));
+}
+
+/** "Noodles, Spicy", with the language's own comma. Empty without tags. */
+export function useTagList(tagIds: readonly string[]): string {
+  const { t } = useTranslation();
+  return useTagLabels()(tagIds).join(t('tag.separator'));
 }
 
 /** Returns a function from a place's category ids to the label of the first, most specific one. */

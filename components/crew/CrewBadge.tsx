@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Crew } from '@/api/crews';
 import { HiddenBadge } from '@/components/content/HiddenNotice';
+import { MatchBadge } from '@/components/meetup/MatchBadge';
 import { Badge } from '@/components/ui/Badge';
 
 /** What needs the viewer's attention, or their part in the crew, or else the match. */
@@ -18,5 +19,5 @@ export function CrewBadge({ crew }: { crew: Crew }): ReactElement {
   if (crew.viewerState === 'active') return <Badge label={t('crew.state.active')} />;
   if (crew.viewerState === 'pending') return <Badge tone="warning" label={t('crew.state.pending')} />;
   if (crew.isFull) return <Badge label={t('crew.state.full')} />;
-  return <Badge tone="success" label={t('meetup.match', { percent: Math.round(crew.matchScore * 100) })} />;
+  return <MatchBadge matchScore={crew.matchScore} />;
 }

@@ -17,6 +17,7 @@ export function CrewFacts({ crew }: { crew: Crew }): ReactElement {
   return (
     <View
       style={{
+        flexShrink: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
 
+import { CrewBadge } from './CrewBadge';
 import { CrewFacts } from './CrewFacts';
 
 /** A member sees one line until they press it, which leaves the screen to the crew's content. */
@@ -37,7 +38,10 @@ export function CrewOverview({ crew, children }: { crew: Crew; children?: ReactN
       <Text variant="headline" role="heading">
         {crew.name}
       </Text>
-      <CrewFacts crew={crew} />
+      <View style={styles.facts}>
+        <CrewFacts crew={crew} />
+        {crew.viewerState !== 'active' && <CrewBadge crew={crew} />}
+      </View>
       {crew.description ? <Description crew={crew} /> : null}
       <TagList tagIds={crew.tagIds} />
       {children}
@@ -47,4 +51,5 @@ export function CrewOverview({ crew, children }: { crew: Crew; children?: ReactN
 
 const styles = StyleSheet.create({
   texts: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.lg },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
 });

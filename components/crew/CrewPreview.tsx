@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { type Crew, useEndMembership, useJoinCrew } from '@/api/crews';
 import { PersonRow } from '@/components/people/PersonRow';
@@ -12,7 +11,6 @@ import { Screen, ScreenBody, ScreenFooter } from '@/components/ui/Screen';
 import { spacing } from '@/constants/theme';
 import { useSessionStore } from '@/stores/sessionStore';
 
-import { CrewBadge } from './CrewBadge';
 import { CrewOverview } from './CrewOverview';
 import { CrewTopBar } from './CrewTopBar';
 
@@ -55,11 +53,7 @@ export function CrewPreview({ crew }: { crew: Crew }): ReactElement {
     <Screen isFullBleed>
       <CrewTopBar crew={crew} />
       <ScreenBody style={{ paddingHorizontal: 0, paddingTop: 0, gap: spacing.md }}>
-        <CrewOverview crew={crew}>
-          <View style={{ flexDirection: 'row' }}>
-            <CrewBadge crew={crew} />
-          </View>
-        </CrewOverview>
+        <CrewOverview crew={crew} />
         <PersonRow user={crew.owner} caption={t('crew.owner')} />
         <Divider />
         <EmptyState

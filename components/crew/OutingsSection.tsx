@@ -9,9 +9,9 @@ import { OutingCard } from '@/components/outing/OutingCard';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFooter } from '@/components/ui/Screen';
-import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 
 import type { CrewSectionProps } from './section';
 

@@ -12,10 +12,10 @@ import { SpotRow } from '@/components/crew-spot/SpotRow';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
 import { Button } from '@/components/ui/Button';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { PagedList } from '@/components/ui/PagedList';
 import { ScreenFooter } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { spacing } from '@/constants/theme';
 
 import type { CrewSectionProps } from './section';

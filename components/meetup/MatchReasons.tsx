@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Meetup } from '@/api/meetups';
+import { IconLine } from '@/components/ui/IconLine';
 import { Section } from '@/components/ui/Section';
+import { useTagList } from '@/hooks/useLabels';
 import { usePosition } from '@/hooks/usePosition';
 
-import { IconLine } from '@/components/ui/IconLine';
 import { formatRoundedDistance } from './labels';
-import { useTagList } from './useTagList';
 
 /** One line per term of the match score. */
 export function MatchReasons({ meetup }: { meetup: Meetup }): ReactElement {

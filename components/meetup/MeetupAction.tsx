@@ -94,9 +94,9 @@ function AttendeeActions({ meetup }: MeetupProps): ReactElement {
         label={t(`meetup.${kind}.label`)}
         isBusy={leave.isPending || cancel.isPending}
         onPress={confirmExit}
-        style={styles.button}
+        style={styles.exitButton}
       />
-      {meetup.chatId && <ChatButton chatId={meetup.chatId} isPrimary style={styles.button} />}
+      {meetup.chatId && <ChatButton chatId={meetup.chatId} isPrimary style={styles.chatButton} />}
     </View>
   );
 }
@@ -129,5 +129,6 @@ export function MeetupAction({ meetup }: MeetupProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flexGrow: 1, flexShrink: 1 },
+  exitButton: { flexShrink: 1 },
+  chatButton: { flexGrow: 1, flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import type { Meetup } from '@/api/meetups';
 import { HiddenBadge } from '@/components/content/HiddenNotice';
 import { Badge } from '@/components/ui/Badge';
 
+import { MatchBadge } from './MatchBadge';
 import { isEnded } from './state';
 
 const STATE_TONES = { host: 'accent', accepted: 'success', requested: 'warning' } as const;
@@ -27,5 +28,5 @@ export function MeetupBadge({ meetup }: { meetup: Meetup }): ReactElement | null
   if (viewerState === 'host' || viewerState === 'accepted' || viewerState === 'requested') {
     return <Badge tone={STATE_TONES[viewerState]} label={t(`meetup.state.${viewerState}`)} />;
   }
-  return <Badge tone="success" label={t('meetup.match', { percent: Math.round(matchScore * 100) })} />;
+  return <MatchBadge matchScore={matchScore} />;
 }

@@ -10,15 +10,15 @@ import { Card, Divider } from '@/components/ui/Card';
 import { Text } from '@/components/ui/Text';
 import { getCategoryArtwork } from '@/constants/artwork';
 import { spacing } from '@/constants/theme';
+import { useTagList } from '@/hooks/useLabels';
 import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
 import { formatZonedDateTime } from '@/utils/zonedTime';
 
 import { formatRoundedDistance } from './labels';
-import { isEnded } from './state';
-import { useTagList } from './useTagList';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
+import { isEnded } from './state';
 
 /** What fits on the line. The viewer's own tastes come first. */
 const MAX_TAG_COUNT = 2;

@@ -19,13 +19,13 @@ import { showActionMenu } from '@/stores/overlayStore';
 import { formatNamePair } from '@/utils/labels';
 import { navigateBack } from '@/utils/navigation';
 
-import { isAttending, isEnded } from './state';
 import { MatchReasons } from './MatchReasons';
 import { MeetupAction } from './MeetupAction';
 import { MeetupSummary } from './MeetupSummary';
 import { MembersSection } from './MembersSection';
 import { ReminderRow } from './ReminderRow';
 import { RequestsSection } from './RequestsSection';
+import { isAttending, isEnded } from './state';
 
 interface MeetupDetailViewProps {
   meetup: MeetupDetail;
@@ -86,7 +86,7 @@ export function MeetupDetailView({ meetup, error, onRefresh }: MeetupDetailViewP
         </Section>
         {isUpcoming && <Banner icon="shield-checkmark-outline" message={t('meetup.safety.note')} />}
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <MeetupAction meetup={meetup} />
       </ScreenFooter>
     </Screen>

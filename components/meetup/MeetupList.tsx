@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { Meetup } from '@/api/meetups';
 import type { PagedQuery } from '@/api/paging';
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
-import { PagedList } from '@/components/ui/PagedList';
 import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
+import { PagedList } from '@/components/ui/PagedList';
 import { spacing } from '@/constants/theme';
 
 import { MeetupCard } from './MeetupCard';

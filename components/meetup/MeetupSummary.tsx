@@ -13,9 +13,9 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { joinMetadata } from '@/utils/text';
 import { formatZonedDateTime } from '@/utils/zonedTime';
 
-import { isEnded } from './state';
 import { MeetupBadge } from './MeetupBadge';
 import { SeatsRow } from './SeatsRow';
+import { isEnded } from './state';
 
 export function MeetupSummary({ meetup }: { meetup: MeetupDetail }): ReactElement {
   const { t } = useTranslation();

@@ -7,10 +7,10 @@ import { View } from 'react-native';
 import { useAdapters } from '@/adapters';
 import type { Meetup } from '@/api/meetups';
 import { useNotificationSettings } from '@/api/notifications';
+import { IconLine } from '@/components/ui/IconLine';
 import { ListRow } from '@/components/ui/ListRow';
 import { spacing } from '@/constants/theme';
 
-import { IconLine } from '@/components/ui/IconLine';
 import { getReminderDate, useReminderPermission } from './useReminders';
 
 export function ReminderRow({ meetup }: { meetup: Meetup }): ReactElement | null {

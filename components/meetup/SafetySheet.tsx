@@ -7,10 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Divider } from '@/components/ui/Card';
 import { Checkbox } from '@/components/ui/Checkbox';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
+import { IconLine } from '@/components/ui/IconLine';
 import { Sheet } from '@/components/ui/Sheet';
 import { spacing } from '@/constants/theme';
-
-import { IconLine } from '@/components/ui/IconLine';
 
 /** Answers true once the account holds the confirmation of being 18 or over. */
 export function SafetySheet({ onAnswer }: { onAnswer: (isConfirmed: boolean) => void }): ReactElement {

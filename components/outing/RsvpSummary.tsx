@@ -8,14 +8,16 @@ import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 import { joinMetadata } from '@/utils/text';
 
-import { RSVP_RESPONSES } from './rsvp';
+import { isOutingOpen, RSVP_RESPONSES } from './rsvp';
 
 /** The faces of those who are going, and "6 going · 2 maybe". */
-export function RsvpSummary({ outing: { attendeePreview, rsvpCounts } }: { outing: Outing }): ReactElement {
+export function RsvpSummary({ outing }: { outing: Outing }): ReactElement {
   const { t } = useTranslation();
-  const counts = RSVP_RESPONSES.filter((response) => rsvpCounts[response] > 0).map((response) =>
-    t(`outing.rsvp.count.${response}`, { total: rsvpCounts[response] }),
-  );
+  const { attendeePreview, rsvpCounts } = outing;
+  const counts = RSVP_RESPONSES.filter((response) => rsvpCounts[response] > 0).map((response) => {
+    const key = response === 'yes' && !isOutingOpen(outing) ? 'pastYes' : response;
+    return t(`outing.rsvp.count.${key}`, { total: rsvpCounts[response] });
+  });
   return (
     <View style={{ flexDirection: 'row', alignItems: 'center', gap: spacing.sm }}>
       {attendeePreview.length > 0 && <AvatarStack users={attendeePreview} />}

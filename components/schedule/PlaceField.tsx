@@ -7,6 +7,7 @@ import { PlacePickerSheet } from '@/components/place/PlacePickerSheet';
 import { PlaceRow } from '@/components/place/PlaceRow';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
+import { IconButton } from '@/components/ui/IconButton';
 
 interface PlaceFieldProps {
   value: Schemas['Place'] | null;
@@ -24,10 +25,11 @@ export function PlaceField({ value, onChange, error }: PlaceFieldProps): ReactEl
         <PlaceRow
           place={value}
           trailing={
-            <Button
-              variant="secondary"
-              size="small"
-              label={t('meetup.form.changePlace')}
+            <IconButton
+              icon="search"
+              variant="filled"
+              size={20}
+              accessibilityLabel={t('meetup.form.changePlace')}
               onPress={openPicker}
             />
           }

@@ -12,7 +12,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
-import { useTagLabels } from '@/hooks/useLabels';
+import { useTagList } from '@/hooks/useLabels';
 import { useLanguage } from '@/hooks/useLanguage';
 import { toggleItem } from '@/utils/arrays';
 import { getLabel } from '@/utils/labels';
@@ -80,11 +80,11 @@ export function TagPickerRow<Values extends FieldValues, Output>({
   label,
 }: TagPickerRowProps<Values, Output>): ReactElement {
   const { t } = useTranslation();
-  const getTagLabels = useTagLabels();
   const {
     field: { value, onChange },
     fieldState,
   } = useController({ control, name });
+  const tagList = useTagList(value);
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -92,7 +92,7 @@ export function TagPickerRow<Values extends FieldValues, Output>({
         <ListRow
           icon="pricetag-outline"
           label={label ?? t('tag.label')}
-          value={getTagLabels(value).join(', ') || t('tag.none')}
+          value={tagList || t('tag.none')}
           onPress={() => setIsOpen(true)}
         />
       </Field>

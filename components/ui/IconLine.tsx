@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Text } from './Text';
 import type { IconName } from '@/constants/icons';
 import { spacing } from '@/constants/theme';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
 
 export function IconLine({ icon, text }: { icon: IconName; text: string }): ReactElement {
   return (

@@ -66,8 +66,13 @@ export function ScreenBody({ ref, style, onRefresh, children }: ScreenBodyProps)
   );
 }
 
+interface ScreenFooterProps extends ScreenSectionProps {
+  /** For a long body, whose last visible heading would otherwise seem to belong to the footer. */
+  hasDivider?: boolean;
+}
+
 /** The primary action, fixed above the home indicator and the keyboard. */
-export function ScreenFooter({ style, children }: ScreenSectionProps): ReactElement {
+export function ScreenFooter({ hasDivider, style, children }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { setFooterHeight } = use(FooterContext);
@@ -76,7 +81,16 @@ export function ScreenFooter({ style, children }: ScreenSectionProps): ReactElem
       offset={{ opened: insets.bottom }}
       onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height - insets.bottom)}
     >
-      <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }, style]}>{children}</View>
+      <View
+        style={[
+          styles.footer,
+          hasDivider && styles.divider,
+          { paddingBottom: insets.bottom + spacing.md },
+          style,
+        ]}
+      >
+        {children}
+      </View>
     </KeyboardStickyView>
   );
 }
@@ -90,4 +104,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.md,
     backgroundColor: colors.surface,
   },
+  divider: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -23,6 +23,7 @@ export const outing = {
     replies: 'Replies',
     count: {
       yes: '{{total}} going',
+      pastYes: '{{total}} said yes',
       maybe: '{{total}} maybe',
       no: '{{total}} can’t go',
     },

@@ -1,5 +1,6 @@
 export const tag = {
   label: 'Tags',
+  separator: ', ',
   none: 'None',
   limit: 'Pick up to {{maxCount}}.',
   kind: {

@@ -23,6 +23,7 @@ export const outing = {
     replies: '出欠',
     count: {
       yes: '参加 {{total}}人',
+      pastYes: '参加 {{total}}人',
       maybe: '未定 {{total}}人',
       no: '不参加 {{total}}人',
     },

@@ -1,5 +1,6 @@
 export const tag = {
   label: 'タグ',
+  separator: '、',
   none: 'なし',
   limit: '{{maxCount}}個まで選べます。',
   kind: {

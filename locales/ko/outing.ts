@@ -23,6 +23,7 @@ export const outing = {
     replies: '참석 응답',
     count: {
       yes: '참석 {{total}}명',
+      pastYes: '참석 {{total}}명',
       maybe: '미정 {{total}}명',
       no: '불참 {{total}}명',
     },

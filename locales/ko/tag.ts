@@ -1,5 +1,6 @@
 export const tag = {
   label: '태그',
+  separator: ', ',
   none: '없음',
   limit: '{{maxCount}}개까지 고를 수 있어요.',
   kind: {

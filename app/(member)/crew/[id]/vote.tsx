@@ -10,9 +10,9 @@ import { applyVote, countVotes, findLeadingSpot } from '@/components/crew-spot/v
 import { PlaceAttribution } from '@/components/place/PlaceAttribution';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
+import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen, ScreenFooter } from '@/components/ui/Screen';
-import { OutlinedCardsSkeleton } from '@/components/ui/OutlinedCardsSkeleton';
 import { Text } from '@/components/ui/Text';
 import { spacing } from '@/constants/theme';
 
