@@ -64,6 +64,10 @@ export async function captureScreen(page: Page, pathPrefix: string): Promise<voi
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
       await page.waitForTimeout(REPAINT_DURATION_MS);
+      // Map markers have an image per colour scheme.
+      await page.waitForFunction(() =>
+        [...document.images].every((image) => image.complete || image.loading === 'lazy'),
+      );
       await page.screenshot({ path: `${pathPrefix}-${colorScheme}-${viewport.width}.png` });
     }
   }
