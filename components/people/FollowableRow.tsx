@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Schemas } from '@/api/types';
-import { useTagList } from '@/components/meetup/useTagList';
+import { useTagList } from '@/hooks/useLabels';
 
 import { FollowButton } from './FollowButton';
 import { PersonRow } from './PersonRow';
