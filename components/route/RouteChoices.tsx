@@ -31,6 +31,11 @@ export function RouteChoices({
     router.push(`${path}?placeId=${place.id}`);
   }
 
+  function openRoute({ id }: Route): void {
+    onDone();
+    router.push(`/route/${id}`);
+  }
+
   function addToRoute({ id, title, stops }: Route): void {
     // One more stop would still be too few to save.
     if (stops.length + 1 < MIN_STOP_COUNT) return openBuilder(`/route/${id}/edit`);
@@ -56,9 +61,9 @@ export function RouteChoices({
           icon="trail-sign-outline"
           label={route.title}
           description={describeRefusal(route) ?? formatRouteSummary(route.stops, t)}
-          trailingIcon={describeRefusal(route) ? null : 'add'}
-          isDisabled={appendStop.isPending || describeRefusal(route) !== undefined}
-          onPress={() => addToRoute(route)}
+          trailingIcon={describeRefusal(route) ? 'chevron-forward' : 'add'}
+          isDisabled={appendStop.isPending}
+          onPress={() => (describeRefusal(route) ? openRoute(route) : addToRoute(route))}
         />
       ))}
       {routes.isPending && (

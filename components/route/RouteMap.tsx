@@ -6,10 +6,9 @@ import type { MapHandle, MapProps, StopMarker } from '@/adapters/map';
 import { BaseMap } from '@/components/map/BaseMap';
 import { useLanguage } from '@/hooks/useLanguage';
 import { formatNamePair } from '@/utils/labels';
+import { STREET_ZOOM } from '@/utils/viewport';
 
 import type { Stop } from './stops';
-
-const STOP_ZOOM = 16;
 
 interface RouteMapProps extends Pick<MapProps, 'padding' | 'isInteractive' | 'userPosition'> {
   /** Must not be empty. */
@@ -35,7 +34,7 @@ export function RouteMap({ stops, selectedPlaceId, onStopPress, ...mapProps }: R
 
   const updateCamera = useLatestCallback(() => {
     const center = markers.find(({ isSelected }) => isSelected)?.coordinate;
-    if (center) mapRef.current?.moveCamera({ center, zoom: STOP_ZOOM });
+    if (center) mapRef.current?.moveCamera({ center, zoom: STREET_ZOOM });
     else mapRef.current?.fitCoordinates(coordinates);
   });
   // Sorted, so that reordering the stops leaves the camera where the user put it.

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { MapPadding } from '@/adapters/map';
@@ -17,6 +17,8 @@ import { MapPanelScreen } from './MapPanelScreen';
 import { RouteMap } from './RouteMap';
 import { StopRow } from './StopRow';
 import { formatRouteSummary } from './summary';
+
+const MIN_REGULAR_HEIGHT = 740;
 
 interface RouteViewProps {
   route: Route;
@@ -44,6 +46,8 @@ export function RouteView({
 }: RouteViewProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isShortScreen = height / fontScale < MIN_REGULAR_HEIGHT;
   const { position } = usePosition();
   const [selectedPlaceId, setSelectedPlaceId] = useState<string>();
   const scrollRef = useRef<ScrollView>(null);
@@ -65,6 +69,13 @@ export function RouteView({
       onStopPress={revealStop}
     />
   );
+  // On a short screen it follows the stops, which it would otherwise push out of view.
+  const description = (route.description !== '' || route.tagIds.length > 0) && (
+    <View style={styles.description}>
+      {route.description ? <Text>{route.description}</Text> : null}
+      <TagList tagIds={route.tagIds} />
+    </View>
+  );
   return (
     <MapPanelScreen {...screenProps} renderMap={stops.length > 0 ? renderMap : undefined}>
       <ScrollView
@@ -73,7 +84,7 @@ export function RouteView({
       >
         <View style={styles.introduction}>
           <View style={styles.heading}>
-            <Text variant="headline" role="heading">
+            <Text variant={isShortScreen ? 'section' : 'headline'} role="heading">
               {route.title}
             </Text>
             <Text variant="caption" color="secondaryText">
@@ -81,10 +92,9 @@ export function RouteView({
             </Text>
           </View>
           {children}
-          {route.description ? <Text>{route.description}</Text> : null}
-          <TagList tagIds={route.tagIds} />
           {stops.length === 0 && <Text color="secondaryText">{t('route.noVisibleStops')}</Text>}
         </View>
+        {!isShortScreen && description}
         {stops.map((stop) => (
           <StopRow
             key={stop.placeId}
@@ -96,6 +106,7 @@ export function RouteView({
             actions={renderStopActions(stop)}
           />
         ))}
+        {isShortScreen && description}
         <PlaceAttribution places={stops.map(({ place }) => place)} style={styles.attribution} />
         {listFooter}
       </ScrollView>
@@ -105,7 +116,8 @@ export function RouteView({
 }
 
 const styles = StyleSheet.create({
-  introduction: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.sm },
+  introduction: { gap: spacing.md, padding: spacing.gutter, paddingBottom: spacing.xs },
+  description: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
   heading: { gap: spacing.xs },
   attribution: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

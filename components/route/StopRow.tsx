@@ -5,6 +5,7 @@ import { View, type ViewProps } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { PlaceName } from '@/components/place/PlaceName';
 import { PlaceMetadata } from '@/components/place/PlaceRow';
+import { useIsNarrow } from '@/components/place/useIsNarrow';
 import { Badge } from '@/components/ui/Badge';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -43,6 +44,7 @@ export function StopRow({
   const { t } = useTranslation();
   const styles = useStyles();
   const showDirectionsMenu = useDirectionsMenu();
+  const thumbnailSize = useIsNarrow() ? 44 : 56;
   const { order, place, postVisibility } = stop;
   return (
     <View onLayout={onLayout}>
@@ -58,7 +60,7 @@ export function StopRow({
         <View style={styles.row}>
           <Touchable aria-expanded={isSelected} onPress={onPress} style={styles.content}>
             <StopNumber index={order} />
-            <VisitThumbnail visit={stop} size={56} />
+            <VisitThumbnail visit={stop} size={thumbnailSize} />
             <View style={styles.texts}>
               <PlaceName place={place} />
               <PlaceMetadata place={place} />

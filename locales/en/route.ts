@@ -17,7 +17,7 @@ export const route = {
   noVisibleStops: 'None of this route’s stops can be shown.',
   empty: {
     title: 'No routes yet',
-    message: 'Connect places from your posts into a day of eating.',
+    message: 'Link your places into a day of eating.',
   },
   delete: {
     action: 'Delete route',
@@ -26,7 +26,7 @@ export const route = {
     done: 'Route deleted',
   },
   postDeletion: {
-    affected_one: '{{count}} of your routes loses a stop.',
+    affected_one: 'One of your routes loses a stop.',
     affected_other: '{{count}} of your routes lose a stop.',
     incomplete: 'With too few stops left, {{titles}} will become private.',
   },

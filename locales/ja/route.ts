@@ -16,7 +16,7 @@ export const route = {
   noVisibleStops: 'このコースに表示できるお店はありません。',
   empty: {
     title: 'コースはまだありません',
-    message: '投稿したお店をつないで、食べ歩きコースを作りましょう。',
+    message: '投稿したお店をつないでみましょう。',
   },
   delete: {
     action: 'コースを削除',
@@ -35,8 +35,8 @@ export const route = {
   publish: {
     action: '公開する',
     title_other: '{{count}}件の投稿を公開しますか？',
-    public: '写真と本文、次のお店が全員に公開されます：',
-    followers: '写真と本文、次のお店がフォロワーに公開されます：',
+    public: '写真と本文、次のお店が全員に公開されます。',
+    followers: '写真と本文、次のお店がフォロワーに公開されます。',
   },
   add: {
     action: 'コースに追加',
@@ -59,7 +59,7 @@ export const route = {
     description: '説明',
     descriptionPlaceholder: 'おすすめの時間帯やメニューなど',
     emptyTitle: 'どこを巡りますか？',
-    emptyMessage: '自分の投稿から{{minCount}}〜{{maxCount}}軒選んでください。',
+    emptyMessage: '自分の投稿から{{minCount}}〜{{maxCount}}軒選びます。',
     tooFew: 'お店を{{minCount}}軒以上選んでください。',
     start: 'スタート',
     leg: '前のお店から{{distance}}',
@@ -70,7 +70,7 @@ export const route = {
     remove: '{{name}}を外す',
     shortestOrder: '最短の順番',
     alreadyShortest: 'すでに最短の順番です',
-    shortened: 'スタートはそのままで{{distance}}短くなりました。',
+    shortened: '同じスタートで{{distance}}短縮しました。',
     undo: '元に戻す',
   },
   picker: {

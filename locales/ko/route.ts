@@ -35,8 +35,8 @@ export const route = {
   publish: {
     action: '공개하기',
     title_other: '기록 {{count}}개를 공개할까요?',
-    public: '사진과 글, 다음 장소를 누구나 볼 수 있게 돼요:',
-    followers: '사진과 글, 다음 장소를 팔로워가 볼 수 있게 돼요:',
+    public: '사진과 글, 다음 장소를 누구나 볼 수 있게 돼요.',
+    followers: '사진과 글, 다음 장소를 팔로워가 볼 수 있게 돼요.',
   },
   add: {
     action: '코스에 추가',

@@ -145,7 +145,7 @@ describe('route detail', () => {
     await screen.findByText(/^3 stops/);
 
     await deletePost(posts[1]);
-    await screen.findByText(/1 of your routes loses a stop/);
+    await screen.findByText(/One of your routes loses a stop/);
     await pressConfirmationButton('Delete');
 
     expect(await screen.findByText(/^2 stops.*Public$/)).toBeOnTheScreen();
@@ -220,6 +220,18 @@ describe('route detail', () => {
 });
 
 describe('Add to route', () => {
+  it('opens a route that already has the place', async () => {
+    const { account, posts, places } = await createMemberWithPosts();
+    await createRoute(account, posts);
+    await renderApp({ account, path: `/place/${places[0].id}` });
+    await screen.findByText('Your visits');
+    await pressControl('Add to route');
+
+    await pressControl(/Already on this route/);
+
+    expect(await screen.findByRole('button', { name: 'Share route' })).toBeOnTheScreen();
+  });
+
   it.each([
     ['Place Detail', '/place/'],
     ['the map', '/?focusPlaceId='],
