@@ -25,11 +25,12 @@ export function formatNumber(value: number): string {
   return numberFormat.format(value);
 }
 
+/** A no-break space keeps the unit on the line of its number. */
 export function formatDistance(distanceM: number): string {
   const roundedMeters = Math.round(distanceM / 10) * 10;
-  if (roundedMeters < 1000) return `${roundedMeters} m`;
+  if (roundedMeters < 1000) return `${roundedMeters}\u00A0m`;
   const kilometers = distanceM / 1000;
-  return `${formatNumber(kilometers < 100 ? kilometers : Math.round(kilometers))} km`;
+  return `${formatNumber(kilometers < 100 ? kilometers : Math.round(kilometers))}\u00A0km`;
 }
 
 /** A calendar date string (`2027-01-10`) is read in the device's time zone, so it never shifts. */

@@ -13,7 +13,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, sizes, spacing } from '@/constants/theme';
+import { useLanguage } from '@/hooks/useLanguage';
 import { createThemedStyles } from '@/hooks/useTheme';
+import { formatNamePair } from '@/utils/labels';
 import { createTextSchema } from '@/utils/validation';
 
 const noteFormSchema = z.object({ note: createTextSchema(limits.BookmarkInput.note) });
@@ -21,6 +23,7 @@ const noteFormSchema = z.object({ note: createTextSchema(limits.BookmarkInput.no
 function NoteEditor({ bookmark }: { bookmark: Bookmark }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const language = useLanguage();
   const [isEditing, setIsEditing] = useState(false);
   // The form outlives the sheet, so text survives an accidental dismissal.
   const form = useForm({ resolver: zodResolver(noteFormSchema), values: { note: bookmark.note } });
@@ -43,7 +46,7 @@ function NoteEditor({ bookmark }: { bookmark: Bookmark }): ReactElement {
         <Icon name="create-outline" size={18} color="secondaryText" />
       </Touchable>
       {isEditing && (
-        <Sheet title={bookmark.place.nameOriginal} onClose={() => setIsEditing(false)}>
+        <Sheet title={formatNamePair(bookmark.place, language)} onClose={() => setIsEditing(false)}>
           <FormTextField
             control={form.control}
             name="note"

@@ -28,6 +28,7 @@ export function CollectionsTab({ header }: { header: ReactElement }): ReactEleme
       skeleton={<CardsSkeleton height={128} />}
       emptyState={
         <EmptyState
+          isCompact
           artwork="folder"
           title={t('collection.empty.title')}
           message={t('collection.empty.message')}

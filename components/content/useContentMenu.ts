@@ -27,7 +27,7 @@ export function useContentMenu(
     const routeNotes = targetType === 'post' ? await describeAffectedRoutes(content.id, t) : [];
     const isConfirmed = await requestConfirmation({
       title: t(`content.delete.${targetType}.title`),
-      message: [t(`content.delete.${targetType}.message`), ...routeNotes].join(' '),
+      message: [t(`content.delete.${targetType}.message`), ...routeNotes].join('\n\n'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });

@@ -8,6 +8,7 @@ export function EmptyDiary(): ReactElement {
   const { t } = useTranslation();
   return (
     <EmptyState
+      isCompact
       artwork="diary"
       title={t('diary.empty.title')}
       message={t('diary.empty.message')}

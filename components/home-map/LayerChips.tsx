@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type ScrollView, View } from 'react-native';
+import { type ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/ui/Chip';
 
 import { layerChips, type LayerId } from './layers';
 
-/** Where a chip that needs scrolling comes to rest, from the left edge. */
-const SCROLL_MARGIN = 200;
+/** The room after a chip that was scrolled into view, which shows the start of the next one. */
+const SCROLL_MARGIN = 48;
 
 interface LayerChipsProps {
   layerId: LayerId;
@@ -22,12 +22,13 @@ export function LayerChips({ layerId, isDiscoveryAvailable, onChange }: LayerChi
     ? layerChips
     : [...layerChips].sort((first, second) => Number(first.isDiscovery) - Number(second.isDiscovery));
   const rowRef = useRef<ScrollView>(null);
-  const [chipOffsets, setChipOffsets] = useState<Partial<Record<LayerId, number>>>({});
-  const selectedOffset = chipOffsets[layerId] ?? 0;
+  const { width } = useWindowDimensions();
+  const [rightEdges, setRightEdges] = useState<Partial<Record<LayerId, number>>>({});
+  const overflowWidth = (rightEdges[layerId] ?? 0) - width;
   // A link can select a chip that is out of view.
   useEffect(() => {
-    rowRef.current?.scrollTo({ x: Math.max(selectedOffset - SCROLL_MARGIN, 0) });
-  }, [selectedOffset]);
+    rowRef.current?.scrollTo({ x: overflowWidth > 0 ? overflowWidth + SCROLL_MARGIN : 0 });
+  }, [overflowWidth]);
 
   return (
     <ChipRow ref={rowRef} key={String(isDiscoveryAvailable)}>
@@ -35,7 +36,7 @@ export function LayerChips({ layerId, isDiscoveryAvailable, onChange }: LayerChi
         <View
           key={id}
           onLayout={({ nativeEvent: { layout } }) =>
-            setChipOffsets((offsets) => ({ ...offsets, [id]: layout.x }))
+            setRightEdges((edges) => ({ ...edges, [id]: layout.x + layout.width }))
           }
         >
           <Chip

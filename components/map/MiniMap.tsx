@@ -6,6 +6,7 @@ import type { CameraTarget, Coordinate, MapHandle, MapMarker } from '@/adapters/
 import { BaseMap } from '@/components/map/BaseMap';
 import type { MarkerArtworkName } from '@/constants/artwork';
 import { radii } from '@/constants/theme';
+import { STREET_ZOOM } from '@/utils/viewport';
 
 interface MiniMapPlace {
   coordinate: Coordinate;
@@ -23,7 +24,6 @@ interface MiniMapProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const NEIGHBOURHOOD_ZOOM = 15;
 /** The highest number that has a marker image. */
 const MAX_STOP_NUMBER = 12;
 
@@ -48,7 +48,7 @@ export function MiniMap({ places, selectedIndex = null, hasPath = false, style }
   const mapRef = useRef<MapHandle>(null);
   const coordinates = places.map(({ coordinate }) => coordinate);
   const center = selectedIndex === null ? undefined : coordinates[selectedIndex];
-  const target: CameraTarget = center ? { center, zoom: NEIGHBOURHOOD_ZOOM } : { coordinates };
+  const target: CameraTarget = center ? { center, zoom: STREET_ZOOM } : { coordinates };
 
   const showTarget = useLatestCallback(() => {
     if ('center' in target) mapRef.current?.moveCamera(target);

@@ -54,6 +54,7 @@ export function OwnMapTab({ header }: { header: ReactElement }): ReactElement {
           <NoMatchState onClear={() => setFilter(EMPTY_FILTER)} />
         ) : (
           <EmptyState
+            isCompact
             artwork="map"
             title={t('ownMap.empty.title')}
             message={t('ownMap.empty.message')}

@@ -24,7 +24,8 @@ export function PlaceName({
       {place.nameOriginal}
       {translation ? (
         <Text variant={variant} color="secondaryText" style={{ fontWeight: '500' }}>
-          {` · ${translation}`}
+          {/* A no-break space, so that no line starts with the dot. */}
+          {`\u00A0· ${translation}`}
         </Text>
       ) : null}
     </Text>

@@ -9,6 +9,7 @@ import { ContentScreen } from '@/components/content/ContentScreen';
 import { LinkedPlaces } from '@/components/content/LinkedPlaces';
 import { PhotoPager } from '@/components/content/PhotoPager';
 import { usePhotoViewer } from '@/components/content/usePhotoViewer';
+import { useIsNarrow } from '@/components/place/useIsNarrow';
 import { TagList } from '@/components/tag/TagList';
 import { ArtworkTile } from '@/components/ui/Artwork';
 import { Icon } from '@/components/ui/Icon';
@@ -27,6 +28,7 @@ import { UploadNotice } from './UploadStatus';
 export function PostDetail({ post }: { post: OwnPost }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const starSize = useIsNarrow() ? 12 : 17;
   const { openPhoto, viewer } = usePhotoViewer(post.photos);
   const [place] = post.places;
   const cover =
@@ -56,7 +58,7 @@ export function PostDetail({ post }: { post: OwnPost }): ReactElement {
             : t(`common.visibility.${post.visibility}`),
         )}
       >
-        <Stars rating={post.rating} size={17} />
+        <Stars rating={post.rating} size={starSize} />
       </AuthorRow>
       {post.dishes.length > 0 && (
         <View style={styles.dishes}>

@@ -29,6 +29,7 @@ function OwnRouteList({ header }: { header: ReactElement }): ReactElement {
       query={routes}
       emptyState={
         <EmptyState
+          isCompact
           artwork="route"
           title={t('route.empty.title')}
           message={t('route.empty.message')}
@@ -59,7 +60,7 @@ function MemberRouteList({ ownerId, header }: Required<RouteListProps>): ReactEl
     <PagedList
       {...listProps}
       query={useMemberRoutes(ownerId)}
-      emptyState={<EmptyState artwork="route" title={t('route.empty.title')} />}
+      emptyState={<EmptyState isCompact artwork="route" title={t('route.empty.title')} />}
       ListHeaderComponent={header}
     />
   );

@@ -20,7 +20,7 @@ export const content = {
   delete: {
     post: {
       title: 'Delete this post?',
-      message: 'It leaves your map, diary and routes, with its photos and comments. This can’t be undone.',
+      message: 'It’s removed from your map and diary, with its photos and comments. This can’t be undone.',
       done: 'Post deleted',
     },
     snap: {

@@ -12,6 +12,6 @@ export const diary = {
   emptyDay: 'Nothing logged on this day.',
   empty: {
     title: 'No meals logged yet',
-    message: 'Every meal you post lands here, on the day you ate it.',
+    message: 'Meals you post appear here by date.',
   },
 };

@@ -2,7 +2,7 @@ export const transfer = {
   title: 'Import and export',
   import: {
     title: 'Bring your saved places',
-    message: 'They become private want-to-go pins on your map.',
+    message: 'They become private want-to-go pins.',
     choose: 'Choose a file',
     tooLarge: 'Choose a file of up to 30 MB.',
   },
@@ -48,7 +48,7 @@ export const transfer = {
     duplicates: '{{duplicateCount}} already on your map',
     failed:
       'The import stopped because your want-to-go list is full. Remove some places and import the file again.',
-    showMap: 'See them on my map',
+    showMap: 'Open my map',
   },
   row: {
     find: 'Find',
@@ -56,7 +56,7 @@ export const transfer = {
     unnamed: 'Row {{rowNumber}}',
   },
   reasons: {
-    no_location: 'No exact location in the file',
+    no_location: 'No exact location',
     no_name: 'A pin with no name',
     several_matches: 'Several places nearby have this name',
   },

@@ -11,6 +11,6 @@ export const diary = {
   emptyDay: 'この日の記録はありません。',
   empty: {
     title: 'まだ食事の記録がありません',
-    message: '投稿した食事が、食べた日ごとにここに並びます。',
+    message: '投稿した食事が日付ごとに並びます。',
   },
 };

@@ -35,7 +35,7 @@ export const homeMap = {
   addPost: '投稿',
   addPostLabel: '投稿を追加',
   firstPlace: {
-    title: '最初のお店を保存しましょう',
+    title: '最初のお店を保存',
     message: '地図のお店をタップするか、お気に入りの食事を投稿しましょう。',
     import: 'リストを取り込む',
   },

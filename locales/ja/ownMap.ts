@@ -19,7 +19,7 @@ export const ownMap = {
   },
   noMatch: {
     title: '条件に合うものがありません',
-    message: 'キーワードを変えるか、条件を減らしてみてください。',
+    message: 'キーワードや条件を変えてください。',
   },
   empty: {
     title: '自分だけの地図を始めましょう',

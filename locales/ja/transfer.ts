@@ -2,7 +2,7 @@ export const transfer = {
   title: '取り込み・書き出し',
   import: {
     title: 'お店を取り込む',
-    message: '非公開の「行きたい」としてマップに追加します。',
+    message: '非公開の「行きたい」に追加します。',
     choose: 'ファイルを選ぶ',
     tooLarge: '30MB以下のファイルを選んでください。',
   },

@@ -2,7 +2,7 @@ export const transfer = {
   title: '가져오기·내보내기',
   import: {
     title: '저장해 둔 장소 가져오기',
-    message: '나만 볼 수 있는 ‘가고 싶은 곳’으로 지도에 추가돼요.',
+    message: '가고 싶은 곳에 추가되고, 나만 볼 수 있어요.',
     choose: '파일 선택',
     tooLarge: '30MB 이하의 파일을 선택해 주세요.',
   },

@@ -57,7 +57,7 @@ it('names a pin that the file leaves unnamed', async () => {
 it('shows the imported place on the map', async () => {
   await importFile(TAKEOUT_LIST);
 
-  await pressControl('See them on my map');
+  await pressControl('Open my map');
 
   expect(await screen.findByTestId('map-marker-bookmark')).toBeOnTheScreen();
 });
