@@ -43,7 +43,7 @@ function selectWithinBox({ centre, latSpan, lngSpan }: BoundingBox, criteria: Ne
     ORDER BY ${PROJECTED_POSITION} <-> project_to_mercator(${centre.lat}, ${centre.lng})
     FETCH FIRST ${sql.lit(criteria.limit + RESORT_MARGIN_ROW_COUNT)} ROWS WITH TIES`;
   return sql`(
-    SELECT places.id, ${popularity} AS popularity, ${distanceM} AS distance_m FROM places
+    SELECT places.ctid AS row_location, places.id, ${popularity} AS popularity, ${distanceM} AS distance_m FROM places
     WHERE ${sql.join(conditions.filter(Boolean), sql` AND `)}
     ${isSortedByPopularity ? sql`` : nearestFirst}
   )`;
@@ -54,8 +54,9 @@ export async function findNearbyRows(database: Database, criteria: NearbyCriteri
   const selections = getBoundingBoxes(criteria.centre, criteria.radiusM).map((box) =>
     selectWithinBox(box, criteria),
   );
+  // Only the page's rows become JSON. Within one statement, `ctid` finds a row again without an index.
   const { rows } = await sql<NearbyRow & { placeJson: string }>`
-    SELECT page.*, (SELECT ${PLACE_ROW_JSON} FROM places WHERE places.id = page.id) AS place_json
+    SELECT id, popularity, distance_m, (SELECT ${PLACE_ROW_JSON} FROM places WHERE ctid = row_location) AS place_json
     FROM (
       SELECT * FROM (${sql.join(selections, sql` UNION `)}) AS nearby
       ORDER BY popularity DESC, distance_m, id LIMIT ${criteria.limit}

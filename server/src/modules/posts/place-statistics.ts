@@ -11,7 +11,7 @@ import { isAmongAvailableUsers, isPostPublic, isPublic } from '../visibility/con
 const SAVE_WINDOW_MS = 7 * DAY_MS;
 const MAX_DISHES_PER_PLACE = 30;
 /** Dishes and diets come from this many of the newest public posts, which bounds the cost of a write. */
-const SAMPLE_POST_COUNT = 200;
+const SAMPLE_POST_COUNT = 100;
 const DECAY_BATCH_SIZE = 200;
 
 const publicPostsAtPlace = sql`

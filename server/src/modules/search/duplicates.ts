@@ -11,11 +11,11 @@ const IMPORTED_SOURCES: Place['source'][] = ['openstreetmap', 'semas', 'imported
 type ShopRecord = Position & Pick<Place, 'source' | 'postCount'>;
 
 /** One source may add the branch or a second script: 바나프레소, 바나프레소신논현역점. */
-function isSameName(firstName: string, secondName: string): boolean {
-  const [prefix = '', name = ''] = [firstName, secondName]
-    .map((text) => removeSpaces(normalizeText(text)))
-    .sort();
-  return prefix.length >= MIN_NAME_LENGTH && name.startsWith(prefix);
+function isSameName(first: string, second: string): boolean {
+  return (
+    Math.min(first.length, second.length) >= MIN_NAME_LENGTH &&
+    (first.startsWith(second) || second.startsWith(first))
+  );
 }
 
 function isPreferred(record: ShopRecord, other: ShopRecord): boolean {
@@ -31,12 +31,19 @@ export function removeDuplicateShops<Shop extends ShopRecord>(
   listNames: (shop: Shop) => string[],
 ): Shop[] {
   const imported = shops.filter(({ source }) => IMPORTED_SOURCES.includes(source));
+  // In a dense street, a shop is compared with dozens of others.
+  const namesByShop = new Map<Shop, string[]>();
+  function getNames(shop: Shop): string[] {
+    const names = namesByShop.get(shop) ?? listNames(shop).map((name) => removeSpaces(normalizeText(name)));
+    namesByShop.set(shop, names);
+    return names;
+  }
   const duplicates = imported.filter((shop) =>
     imported.some(
       (other) =>
         isPreferred(other, shop) &&
         computeDistanceM(other, shop) <= MAX_DISTANCE_M &&
-        listNames(other).some((otherName) => listNames(shop).some((name) => isSameName(name, otherName))),
+        getNames(other).some((otherName) => getNames(shop).some((name) => isSameName(name, otherName))),
     ),
   );
   return shops.filter((shop) => !duplicates.includes(shop));
