@@ -1,1 +1,0 @@
-export { useTagList } from '@/hooks/useLabels';
