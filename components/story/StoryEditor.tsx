@@ -1,13 +1,13 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { type ReactElement, type ReactNode, useRef, useState } from 'react';
+import { Controller, type FieldErrors, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { type KeyboardAwareScrollViewRef, useKeyboardState } from 'react-native-keyboard-controller';
 
 import { getProblem } from '@/api/errors';
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
-import { useSaveStory } from '@/api/stories';
+import { type StoryDraft, useSaveStory } from '@/api/stories';
 import { PlacesField } from '@/components/content/PlacesField';
 import { PublicNotice } from '@/components/content/PublicNotice';
 import { Button } from '@/components/ui/Button';
@@ -49,6 +49,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
   const { control } = form;
   const [isPreviewing, setIsPreviewing] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const saveStory = useSaveStory({ isNew });
   const photoCount = useWatch({ control, compute: ({ body }) => splitBody(body).photoKeys.length });
   const bodyEditor = useStoryBodyEditor(
@@ -56,18 +57,19 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
     (body) => form.setValue('body', body, { shouldDirty: true }),
   );
 
-  const submitStory = form.handleSubmit(
-    (draft) =>
-      saveStory.mutate(draft, {
-        onSuccess: ({ id }) => onSaved(id),
-        onError: (error) => applyFieldErrors(form, error),
-      }),
-    ({ title, body }) => {
-      setIsPreviewing(false);
-      // The invalid field may be scrolled out of view.
-      showErrorToast(`${t(title ? 'story.title' : 'story.body')}: ${(title ?? body)?.message}`);
-    },
-  );
+  function submitDraft(draft: StoryDraft): void {
+    saveStory.mutate(draft, {
+      onSuccess: ({ id }) => onSaved(id),
+      onError: (error) => applyFieldErrors(form, error),
+    });
+  }
+
+  function revealError({ title, body }: FieldErrors<StoryDraft>): void {
+    setIsPreviewing(false);
+    if (title) scrollRef.current?.scrollTo({ y: 0 });
+    // The body's own message follows its text, and may be scrolled out of view.
+    else showErrorToast(`${t('story.body')}: ${body?.message}`);
+  }
 
   const headerButton = isKeyboardVisible ? (
     <IconButton
@@ -141,7 +143,9 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
       <Header leading="close" title={t(isNew ? 'story.newTitle' : 'story.editTitle')}>
         {headerButton}
       </Header>
-      <ScreenBody style={styles.body}>{isPreviewing ? <StoryPreview form={form} /> : fields}</ScreenBody>
+      <ScreenBody ref={scrollRef} style={styles.body}>
+        {isPreviewing ? <StoryPreview form={form} /> : fields}
+      </ScreenBody>
       <ScreenFooter>
         {!isPreviewing && (
           <StoryToolbar
@@ -160,7 +164,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
               label={t(isNew ? 'content.publish' : 'content.saveChanges')}
               isBusy={saveStory.isPending}
               isDisabled={bodyEditor.isUploading}
-              onPress={submitStory}
+              onPress={() => form.handleSubmit(submitDraft, revealError)()}
             />
           </>
         )}

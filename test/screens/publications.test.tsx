@@ -130,6 +130,16 @@ describe('stories', () => {
     expect(screen.getByLabelText('Story text')).toHaveDisplayValue('A long lunch');
   });
 
+  it('need a title, and leave the preview to say so', async () => {
+    await writeStory();
+    await enterText('Title', '');
+    await pressControl('Preview');
+
+    await pressControl('Publish');
+
+    expect(await screen.findByText('This can’t be empty.')).toBeOnTheScreen();
+  });
+
   it('keep their draft across a restart', async () => {
     const { device } = await writeStory();
 
