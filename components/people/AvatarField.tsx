@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Schemas } from '@/api/types';
 import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
-import { ChipGroup } from '@/components/ui/Chip';
 import { spacing } from '@/constants/theme';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
 
@@ -19,9 +18,9 @@ export function AvatarField({ user, onChange }: AvatarFieldProps): ReactElement 
   const { t } = useTranslation();
   const { openPicker, isProcessing } = usePhotoPicker();
   return (
-    <View style={{ alignItems: 'center', gap: spacing.md }}>
+    <View style={styles.field}>
       <Avatar user={user} size={96} />
-      <ChipGroup>
+      <View style={styles.actions}>
         <Button
           size="small"
           variant="secondary"
@@ -38,7 +37,12 @@ export function AvatarField({ user, onChange }: AvatarFieldProps): ReactElement 
             onPress={() => onChange(null)}
           />
         )}
-      </ChipGroup>
+      </View>
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  field: { alignItems: 'center', gap: spacing.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.sm },
+});

@@ -7,6 +7,7 @@ import { useMe } from '@/api/account';
 import { useOwnProfile } from '@/api/people';
 import { summarizeVisits } from '@/components/own-map/statistics';
 import { useOwnPlaces } from '@/components/own-map/useOwnPlaces';
+import { useIsNarrow } from '@/components/place/useIsNarrow';
 import { Button } from '@/components/ui/Button';
 import { ErrorBanner } from '@/components/ui/ErrorBanner';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
@@ -23,6 +24,7 @@ export function OwnProfileHeader(): ReactElement {
   const { t } = useTranslation();
   const { data: me, error, refetch } = useMe();
   const { data: profile } = useOwnProfile();
+  const isNarrow = useIsNarrow();
   const { data: entries } = useOwnPlaces();
   const { placeCount, regionCount, countryCount } = summarizeVisits(entries ?? []);
 
@@ -38,7 +40,7 @@ export function OwnProfileHeader(): ReactElement {
 
   const visitStatistics: ProfileStatistic[] = [
     { name: 'places', count: placeCount },
-    { name: 'regions', count: regionCount },
+    ...(isNarrow ? [] : [{ name: 'regions', count: regionCount } as const]),
     { name: 'countries', count: countryCount },
   ];
   return (

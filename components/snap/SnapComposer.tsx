@@ -100,7 +100,7 @@ export function SnapComposer({ snap }: { snap?: Schemas['Snap'] }): ReactElement
           <TagPickerRow control={form.control} name="tagIds" maxCount={limits.SnapInput.tagIds.maxItems} />
         </View>
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <ErrorBanner error={saveSnap.error} />
         <PublicNotice message={t('snap.publicNotice')} />
         <Button

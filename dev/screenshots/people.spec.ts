@@ -28,7 +28,7 @@ defineScene('own people', DEMO_MEMBER, async ({ page, t, capture, request, lengt
   await page.goto('/profile');
   const followersButton = page.getByRole('button', { name: t('people.lists.followers.title') });
   await followersButton.waitFor();
-  await capture('profile-long-name');
+  await capture('own-profile');
   await page.goto(`/user/${me.id}/follows`);
   await page.getByRole('tablist').waitFor();
   await capture('followers');

@@ -20,6 +20,8 @@ defineScene('snap viewer', DEMO_MEMBER, async ({ page, t, capture, request, leng
   await page.route(matchApiPath(/\/comments$/), (route) =>
     route.request().method() === 'POST' ? route.abort() : route.fallback(),
   );
+  // A click waits until the sheet has stopped moving.
+  await page.getByLabel(t('content.comment.add')).click();
   await page.getByLabel(t('content.comment.add')).fill('Next time, with makgeolli.');
   await clickButton(page, t('content.comment.send'));
   await capture('snap-comments');

@@ -10,11 +10,11 @@ export const moderation = {
   },
   reasons: {
     spam: 'Spam or ads',
-    harassment: 'Harassment or hate',
+    harassment: 'Abuse or hate',
     inappropriate: 'Sexual or violent',
-    misleading: 'False or misleading',
-    privacy: 'Private information',
-    other: 'Something else',
+    misleading: 'Misleading',
+    privacy: 'Private details',
+    other: 'Other',
   },
   block: {
     label: 'Block {{name}}',

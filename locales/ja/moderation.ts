@@ -28,7 +28,7 @@ export const moderation = {
     title: 'ブロックリスト',
     unblock: '解除',
     unblockName: '{{name}}さんのブロックを解除',
-    emptyTitle: 'ブロック中のユーザーはいません',
+    emptyTitle: 'ブロック中の人はいません',
     emptyMessage: 'プロフィールや投稿のメニューからブロックできます。',
   },
 };

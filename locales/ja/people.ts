@@ -39,7 +39,7 @@ export const people = {
     placeholder: '名前で検索',
     suggestions: 'おすすめの人',
     emptyTitle: 'ユーザーが見つかりません',
-    emptyMessage: '表示名の一部で検索してみてください。',
+    emptyMessage: '表示名の一部でも検索できます。',
   },
   tabs: {
     posts: '投稿',

@@ -4,7 +4,7 @@ export const snap = {
   addPhoto: '写真を追加',
   photoHint: 'いま食べているものを1枚',
   changePhoto: '写真を変更',
-  photoRequired: 'スナップを公開するには写真を追加してください。',
+  photoRequired: '写真を1枚追加してください。',
   caption: 'キャプション',
   captionPlaceholder: 'ひとこと添えましょう',
   addPlace: 'お店を追加',

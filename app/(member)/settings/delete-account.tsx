@@ -28,7 +28,7 @@ export default function DeleteAccountScreen(): ReactElement {
         <DeletionConsequences />
         <DownloadDataRow />
       </ScreenBody>
-      <ScreenFooter>
+      <ScreenFooter hasDivider>
         <ErrorBanner error={deleteAccount.error} />
         <Checkbox
           label={t('account.deletion.acknowledgement')}
