@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Schemas } from '@/api/types';
 
 import { defineScene } from './defineScene';
-import { clickButton, clickOverlayButton, createNewMember, DEMO_MEMBER } from './sceneSteps';
+import { clickButton, clickOverlayButton, createNewMember, DEMO_MEMBER, matchApiPath } from './sceneSteps';
 
 defineScene('diary', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
   await lengthenNames();
@@ -48,4 +48,8 @@ defineScene('post detail', DEMO_MEMBER, async ({ page, t, capture, request, leng
   await page.goto(`/post/${randomUUID()}`);
   await page.getByText(t('common.unavailable.title')).waitFor();
   await capture('post-unavailable');
+  await page.route(matchApiPath(/^\/posts\//), () => {});
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await capture('post-loading', { isLoadingExpected: true });
 });

@@ -6,15 +6,15 @@ import type { Schemas } from '@/api/types';
 import type { LayerId } from '@/components/home-map/layers';
 
 import { defineScene, type SceneContext } from './defineScene';
+import { DEMO_MEMBER } from './sceneSteps';
 
-const ALEX = { email: 'alex@example.com' };
 const NEARBY_REQUESTS = /\/places\/(nearby|sample)/;
 
 function getChip({ page, t }: SceneContext, id: LayerId): Locator {
   return page.getByRole('checkbox', { name: t(`homeMap.layers.${id}.chip`), exact: true });
 }
 
-defineScene('map', ALEX, async (context) => {
+defineScene('map', DEMO_MEMBER, async (context) => {
   const { page, t, capture } = context;
   await page.goto('/');
   const firstResult = page.getByTestId('map-results').getByRole('button').first();
@@ -41,7 +41,7 @@ defineScene('map', ALEX, async (context) => {
   await capture('map-offline');
 });
 
-defineScene('map visits', ALEX, async ({ page, capture, request, lengthenNames }) => {
+defineScene('map visits', DEMO_MEMBER, async ({ page, capture, request, lengthenNames }) => {
   const { items } = await request<Schemas['PostPage']>('GET', '/me/posts');
   await lengthenNames();
   await page.goto(`/?focusPlaceId=${items[0]?.placeIds[0]}`);
@@ -70,7 +70,7 @@ defineScene(
 
 defineScene(
   'map abroad',
-  { ...ALEX, storage: { position: '52.52,13.405' } },
+  { ...DEMO_MEMBER, storage: { position: '52.52,13.405' } },
   async ({ page, t, capture }) => {
     await page.goto('/');
     await page.getByText(t('homeMap.outsideDiscovery')).waitFor();
@@ -78,7 +78,7 @@ defineScene(
   },
 );
 
-defineScene('map error', ALEX, async ({ page, t, capture }) => {
+defineScene('map error', DEMO_MEMBER, async ({ page, t, capture }) => {
   await page.route(NEARBY_REQUESTS, (route) => route.abort());
   await page.goto('/');
   const retryButton = page.getByRole('button', { name: t('common.retry') });

@@ -1,8 +1,7 @@
 import { defineScene } from './defineScene';
+import { DEMO_MEMBER } from './sceneSteps';
 
-const ALEX = { email: 'alex@example.com' };
-
-defineScene('own map', ALEX, async ({ page, t, capture }) => {
+defineScene('own map', DEMO_MEMBER, async ({ page, t, capture }) => {
   await page.goto('/profile');
   await page
     .getByRole('tab', { name: t('profile.tabs.map'), exact: true })
@@ -25,7 +24,7 @@ defineScene('own map', ALEX, async ({ page, t, capture }) => {
   await capture('bookmark-note');
 });
 
-defineScene('collections', ALEX, async ({ page, t, capture, lengthenNames }) => {
+defineScene('collections', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
   await lengthenNames();
   await page.goto('/profile');
   await page.getByRole('tab', { name: t('profile.tabs.collections') }).click();

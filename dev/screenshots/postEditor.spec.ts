@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 import { defineScene, type SceneContext } from './defineScene';
-import { clickButton, clickOverlayButton, createNewMember, DEMO_MEMBER } from './sceneSteps';
+import { clickButton, clickOverlayButton, createNewMember, DEMO_MEMBER, matchApiPath } from './sceneSteps';
 
 /** Opens the editor at a nearby place, and adds two photos and a rating. */
 async function startPost({ page, t, request }: SceneContext): Promise<void> {
@@ -56,4 +56,18 @@ defineScene('upload queue', createNewMember(), async (context) => {
   await capture('post-photos-failed');
   await clickOverlayButton(page, t('offline.discard.label'));
   await capture('post-discard-photos');
+});
+
+defineScene('refused post', createNewMember(), async (context) => {
+  const { page, t, capture } = context;
+  // The server words the refusal itself.
+  await page.route(matchApiPath(/^\/posts$/), (route) =>
+    route.continue({ postData: { ...route.request().postDataJSON(), tagIds: ['unknown'] } }),
+  );
+  await startPost(context);
+  await clickOverlayButton(page, t('postEditor.submit.new'));
+  await page.getByRole('tab', { name: t('common.tabs.profile') }).click();
+  await clickButton(page, t('common.rating', { rating: 4 }));
+  await page.getByRole('button', { name: t('offline.discard.label') }).waitFor();
+  await capture('post-refused');
 });

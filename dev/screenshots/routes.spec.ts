@@ -1,7 +1,7 @@
 import type { Schemas } from '@/api/types';
 
 import { defineScene, type SceneContext } from './defineScene';
-import { clickButton, DEMO_MEMBER } from './sceneSteps';
+import { clickButton, DEMO_MEMBER, matchApiPath } from './sceneSteps';
 
 async function findRoute({ request }: SceneContext, title: string): Promise<Schemas['Route']> {
   const { items } = await request<Schemas['RoutePage']>('GET', '/routes');
@@ -22,6 +22,18 @@ defineScene('route detail', DEMO_MEMBER, async ({ page, t, capture, lengthenName
   await page.getByRole('button', { expanded: false }).first().click();
   await page.evaluate(() => dispatchEvent(new Event('offline')));
   await capture('route-detail-offline');
+});
+
+defineScene('member route', { email: 'yuki@example.com' }, async ({ page, capture, request }) => {
+  const { user } = await request<Schemas['Session']>('POST', '/dev/sessions', DEMO_MEMBER);
+  const { items } = await request<Schemas['RoutePage']>('GET', `/routes?ownerId=${user.id}`);
+  await page.goto(`/route/${items[0]?.id}`);
+  await page.getByRole('button', { expanded: false }).first().click();
+  await capture('route-member');
+  await page.route(matchApiPath(/^\/routes\//), () => {});
+  await page.reload();
+  await page.getByRole('progressbar').waitFor();
+  await capture('route-loading', { isLoadingExpected: true });
 });
 
 defineScene('route builder', DEMO_MEMBER, async ({ page, t, capture, lengthenNames }) => {
