@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '@/api/types';
 import { MiniMap } from '@/components/map/MiniMap';
 import { buildPlaceMarker } from '@/components/place/placeMarkers';
+import { useIsNarrow } from '@/components/place/useIsNarrow';
 import { Button } from '@/components/ui/Button';
 import { Touchable } from '@/components/ui/Touchable';
 import { spacing } from '@/constants/theme';
@@ -19,6 +20,7 @@ export function LocationSection({ place }: { place: Schemas['Place'] }): ReactEl
   const { t } = useTranslation();
   const language = useLanguage();
   const showDirectionsMenu = useDirectionsMenu();
+  const isNarrow = useIsNarrow();
   const [isTaxiCardOpen, setIsTaxiCardOpen] = useState(false);
   return (
     <View style={styles.section}>
@@ -33,14 +35,14 @@ export function LocationSection({ place }: { place: Schemas['Place'] }): ReactEl
       <View style={styles.buttons}>
         <Button
           variant="secondary"
-          icon="navigate-outline"
+          icon={isNarrow ? undefined : 'navigate-outline'}
           label={t('place.directions.title')}
           onPress={() => showDirectionsMenu(place)}
           style={styles.button}
         />
         <Button
           variant="secondary"
-          icon="car-outline"
+          icon={isNarrow ? undefined : 'car-outline'}
           label={t('placeDetail.taxi.open')}
           onPress={() => setIsTaxiCardOpen(true)}
           style={styles.button}

@@ -34,6 +34,7 @@ export function OfflineResults({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const places = searchPlaces(useCachedPlaces(), text, origin);
+  if (places.length === 0) return <ErrorState error={error} onRetry={onRetry} />;
   return (
     <FlashList
       data={places}
@@ -42,14 +43,11 @@ export function OfflineResults({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={{ paddingBottom: insets.bottom }}
-      ListEmptyComponent={<ErrorState error={error} onRetry={onRetry} />}
       ListHeaderComponent={
-        places.length > 0 ? (
-          <View style={styles.section}>
-            <ErrorBanner error={error} onRetry={onRetry} />
-            <Section title={t('search.offlineResults')} />
-          </View>
-        ) : null
+        <View style={styles.section}>
+          <ErrorBanner error={error} onRetry={onRetry} />
+          <Section title={t('search.offlineResults')} />
+        </View>
       }
       ListFooterComponent={<PlaceAttribution places={places} style={styles.section} />}
     />

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMe } from '@/api/account';
 import { useNearbyPlaces } from '@/api/places';
@@ -38,7 +38,11 @@ const SUGGESTED_CATEGORY_IDS = [
   'pizza',
   'bar',
 ];
-const CATEGORY_COUNT = 8;
+/** At the default text size, a narrower tile breaks a label such as "Dumplings". */
+const MIN_TILE_WIDTH = 78;
+const MAX_COLUMN_COUNT = 4;
+const MIN_COLUMN_COUNT = 2;
+const ROW_COUNT = 2;
 const EXAMPLE_KEYS = ['dish', 'area', 'diet', 'otherLanguage'] as const;
 const POPULAR_PLACE_COUNT = 5;
 
@@ -58,17 +62,24 @@ function CategoryGrid({ onSearch }: Pick<SearchSuggestionsProps, 'onSearch'>): R
   const language = useLanguage();
   const { data: me } = useMe();
   const { data: categories } = useCategories();
+  const { width, fontScale } = useWindowDimensions();
   if (!categories) return null;
+  const fittingCount = Math.floor(width / fontScale / MIN_TILE_WIDTH);
+  const columnCount = Math.min(Math.max(fittingCount, MIN_COLUMN_COUNT), MAX_COLUMN_COUNT);
   const tasteIds = SUGGESTED_CATEGORY_IDS.filter((id) => me?.tasteTags.includes(id));
   const suggestions = [...new Set([...tasteIds, ...SUGGESTED_CATEGORY_IDS])]
     .flatMap((id) => categories.filter((category) => category.id === id))
-    .slice(0, CATEGORY_COUNT)
+    .slice(0, columnCount * ROW_COUNT)
     .map(({ id, labels }) => ({ id, text: getLabel(labels, language) }));
   return (
     <Section title={t('search.cravings')}>
       <View style={styles.grid}>
         {suggestions.map(({ id, text }) => (
-          <Touchable key={id} onPress={() => onSearch(text)} style={styles.category}>
+          <Touchable
+            key={id}
+            onPress={() => onSearch(text)}
+            style={[styles.category, { width: `${100 / columnCount}%` }]}
+          >
             <ArtworkTile name={getCategoryArtwork([id])} size={64} style={styles.tile} />
             <Text variant="label" isCentered>
               {shortenLabel(text)}
@@ -117,7 +128,7 @@ export function SearchSuggestions({ origin, onSearch }: SearchSuggestionsProps):
 const styles = StyleSheet.create({
   body: { gap: spacing.xl, paddingTop: spacing.md },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginHorizontal: -spacing.xs },
-  category: { width: '25%', gap: 6, paddingHorizontal: spacing.xs },
+  category: { gap: 6, paddingHorizontal: spacing.xs },
   tile: { width: '100%', borderRadius: radii.card },
   places: { marginHorizontal: -spacing.gutter, marginVertical: -spacing.sm },
 });
