@@ -6,7 +6,7 @@ import { updateCachedItems } from './cachedPages';
 import { callApi } from './client';
 import { invalidateChronologicalFeeds } from './feed';
 import { type PagedQuery, usePagedQuery } from './paging';
-import { invalidateQueries, queryClient } from './queryClient';
+import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
 
 type Person = Schemas['Person'];
@@ -100,8 +100,6 @@ export function useSetFollowing(userId: string): UseMutationResult<Schemas['Foll
       );
       void invalidateChronologicalFeeds();
       void invalidateQueries('friends', 'posts', 'routes');
-      // An invalidation does not restart a first load, whose response may predate the follow.
-      await queryClient.cancelQueries({ queryKey: ['users'] });
       await invalidateQueries('users');
     },
   });

@@ -1,4 +1,9 @@
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import {
+  type InvalidateOptions,
+  type InvalidateQueryFilters,
+  MutationCache,
+  QueryClient,
+} from '@tanstack/react-query';
 
 import { showErrorToast } from '@/utils/toast';
 
@@ -17,7 +22,22 @@ declare module '@tanstack/react-query' {
   }
 }
 
-export const queryClient = new QueryClient({
+/** TanStack Query restarts only a fetch that has data, so a first load could keep a response from before a write. */
+class RefetchingQueryClient extends QueryClient {
+  override async invalidateQueries(
+    filters?: InvalidateQueryFilters,
+    options?: InvalidateOptions,
+  ): Promise<void> {
+    const firstLoads = this.getQueryCache()
+      .findAll({ ...filters, fetchStatus: 'fetching' })
+      .filter(({ state }) => state.data === undefined);
+    await super.invalidateQueries(filters, options);
+    if (firstLoads.length === 0) return;
+    await super.invalidateQueries({ ...filters, predicate: (query) => firstLoads.includes(query) }, options);
+  }
+}
+
+export const queryClient = new RefetchingQueryClient({
   // No write fails silently.
   mutationCache: new MutationCache({
     onError: (error, _variables, _result, mutation) => {
