@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -59,6 +59,15 @@ export function PagedList<Item>({
   // An empty state is centred, unless the keyboard would cover it there.
   const isCentered = items.length === 0 && !isKeyboardVisible;
 
+  // FlashList reports the end once, so a page that a refetch delays or cancels is requested when that ends.
+  const { fetchNextPage } = query;
+  const canFetchNextPage = query.hasNextPage && !query.isFetching && !query.error;
+  const itemCount = items.length;
+  const itemCountAtEnd = useRef<number>(undefined);
+  useEffect(() => {
+    if (canFetchNextPage && itemCountAtEnd.current === itemCount) void fetchNextPage?.();
+  }, [canFetchNextPage, itemCount, fetchNextPage]);
+
   function renderEmptyContent(): ReactElement {
     if (query.error) return <ErrorState error={query.error} onRetry={query.refetch} />;
     return query.data ? emptyState : (skeleton ?? <RowsSkeleton />);
@@ -77,7 +86,8 @@ export function PagedList<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
       onEndReached={() => {
-        if (query.hasNextPage && !query.isFetching && !query.error) void query.fetchNextPage?.();
+        itemCountAtEnd.current = itemCount;
+        if (canFetchNextPage) void fetchNextPage?.();
       }}
       ListEmptyComponent={renderEmptyContent()}
       ListFooterComponent={
