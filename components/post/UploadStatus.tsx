@@ -57,11 +57,13 @@ export function UploadNotice({ post: { id, upload }, style }: UploadStatusProps)
   }
   const isRefused = upload.status === 'refused';
   return (
-    <View style={[styles.notice, style]}>
+    <View testID="upload-notice" style={[styles.notice, style]}>
       <Banner
         tone="error"
         message={
-          isRefused ? upload.message : t('offline.notice.photosFailed', { count: upload.fileNames.length })
+          isRefused
+            ? t('offline.refused', { message: upload.message })
+            : t('offline.notice.photosFailed', { count: upload.fileNames.length })
         }
       />
       <View style={styles.actions}>

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { getMapState } from '../fakes/FakeMap';
 import { createMember, createPost, listNearbyPlaces, positions } from '../support/accounts';
@@ -223,7 +223,10 @@ it("keeps a refused post with the server's message, and saves it once corrected"
   await rateAndSavePost();
 
   await pressControl(/Not saved/);
-  expect(await screen.findByText("The visit date can't be in the future.")).toBeOnTheScreen();
+  const notice = within(await screen.findByTestId('upload-notice'));
+  expect(
+    notice.getByText("Your post wasn’t saved. The visit date can't be in the future."),
+  ).toBeOnTheScreen();
   await pressControl('Edit');
   await pressControl(/^Visited/);
   await enterText('Picker value', '2024-03-09T23:30');
