@@ -49,7 +49,7 @@ function saveDraft(userId: string, draft: StoredDraft): void {
   ).catch(() => undefined);
 }
 
-/** The unsent text of one chat, or of a comment on one post, snap or story. It survives a restart. */
+/** The unsent text of one chat, comment or crew spot note. It survives a restart. */
 export function useMessageDraft(targetId: string): MessageDraft {
   const userId = useSessionStore(({ session }) => session?.userId ?? '');
   const setText = (text: string): void => saveDraft(userId, { targetId, text });

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -14,6 +14,7 @@ import { ErrorState } from '@/components/ui/ErrorState';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { RowsSkeleton } from '@/components/ui/Skeleton';
+import { useMessageDraft } from '@/stores/messageDraftStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { showToast } from '@/utils/toast';
 import { createTextSchema } from '@/utils/validation';
@@ -36,10 +37,21 @@ function NoteForm({
   onClose,
 }: ShareSpotSheetProps & { initialNote: string }): ReactElement {
   const { t } = useTranslation();
-  const form = useForm({ resolver: zodResolver(noteFormSchema), defaultValues: { note: initialNote } });
+  // A swipe dismisses the sheet, so the text is kept as a draft.
+  const draft = useMessageDraft(`${crewId}:${place.id}`);
+  const form = useForm({
+    resolver: zodResolver(noteFormSchema),
+    defaultValues: { note: draft.text || initialNote },
+  });
+  useEffect(
+    () =>
+      form.subscribe({ formState: { values: true }, callback: ({ values }) => draft.setText(values.note) }),
+    [form, draft],
+  );
   const shareSpot = useShareSpot(place.id);
 
   function finishSharing(): void {
+    draft.setText('');
     if (!isEditing) showToast(t('crew.spots.shared'));
     onClose();
   }

@@ -107,6 +107,20 @@ describe('a spot', () => {
     expect(await screen.findByText('Ask for extra kimchi')).toBeOnTheScreen();
   });
 
+  it('keeps a typed note when its sheet is dismissed', async () => {
+    const crew = await createCrew();
+    await renderApp({ account: crew.owner, path: `/place/${crew.place.id}` });
+    await pressControl('Share to crew');
+    await pressControl(/Test crew/);
+    await enterText('Note (optional)', 'Ask for extra kimchi');
+
+    await pressControl('Close');
+    await pressControl('Share to crew');
+    await pressControl(/Test crew/);
+
+    expect(await screen.findByDisplayValue('Ask for extra kimchi')).toBeOnTheScreen();
+  });
+
   it('keeps its note when its author shares the place again', async () => {
     const crew = await createCrew();
     await shareSpot(crew);
