@@ -14,12 +14,10 @@ const reportedItemSchema = z
     author: userSummarySchema.nullable().meta({ description: 'Null after the account is deleted.' }),
     isAuthorSuspended: z.boolean(),
     content: contentSchema.nullable().meta({ description: 'Null once the author has made it private.' }),
-    reportedVersions: z
-      .array(contentSchema)
-      .meta({
-        description:
-          'What the reporters saw, where it differs from `content`. Oldest first. No photos while it is private.',
-      }),
+    reportedVersions: z.array(contentSchema).meta({
+      description:
+        'What the reporters saw, where it differs from `content`. Oldest first. No photos while it is private.',
+    }),
     hidden: z.boolean(),
     reportCount: z.int(),
     reasons: z.array(z.object({ reason: reportReasonSchema, count: z.int() })),

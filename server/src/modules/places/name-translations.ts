@@ -32,7 +32,8 @@ function translateMissingNames(row: PlaceRow) {
 /**
  * Fills the missing translations of `rows` by rules and caches them. Only discoverable places are queued
  * for the model job, because the name of a private tapped place must not leave the server.
- * A locked row is skipped, so a read never waits for an import or for another request.
+ * A locked row is skipped, so a read does not wait for an import. PostgreSQL can still wait for a row that is
+ * updated during the statement, so rows are locked in the order that writers use.
  */
 export async function completeTranslations(database: Database, rows: PlaceRow[]): Promise<PlaceRow[]> {
   if (rows.every((row) => listMissingLanguages(row).length === 0)) return rows;
@@ -53,7 +54,7 @@ export async function completeTranslations(database: Database, rows: PlaceRow[])
         AS updates (id uuid, name text, translations jsonb, origins jsonb)
       JOIN places ON places.id = updates.id AND places.name_original = updates.name
       WHERE NOT places.translation_origins ?& ARRAY(SELECT jsonb_object_keys(updates.origins))
-      FOR NO KEY UPDATE OF places SKIP LOCKED
+      ORDER BY places.id FOR NO KEY UPDATE OF places SKIP LOCKED
     ), cached AS (
       UPDATE places SET
         name_translations = locked.translations || places.name_translations,
