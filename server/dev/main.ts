@@ -7,7 +7,6 @@ import { createLogger } from '../src/logger.js';
 import { createTranslator } from '../src/modules/translation/index.js';
 import { seedDatabase } from '../src/seed.js';
 import { waitForShutdownSignal } from '../src/server.js';
-import { loadLazyIndexes } from '../src/warm-up.js';
 import { seedDemoContent } from './demo/index.js';
 import { FakeMailer } from './mailer.js';
 import { startDevServer } from './server.js';
@@ -27,7 +26,6 @@ await runCommand(async () => {
   await createDatabaseIfAbsent(DATABASE_URL);
   await migrateDatabase(DATABASE_URL);
 
-  loadLazyIndexes();
   const logger = createLogger('warn');
   const server = await startDevServer({
     databaseUrl: DATABASE_URL,

@@ -10,7 +10,6 @@ import { prepareMediaDirectory } from './modules/media/storage.js';
 import { createSocketPushGateway } from './modules/notifications/push-gateway.js';
 import { createTranslator } from './modules/translation/index.js';
 import { startServer, waitForShutdownSignal } from './server.js';
-import { loadLazyIndexes } from './warm-up.js';
 
 await runCommand(async () => {
   const config = readEnvironment(environmentSchema);
@@ -29,7 +28,6 @@ await runCommand(async () => {
     pushGateway: createSocketPushGateway(database, systemClock),
     translator: createTranslator(getModelConfig(config), logger),
   };
-  loadLazyIndexes();
   const server = await startServer({ app: createApp(dependencies), port: config.PORT, pool, dependencies });
   const shutdownSignal = waitForShutdownSignal();
   logger.info({ port: server.port }, 'Server started');

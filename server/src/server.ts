@@ -6,6 +6,7 @@ import { OperatorError } from './config.js';
 import type { Dependencies } from './dependencies.js';
 import { startWorker } from './jobs/worker.js';
 import { startRealtimeServer } from './modules/realtime/server.js';
+import { loadLazyIndexes } from './warm-up.js';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
@@ -21,6 +22,7 @@ interface ServerOptions {
 
 /** Starts HTTP, WebSocket and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
 export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
+  loadLazyIndexes();
   const httpServer = createServer(app).listen(port, host);
   // Longer than the 60 s for which load balancers keep an idle connection, so that none reuses a closed one.
   httpServer.keepAliveTimeout = 65_000;
