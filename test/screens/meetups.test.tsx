@@ -2,10 +2,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, addMinutes } from 'date-fns';
 import { RefreshControl } from 'react-native';
 
-import { queryClient } from '@/api/queryClient';
-
 import { createMember, listNearbyPlaces, positions } from '../support/accounts';
 import { addAttendee, addRequester, createMeetup } from '../support/meetups';
+import { moveToPastDate } from '../support/serverScripts';
 import { enterText, pressControl, renderApp, restartApp } from '../support/renderApp';
 
 const getSeoulClock = (instant) => addMinutes(instant, 540).toISOString().slice(0, 16);
@@ -133,16 +132,8 @@ describe('a meetup', () => {
 
   it('opens the post editor with its place and date once it is done', async () => {
     const meetup = await createMeetup();
+    await moveToPastDate('meetups', meetup.id, '2026-03-14');
     await renderApp({ account: meetup.host, path: meetup.path });
-    await screen.findByRole('button', { name: 'Cancel meetup' });
-    // The shared server runs on the real clock, so its response is aged here.
-    const pastFields = { status: 'done', localDate: '2026-03-14' };
-    await act(async () =>
-      queryClient.setQueriesData(
-        { queryKey: ['meetups', 'detail'] },
-        (detail) => detail && { ...detail, ...pastFields },
-      ),
-    );
 
     await pressControl('Post this meal');
 

@@ -1,8 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-
-import { queryClient } from '@/api/queryClient';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { addCrewMember, createCrew, createOuting, shareSpot } from '../support/crews';
+import { moveToPastDate } from '../support/serverScripts';
 import { rateAndSavePost } from '../support/postEditor';
 import {
   enterText,
@@ -65,12 +64,8 @@ describe('an outing', () => {
   it('saves a first post with the visibility that was chosen for the review', async () => {
     const crew = await createCrew();
     const outing = await createOuting(crew);
+    await moveToPastDate('outings', outing.id, '2026-03-14');
     await renderApp({ account: crew.owner, path: `/outing/${outing.id}` });
-    await screen.findByRole('heading', { name: outing.title });
-    // The shared server runs on the real clock, so its response is aged here.
-    await act(async () =>
-      queryClient.setQueryData(['outings', 'detail', outing.id], { ...outing, status: 'done' }),
-    );
     await pressControl('Write a review');
     await pressControl(/^Everyone/);
 

@@ -1,20 +1,12 @@
-import { execFile } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
-import { promisify } from 'node:util';
 
 import { createMember, createPost } from './accounts';
 import { createMemberWithPosts } from './routes';
+import { grantCuratorRole } from './serverScripts';
 
 export async function createCurator() {
   const curator = await createMember();
-  await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/cli/grant-curator.ts', curator.user.email],
-    {
-      cwd: 'server',
-      env: { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL },
-    },
-  );
+  await grantCuratorRole(curator.user.email);
   return curator;
 }
 
