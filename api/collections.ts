@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { type OwnPost, useOwnPosts } from './ownPosts';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -74,22 +75,49 @@ export function useCollection(id: string): CollectionQuery {
   };
 }
 
-/** Creates a collection when `id` is undefined. */
+function storeCollection(collection: Schemas['CollectionDetail']): void {
+  queryClient.setQueryData(getDetailKey(collection.id), collection);
+  void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+}
+
+/** Creates a collection, or saves the changes to `collection`. */
 export function useSaveCollection(
-  id: string | undefined,
+  collection: Schemas['Collection'] | undefined,
 ): UseMutationResult<Schemas['CollectionDetail'], Error, Schemas['CollectionInput']> {
   // Each attempt sends the same id, so a retry after a timeout creates no duplicate.
   const [newId] = useState(randomUUID);
+  const getChangedFields = useChangedFields<Schemas['CollectionUpdate']>();
   return useMutation({
-    mutationFn: (body) =>
-      id
-        ? callApi('patch', '/collections/{id}', { path: { id }, body })
-        : callApi('post', '/collections', { body: { ...body, id: newId } }),
-    meta: { hasInlineError: true },
-    onSuccess: (collection) => {
-      queryClient.setQueryData(getDetailKey(collection.id), collection);
-      void queryClient.invalidateQueries({ queryKey: LIST_KEY });
+    mutationFn(fields) {
+      if (!collection) return callApi('post', '/collections', { body: { ...fields, id: newId } });
+      const body = getChangedFields(collection, fields);
+      return callApi('patch', '/collections/{id}', { path: { id: collection.id }, body });
     },
+    meta: { hasInlineError: true },
+    onSuccess: storeCollection,
+  });
+}
+
+interface PostSelection {
+  initialIds: string[];
+  selectedIds: string[];
+}
+
+/** Applies the difference to the server's current posts, which another device may have changed. */
+export function useSavePostSelection(
+  id: string,
+): UseMutationResult<Schemas['CollectionDetail'], Error, PostSelection> {
+  return useMutation({
+    async mutationFn({ initialIds, selectedIds }) {
+      const { postIds: currentIds } = await callApi('get', '/collections/{id}', { path: { id } });
+      const postIds = [...new Set([...selectedIds, ...currentIds])].filter(
+        (postId) =>
+          !initialIds.includes(postId) || (selectedIds.includes(postId) && currentIds.includes(postId)),
+      );
+      return callApi('patch', '/collections/{id}', { path: { id }, body: { postIds } });
+    },
+    meta: { hasInlineError: true },
+    onSuccess: storeCollection,
   });
 }
 

@@ -7,6 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { type DeviceLocation, getPositionQuery } from './places';
 import { invalidateQueries, queryClient } from './queryClient';
@@ -87,11 +88,15 @@ export function refreshCrew(id: string): Promise<void> {
 /** Crew mates are authors of the Following feed. */
 const refreshMembership = (): Promise<void> => invalidateQueries('crews', 'outings', 'feed');
 
-/** Creates a crew when `id` is undefined. */
-export function useSaveCrew(id: string | undefined): UseMutationResult<Crew, Error, Schemas['CrewInput']> {
+/** Creates a crew, or saves the changes to `crew`. */
+export function useSaveCrew(crew: Crew | undefined): UseMutationResult<Crew, Error, Schemas['CrewInput']> {
+  const getChangedFields = useChangedFields<Schemas['CrewUpdate']>();
   return useMutation({
-    mutationFn: (body) =>
-      id ? callApi('patch', '/crews/{id}', { path: { id }, body }) : callApi('post', '/crews', { body }),
+    mutationFn(fields) {
+      if (!crew) return callApi('post', '/crews', { body: fields });
+      const body = getChangedFields({ ...crew, regionId: crew.region.id }, fields);
+      return callApi('patch', '/crews/{id}', { path: { id: crew.id }, body });
+    },
     onSettled: refreshCrews,
     meta: { hasInlineError: true },
   });

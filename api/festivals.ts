@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -41,15 +42,20 @@ export function useEditableFestivals(): PagedQuery<Festival> {
   });
 }
 
-/** Creates a festival when `id` is undefined. */
+/** Creates a festival, or saves the changes to `existingFestival`. */
 export function useSaveFestival(
-  id: string | undefined,
+  existingFestival: Festival | undefined,
 ): UseMutationResult<Festival, Error, Schemas['FestivalInput']> {
+  const getChangedFields = useChangedFields<Schemas['FestivalInput']>();
   return useMutation({
-    mutationFn: (body) =>
-      id
-        ? callApi('put', '/curator/festivals/{id}', { path: { id }, body })
-        : callApi('post', '/curator/festivals', { body }),
+    async mutationFn(fields) {
+      if (!existingFestival) return callApi('post', '/curator/festivals', { body: fields });
+      const path = { id: existingFestival.id };
+      // PUT takes every field, so the unchanged ones come from the server's current version.
+      const currentFestival = await callApi('get', '/festivals/{id}', { path });
+      const body = { ...currentFestival, ...getChangedFields(existingFestival, fields) };
+      return callApi('put', '/curator/festivals/{id}', { path, body });
+    },
     meta: { hasInlineError: true },
     onSuccess: (festival) => {
       queryClient.setQueryData(['festivals', 'detail', festival.id], festival);

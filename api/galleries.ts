@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -31,12 +32,10 @@ export function useEditableGalleries(): UseQueryResult<GallerySummary[]> {
   });
 }
 
-/** Not cached, so that an edit starts from the server's current posts. */
 export function useEditableGallery(id: string): UseQueryResult<Gallery> {
   return useQuery({
     queryKey: ['editableGalleries', id],
     queryFn: ({ signal }) => callApi('get', '/curator/galleries/{id}', { path: { id }, signal }),
-    gcTime: 0,
   });
 }
 
@@ -51,15 +50,19 @@ export function useGalleryCandidates(placeId: string | undefined): PagedQuery<Sc
   });
 }
 
-/** Creates a gallery when `id` is undefined. */
+/** Creates a gallery, or saves the changes to `gallery`. */
 export function useSaveGallery(
-  id: string | undefined,
+  gallery: Gallery | undefined,
 ): UseMutationResult<Gallery, Error, Schemas['GalleryInput']> {
+  const getChangedFields = useChangedFields<Schemas['GalleryUpdate']>();
   return useMutation({
-    mutationFn: (body) =>
-      id
-        ? callApi('patch', '/curator/galleries/{id}', { path: { id }, body })
-        : callApi('post', '/curator/galleries', { body }),
+    mutationFn(fields) {
+      if (!gallery) return callApi('post', '/curator/galleries', { body: fields });
+      const postIds = gallery.posts.map(({ id }) => id);
+      const isPublished = gallery.publishedAt !== null;
+      const body = getChangedFields({ ...gallery, postIds, isPublished }, fields);
+      return callApi('patch', '/curator/galleries/{id}', { path: { id: gallery.id }, body });
+    },
     meta: { hasInlineError: true },
     onSuccess: () => void invalidateQueries('galleries', 'curation'),
   });

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { callApi } from './client';
 import { refreshCrews } from './crews';
 import { STATUS_REFETCH_INTERVAL_MS } from './meetups';
+import { useChangedFields } from './editing';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
@@ -41,16 +42,18 @@ export function useOutingReviews(id: string): PagedQuery<Schemas['Post']> {
   });
 }
 
-/** Creates an outing when `id` is undefined. */
+/** Creates an outing, or saves the changes to `outing`. */
 export function useSaveOuting(
   crewId: string,
-  id: string | undefined,
+  outing: Outing | undefined,
 ): OutingMutation<Schemas['OutingInput']> {
+  const getChangedFields = useChangedFields<Schemas['OutingUpdate']>();
   return useMutation({
-    mutationFn: (body) =>
-      id
-        ? callApi('patch', '/outings/{id}', { path: { id }, body })
-        : callApi('post', '/crews/{id}/outings', { path: { id: crewId }, body }),
+    mutationFn(fields) {
+      if (!outing) return callApi('post', '/crews/{id}/outings', { path: { id: crewId }, body: fields });
+      const body = getChangedFields({ ...outing, placeId: outing.place.id }, fields);
+      return callApi('patch', '/outings/{id}', { path: { id: outing.id }, body });
+    },
     onSettled: refreshCrews,
     meta: { hasInlineError: true },
   });

@@ -13,10 +13,13 @@ import {
 
 import { useMe } from './account';
 import { callApi } from './client';
+import { type ResourceQuery, useEditorSnapshot } from './editing';
 import { compareByVisit, type DraftPhoto, isLocalPhoto } from './postDraft';
 import { applyPostChanges, syncedPostsQuery } from './postSync';
 import type { Schemas } from './types';
 import { discardQueuedPost, invalidatePostQueries } from './uploadQueue';
+
+const EDITOR_SYNC_TIMEOUT_MS = 3000;
 
 /** Without `upload`, the server has the post exactly as shown. */
 export type OwnPost = Schemas['Post'] & { upload?: UploadState };
@@ -94,6 +97,14 @@ export function useOwnPosts(): OwnPostsQuery {
   const { data: synced, error, isRefetching, refetch } = useQuery(syncedPostsQuery);
   const data = mergeOwnPosts(synced?.posts, useUploadQueueStore(), me, files);
   return { data, error, isPending: !data && !error, isRefetching, refetch };
+}
+
+/** The member's posts after a sync, or the cached ones if it fails or times out, since editing works offline. */
+export function useEditablePosts(): ResourceQuery<OwnPost[]> {
+  const { data, error, refetch } = useOwnPosts();
+  const startTimeout = (): Promise<void> =>
+    new Promise((resolve) => setTimeout(resolve, EDITOR_SYNC_TIMEOUT_MS));
+  return useEditorSnapshot({ data, error, refetch: () => Promise.race([refetch(), startTimeout()]) });
 }
 
 /** Takes the post's id. A queued post is discarded at once, offline too. */

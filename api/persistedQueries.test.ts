@@ -75,7 +75,7 @@ it('keeps room for the upload queue when the cache is full', async () => {
   for (let index = 0; index < storageLimits.totalMb / 16; index++) await cacheQuery(`large${index}`, text);
   await loadUploadQueue(USER_ID);
 
-  await enqueuePost(randomUUID(), createDraft(), { isNew: true });
+  await enqueuePost(randomUUID(), createDraft());
 
   expect(useUploadQueueStore.getState().posts).toHaveLength(1);
   expect(storage.getByteCount()).toBeLessThan((storageLimits.cacheMb + 1) * 2 ** 20);

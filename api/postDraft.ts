@@ -24,6 +24,11 @@ export function isLocalPhoto(photo: DraftPhoto): photo is LocalPhoto {
   return 'fileName' in photo;
 }
 
+/** Leaves out the photos that are not uploaded. */
+export function getPhotoKeys(photos: DraftPhoto[]): string[] {
+  return photos.flatMap(({ key }) => key ?? []);
+}
+
 /** True for a point tapped on the map that the server has not stored yet. Its id exists only on the device. */
 export function isLocalPlace(place: Schemas['Place']): boolean {
   return place.providerId === LOCAL_PROVIDER_ID;
@@ -76,7 +81,6 @@ function createPlaceInput(
   return savedPlace ? { placeId: savedPlace.id } : { name, lat, lng };
 }
 
-/** Leaves out the photos that are not uploaded. */
 export function createPostFields(
   { places, photos, ...fields }: PostDraft,
   savedPlaces: Schemas['Place'][],
@@ -84,7 +88,7 @@ export function createPostFields(
   return {
     ...fields,
     places: places.map((place) => createPlaceInput(place, savedPlaces)),
-    photoKeys: photos.flatMap(({ key }) => key ?? []),
+    photoKeys: getPhotoKeys(photos),
   };
 }
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { setSession } from '@/stores/sessionStore';
-import { findQueuedPost, useUploadQueueStore } from '@/stores/uploadQueueStore';
+import { findQueuedPost, updateQueuedPost, useUploadQueueStore } from '@/stores/uploadQueueStore';
 import { installAndroidStorage } from '@/test/fakes/androidStorage';
 import { createFakeDevice } from '@/test/fakes/fakeDevice';
 import { createMember } from '@/test/support/accounts';
@@ -12,6 +12,7 @@ import { createDraft, listServerPosts } from '@/test/support/postDrafts';
 
 import { loadAccountData, storePhoto } from './accountData';
 import { setApiUrl } from './client';
+import { uploadPhoto } from './media';
 import { sendQueuedPosts } from './postUpload';
 import { queryClient } from './queryClient';
 import { discardQueuedPost, enqueuePost, findPostDraft, retryFailedPhotos } from './uploadQueue';
@@ -44,8 +45,12 @@ async function createPhoto() {
 
 async function enqueueNewPost(fields = {}) {
   const id = randomUUID();
-  await enqueuePost(id, createDraft(fields), { isNew: true });
+  await enqueuePost(id, createDraft(fields));
   return id;
+}
+
+function editPost(id, changes, initialDraft = findPostDraft(id)) {
+  return enqueuePost(id, { ...initialDraft, ...changes }, initialDraft);
 }
 
 function failNextRequest(path, fault) {
@@ -166,13 +171,73 @@ it('uploads an edit made while the post is being sent', async () => {
   const id = await enqueueNewPost({ body: 'First' });
   proxy.getFault = async () => {
     proxy.getFault = () => undefined;
-    await enqueuePost(id, { ...findPostDraft(id), body: 'Second' }, { isNew: false });
+    await editPost(id, { body: 'Second' });
   };
 
   await sendQueue();
   await sendQueue();
 
   expect(await listServerPosts(account)).toMatchObject([{ id, body: 'Second' }]);
+});
+
+describe('an edit of an uploaded post', () => {
+  let id;
+
+  beforeEach(async () => {
+    id = await enqueueNewPost({ body: 'First', photos: [await createPhoto()] });
+    await sendQueue();
+  });
+
+  it("keeps another device's edit to another field", async () => {
+    await editPost(id, { body: 'Second' });
+    await account.http.patch(`/posts/${id}`, { rating: 1 });
+
+    await sendQueue();
+
+    expect(await listServerPosts(account)).toMatchObject([{ body: 'Second', rating: 1 }]);
+  });
+
+  it('removes its own photo and keeps one that another device added', async () => {
+    const addedKey = await uploadPhoto(device.adapters.files, await device.adapters.photos.resize());
+    await account.http.patch(`/posts/${id}`, { photoKeys: [findPostDraft(id).photos[0].key, addedKey] });
+    await editPost(id, { photos: [] });
+
+    await sendQueue();
+
+    expect(await listServerPosts(account)).toMatchObject([{ photoKeys: [addedKey] }]);
+  });
+
+  it('sends a field that is changed back after a lost response', async () => {
+    await editPost(id, { visibility: 'public' });
+    failNextRequest(`/posts/${id}`, 'lostResponse');
+    await sendQueue();
+    await editPost(id, { visibility: 'private' });
+
+    await sendQueue();
+
+    expect(await listServerPosts(account)).toMatchObject([{ visibility: 'private' }]);
+  });
+
+  it('sends every field when the stored queue entry names none', async () => {
+    await editPost(id, { body: 'Second' });
+    await updateQueuedPost(account.user.id, id, (post) => ({ ...post, edit: undefined }));
+    await editPost(id, { rating: 1 });
+
+    await sendQueue();
+
+    expect(await listServerPosts(account)).toMatchObject([{ body: 'Second', rating: 1 }]);
+  });
+});
+
+it('attaches a photo once when its post is uploaded while the editor is open', async () => {
+  const id = await enqueueNewPost({ photos: [await createPhoto()] });
+  const initialDraft = findPostDraft(id);
+  await sendQueue();
+  await editPost(id, { body: 'Second' }, initialDraft);
+
+  await sendQueue();
+
+  expect((await listServerPosts(account))[0].photos).toHaveLength(1);
 });
 
 it('creates one place for two queued visits to a tapped point', async () => {
@@ -245,7 +310,7 @@ it('delivers the last version of each post exactly once, whatever fails', async 
         if (findQueuedPost(post?.id)?.upload.status !== 'pending') continue;
         if (attempt.userAction === 'edit') {
           post.body += 'x';
-          await enqueuePost(post.id, { ...findPostDraft(post.id), body: post.body }, { isNew: false });
+          await editPost(post.id, { body: post.body });
         } else if (attempt.userAction === 'discard') {
           await discardQueuedPost(post.id);
           expectedPosts.splice(attempt.postIndex, 1);

@@ -7,13 +7,20 @@ import {
   updateQueuedPost,
   useUploadQueueStore,
 } from '@/stores/uploadQueueStore';
+import { pickFields } from '@/utils/fields';
 import { showErrorToast } from '@/utils/toast';
 
 import { callApi } from './client';
 import { getErrorMessage, getErrorStatus, getProblem, isConnectionError, isTransientError } from './errors';
 import { uploadPhoto } from './media';
 import { flushPersistedQueries } from './persistedQueries';
-import { createDraftFromPost, createPostFields, type DraftPhoto, isLocalPhoto } from './postDraft';
+import {
+  createDraftFromPost,
+  createPostFields,
+  type DraftPhoto,
+  getPhotoKeys,
+  isLocalPhoto,
+} from './postDraft';
 import { applyPostChanges, getSyncedPosts } from './postSync';
 import type { Schemas } from './types';
 import { invalidatePostQueries } from './uploadQueue';
@@ -80,19 +87,40 @@ async function uploadPhotos(context: UploadContext, { id, revision, draft }: Que
   }
 }
 
-/** The create is idempotent and ignores new content for a known id, so a revised post is then updated. */
-async function sendPost(
-  context: UploadContext,
-  { id, revision, draft }: QueuedPost,
-): Promise<Schemas['Post']> {
-  const getFields = (): Omit<Schemas['PostInput'], 'id'> =>
-    createPostFields(draft, getSyncedPosts()?.posts.flatMap(({ places }) => places) ?? []);
-  const post = await runRequest(context, () => callApi('post', '/posts', { body: { id, ...getFields() } }));
-  applyPostChanges({ items: [post] });
+function getPostFields({ draft }: QueuedPost): Omit<Schemas['PostInput'], 'id'> {
+  return createPostFields(draft, getSyncedPosts()?.posts.flatMap(({ places }) => places) ?? []);
+}
+
+/** Keeps what another device changed in `storedPost`: the fields that the member left alone, and added photos. */
+function createPostUpdate(queued: QueuedPost, storedPost: Schemas['Post']): Schemas['PostUpdate'] {
+  const { revision, draft, edit } = queued;
+  const fields = getPostFields(queued);
+  if (revision > 0 && !edit) return fields;
+  const { fieldNames = [], knownPhotoKeys = [] } = edit ?? {};
+  const update = pickFields(
+    fields,
+    fieldNames.filter((name) => name !== 'photos'),
+  );
   // A photo that an earlier attempt left out may have been uploaded since.
-  if (revision === 0 && draft.photos.every(({ key }) => !key || post.photoKeys.includes(key))) return post;
+  const hasUnattachedPhoto = getPhotoKeys(draft.photos.filter(isLocalPhoto)).some(
+    (key) => !storedPost.photoKeys.includes(key),
+  );
+  if (!fieldNames.includes('photos') && !hasUnattachedPhoto) return update;
+  const addedKeys = storedPost.photoKeys.filter((key) => !knownPhotoKeys.includes(key));
+  return { ...update, photoKeys: [...new Set([...getPhotoKeys(draft.photos), ...addedKeys])] };
+}
+
+/** The create is idempotent and ignores new content for a known id, so a revised post is then updated. */
+async function sendPost(context: UploadContext, queued: QueuedPost): Promise<Schemas['Post']> {
+  const { id } = queued;
+  const post = await runRequest(context, () =>
+    callApi('post', '/posts', { body: { id, ...getPostFields(queued) } }),
+  );
+  applyPostChanges({ items: [post] });
+  const body = createPostUpdate(queued, post);
+  if (Object.keys(body).length === 0) return post;
   const updatedPost = await runRequest(context, () =>
-    callApi('patch', '/posts/{id}', { path: { id }, body: getFields() }),
+    callApi('patch', '/posts/{id}', { path: { id }, body }),
   );
   applyPostChanges({ items: [updatedPost] });
   return updatedPost;
@@ -130,6 +158,7 @@ async function savePost(context: UploadContext, queued: QueuedPost, canResendPho
   await completeRevision(context, post, {
     ...post,
     draft: { ...createDraftFromPost(savedPost), photos: [...savedPost.photos, ...failedPhotos] },
+    edit: { fieldNames: [], knownPhotoKeys: [] },
     upload: { status: 'photosFailed', fileNames: failedPhotos.map(({ fileName }) => fileName) },
   });
   showErrorToast(i18n.t('offline.photosFailed', { count: failedPhotos.length }));

@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useAdapters } from '@/adapters';
 
 import { useUpdateMe } from './account';
+import { useChangedFields } from './editing';
 import { uploadPhoto } from './media';
 import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';
@@ -12,12 +13,20 @@ type ProfileSubmission = Schemas['UserUpdate'] & {
   avatarUri: string | null | undefined;
 };
 
-export function useSaveProfile(): UseMutationResult<Schemas['User'], Error, ProfileSubmission> {
+/** Saves the changes to `me`. */
+export function useSaveProfile(
+  me: Schemas['User'],
+): UseMutationResult<Schemas['User'], Error, ProfileSubmission> {
   const { files } = useAdapters();
   const updateMe = useUpdateMe({ hasInlineError: true });
+  const getChangedFields = useChangedFields<Schemas['UserUpdate']>();
   return useMutation({
-    mutationFn: async ({ avatarUri, ...fields }) =>
-      updateMe.mutateAsync({ ...fields, avatarKey: avatarUri && (await uploadPhoto(files, avatarUri)) }),
+    async mutationFn({ avatarUri, ...fields }) {
+      const { displayName, bio, tasteTags, homeRegion } = me;
+      const initialFields = { displayName, bio: bio ?? '', tasteTags, homeRegionId: homeRegion?.id };
+      const avatarKey = avatarUri && (await uploadPhoto(files, avatarUri));
+      return updateMe.mutateAsync({ ...getChangedFields(initialFields, fields), avatarKey });
+    },
     meta: { hasInlineError: true },
     onSuccess: () =>
       void invalidateQueries(

@@ -9,6 +9,7 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 
 import { callApi } from './client';
+import { type ResourceQuery, useChangedFields } from './editing';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries, queryClient } from './queryClient';
 import type { Schemas } from './types';
@@ -70,9 +71,7 @@ export function useMemberRoutes(ownerId: string): PagedQuery<Route> {
 }
 
 /** The member's own route comes from the offline cache. */
-export function useRoute(
-  id: string,
-): Pick<UseQueryResult<Route>, 'data' | 'error'> & { refetch: () => unknown } {
+export function useRoute(id: string): ResourceQuery<Route> {
   const ownRoutes = useOwnRoutes();
   const ownRoute = ownRoutes.data?.find((route) => route.id === id);
   const query = useQuery({
@@ -83,15 +82,23 @@ export function useRoute(
   return ownRoute ? { data: ownRoute, error: null, refetch: ownRoutes.refetch } : query;
 }
 
-/** Creates a route when `id` is undefined. */
-export function useSaveRoute(id: string | undefined): UseMutationResult<Route, Error, Schemas['RouteInput']> {
+function getStopInputs({ stops }: Route): Schemas['RouteStopInput'][] {
+  return stops.map(({ postId, placeId }) => ({ postId, placeId }));
+}
+
+/** Creates a route, or saves the changes to `route`. */
+export function useSaveRoute(
+  route: Route | undefined,
+): UseMutationResult<Route, Error, Schemas['RouteInput']> {
   // Each attempt sends the same id, so a retry after a timeout creates no duplicate.
   const [newId] = useState(randomUUID);
+  const getChangedFields = useChangedFields<Schemas['RouteUpdate']>();
   return useMutation({
-    mutationFn: (body) =>
-      id
-        ? callApi('patch', '/routes/{id}', { path: { id }, body })
-        : callApi('post', '/routes', { body: { ...body, id: newId } }),
+    mutationFn(fields) {
+      if (!route) return callApi('post', '/routes', { body: { ...fields, id: newId } });
+      const body = getChangedFields({ ...route, stops: getStopInputs(route) }, fields);
+      return callApi('patch', '/routes/{id}', { path: { id: route.id }, body });
+    },
     meta: { hasInlineError: true },
     onSuccess: storeRoute,
   });
@@ -110,7 +117,7 @@ export function useAppendStop(stop: Schemas['RouteStopInput']): UseMutationResul
     mutationFn: async (id) => {
       // A cached copy could undo an edit from another device.
       const route = await callApi('get', '/routes/{id}', { path: { id } });
-      const stops = [...route.stops.map(({ postId, placeId }) => ({ postId, placeId })), stop];
+      const stops = [...getStopInputs(route), stop];
       return callApi('patch', '/routes/{id}', { path: { id }, body: { stops } });
     },
     onSuccess: storeRoute,

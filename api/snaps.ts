@@ -3,6 +3,7 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 import { useAdapters } from '@/adapters';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { invalidateContent } from './interactions';
 import { uploadPhoto } from './media';
 import { type PagedQuery, usePagedQuery } from './paging';
@@ -38,13 +39,15 @@ interface SnapSubmission extends Required<
 /** Publishes a new snap, or saves the changes to `existingSnap`. */
 export function useSaveSnap(existingSnap?: Snap): UseMutationResult<Snap, Error, SnapSubmission> {
   const { files } = useAdapters();
+  const getChangedFields = useChangedFields<Schemas['SnapUpdate']>();
   return useMutation({
     async mutationFn({ id, photoUrl, ...fields }) {
       const photoKey =
         photoUrl === existingSnap?.photo.url ? existingSnap.photoKey : await uploadPhoto(files, photoUrl);
-      return existingSnap
-        ? callApi('patch', '/snaps/{id}', { path: { id }, body: { photoKey, ...fields } })
-        : callApi('post', '/snaps', { body: { id, photoKey, ...fields } });
+      if (!existingSnap) return callApi('post', '/snaps', { body: { id, photoKey, ...fields } });
+      const initialFields = { ...existingSnap, placeId: existingSnap.place?.id ?? null };
+      const body = getChangedFields(initialFields, { photoKey, ...fields });
+      return callApi('patch', '/snaps/{id}', { path: { id }, body });
     },
     meta: { hasInlineError: true },
     onSuccess: (snap) => {

@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { callApi } from './client';
+import { useChangedFields } from './editing';
 import { invalidateContent } from './interactions';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { queryClient } from './queryClient';
@@ -26,13 +27,19 @@ export function useStories(authorId?: string): PagedQuery<Story> {
   });
 }
 
-export function useSaveStory({ isNew }: { isNew: boolean }): UseMutationResult<Story, Error, StoryDraft> {
+function createStoryFields({ title, body, places }: StoryDraft): Required<Schemas['StoryUpdate']> {
+  return { title, body, placeIds: places.map((place) => place.id) };
+}
+
+/** Publishes a new story, or saves the changes to `existingStory`. */
+export function useSaveStory(existingStory: Story | undefined): UseMutationResult<Story, Error, StoryDraft> {
+  const getChangedFields = useChangedFields<Schemas['StoryUpdate']>();
   return useMutation({
-    mutationFn({ id, title, body, places }) {
-      const fields = { title, body, placeIds: places.map((place) => place.id) };
-      return isNew
-        ? callApi('post', '/stories', { body: { id, ...fields } })
-        : callApi('patch', '/stories/{id}', { path: { id }, body: fields });
+    mutationFn(draft) {
+      const fields = createStoryFields(draft);
+      if (!existingStory) return callApi('post', '/stories', { body: { id: draft.id, ...fields } });
+      const body = getChangedFields(createStoryFields(existingStory), fields);
+      return callApi('patch', '/stories/{id}', { path: { id: draft.id }, body });
     },
     meta: { hasInlineError: true },
     onSuccess: (story) => {

@@ -1,7 +1,8 @@
 import { getSignedInUserId } from '@/stores/sessionStore';
-import { findQueuedPost, updateQueuedPost } from '@/stores/uploadQueueStore';
+import { findQueuedPost, type PostEdit, type QueuedPost, updateQueuedPost } from '@/stores/uploadQueueStore';
+import { getChangedNames } from '@/utils/fields';
 
-import { createDraftFromPost, isLocalPhoto, type PostDraft } from './postDraft';
+import { createDraftFromPost, getPhotoKeys, isLocalPhoto, type PostDraft } from './postDraft';
 import { findSyncedPost } from './postSync';
 import { invalidateQueries } from './queryClient';
 
@@ -10,13 +11,32 @@ export function invalidatePostQueries(): void {
   void invalidateQueries('posts', 'places', 'feed', 'routes', 'bookmarks', 'collections', 'crews', 'users');
 }
 
-/** Queues a new post or a change to one. Resolves once it is stored on the device. */
-export function enqueuePost(id: string, draft: PostDraft, { isNew }: { isNew: boolean }): Promise<void> {
+/** Adds the changes from `initialDraft` to `draft` to those that are already queued. */
+function extendEdit(
+  id: string,
+  initialDraft: PostDraft,
+  draft: PostDraft,
+  queued: QueuedPost | undefined,
+): PostEdit | undefined {
+  if (queued && queued.revision > 0 && !queued.edit) return undefined;
+  const { fieldNames = [], knownPhotoKeys = [] } = queued?.edit ?? {};
+  // The editor's local photos may have been uploaded since it opened, under keys that it has not seen.
+  const uploadedPhotos = initialDraft.photos.some(isLocalPhoto) ? (findSyncedPost(id)?.photos ?? []) : [];
+  const photos = [...initialDraft.photos, ...(queued?.draft.photos ?? []), ...uploadedPhotos];
+  return {
+    fieldNames: [...new Set([...fieldNames, ...getChangedNames(initialDraft, draft)])],
+    knownPhotoKeys: [...new Set([...knownPhotoKeys, ...getPhotoKeys(photos)])],
+  };
+}
+
+/** Queues a new post, or the changes made to `initialDraft`. Resolves once it is stored on the device. */
+export function enqueuePost(id: string, draft: PostDraft, initialDraft?: PostDraft): Promise<void> {
   return updateQueuedPost(getSignedInUserId(), id, (queued) => ({
     id,
     createdAt: queued?.createdAt ?? new Date().toISOString(),
-    revision: isNew && !queued ? 0 : (queued?.revision ?? 0) + 1,
+    revision: !initialDraft && !queued ? 0 : (queued?.revision ?? 0) + 1,
     draft,
+    edit: initialDraft && extendEdit(id, initialDraft, draft, queued),
     upload: { status: 'pending' },
   }));
 }
@@ -45,5 +65,5 @@ export function findPostDraft(id: string): PostDraft | undefined {
 
 export async function retryFailedPhotos(id: string): Promise<void> {
   const draft = findPostDraft(id);
-  if (draft) await enqueuePost(id, draft, { isNew: false });
+  if (draft) await enqueuePost(id, draft, draft);
 }

@@ -14,6 +14,8 @@ export interface SavedDraft {
   isNew: boolean;
   /** `dishText` is a dish that is typed but not yet added. */
   values: PostDraft & { dishText: string };
+  /** For an edit, the content from which `values` started. */
+  initialValues?: PostDraft;
 }
 
 interface EditorState {

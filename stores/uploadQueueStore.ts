@@ -14,12 +14,21 @@ export type UploadState =
   /** The server has the post, without `fileNames`. */
   | { status: 'photosFailed'; fileNames: string[] };
 
+export interface PostEdit {
+  /** The fields of the draft that the member changed. */
+  fieldNames: (keyof PostDraft)[];
+  /** The photos that the member has seen on the post. Any other that the server has was added elsewhere. */
+  knownPhotoKeys: string[];
+}
+
 export interface QueuedPost {
   id: string;
   createdAt: string;
   /** Counts the member's changes. It is 0 only if the server cannot have other content under this id. */
   revision: number;
   draft: PostDraft;
+  /** Without it, a revised post replaces every field on the server. */
+  edit?: PostEdit;
   /** A discarded post is deleted on the server too, since it may have arrived without a response. */
   upload: UploadState | { status: 'discarded' };
 }

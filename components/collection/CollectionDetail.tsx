@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type CollectionWithPosts, useSaveCollection } from '@/api/collections';
+import { type CollectionWithPosts, useSavePostSelection } from '@/api/collections';
 import { CachedList } from '@/components/offline/CachedList';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { PlacesMap } from '@/components/place/PlacesMap';
@@ -67,13 +67,14 @@ export function CollectionDetail({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const saveCollection = useSaveCollection(collection.id);
+  // The posts when the picker opened, or undefined while it is closed.
+  const [initialIds, setInitialIds] = useState<string[]>();
+  const saveSelection = useSavePostSelection(collection.id);
   const { posts } = collection;
 
   function openPicker(): void {
-    saveCollection.reset();
-    setIsPickerOpen(true);
+    saveSelection.reset();
+    setInitialIds(collection.postIds);
   }
 
   const summary = (
@@ -121,18 +122,15 @@ export function CollectionDetail({
           }
         />
       )}
-      {isPickerOpen && (
+      {initialIds && (
         <PostPickerSheet
-          initialIds={collection.postIds}
-          isBusy={saveCollection.isPending}
-          error={saveCollection.error}
-          onConfirm={(postIds) =>
-            saveCollection.mutate(
-              { title: collection.title, postIds },
-              { onSuccess: () => setIsPickerOpen(false) },
-            )
+          initialIds={initialIds}
+          isBusy={saveSelection.isPending}
+          error={saveSelection.error}
+          onConfirm={(selectedIds) =>
+            saveSelection.mutate({ initialIds, selectedIds }, { onSuccess: () => setInitialIds(undefined) })
           }
-          onClose={() => setIsPickerOpen(false)}
+          onClose={() => setInitialIds(undefined)}
         />
       )}
     </Screen>

@@ -43,7 +43,7 @@ export function CollectionEditor({ collection, initialPosts }: CollectionEditorP
   const { t } = useTranslation();
   const { data: ownPosts } = useOwnPosts();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const saveCollection = useSaveCollection(collection?.id);
+  const saveCollection = useSaveCollection(collection);
   const form = useForm({
     resolver: zodResolver(collectionFormSchema),
     defaultValues: {
@@ -52,25 +52,20 @@ export function CollectionEditor({ collection, initialPosts }: CollectionEditorP
       postIds: collection?.postIds ?? initialPosts.map(({ id }) => id),
     },
   });
-  const { field: postIds, fieldState: postIdsState } = useController({
-    control: form.control,
-    name: 'postIds',
-  });
+  const { field: postIds } = useController({ control: form.control, name: 'postIds' });
   const disableDiscardGuard = useDiscardGuard(useFormState({ control: form.control }).isDirty);
   const postsById = new Map([...initialPosts, ...(ownPosts ?? [])].map((post) => [post.id, post]));
 
-  const submitCollection = form.handleSubmit((values) => {
-    // An unchanged selection may be stale, and must not remove posts that were added elsewhere.
-    const body = collection && !postIdsState.isDirty ? { ...values, postIds: undefined } : values;
-    saveCollection.mutate(body, {
+  const submitCollection = form.handleSubmit((values) =>
+    saveCollection.mutate(values, {
       onError: (error) => applyFieldErrors(form, error),
       onSuccess: ({ id }) => {
         disableDiscardGuard();
         if (collection) navigateBack();
         else router.replace(`/collection/${id}`);
       },
-    });
-  });
+    }),
+  );
 
   return (
     <Screen>

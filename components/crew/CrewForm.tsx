@@ -54,7 +54,7 @@ export function CrewForm({ crew }: { crew?: Crew }): ReactElement {
   });
   const { control } = form;
   const { isDirty } = useFormState({ control });
-  const saveCrew = useSaveCrew(crew?.id);
+  const saveCrew = useSaveCrew(crew);
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm({ id }: Crew): void {

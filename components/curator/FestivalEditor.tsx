@@ -24,7 +24,7 @@ import { useEditorExit } from './useEditorExit';
 
 export function FestivalEditor({ festival }: { festival?: Schemas['Festival'] }): ReactElement {
   const { t } = useTranslation();
-  const saveFestival = useSaveFestival(festival?.id);
+  const saveFestival = useSaveFestival(festival);
   const deleteFestival = useDeleteFestival();
   const form = useForm({
     resolver: zodResolver(festivalFormSchema),

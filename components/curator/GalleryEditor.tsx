@@ -38,7 +38,7 @@ const galleryFormSchema = z.object({
 
 export function GalleryEditor({ gallery }: { gallery?: Schemas['Gallery'] }): ReactElement {
   const { t } = useTranslation();
-  const saveGallery = useSaveGallery(gallery?.id);
+  const saveGallery = useSaveGallery(gallery);
   const deleteGallery = useDeleteGallery();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>(gallery ? 'posts' : 'details');
   const { control, handleSubmit } = useForm({

@@ -59,7 +59,7 @@ export function OutingForm({ crewId, outing, initialPlace }: OutingFormProps): R
   const { control } = form;
   const { isDirty, isSubmitting } = useFormState({ control });
   const timeZone = usePlaceTimeZone(useWatch({ control, name: 'place' }));
-  const saveOuting = useSaveOuting(crewId, outing?.id);
+  const saveOuting = useSaveOuting(crewId, outing);
   const disableDiscardGuard = useDiscardGuard(isDirty);
 
   function closeForm({ id }: Outing): void {

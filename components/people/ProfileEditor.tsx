@@ -38,7 +38,7 @@ const profileFormSchema = z.object({
 
 export function ProfileEditor({ me }: { me: Schemas['User'] }): ReactElement {
   const { t } = useTranslation();
-  const saveProfile = useSaveProfile();
+  const saveProfile = useSaveProfile(me);
   const { avatarUrl, displayName, tasteTags, homeRegion } = me;
   const form = useForm({
     resolver: zodResolver(profileFormSchema),

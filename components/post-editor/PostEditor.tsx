@@ -7,6 +7,7 @@ import { findPostDraft } from '@/api/uploadQueue';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
 import { removeDraft, type SavedDraft, usePostEditorStore } from '@/stores/postEditorStore';
+import { getChangedNames, pickFields } from '@/utils/fields';
 
 import { DraftOffer } from './DraftOffer';
 import { PostForm } from './PostForm';
@@ -28,15 +29,33 @@ function findSavedDraft(postId: string | undefined): SavedDraft | undefined {
   );
 }
 
+/** Applies the changes in the draft of an edit to `currentValues`, which another device may have changed since. */
+function rebaseDraft(draft: SavedDraft, currentValues: PostDraft | undefined): SavedDraft {
+  if (!currentValues) return draft;
+  const { values, initialValues = currentValues } = draft;
+  const changedNames = getChangedNames<PostDraft>(initialValues, values).filter(
+    (name) => name in currentValues,
+  );
+  return {
+    ...draft,
+    initialValues: { ...currentValues, ...pickFields(initialValues, changedNames) },
+    values: { ...values, ...currentValues, ...pickFields(values, changedNames) },
+  };
+}
+
 /** The post form, with an offer to continue the latest unsaved draft. */
 export function PostEditor({ postId, initialValues, errorMessage, onSaved }: PostEditorProps): ReactElement {
   const { t } = useTranslation();
   const [blankDraft] = useState(() => ({
     postId: postId ?? randomUUID(),
     isNew: !postId,
+    initialValues: postId ? initialValues : undefined,
     values: { ...initialValues, dishText: '' },
   }));
-  const [offeredDraft, setOfferedDraft] = useState(() => findSavedDraft(postId));
+  const [offeredDraft, setOfferedDraft] = useState(() => {
+    const savedDraft = findSavedDraft(postId);
+    return savedDraft && rebaseDraft(savedDraft, blankDraft.initialValues);
+  });
   const [restoredDraft, setRestoredDraft] = useState<SavedDraft>();
 
   return (

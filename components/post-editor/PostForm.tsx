@@ -35,14 +35,14 @@ interface PostFormProps {
 
 /** Saving writes to the upload queue, so it never waits for the network. */
 export function PostForm({ initialDraft, isRestored, onSaved, children }: PostFormProps): ReactElement {
-  const { postId, isNew, values } = initialDraft;
+  const { postId, isNew, initialValues, values } = initialDraft;
   const { t } = useTranslation();
   const { system } = useAdapters();
   const photoPicker = usePhotoPicker();
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues: values });
   const finishDraft = useDraftAutosave(form, initialDraft, isRestored);
   const save = useMutation({
-    mutationFn: (draft: PostDraft) => enqueuePost(postId, draft, { isNew }),
+    mutationFn: (draft: PostDraft) => enqueuePost(postId, draft, initialValues),
     meta: { hasInlineError: true },
     onError: () => showErrorToast(t('postEditor.storageFull')),
     onSuccess: (_result, draft) => {

@@ -14,7 +14,7 @@ import type { PostFormValues } from './postFormSchema';
  */
 export function useDraftAutosave(
   { control, subscribe }: UseFormReturn<PostFormValues>,
-  { postId, isNew }: Omit<SavedDraft, 'values'>,
+  { postId, isNew, initialValues }: Omit<SavedDraft, 'values'>,
   isRestored: boolean,
 ): () => void {
   const { t } = useTranslation();
@@ -28,11 +28,11 @@ export function useDraftAutosave(
         formState: { values: true, isDirty: true },
         callback: (state) => {
           if (isFinished.current) return;
-          if (state.isDirty || isRestored) saveDraft({ postId, isNew, values: state.values });
+          if (state.isDirty || isRestored) saveDraft({ postId, isNew, initialValues, values: state.values });
           else removeDraft(postId);
         },
       }),
-    [subscribe, postId, isNew, isRestored],
+    [subscribe, postId, isNew, initialValues, isRestored],
   );
 
   function finishDraft(): void {

@@ -34,7 +34,7 @@ interface RouteBuilderProps {
 export function RouteBuilder({ route, placeId = '', onSaved }: RouteBuilderProps): ReactElement {
   const { t } = useTranslation();
   const ownPlace = useOwnPlace(placeId);
-  const saveRoute = useSaveRoute(route?.id);
+  const saveRoute = useSaveRoute(route);
   const [section, setSection] = useState<(typeof sections)[number]>('stops');
   const form = useForm({
     resolver: zodResolver(routeFormSchema),

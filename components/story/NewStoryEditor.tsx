@@ -56,7 +56,7 @@ export function NewStoryEditor({ draft }: { draft: StoryDraft }): ReactElement {
   }
 
   return (
-    <StoryEditor form={form} isNew onSaved={openStory}>
+    <StoryEditor form={form} onSaved={openStory}>
       {!isEmpty && (
         <Banner
           tone={hasWriteFailed ? 'error' : 'neutral'}

@@ -21,5 +21,5 @@ export function PublishedStoryEditor({ story }: { story: Schemas['Story'] }): Re
     navigateBack();
   }
 
-  return <StoryEditor form={form} isNew={false} onSaved={closeEditor} />;
+  return <StoryEditor form={form} story={story} onSaved={closeEditor} />;
 }

@@ -8,6 +8,7 @@ import { getProblem } from '@/api/errors';
 import { applyFieldErrors } from '@/api/formErrors';
 import { limits } from '@/api/limits';
 import { type StoryDraft, useSaveStory } from '@/api/stories';
+import type { Schemas } from '@/api/types';
 import { PlacesField } from '@/components/content/PlacesField';
 import { PublicNotice } from '@/components/content/PublicNotice';
 import { Button } from '@/components/ui/Button';
@@ -31,7 +32,8 @@ import { MAX_STORY_PHOTO_COUNT, useStoryBodyEditor } from './useStoryBodyEditor'
 
 interface StoryEditorProps {
   form: StoryForm;
-  isNew: boolean;
+  /** Omitted for a new story. */
+  story?: Schemas['Story'];
   onSaved: (storyId: string) => void;
   /** Follows the fields. */
   children?: ReactNode;
@@ -44,13 +46,13 @@ function StoryPreview({ form }: { form: StoryForm }): ReactElement {
   return <StoryArticle story={draft} />;
 }
 
-export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps): ReactElement {
+export function StoryEditor({ form, story, onSaved, children }: StoryEditorProps): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
   const [isPreviewing, setIsPreviewing] = useState(false);
   const isKeyboardVisible = useKeyboardState((keyboard) => keyboard.isVisible);
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
-  const saveStory = useSaveStory({ isNew });
+  const saveStory = useSaveStory(story);
   const photoCount = useWatch({ control, compute: ({ body }) => splitBody(body).photoKeys.length });
   const bodyEditor = useStoryBodyEditor(
     () => form.getValues('body'),
@@ -140,7 +142,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
 
   return (
     <Screen>
-      <Header leading="close" title={t(isNew ? 'story.newTitle' : 'story.editTitle')}>
+      <Header leading="close" title={t(story ? 'story.editTitle' : 'story.newTitle')}>
         {headerButton}
       </Header>
       <ScreenBody ref={scrollRef} style={styles.body}>
@@ -161,7 +163,7 @@ export function StoryEditor({ form, isNew, onSaved, children }: StoryEditorProps
             <ErrorBanner error={saveStory.error} />
             <PublicNotice message={t('story.publicNotice')} />
             <Button
-              label={t(isNew ? 'content.publish' : 'content.saveChanges')}
+              label={t(story ? 'content.saveChanges' : 'content.publish')}
               isBusy={saveStory.isPending}
               isDisabled={bodyEditor.isUploading}
               onPress={() => form.handleSubmit(submitDraft, revealError)()}

@@ -148,12 +148,11 @@ describe('a bookmark made offline', () => {
 
 it.each(['lostRequest', 408, 503])('sends a bookmark again after %s', async (fault) => {
   await renderApp({ account, path: `/place/${firstPlace.id}` });
-  const proxy = await injectFault('PUT', fault);
+  await injectFault('PUT', fault);
 
   await pressControl(getAddLabel(firstPlace));
 
   await waitForServerBookmarks([{ placeId: firstPlace.id }]);
-  proxy.close();
 });
 
 it('sends a removal made offline on reconnect', async () => {

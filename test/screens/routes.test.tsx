@@ -54,7 +54,7 @@ describe('the route builder', () => {
     await pressControl('Done (2/12)');
     await pressControl('Next');
     await enterText('Title', 'Lunch crawl');
-    const proxy = await injectFault('POST', 'lostResponse');
+    await injectFault('POST', 'lostResponse');
     await pressControl('Save route');
     await screen.findByText(i18n.t('common.error.connection'));
 
@@ -62,7 +62,6 @@ describe('the route builder', () => {
 
     await screen.findByRole('button', { name: 'Share route' });
     expect(await listRoutes(account)).toHaveLength(1);
-    proxy.close();
   });
 
   it('asks for a second stop before the details', async () => {

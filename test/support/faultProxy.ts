@@ -29,7 +29,12 @@ export async function startFaultProxy() {
   return proxy;
 }
 
-/** Sends the running app's requests through a proxy that answers the first one of `method` with `fault`. */
+const injectedProxies = [];
+
+// A listening proxy would keep the Jest worker alive.
+afterEach(() => injectedProxies.splice(0).forEach((proxy) => proxy.close()));
+
+/** Until the test ends, sends the app's requests through a proxy that answers the first one of `method` with `fault`. */
 export async function injectFault(method, fault) {
   const proxy = await startFaultProxy();
   proxy.getFault = (request) => {
@@ -38,5 +43,5 @@ export async function injectFault(method, fault) {
     return fault;
   };
   setApiUrl(proxy.url);
-  return proxy;
+  injectedProxies.push(proxy);
 }

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useEditorSnapshot } from '@/api/editing';
 import { useEditableGallery } from '@/api/galleries';
 import { GalleryEditor } from '@/components/curator/GalleryEditor';
 import { QueryScreen } from '@/components/ui/QueryScreen';
@@ -9,7 +10,7 @@ import { RowsSkeleton } from '@/components/ui/Skeleton';
 export default function EditGalleryScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useEditableGallery(id)} skeleton={<RowsSkeleton />}>
+    <QueryScreen query={useEditorSnapshot(useEditableGallery(id))} skeleton={<RowsSkeleton />}>
       {(gallery) => <GalleryEditor gallery={gallery} />}
     </QueryScreen>
   );

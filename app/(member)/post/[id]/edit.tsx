@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useOwnPosts } from '@/api/ownPosts';
+import { useEditablePosts } from '@/api/ownPosts';
 import { findPostDraft } from '@/api/uploadQueue';
 import { PostEditor } from '@/components/post-editor/PostEditor';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -14,7 +14,7 @@ import { navigateBack } from '@/utils/navigation';
 export default function EditPostScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useOwnPosts();
+  const query = useEditablePosts();
   return (
     <QueryScreen query={query} title={t('postEditor.title.edit')}>
       {(posts) => {

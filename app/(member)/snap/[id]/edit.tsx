@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { useEditorSnapshot } from '@/api/editing';
 import { useSnap } from '@/api/snaps';
 import { AuthorOnly } from '@/components/content/AuthorOnly';
 import { SnapComposer } from '@/components/snap/SnapComposer';
@@ -9,7 +10,7 @@ import { QueryScreen } from '@/components/ui/QueryScreen';
 export default function EditSnapScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <QueryScreen query={useSnap(id)}>
+    <QueryScreen query={useEditorSnapshot(useSnap(id))}>
       {(snap) => (
         <AuthorOnly authorId={snap.authorId}>
           <SnapComposer snap={snap} />
