@@ -50,6 +50,9 @@ describe('the same place', () => {
     ['decimal commas', 'Name;Note;Latitude;Longitude\n국수집;Go early;37,57;126,98'],
     ['Mapstr GeoJSON', buildGeoJson([126.98, 37.57], { name: '국수집', userComment: 'Go early' })],
     ['KML', KML],
+    ['KML with namespace prefixes', KML.replace(/<(\/?)(?=[a-z]+[ >])(?!b>)/gi, '<$1k:')],
+    ['KML with empty elements', KML.replace('<Point>', '<Snippet maxLines="0"/><Point><extrude />')],
+    ['KML with spaces in its coordinates', KML.replace('126.98,37.57,0', '\n 126.98, 37.57 \n')],
     ['KMZ', zipSync({ 'doc.kml': strToU8(KML) })],
     [
       'GPX',
@@ -84,6 +87,83 @@ it('keeps a feature whose geometry type is unknown', () => {
   expect(readFile(content)).toMatchObject([{ name: 'Shop' }]);
 });
 
+describe('a KML placemark', () => {
+  const POINT = '<Point><coordinates>126.98,37.57</coordinates></Point>';
+  const buildKml = (...placemarks) =>
+    `<kml>${placemarks.map((content) => `<Placemark>${content}</Placemark>`).join('')}</kml>`;
+
+  it.each([
+    ['entities', '<name>A &amp; &#xAD6D;</name>', { name: 'A & 국' }],
+    ['an unescaped ampersand', '<name>Fish & Chips</name>', { name: 'Fish & Chips' }],
+    ['escaped HTML', '<description>a&lt;br&gt;b</description>', { note: 'a\nb' }],
+    ['XHTML', '<description>Go <b>early</b> today</description>', { note: 'Go early today' }],
+    ['two CDATA sections', '<description><![CDATA[a]]><![CDATA[b]]></description>', { note: 'ab' }],
+    ['an author', '<atom:author><atom:name>Kim</atom:name></atom:author><name>A</name>', { name: 'A' }],
+    [
+      'a data column',
+      '<ExtendedData><Data name="Description"><value>Go</value></Data></ExtendedData>',
+      { note: 'Go' },
+    ],
+    [
+      'an empty data column',
+      '<name>A</name><ExtendedData><Data name="name"><value/></Data></ExtendedData>',
+      { name: 'A' },
+    ],
+    [
+      'a schema',
+      '<ExtendedData><SchemaData><SimpleData name="Address">1 Road</SimpleData></SchemaData></ExtendedData>',
+      { address: '1 Road' },
+    ],
+  ])('is read with %s', (_description, content, expectedFields) => {
+    expect(readFile(buildKml(content + POINT))).toMatchObject([expectedFields]);
+  });
+
+  it('takes the point that labels an area', () => {
+    const content = buildKml(`<MultiGeometry><Polygon/>${POINT}</MultiGeometry>`);
+
+    expect(readFile(content)).toMatchObject([{ location: EXPECTED_PLACE.location }]);
+  });
+
+  it('has no location if it has several points', () => {
+    const content = buildKml(`<MultiGeometry>${POINT}${POINT}</MultiGeometry>`);
+
+    expect(readFile(content)).toMatchObject([{ location: undefined }]);
+  });
+
+  it.each(['<MultiGeometry><Polygon/><Polygon/></MultiGeometry>', '<gx:Track/>'])(
+    'is left out if it is %s',
+    (geometry) => {
+      expect(readFile(buildKml(geometry, POINT))).toHaveLength(1);
+    },
+  );
+
+  it('does not resolve an entity that the DTD declares', () => {
+    const content = `<!DOCTYPE kml [<!ENTITY shop "Shop">]>${buildKml('<name>&shop;</name>')}`;
+
+    expect(readFile(content)).toMatchObject([{ name: '&shop;' }]);
+  });
+
+  it('is read in a file of 40,000', () => {
+    const content = `<kml>${`<Placemark>${POINT}</Placemark>`.repeat(40_000)}</kml>`;
+
+    expect(readFile(content)).toHaveLength(40_000);
+  });
+});
+
+it('refuses a KML file that is cut at any character', () => {
+  const content = KML.replace('<Point>', '<open/><Point>');
+  // The last cut, which removes only the final ">", loses no content.
+  const prefixes = Array.from({ length: content.length - 2 }, (_, index) => content.slice(0, index + 1));
+
+  expect(new Set(prefixes.map(getRefusalCode))).toEqual(new Set(['damaged_file']));
+});
+
+it('keeps a GPX waypoint whose position is invalid', () => {
+  expect(readFile('<gpx><wpt lat="" lon="east"><name>Shop</name></wpt></gpx>')).toMatchObject([
+    { name: 'Shop', location: undefined },
+  ]);
+});
+
 describe('long or repeated text', () => {
   it('keeps a KML description whose markup is long', () => {
     const description = `<img src="${'x'.repeat(6000)}">${'a'.repeat(6000)}`;
@@ -115,6 +195,7 @@ describe('readUrlLocation', () => {
     ['/maps/search/37.57,126.98', 'exact'],
     ['/maps?q=37.57%2C126.98', 'exact'],
     ['/maps/place/x/@1.1,2.2,17z/data=!3d37.57!4d126.98', 'exact'],
+    ['/maps/place/x/data=!3d1.1!4d2.2!3d37.57!4d126.98', 'exact'],
     ['/maps/place/x/@37.57,126.98,17z', 'approximate'],
     ['/maps/place/x/@37.57,126.98,12z', 'hint'],
   ])('reads %s as %s', (path, accuracy) => {
@@ -141,6 +222,8 @@ it.each([
   ['header_missing', 'a table with no known header', 'a,b\n1,2'],
   ['damaged_file', 'truncated JSON', '{"features": ['],
   ['damaged_file', 'truncated KML', KML.slice(0, 200)],
+  ['damaged_file', 'a missing end tag', KML.replace('</name>', '')],
+  ['damaged_file', 'elements nested 201 deep', `<kml>${'<a>'.repeat(200)}${'</a>'.repeat(200)}</kml>`],
   ['damaged_file', 'an unclosed quote', `Title,Note,URL\nShop,"Go early,${POINT_URL}\nOther,,`],
   ['unsupported_file', 'a web page', '<html><body/></html>'],
   ['unsupported_archive', 'a workbook', zipSync({ 'xl/workbook.xml': strToU8('<a/>') })],
@@ -148,6 +231,8 @@ it.each([
   ['note_too_long', 'a note of 10,001 characters', `Title,Note,URL\nShop,${'a'.repeat(10_001)},`],
   ['no_places', 'an empty file', ''],
   ['too_many_rows', '40,001 rows', `Title,Note,URL\n${'Shop,,\n'.repeat(40_001)}`],
+  ['too_many_rows', '40,001 features', `{"features": [${'{},'.repeat(40_000)}{}]}`],
+  ['too_many_rows', '40,001 placemarks, before it parses them', `<kml>${'<Placemark/>'.repeat(40_001)}`],
   ['file_too_large', 'an archive of 31 MB unpacked', zipSync({ 'doc.kml': new Uint8Array(31 * 2 ** 20) })],
 ])('answers %s to %s', (expectedCode, _description, content) => {
   expect(getRefusalCode(content)).toBe(expectedCode);

@@ -8,6 +8,7 @@ export function cleanText(text: string): string {
 
 /** At most `maxLength` code points. A cut is marked with an ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
   const characters = [...text.slice(0, 2 * maxLength + 1)];
   return characters.length > maxLength ? `${characters.slice(0, maxLength - 1).join('')}…` : text;
 }

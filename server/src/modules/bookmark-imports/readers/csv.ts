@@ -59,15 +59,19 @@ const COLUMN_LABELS = {
 
 type Columns = Record<keyof typeof COLUMN_LABELS, number[]>;
 
+const FIELDS_BY_LABEL = new Map(
+  Object.entries(COLUMN_LABELS).flatMap(([field, labels]) =>
+    labels.map((label) => [normalizeText(label), field]),
+  ),
+);
+
 /** The indexes of each field's columns. Undefined when `cells` is not a header row. */
 function findColumns(cells: string[]): Columns | undefined {
-  const labels = cells.map(normalizeText);
+  const cellFields = cells.map((cell) => FIELDS_BY_LABEL.get(normalizeText(cell)));
   const columns = Object.fromEntries(
-    Object.entries(COLUMN_LABELS).map(([column, knownLabels]) => [
-      column,
-      labels.flatMap((label, index) =>
-        knownLabels.some((knownLabel) => normalizeText(knownLabel) === label) ? index : [],
-      ),
+    Object.keys(COLUMN_LABELS).map((field) => [
+      field,
+      cellFields.flatMap((cellField, index) => (cellField === field ? index : [])),
     ]),
   ) as Columns;
   const hasColumn = (field: keyof Columns) => columns[field].length > 0;
@@ -92,6 +96,7 @@ function parseRecords(
     ltrim: true,
     relax_column_count: true,
     relax_quotes: true,
+    skip_empty_lines: true,
     skip_records_with_empty_values: true,
     skip_records_with_error: isLenient,
   });

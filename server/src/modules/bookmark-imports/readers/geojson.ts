@@ -9,28 +9,14 @@ const LINE_AND_AREA_TYPES = ['LineString', 'MultiLineString', 'Polygon', 'MultiP
 /** Not `comment`, in which Takeout writes "No location information is available". */
 const NOTE_KEYS = ['note', 'notes', 'usercomment', 'description', 'desc', 'cmt'];
 
-const recordSchema = z.record(z.string(), z.unknown()).catch({});
-const featureSchema = z
-  .object({
-    geometry: z
-      .object({ type: z.string(), coordinates: z.array(z.unknown()).catch([]) })
-      .nullish()
-      .catch(null),
-    properties: recordSchema,
-  })
-  .catch({ properties: {} });
-const documentSchema = z.union([
-  z.object({ features: z.array(z.unknown()) }).transform(({ features }) => features),
-  z.looseObject({ type: z.literal('Feature') }).transform((feature) => [feature]),
-]);
+const exportedPlaceIdSchema = z.uuid().optional();
 
 type Properties = Record<string, unknown>;
 
-/** Lower-cases the keys, since Takeout's two layouts differ in case. */
+/** Empty unless `value` is an object. Lower-cases the keys, since Takeout's two layouts differ in case. */
 function readProperties(value: unknown): Properties {
-  return Object.fromEntries(
-    Object.entries(recordSchema.parse(value)).map(([key, item]) => [key.toLowerCase(), item]),
-  );
+  if (typeof value !== 'object' || value === null || Array.isArray(value)) return {};
+  return Object.fromEntries(Object.entries(value).map(([key, item]) => [key.toLowerCase(), item]));
 }
 
 /** The first of `keys` that holds text or a number. */
@@ -47,12 +33,12 @@ function readNote(properties: Properties): string {
   return texts.filter((text) => !texts.some((other) => other !== text && other.includes(text))).join('\n');
 }
 
-function readFeature({ geometry, properties: rawProperties }: z.output<typeof featureSchema>): SavedPlace {
+/** The place of a GeoJSON feature, a KML placemark or a GPX waypoint. */
+export function readPoint([lng, lat]: unknown[], rawProperties: unknown): SavedPlace {
   const properties = readProperties(rawProperties);
   const takeoutLocation = readProperties(properties.location);
   const takeoutPoint = readProperties(takeoutLocation['geo coordinates']);
   const url = findText(properties, 'google_maps_url', 'google maps url', 'url');
-  const [lng, lat] = geometry?.coordinates ?? [];
   return {
     name:
       findText(takeoutLocation, 'name', 'business name') ||
@@ -68,18 +54,21 @@ function readFeature({ geometry, properties: rawProperties }: z.output<typeof fe
       ) ??
       createLocation(takeoutPoint.latitude, takeoutPoint.longitude) ??
       readUrlLocation(url),
-    exportedPlaceId: z.uuid().safeParse(properties.platepinid).data,
+    exportedPlaceId: exportedPlaceIdSchema.safeParse(properties.platepinid).data,
   };
 }
 
-/** The points of a GeoJSON document from Takeout, Mapstr or Platepin, or converted from KML or GPX. */
+/** The points of a GeoJSON document from Takeout, Mapstr or Platepin. */
 export function readGeoJson(document: unknown): SavedPlace[] {
-  const { data: features } = documentSchema.safeParse(document);
-  if (!features)
+  const root = readProperties(document);
+  const features: unknown = root.features ?? (root.type === 'Feature' ? [document] : undefined);
+  if (!Array.isArray(features))
     throw createFileProblem('unsupported_file', 'The JSON is not a GeoJSON Feature or FeatureCollection.');
   assertRowCount(features.length);
-  return features
-    .map((feature) => featureSchema.parse(feature))
-    .filter(({ geometry }) => !LINE_AND_AREA_TYPES.includes(geometry?.type ?? ''))
-    .map(readFeature);
+  return features.flatMap((feature) => {
+    const { geometry, properties } = readProperties(feature);
+    const { type, coordinates } = readProperties(geometry);
+    if (LINE_AND_AREA_TYPES.some((lineOrAreaType) => lineOrAreaType === type)) return [];
+    return readPoint(Array.isArray(coordinates) ? coordinates : [], properties);
+  });
 }

@@ -4,7 +4,8 @@ import { createLocation, type Location } from './saved-place.js';
 
 const DEGREES = String.raw`(-?\d{1,3}(?:\.\d+)?)`;
 const POINT_PATTERNS = [
-  new RegExp(`.*!3d${DEGREES}!4d${DEGREES}`),
+  // The last pair is the place's. Without the anchor, a URL with no pair takes quadratic time.
+  new RegExp(`^.*!3d${DEGREES}!4d${DEGREES}`),
   new RegExp(`(?:/search/|/place/|[?&](?:q|query)=)${DEGREES},[+ ]*${DEGREES}(?:$|[/?&])`),
 ];
 const MAP_CENTRE_PATTERN = new RegExp(String.raw`/@${DEGREES},${DEGREES}(?:,(\d+)(?:\.\d+)?z)?`);

@@ -5,14 +5,14 @@ import { isArchive, readSavedPlaces } from './index.js';
 import type { ReadResult } from './process-entry.js';
 import type { SavedPlace } from './saved-place.js';
 
-/** About 200 rows, which take less time to read than a process takes to start. */
-const MAX_INLINE_BYTE_COUNT = 32 * 1024;
+/** About 30 rows. The worst case, 2,000 rows of one character, blocks the event loop for about 0.2 s. */
+const MAX_INLINE_BYTE_COUNT = 4 * 1024;
 const MAX_HEAP_MEGABYTES = 1024;
-const TIMEOUT_MS = 60_000;
+const TIMEOUT_MS = 30_000;
 
 /**
- * Runs `readSavedPlaces` in a child process, because parsing a large file takes seconds and its DOM can exhaust
- * the heap. A worker thread would not inherit the TypeScript loader of development and tests.
+ * Runs `readSavedPlaces` in a child process, because parsing a large file takes seconds and can exhaust the
+ * heap. A worker thread would not inherit the TypeScript loader of development and tests.
  */
 async function readInChildProcess(file: Buffer): Promise<SavedPlace[]> {
   const child = fork(new URL('./process-entry.js', import.meta.url), {

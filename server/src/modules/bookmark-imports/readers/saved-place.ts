@@ -34,6 +34,7 @@ export function createLocation(
   lng: unknown,
   accuracy: Accuracy = 'exact',
 ): Location | undefined {
+  if (lat === undefined || lat === '') return undefined;
   const { data: point } = coordinateSchema.safeParse({ lat: parseDegrees(lat), lng: parseDegrees(lng) });
   return point && (point.lat !== 0 || point.lng !== 0) ? { ...point, accuracy } : undefined;
 }

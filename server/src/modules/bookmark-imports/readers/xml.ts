@@ -1,9 +1,11 @@
-import { gpx, kml } from '@tmcw/togeojson';
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import { compile } from 'html-to-text';
-import { assertRowCount, createFileProblem, parseOrRefuse } from '../problems.js';
-import { readGeoJson } from './geojson.js';
+import { assertRowCount, createFileProblem } from '../problems.js';
+import { readPoint } from './geojson.js';
 import type { SavedPlace } from './saved-place.js';
+import { findDescendants, getChildText, visitElements, type XmlElement } from './xml-elements.js';
+
+const ROW_START_TAG = /<(?:\w+:)?(?:Placemark|wpt)[\s/>]/g;
+const LINE_AND_AREA_NAMES = ['LineString', 'LinearRing', 'Polygon', 'Track'];
 
 const convertHtmlToText = compile({
   wordwrap: false,
@@ -15,31 +17,54 @@ const convertHtmlToText = compile({
   ],
 });
 
-/** A KML description is HTML, which the converter returns either as a string or as `{value}`. */
-function readDescription(description: string | { value?: string } | undefined): string {
-  const html = typeof description === 'object' ? description?.value : description;
-  return convertHtmlToText(String(html ?? ''));
+/** A placemark's fields, keyed in lower case. A column of its `ExtendedData` outranks the element of that name. */
+function readFields(placemark: XmlElement): Record<string, string> {
+  const elements = ['name', 'address', 'description'].map((key) => ({
+    key,
+    text: getChildText(placemark, key),
+  }));
+  const columns = findDescendants(placemark, 'Data', 'SimpleData').map((data) => ({
+    key: data.attributes.name?.toLowerCase(),
+    text: data.name === 'Data' ? getChildText(data, 'value') : data.text,
+  }));
+  return Object.fromEntries(
+    [...elements, ...columns].filter(({ text }) => text.trim()).map(({ key, text }) => [key, text]),
+  );
 }
 
-/** The placemarks of a KML document or the waypoints of a GPX document. Entities are never resolved. */
+/** Undefined for a line or an area. A placemark with several points has no location. */
+function readPlacemark(placemark: XmlElement): SavedPlace | undefined {
+  const [point, ...otherPoints] = findDescendants(placemark, 'Point');
+  if (!point && findDescendants(placemark, ...LINE_AND_AREA_NAMES).length > 0) return undefined;
+  const coordinates = point && otherPoints.length === 0 ? getChildText(point, 'coordinates') : '';
+  const fields = readFields(placemark);
+  const description = fields.description && convertHtmlToText(fields.description);
+  return readPoint(coordinates.split(',', 2).map(parseFloat), { ...fields, description });
+}
+
+function readWaypoint(waypoint: XmlElement): SavedPlace {
+  const fields = ['name', 'desc', 'cmt'].map((key) => [key, getChildText(waypoint, key)]);
+  return readPoint([waypoint.attributes.lon, waypoint.attributes.lat], Object.fromEntries(fields));
+}
+
+/** The placemarks of a KML document or the waypoints of a GPX document. */
 export function readXml(text: string): SavedPlace[] {
   // Counted before parsing, which is the slow step.
-  assertRowCount(text.match(/<(?:Placemark|wpt)[\s>]/g)?.length ?? 0);
-  const document = parseOrRefuse('XML', () =>
-    new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml'),
-  );
-  const rootName = document.documentElement?.localName;
-  if (rootName === 'gpx') return readGeoJson(parseOrRefuse('GPX', () => gpx(document)));
-  if (rootName !== 'kml')
+  assertRowCount(text.match(ROW_START_TAG)?.length ?? 0);
+  const places: SavedPlace[] = [];
+  let hasNetworkLink = false;
+  const rootName = visitElements(text, ['Placemark', 'wpt', 'NetworkLink'], (element) => {
+    if (element.name === 'NetworkLink') hasNetworkLink = true;
+    else {
+      const place = element.name === 'wpt' ? readWaypoint(element) : readPlacemark(element);
+      if (place) places.push(place);
+    }
+  });
+  if (!rootName) throw createFileProblem('damaged_file', 'The XML has no root element.');
+  if (rootName !== 'kml' && rootName !== 'gpx')
     throw createFileProblem('unsupported_file', 'The root element is neither kml nor gpx.');
-
-  const countElements = (name: string) => document.getElementsByTagName(name).length;
-  if (countElements('Placemark') === 0 && countElements('NetworkLink') > 0) {
-    throw createFileProblem('linked_map', 'The KML holds a NetworkLink and no Placemark.');
-  }
-  const features = parseOrRefuse('KML', () => kml(document)).features.map(({ geometry, properties }) => ({
-    geometry,
-    properties: { ...properties, description: readDescription(properties?.description) },
-  }));
-  return readGeoJson({ features });
+  if (places.length === 0 && hasNetworkLink)
+    throw createFileProblem('linked_map', 'The KML holds a NetworkLink and no point Placemark.');
+  assertRowCount(places.length);
+  return places;
 }
