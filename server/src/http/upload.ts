@@ -1,14 +1,23 @@
 import { readFile, rm } from 'node:fs/promises';
 import { promisify } from 'node:util';
-import type { Request, Response } from 'express';
+import type { IRoute, Request, Response } from 'express';
 import multer from 'multer';
 import PQueue from 'p-queue';
 import { createFieldProblem, Problem } from './problem.js';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** Uploads wait on disk and only this many are in memory, so memory does not grow with their number. */
-const handlerQueue = new PQueue({ concurrency: 2 });
+/** Uploads wait on disk and only this many per route are in memory, so memory does not grow with their number. */
+const HANDLER_CONCURRENCY = 2;
+
+/** One queue per route, so that a photo never waits for an import. */
+const handlerQueues = new Map<string, PQueue>();
+
+function getHandlerQueue(routePath: string): PQueue {
+  const queue = handlerQueues.get(routePath) ?? new PQueue({ concurrency: HANDLER_CONCURRENCY });
+  handlerQueues.set(routePath, queue);
+  return queue;
+}
 
 export function createStorageProblem(cause: unknown): Problem {
   return new Problem({
@@ -77,7 +86,7 @@ export async function withUpload<Result>(
 ): Promise<Result> {
   const file = await receiveFile(request, response, maxBytes);
   try {
-    return await handlerQueue.add(async () => {
+    return await getHandlerQueue((request.route as IRoute).path).add(async () => {
       // A copy, because multer keeps `file` for as long as the connection stays open.
       request.file = { ...file, buffer: await readFile(file.path) };
       return handler();
