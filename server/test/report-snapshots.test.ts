@@ -26,7 +26,7 @@ describe("a report's snapshot", () => {
 
   it.each([
     ['edits the text', { body: 'Edited' }, { text: 'Rich broth.' }],
-    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.', photos: [] }],
+    ['makes the post private', { visibility: 'private' }, { text: 'Rich broth.' }],
   ])('is shown once after the author %s', async (_name, update, expectedVersion) => {
     const { curator, author, post, target } = await createReportedPost(server);
 
@@ -55,6 +55,56 @@ describe("a report's snapshot", () => {
     expect(await listSnapshots(deleted.target)).toEqual([]);
     expect(await listSnapshots(kept.target)).toHaveLength(1);
   });
+});
+
+describe('a reported post that its author makes private', () => {
+  async function makeReportedPostPrivate() {
+    const reported = await createReportedPost(server, ['inappropriate']);
+    const laterPhoto = await createPhoto(reported.author);
+    await reported.author.client
+      .patch(`/posts/${reported.post.id}`)
+      .send({ visibility: 'private', body: 'Diary', photoKeys: [reported.photo.key, laterPhoto.key] })
+      .expect(200);
+    return { ...reported, laterPhoto };
+  }
+
+  it('is listed with only its reported text and photos', async () => {
+    const { curator, photo, target } = await makeReportedPostPrivate();
+
+    expect(await findQueueItem(curator, target)).toMatchObject({
+      content: null,
+      reportedVersions: [{ text: 'Rich broth.', photos: [photo] }],
+    });
+  });
+
+  it.each(['url', 'thumbnailUrl'])("serves a curator the reported photo's %s", async (field) => {
+    const { curator, photo } = await makeReportedPostPrivate();
+
+    await curator.client.get(photo[field]).expect(200);
+  });
+
+  it('refuses a curator a photo that was added later', async () => {
+    const { curator, laterPhoto } = await makeReportedPostPrivate();
+
+    await curator.client.get(laterPhoto.url).expect(404);
+  });
+
+  it('refuses its reporter the reported photo', async () => {
+    const { photo, reporters } = await makeReportedPostPrivate();
+
+    await reporters[0].client.get(photo.url).expect(404);
+  });
+
+  it.each(['hide', 'restore'])(
+    'refuses a curator the reported photo after the decision to %s',
+    async (decision) => {
+      const { curator, photo, target } = await makeReportedPostPrivate();
+
+      await decideReports(curator, target, decision).expect(204);
+
+      await curator.client.get(photo.url).expect(404);
+    },
+  );
 });
 
 describe('a reported photo that its author removes', () => {

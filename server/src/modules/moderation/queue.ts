@@ -58,7 +58,7 @@ function mapContent({ title, text, photos }: ContentRow): ReportedItem['reported
 
 /** The snapshots that the current content does not show, because it was edited or made private. */
 function mapReportedVersions(row: QueueRow): ReportedItem['reportedVersions'] {
-  if (row.isPrivate) return row.snapshots.map((snapshot) => mapContent({ ...snapshot, photos: [] }));
+  if (row.isPrivate) return row.snapshots.map(mapContent);
   const currentKeys = row.photos.map(({ key }) => key);
   return row.snapshots
     .filter(
@@ -129,14 +129,17 @@ export async function countOpenReportedItems(database: Database): Promise<number
   return rows[0]?.itemCount ?? 0;
 }
 
-/** Whether a curator may load the photo: an avatar, or a current or reported photo of a queued item that is not private. */
+/**
+ * Whether a curator may load the photo: an avatar, a photo that a queued item had when it was reported, or one
+ * that it has now, unless the item is private.
+ */
 export async function isPhotoInQueue(database: Database, key: string): Promise<boolean> {
   const { rows } = await sql`
     SELECT 1 FROM media_attachments AS attachments
     WHERE media_key = ${key} AND (attachments.target_type = 'avatar' OR EXISTS (
       SELECT FROM reports, ${selectReportTarget()} AS target
-      WHERE reports.target_id = attachments.target_id AND attachments.target_type IN (reports.target_type, 'report')
-        AND (reports.resolved_at IS NULL OR target.hidden) AND NOT target.is_private
+      WHERE reports.target_id = attachments.target_id AND (reports.resolved_at IS NULL OR target.hidden)
+        AND (attachments.target_type = 'report' OR (attachments.target_type = reports.target_type AND NOT target.is_private))
     ))`.execute(database);
   return rows.length > 0;
 }

@@ -15,8 +15,7 @@ const reportedItemSchema = z
     isAuthorSuspended: z.boolean(),
     content: contentSchema.nullable().meta({ description: 'Null once the author has made it private.' }),
     reportedVersions: z.array(contentSchema).meta({
-      description:
-        'What the reporters saw, where it differs from `content`. Oldest first. No photos while it is private.',
+      description: 'What the reporters saw, where it differs from `content`. Oldest first.',
     }),
     hidden: z.boolean(),
     reportCount: z.int(),
