@@ -3,19 +3,18 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 
 import { setSession } from '@/stores/sessionStore';
-import { findQueuedPost, updateQueuedPost, useUploadQueueStore } from '@/stores/uploadQueueStore';
+import { findQueuedPost, useUploadQueueStore } from '@/stores/uploadQueueStore';
 import { installAndroidStorage } from '@/test/fakes/androidStorage';
 import { createFakeDevice } from '@/test/fakes/fakeDevice';
 import { createMember } from '@/test/support/accounts';
 import { startFaultProxy } from '@/test/support/faultProxy';
-import { createDraft, listServerPosts } from '@/test/support/postDrafts';
+import { createDraft, editPost, listServerPosts } from '@/test/support/postDrafts';
 
 import { loadAccountData, storePhoto } from './accountData';
 import { setApiUrl } from './client';
-import { uploadPhoto } from './media';
 import { sendQueuedPosts } from './postUpload';
 import { queryClient } from './queryClient';
-import { discardQueuedPost, enqueuePost, findPostDraft, retryFailedPhotos } from './uploadQueue';
+import { discardQueuedPost, enqueuePost, retryFailedPhotos } from './uploadQueue';
 
 const storage = installAndroidStorage();
 let proxy;
@@ -47,10 +46,6 @@ async function enqueueNewPost(fields = {}) {
   const id = randomUUID();
   await enqueuePost(id, createDraft(fields));
   return id;
-}
-
-function editPost(id, changes, initialDraft = findPostDraft(id)) {
-  return enqueuePost(id, { ...initialDraft, ...changes }, initialDraft);
 }
 
 function failNextRequest(path, fault) {
@@ -178,66 +173,6 @@ it('uploads an edit made while the post is being sent', async () => {
   await sendQueue();
 
   expect(await listServerPosts(account)).toMatchObject([{ id, body: 'Second' }]);
-});
-
-describe('an edit of an uploaded post', () => {
-  let id;
-
-  beforeEach(async () => {
-    id = await enqueueNewPost({ body: 'First', photos: [await createPhoto()] });
-    await sendQueue();
-  });
-
-  it("keeps another device's edit to another field", async () => {
-    await editPost(id, { body: 'Second' });
-    await account.http.patch(`/posts/${id}`, { rating: 1 });
-
-    await sendQueue();
-
-    expect(await listServerPosts(account)).toMatchObject([{ body: 'Second', rating: 1 }]);
-  });
-
-  it('removes its own photo and keeps one that another device added', async () => {
-    const addedKey = await uploadPhoto(device.adapters.files, await device.adapters.photos.resize());
-    await account.http.patch(`/posts/${id}`, { photoKeys: [findPostDraft(id).photos[0].key, addedKey] });
-    await editPost(id, { photos: [] });
-
-    await sendQueue();
-
-    expect(await listServerPosts(account)).toMatchObject([{ photoKeys: [addedKey] }]);
-  });
-
-  it('sends a field that is changed back after a lost response', async () => {
-    await editPost(id, { visibility: 'public' });
-    failNextRequest(`/posts/${id}`, 'lostResponse');
-    await sendQueue();
-    await editPost(id, { visibility: 'private' });
-
-    await sendQueue();
-
-    expect(await listServerPosts(account)).toMatchObject([{ visibility: 'private' }]);
-  });
-
-  it('sends every field when the stored queue entry names none', async () => {
-    await editPost(id, { body: 'Second' });
-    await updateQueuedPost(account.user.id, id, (post) => ({ ...post, edit: undefined }));
-    await editPost(id, { rating: 1 });
-
-    await sendQueue();
-
-    expect(await listServerPosts(account)).toMatchObject([{ body: 'Second', rating: 1 }]);
-  });
-});
-
-it('attaches a photo once when its post is uploaded while the editor is open', async () => {
-  const id = await enqueueNewPost({ photos: [await createPhoto()] });
-  const initialDraft = findPostDraft(id);
-  await sendQueue();
-  await editPost(id, { body: 'Second' }, initialDraft);
-
-  await sendQueue();
-
-  expect((await listServerPosts(account))[0].photos).toHaveLength(1);
 });
 
 it('creates one place for two queued visits to a tapped point', async () => {

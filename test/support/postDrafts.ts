@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { createLocalPlace } from '@/api/postDraft';
+import { enqueuePost, findPostDraft } from '@/api/uploadQueue';
 
 import { positions } from './accounts';
 
@@ -16,6 +17,11 @@ export function createDraft(fields = {}) {
     visibility: 'private',
     ...fields,
   };
+}
+
+/** Queues `changes` as an editor that opened on `initialDraft` does. */
+export function editPost(id, changes, initialDraft = findPostDraft(id)) {
+  return enqueuePost(id, { ...initialDraft, ...changes }, initialDraft);
 }
 
 export async function listServerPosts(account) {
