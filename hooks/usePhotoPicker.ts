@@ -1,9 +1,12 @@
+import { useLocalSearchParams, useSegments } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAdapters } from '@/adapters';
-import type { PhotoSource } from '@/adapters/photos';
+import type { PhotoAdapter, PhotoSource, PickedPhoto } from '@/adapters/photos';
+import { i18n } from '@/locales';
 import { showActionMenu } from '@/stores/overlayStore';
+import { trackPick } from '@/stores/pendingPickStore';
 import { showErrorToast } from '@/utils/toast';
 
 import { useSettingsPrompt } from './useSettingsPrompt';
@@ -16,14 +19,45 @@ interface PhotoPicker {
   isProcessing: boolean;
 }
 
-export function usePhotoPicker(): PhotoPicker {
+/** Resolves to the URIs of up to `limit` resized JPEGs. A rejected photo is left out with a toast. */
+export async function resizePhotos(
+  photos: PhotoAdapter,
+  pickedPhotos: PickedPhoto[],
+  limit: number,
+): Promise<string[]> {
+  const uris: string[] = [];
+  // Sequential, so that only one full-size bitmap is in memory.
+  for (const photo of pickedPhotos.slice(0, limit)) {
+    if (photo.byteCount > MAX_PHOTO_BYTES) {
+      showErrorToast(i18n.t('common.photo.tooLarge'));
+      continue;
+    }
+    await photos.resize(photo.uri).then(
+      (uri) => uris.push(uri),
+      () => showErrorToast(i18n.t('common.photo.unreadable')),
+    );
+  }
+  return uris;
+}
+
+/** The current route with its placeholders, such as `/(member)/post/[id]/edit`. */
+export function useRoutePattern(): string {
+  return `/${useSegments().join('/')}`;
+}
+
+/** The Post Editor passes `postId`. Pair it with `useRecoveredPhotos`. */
+export function usePhotoPicker(postId?: string): PhotoPicker {
   const { t } = useTranslation();
   const { photos } = useAdapters();
   const promptForSettings = useSettingsPrompt();
+  const pathname = useRoutePattern();
+  const params = useLocalSearchParams();
   const [isProcessing, setIsProcessing] = useState(false);
 
   async function pickResizedPhotos(source: PhotoSource, limit: number): Promise<string[]> {
-    const pickedPhotos = await photos.pick(source, limit);
+    const pickedPhotos = await trackPick({ pathname, params, limit, postId }, () =>
+      photos.pick(source, limit),
+    );
     if (pickedPhotos === 'denied') {
       await promptForSettings({
         title: t(`common.photo.denied.${source}.title`),
@@ -32,18 +66,7 @@ export function usePhotoPicker(): PhotoPicker {
       return [];
     }
     setIsProcessing(true);
-    const uris: string[] = [];
-    // Sequential, so that only one full-size bitmap is in memory.
-    for (const photo of pickedPhotos.slice(0, limit)) {
-      if (photo.byteCount > MAX_PHOTO_BYTES) {
-        showErrorToast(t('common.photo.tooLarge'));
-        continue;
-      }
-      await photos.resize(photo.uri).then(
-        (uri) => uris.push(uri),
-        () => showErrorToast(t('common.photo.unreadable')),
-      );
-    }
+    const uris = await resizePhotos(photos, pickedPhotos, limit);
     setIsProcessing(false);
     return uris;
   }

@@ -1,9 +1,13 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoAdapter } from '../photos';
+import type { PhotoAdapter, PickedPhoto } from '../photos';
 
 const MAX_EDGE_PIXELS = 2048;
+
+function mapPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+  return (assets ?? []).map(({ uri, fileSize }) => ({ uri, byteCount: fileSize ?? 0 }));
+}
 
 export const devicePhotos: PhotoAdapter = {
   async pick(source, limit) {
@@ -17,7 +21,14 @@ export const devicePhotos: PhotoAdapter = {
             selectionLimit: limit,
             orderedSelection: true,
           });
-    return (result.assets ?? []).map(({ uri, fileSize }) => ({ uri, byteCount: fileSize ?? 0 }));
+    return mapPickedPhotos(result);
+  },
+
+  async takePendingPhotos() {
+    const result = await ImagePicker.getPendingResultAsync();
+    if (result && 'code' in result)
+      throw new Error(`The picker failed with ${result.code}: ${result.message}`);
+    return result ? mapPickedPhotos(result) : [];
   },
 
   async resize(uri) {

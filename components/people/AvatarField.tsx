@@ -7,6 +7,7 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Button } from '@/components/ui/Button';
 import { spacing } from '@/constants/theme';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useRecoveredPhotos } from '@/hooks/usePhotoRecovery';
 
 interface AvatarFieldProps {
   user: Schemas['UserSummary'];
@@ -17,6 +18,8 @@ interface AvatarFieldProps {
 export function AvatarField({ user, onChange }: AvatarFieldProps): ReactElement {
   const { t } = useTranslation();
   const { openPicker, isProcessing } = usePhotoPicker();
+  const handlePick = ([uri]: string[]): void => onChange(uri ?? null);
+  useRecoveredPhotos(handlePick);
   return (
     <View style={styles.field}>
       <Avatar user={user} size={96} />
@@ -27,7 +30,7 @@ export function AvatarField({ user, onChange }: AvatarFieldProps): ReactElement 
           icon="camera-outline"
           label={t('people.edit.changePhoto')}
           isBusy={isProcessing}
-          onPress={() => openPicker(1, ([uri]) => onChange(uri ?? null))}
+          onPress={() => openPicker(1, handlePick)}
         />
         {user.avatarUrl !== null && (
           <Button

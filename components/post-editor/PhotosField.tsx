@@ -15,6 +15,7 @@ import { Photo } from '@/components/ui/Photo';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
+import { useRecoveredPhotos } from '@/hooks/usePhotoRecovery';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 import { type MenuAction, showActionMenu } from '@/stores/overlayStore';
 
@@ -39,6 +40,7 @@ export function PhotosField({ control, picker }: PhotosFieldProps): ReactElement
     mutationFn: (uris: string[]) => Promise.all(uris.map((uri) => storePhoto(files, uri))),
     onSuccess: appendPhotos,
   });
+  useRecoveredPhotos(storePhotos.mutate);
 
   function showPhotoMenu(photo: DraftPhoto): void {
     const otherPhotos = photos.filter((other) => other !== photo);

@@ -6,6 +6,7 @@ import type { PostDraft } from '@/api/postDraft';
 import { findPostDraft } from '@/api/uploadQueue';
 import { OfflineBanner } from '@/components/offline/OfflineBanner';
 import { Banner } from '@/components/ui/Banner';
+import { useRecoveredPickStore } from '@/stores/pendingPickStore';
 import { removeDraft, type SavedDraft, usePostEditorStore } from '@/stores/postEditorStore';
 import { getChangedNames, pickFields } from '@/utils/fields';
 
@@ -56,7 +57,10 @@ export function PostEditor({ postId, initialValues, errorMessage, onSaved }: Pos
     const savedDraft = findSavedDraft(postId);
     return savedDraft && rebaseDraft(savedDraft, blankDraft.initialValues);
   });
-  const [restoredDraft, setRestoredDraft] = useState<SavedDraft>();
+  // A recovered photo belongs to the draft that was open, which therefore continues without an offer.
+  const [restoredDraft, setRestoredDraft] = useState(() =>
+    offeredDraft?.postId === useRecoveredPickStore.getState().pick?.postId ? offeredDraft : undefined,
+  );
 
   return (
     <PostForm

@@ -38,7 +38,7 @@ export function PostForm({ initialDraft, isRestored, onSaved, children }: PostFo
   const { postId, isNew, initialValues, values } = initialDraft;
   const { t } = useTranslation();
   const { system } = useAdapters();
-  const photoPicker = usePhotoPicker();
+  const photoPicker = usePhotoPicker(postId);
   const form = useForm({ resolver: zodResolver(postFormSchema), defaultValues: values });
   const finishDraft = useDraftAutosave(form, initialDraft, isRestored);
   const save = useMutation({

@@ -5,6 +5,7 @@ import { useRouteSync } from '@/api/routes';
 import { useReminderSync } from '@/components/meetup/useReminders';
 import { ReportHost } from '@/components/moderation/ReportHost';
 import { useLanguageSync } from '@/hooks/useLanguageSync';
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 import { useRealtime } from '@/hooks/useRealtime';
 
 /**
@@ -17,5 +18,6 @@ export function MemberServices(): ReactElement {
   useCollectionSync();
   useRouteSync();
   useReminderSync();
+  usePhotoRecovery();
   return <ReportHost />;
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { radii, spacing } from '@/constants/theme';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useRecoveredPhotos } from '@/hooks/usePhotoRecovery';
 import { createThemedStyles, useTheme } from '@/hooks/useTheme';
 
 interface SnapPhotoFieldProps {
@@ -24,12 +25,14 @@ export function SnapPhotoField({ url, error, onChange }: SnapPhotoFieldProps): R
   const styles = useStyles();
   const { colors } = useTheme();
   const { openPicker, isProcessing } = usePhotoPicker();
+  const handlePick = ([uri = url]: string[]): void => onChange(uri);
+  useRecoveredPhotos(handlePick);
   return (
     <Field error={error}>
       <Touchable
         aria-label={t(url ? 'snap.changePhoto' : 'snap.addPhoto')}
         disabled={isProcessing}
-        onPress={() => openPicker(1, ([uri]) => uri && onChange(uri))}
+        onPress={() => openPicker(1, handlePick)}
         style={styles.frame}
       >
         {url ? (

@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useAdapters } from '@/adapters';
 import { uploadPhoto } from '@/api/media';
 import { usePhotoPicker } from '@/hooks/usePhotoPicker';
+import { useRecoveredPhotos } from '@/hooks/usePhotoRecovery';
 
 import {
   applyFormat,
@@ -60,6 +61,7 @@ export function useStoryBodyEditor(getBody: () => string, setBody: (body: string
       }
     },
   });
+  useRecoveredPhotos(upload.mutate);
 
   return {
     requestedCursor,

@@ -57,6 +57,8 @@ export function createFakeDevice({
     fileContents,
     /** What the next photo picker returns. */
     pickedPhotos: [{ uri: 'file:///library/photo.heic', byteCount: 1000 }],
+    /** What a picker returned after the system had ended the app. */
+    pendingPhotos: [],
     /** Paths on the server. */
     cachedImagePaths: new Set(),
     openedUrls: [],
@@ -96,6 +98,7 @@ export function createFakeDevice({
       },
       photos: {
         pick: async () => device.pickedPhotos,
+        takePendingPhotos: async () => device.pendingPhotos.splice(0),
         async resize() {
           const uri = `file:///cache/${crypto.randomUUID()}.jpg`;
           fileContents.set(uri, JPEG_BYTES);
