@@ -107,6 +107,33 @@ describe('a reported post that its author makes private', () => {
   );
 });
 
+describe('a repeated report', () => {
+  it('keeps both reported versions of a post that is then made private', async () => {
+    const { curator, author, photo, post, target, reporters } = await createReportedPost(server, ['spam']);
+    const laterPhoto = await createPhoto(author);
+    const updatePost = (update) => author.client.patch(`/posts/${post.id}`).send(update).expect(200);
+    await updatePost({ body: 'Edited', photoKeys: [laterPhoto.key] });
+
+    await reporters[0].client.post('/reports').send(target).expect(201);
+
+    await updatePost({ visibility: 'private', photoKeys: [] });
+    expect((await findQueueItem(curator, target)).reportedVersions).toMatchObject([
+      { text: 'Rich broth.', photos: [photo] },
+      { text: 'Edited', photos: [laterPhoto] },
+    ]);
+    await curator.client.get(laterPhoto.url).expect(200);
+  });
+
+  it('adds no version if the post is unchanged', async () => {
+    const { curator, author, post, target, reporters } = await createReportedPost(server, ['spam']);
+
+    await reporters[0].client.post('/reports').send(target).expect(201);
+
+    await author.client.patch(`/posts/${post.id}`).send({ visibility: 'private' }).expect(200);
+    expect((await findQueueItem(curator, target)).reportedVersions).toHaveLength(1);
+  });
+});
+
 describe('a reported photo that its author removes', () => {
   async function removeReportedPhoto() {
     const reported = await createReportedPost(server, ['inappropriate']);

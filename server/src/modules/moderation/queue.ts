@@ -98,12 +98,15 @@ export async function listReportedItems(
         WHERE ${isTargetAttachment} ORDER BY position
       )) AS photos,
       to_json(ARRAY(
-        SELECT json_build_object('title', snapshot -> 'title', 'text', snapshot -> 'text', 'photos', ARRAY(
-          SELECT media FROM jsonb_array_elements_text(snapshot -> 'photo_keys') WITH ORDINALITY AS photo_keys (key)
+        SELECT json_build_object('title', version -> 'title', 'text', version -> 'text', 'photos', ARRAY(
+          SELECT media FROM jsonb_array_elements_text(version -> 'photo_keys') WITH ORDINALITY AS photo_keys (key)
           JOIN media ON media.key = photo_keys.key ORDER BY ordinality
         ))
-        FROM reports AS other WHERE ${isSameTarget} AND snapshot IS NOT NULL
-        GROUP BY snapshot ORDER BY min(created_at) LIMIT ${MAX_SNAPSHOT_COUNT}
+        FROM reports AS other, LATERAL (
+          VALUES (other.snapshot - 'latest', false), (other.snapshot -> 'latest', true)
+        ) AS versions (version, is_repeated)
+        WHERE ${isSameTarget} AND version IS NOT NULL
+        GROUP BY version ORDER BY every(is_repeated), min(created_at) LIMIT ${MAX_SNAPSHOT_COUNT}
       )) AS snapshots,
       to_json(ARRAY(
         SELECT json_build_object('reason', reason, 'count', count(*)) FROM reports AS other
