@@ -1,7 +1,8 @@
-import type { ErrorRequestHandler } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 import { isDatabaseUnavailable, isConcurrentDeletion } from '../database/connection.js';
+import { sendErrorPage } from '../web/error-page.js';
 import { createNotFoundProblem, Problem } from './problem.js';
-import { getLanguage } from './request.js';
+import { getBearerToken, getLanguage } from './request.js';
 
 export function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
@@ -55,6 +56,12 @@ export function convertToProblem(error: unknown): Problem {
       });
 }
 
+/** Some HTTP libraries also prefer HTML by default, but a navigation has neither a session nor a JSON body. */
+function isBrowserNavigation(request: Request): boolean {
+  const prefersHtml = request.accepts('json', 'application/problem+json', 'html') === 'html';
+  return prefersHtml && !getBearerToken(request) && !request.is('json');
+}
+
 export const handleError: ErrorRequestHandler = (error, request, response, next) => {
   if (response.headersSent) return next(error);
 
@@ -64,8 +71,7 @@ export const handleError: ErrorRequestHandler = (error, request, response, next)
   if (problem.cause instanceof Error) response.err = problem.cause;
   if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds));
   if (status === 401) response.set('WWW-Authenticate', 'Bearer');
-  response
-    .status(status)
-    .type('application/problem+json')
-    .json(problem.toResponseBody(getLanguage(request)));
+  response.status(status).vary('Accept');
+  if (isBrowserNavigation(request)) sendErrorPage(request, response, problem);
+  else response.type('application/problem+json').json(problem.toResponseBody(getLanguage(request)));
 };

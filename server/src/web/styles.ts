@@ -30,7 +30,8 @@ a { color: var(--accent); }
 .button.secondary { background: var(--fill); color: var(--text); }
 .button:hover, .button:active { opacity: 0.85; }
 .caption { color: var(--secondary-text); font-size: 13px; line-height: 18px; }
-.notice { display: grid; gap: 12px; max-width: 420px; margin: 18vh auto; text-align: center; }
+.notice { display: grid; gap: 12px; max-width: 420px; margin: 18vh auto; text-align: center; text-wrap: balance; }
+.notice:lang(ja) > * { word-break: auto-phrase; }
 .notice p { color: var(--secondary-text); }
 .site-footer { display: flex; justify-content: center; margin-top: 32px; padding: 12px 0; border-top: 1px solid var(--border); }
 .site-footer a { padding: 12px; color: var(--secondary-text); font-size: 13px; text-decoration: none; }

@@ -1,7 +1,7 @@
 import type { Response } from 'express';
 import type { LabelMap, Language } from '../../language.js';
+import { sendNoticePage } from '../../web/notice-page.js';
 import { OpenInAppLink } from '../../web/open-in-app-link.js';
-import { sendPage } from '../../web/page.js';
 
 const TITLE: LabelMap = {
   en: 'You’re invited to a crew',
@@ -17,13 +17,6 @@ const MESSAGE: LabelMap = {
 
 /** Reads nothing about the crew, not even whether it exists, because a crew's card needs a session. */
 export function sendInvitationPage(response: Response, crewId: string, language: Language): void {
-  const content = (
-    <div className="notice">
-      <h1>{TITLE[language]}</h1>
-      <p>{MESSAGE[language]}</p>
-      <OpenInAppLink path={`invite/${crewId}`} language={language} />
-    </div>
-  );
-  const head = <meta name="robots" content="noindex" />;
-  sendPage(response, { language, title: TITLE[language], head, content });
+  const action = <OpenInAppLink path={`invite/${crewId}`} language={language} />;
+  sendNoticePage(response, { language, title: TITLE[language], message: MESSAGE[language], action });
 }

@@ -2,6 +2,7 @@ import type { Response } from 'express';
 import type { ComponentChildren } from 'preact';
 import type { Config } from '../../config.js';
 import type { Language } from '../../language.js';
+import { sendNoticePage } from '../../web/notice-page.js';
 import { OpenInAppLink } from '../../web/open-in-app-link.js';
 import { sendPage } from '../../web/page.js';
 import type { OpenLink } from '../share-links/access.js';
@@ -85,11 +86,5 @@ export function sendSharePage(
 
 export function sendUnavailablePage(response: Response, language: Language): void {
   const title = LINK_UNAVAILABLE_MESSAGE[language];
-  const content = (
-    <div className="notice">
-      <h1>{title}</h1>
-      <p>{MESSAGES[language].unavailableHint}</p>
-    </div>
-  );
-  sendPage(response, { language, title, content });
+  sendNoticePage(response, { language, title, message: MESSAGES[language].unavailableHint });
 }
