@@ -66,6 +66,12 @@ describe('a crew', () => {
     expect(await screen.findByRole('heading', { name: 'Test crew' })).toBeOnTheScreen();
   });
 
+  it('is unavailable from a truncated invitation', async () => {
+    await renderApp({ account: await createMember(), path: '/invite/344a6e5e-63a5' });
+
+    expect(await screen.findByRole('button', { name: 'Go back' })).toBeOnTheScreen();
+  });
+
   it('passes to the member whom the owner chooses', async () => {
     const crew = await createCrew();
     const member = await addCrewMember(crew);
