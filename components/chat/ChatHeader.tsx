@@ -11,6 +11,8 @@ import { spacing } from '@/constants/theme';
 import { createThemedStyles } from '@/hooks/useTheme';
 import { navigateBack } from '@/utils/navigation';
 
+import { MeetupChatSummary } from './MeetupChatSummary';
+
 export function ChatHeader({ chat }: { chat: Schemas['Chat'] | undefined }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -30,7 +32,11 @@ export function ChatHeader({ chat }: { chat: Schemas['Chat'] | undefined }): Rea
           {name}
         </Text>
         <Text variant="label" color="secondaryText" numberOfLines={1} isCentered>
-          {t(`chat.summary.${type}`, { memberCount: chat.memberCount })}
+          {type === 'meetup' ? (
+            <MeetupChatSummary meetupId={id} memberCount={chat.memberCount} />
+          ) : (
+            t('chat.summary.crew', { memberCount: chat.memberCount })
+          )}
         </Text>
       </View>
       <IconButton

@@ -75,6 +75,8 @@ defineScene('chat', createNewMember(), async (context) => {
   // The scene's other languages host at the same time with the same account.
   await page.context().setOffline(false);
   await request('POST', `/meetups/${meetup.id}/cancel`);
+  await page.getByText(t('meetup.status.cancelled')).first().waitFor();
+  await capture('chat-cancelled');
 });
 
 defineScene('chat of a non-member', createNewMember(), async ({ page, t, capture }) => {

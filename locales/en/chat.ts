@@ -25,7 +25,8 @@ export const chat = {
     message: 'Only current members of the meetup or crew can open it.',
   },
   summary: {
-    meetup: 'Meetup chat · {{memberCount}} going',
+    meetup: 'Meetup chat',
+    going: '{{memberCount}} going',
     crew: 'Crew chat · {{memberCount}} in the crew',
   },
   open: {

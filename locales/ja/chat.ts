@@ -25,7 +25,8 @@ export const chat = {
     message: '食事会やクルーのメンバー専用です。',
   },
   summary: {
-    meetup: '食事会のチャット · {{memberCount}}人',
+    meetup: '食事会のチャット',
+    going: '{{memberCount}}人',
     crew: 'クルーのチャット · {{memberCount}}人',
   },
   open: {

@@ -25,7 +25,8 @@ export const chat = {
     message: '모임이나 크루의 현재 멤버만 볼 수 있어요.',
   },
   summary: {
-    meetup: '모임 채팅 · {{memberCount}}명',
+    meetup: '모임 채팅',
+    going: '{{memberCount}}명',
     crew: '크루 채팅 · {{memberCount}}명',
   },
   open: {

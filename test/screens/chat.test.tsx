@@ -171,3 +171,12 @@ it('closes the conversation when the member is removed', async () => {
 
   expect(await screen.findByText('You’re not in this chat')).toBeOnTheScreen();
 });
+
+it('replaces the number of people going once the meetup is cancelled', async () => {
+  const { host, meetup } = await openChat();
+  await screen.findByText('Meetup chat · 2 going');
+
+  await host.http.post(`/meetups/${meetup.id}/cancel`);
+
+  expect(await screen.findByText('Meetup chat · Cancelled')).toBeOnTheScreen();
+});
