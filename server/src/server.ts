@@ -1,9 +1,10 @@
 import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import type { Express } from 'express';
 import type pg from 'pg';
 import { OperatorError } from './config.js';
 import type { Dependencies } from './dependencies.js';
+import { createHttpServer } from './http/http-server.js';
 import { startWorker } from './jobs/worker.js';
 import { startRealtimeServer } from './modules/realtime/server.js';
 import { loadLazyIndexes } from './warm-up.js';
@@ -11,7 +12,7 @@ import { loadLazyIndexes } from './warm-up.js';
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 
 interface ServerOptions {
-  app: RequestListener;
+  app: Express;
   port: number;
   /** Defaults to all interfaces. */
   host?: string;
@@ -23,7 +24,7 @@ interface ServerOptions {
 /** Starts HTTP, WebSocket and the job worker. `stop` lets running requests and jobs finish, then closes the pool. */
 export async function startServer({ app, port, host, pool, dependencies }: ServerOptions) {
   loadLazyIndexes();
-  const httpServer = createServer(app).listen(port, host);
+  const httpServer = createHttpServer(app).listen(port, host);
   // Longer than the 60 s for which load balancers keep an idle connection, so that none reuses a closed one.
   httpServer.keepAliveTimeout = 65_000;
   // Closes a connection whose client has stopped reading its response or sending its request.

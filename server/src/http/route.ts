@@ -82,12 +82,15 @@ export function defineRoute<
   const { params, query, body } = metadata;
   return {
     ...metadata,
-    async execute(context, dependencies) {
+    async execute({ viewer, language, request, response }, dependencies) {
       const input = {
-        ...context,
-        params: params && parseInput(params, context.request.params),
-        query: query && parseInput(query, context.request.query),
-        body: body && parseInput(body, context.request.body),
+        viewer,
+        language,
+        request,
+        response,
+        params: params && parseInput(params, request.params),
+        query: query && parseInput(query, request.query),
+        body: body && parseInput(body, request.body),
       };
       // The router has enforced `access`, and each part was parsed by the schema that types it.
       return handler(input as Parameters<typeof handler>[0], dependencies);

@@ -10,6 +10,7 @@ import { dropDatabase } from '../../src/database/administration.js';
 import { createDatabase, createPool } from '../../src/database/connection.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { createWorkerOptions } from '../../src/jobs/worker.js';
+import { createHttpServer } from '../../src/http/http-server.js';
 import { createLogger } from '../../src/logger.js';
 import { builtInTranslator } from '../../src/modules/translation/index.js';
 import { FakePushGateway } from '../fakes/fake-push-gateway.js';
@@ -51,7 +52,7 @@ async function startTestServer(overrides: Partial<Dependencies>) {
     ...fakes,
     ...overrides,
   };
-  const httpServer = createApp(dependencies).listen(0, '127.0.0.1');
+  const httpServer = createHttpServer(createApp(dependencies)).listen(0, '127.0.0.1');
   await once(httpServer, 'listening');
 
   return {
