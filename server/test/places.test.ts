@@ -48,6 +48,33 @@ async function postAtTappedPlace(visibility: string) {
 }
 
 describe('GET /places/:id', () => {
+  it('returns each stored column in its own field', async () => {
+    const fields = {
+      providerId: 'semas/1',
+      source: 'semas',
+      nameTranslations: { en: 'Myeongdong Kyoja', ja: '明洞餃子' },
+      branch: '본점',
+      isApproximate: true,
+      address: '명동10길 29',
+      categoryIds: ['noodles'],
+      website: 'https://example.com/',
+      openingHours: 'Mo-Su 10:30-21:00',
+      isClosed: false,
+      firstSeenAt: '2025-12-31T23:59:58.007Z',
+      postCount: 4,
+      saveCount7d: 3,
+    };
+    const { id } = await createPlace(server, { ...fields, ratingSum: 18 });
+    const { body } = await member.client.get(`/places/${id}`).expect(200);
+    expect(body).toMatchObject({
+      ...fields,
+      ...MYEONGDONG,
+      id,
+      nameOriginal: '명동교자',
+      averageRating: 4.5,
+    });
+  });
+
   it('returns the region and district in every language', async () => {
     const { id } = await createPlace(server, { district: JUNG_GU });
     const { body } = await member.client.get(`/places/${id}`).expect(200);
@@ -172,6 +199,12 @@ describe('GET /places/nearby', () => {
       .sort((first, second) => first - second);
     const listed = await listAllPages({ limit: 7, radius: 40_000 });
     expect(listed.map((place) => place.distanceM)).toEqual(expectedDistances);
+  });
+
+  it('has no next page after a last page that is full', async () => {
+    for (let index = 0; index < 2; index++) await createPlace(server);
+    const { body } = await member.client.get('/places/nearby').query({ ...MYEONGDONG, limit: 2 });
+    expect([body.items.length, body.nextCursor]).toEqual([2, null]);
   });
 
   it('answers at the pole', async () => {

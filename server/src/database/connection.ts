@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, NoResultError, PostgresDialect } from 'kysely'
 import pg from 'pg';
 import { OperatorError } from '../config.js';
 import type { Logger } from '../logger.js';
+import { adaptPool } from './pool-adapter.js';
 import type { DB } from './schema.js';
 
 /** The query builder. A transaction is also a `Database`, so repository functions accept either. */
@@ -33,7 +34,7 @@ export function createPool(databaseUrl: string, logger: Logger): pg.Pool {
 /** `destroy()` on the result also ends `pool`. */
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: adaptPool(pool) }),
     plugins: [new CamelCasePlugin({ underscoreBeforeDigits: true })],
   });
 }

@@ -1,5 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
+import { CompiledQuery } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import type { Dependencies } from '../../dependencies.js';
 import type { Viewer } from '../../http/route.js';
 
@@ -18,14 +20,17 @@ export async function createSession(database: Database, userId: string, now: Dat
   return token;
 }
 
+// Plain SQL, because almost every request runs it.
+const FIND_VIEWER_SQL = `
+  SELECT users.id, role, is_onboarded, sessions.id AS session_id
+  FROM sessions JOIN users ON users.id = sessions.user_id
+  WHERE token_hash = $1 AND suspended_at IS NULL`;
+
 export async function findViewer({ database }: Dependencies, token: string): Promise<Viewer | null> {
-  const viewer = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'users.role', 'users.isOnboarded', 'sessions.id as sessionId'])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .where('users.suspendedAt', 'is', null)
-    .executeTakeFirst();
+  const [viewer] = await executePrepared<Viewer>(
+    database,
+    CompiledQuery.raw(FIND_VIEWER_SQL, [hashToken(token)]),
+  );
   return viewer ?? null;
 }
 

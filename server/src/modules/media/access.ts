@@ -1,5 +1,6 @@
 import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import { isPostVisible, isSnapVisible, isStoryVisible, isUserAvailable } from '../visibility/conditions.js';
 
 /**
@@ -22,7 +23,7 @@ export type AttachmentType = keyof typeof TARGET_CONDITIONS;
 
 /** Whether the member uploaded the photo or may see something that it is attached to. */
 export async function canViewMedia(database: Database, viewerId: string, key: string): Promise<boolean> {
-  const row = await database
+  const query = database
     .selectFrom('media')
     .leftJoin('mediaAttachments', 'mediaAttachments.mediaKey', 'media.key')
     .select('media.key')
@@ -34,7 +35,7 @@ export async function canViewMedia(database: Database, viewerId: string, key: st
           eb.and([eb('mediaAttachments.targetType', '=', type), isTargetVisible(viewerId)]),
         ),
       ]),
-    )
-    .executeTakeFirst();
-  return row !== undefined;
+    );
+  const rows = await executePrepared(database, query);
+  return rows.length > 0;
 }

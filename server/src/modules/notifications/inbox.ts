@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import { createPage, type Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import type { Language } from '../../language.js';
@@ -25,7 +26,7 @@ export async function listNotifications(
     .limit(limit + 1);
   if (cursor) query = query.where(sql<boolean>`${sortKeys} < (${sql.join(cursor)})`);
 
-  const { items, nextCursor } = createPage(await query.execute(), limit, (row) => [
+  const { items, nextCursor } = createPage(await executePrepared(database, query), limit, (row) => [
     row.createdAt,
     row.sequence,
   ]);
@@ -33,14 +34,14 @@ export async function listNotifications(
 }
 
 export async function countUnreadNotifications(database: Database, recipientId: string) {
-  const rows = await database
+  const query = database
     .selectFrom('notifications')
     .select('id')
     .where('recipientId', '=', recipientId)
     .where(sql<boolean>`NOT is_read`)
     .where(isNotificationVisible())
-    .limit(MAX_UNREAD_COUNT)
-    .execute();
+    .limit(MAX_UNREAD_COUNT);
+  const rows = await executePrepared(database, query);
   return { unreadCount: rows.length };
 }
 

@@ -32,7 +32,8 @@ export function selectNotifications(database: Database) {
   return database
     .selectFrom('notifications')
     .leftJoin('places', 'places.id', 'notifications.placeId')
-    .selectAll('notifications')
+    .select(['notifications.id', 'notifications.createdAt', 'sequence', 'recipientId', 'kind', 'isRead'])
+    .select(['subjectType', 'subjectId', 'placeId', 'visitDate'])
     .select([
       selectUserSummary('notifications.actorId').as('actor'),
       excerpt.as('excerpt'),

@@ -9,7 +9,9 @@ const entriesByCuisineTag = new Map([
 
 /** The glossary entries of OpenStreetMap `cuisine` values. A value with no entry is left out. */
 export function findCuisineEntries(cuisineTags: readonly string[]): GlossaryEntry[] {
-  return [...new Set(cuisineTags.flatMap((tag) => entriesByCuisineTag.get(tag) ?? []))];
+  return cuisineTags
+    .map((tag) => entriesByCuisineTag.get(tag))
+    .filter((entry, index, entries): entry is GlossaryEntry => !!entry && entries.indexOf(entry) === index);
 }
 
 export function describeCuisines(cuisineTags: readonly string[]): Place['cuisines'] {

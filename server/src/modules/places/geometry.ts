@@ -30,7 +30,7 @@ export function selectGeographicOrder(table: string): RawBuilder<unknown> {
   return sql`floor(${lat} * 5), floor(${lng} * 5), floor(${lat} * 100), floor(${lng} * 100)`;
 }
 
-export interface BoundingBox {
+interface BoundingBox {
   centre: Position;
   latSpan: number;
   lngSpan: number;
@@ -40,13 +40,11 @@ export interface BoundingBox {
  * The boxes that contain the circle of `radiusM` around `centre`. A circle that crosses the 180°
  * meridian has a second box, shifted by 360°, so that a planar index finds the places on the other side.
  */
-export function getBoundingBoxes(centre: Position, radiusM: number): BoundingBox[] {
+export function getBoundingBoxes(centre: Position, radiusM: number): [BoundingBox, ...BoundingBox[]] {
   const latSpan = radiusM / METRES_PER_DEGREE;
   const polewardLat = Math.min(90, Math.abs(centre.lat) + latSpan);
   const lngSpan = Math.min(180, latSpan / Math.cos(polewardLat * RADIANS_PER_DEGREE));
-  const lngs =
-    Math.abs(centre.lng) + lngSpan >= 180
-      ? [centre.lng, centre.lng - Math.sign(centre.lng) * 360]
-      : [centre.lng];
-  return lngs.map((lng) => ({ centre: { lat: centre.lat, lng }, latSpan, lngSpan }));
+  const box = { centre, latSpan, lngSpan };
+  if (Math.abs(centre.lng) + lngSpan < 180) return [box];
+  return [box, { ...box, centre: { lat: centre.lat, lng: centre.lng - Math.sign(centre.lng) * 360 } }];
 }

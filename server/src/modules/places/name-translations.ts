@@ -4,46 +4,44 @@ import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 import { defineScheduledJob } from '../../jobs/job.js';
 import { type Language, LANGUAGES } from '../../language.js';
-import { getRegion } from '../regions/catalog.js';
 import { isNameInLanguage, translateByRules } from '../translation/index.js';
-import type { PlaceRow } from './row.js';
+import type { Place } from './schemas.js';
 
 const RETRY_DELAY_MS = HOUR_MS;
 const BATCH_SIZE = 8;
 const MAX_BATCHES_PER_RUN = 25;
 
-function listMissingLanguages({ nameOriginal, nameTranslations, regionId }: PlaceRow): Language[] {
-  const { countryCode } = getRegion(regionId);
+function listMissingLanguages({ nameOriginal, nameTranslations, region }: Place): Language[] {
   return LANGUAGES.filter(
-    (language) => !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, countryCode),
+    (language) =>
+      !nameTranslations[language] && !isNameInLanguage(nameOriginal, language, region.countryCode),
   );
 }
 
-function translateMissingNames(row: PlaceRow) {
-  const { countryCode } = getRegion(row.regionId);
+function translateMissingNames(place: Place) {
   return Object.fromEntries(
-    listMissingLanguages(row).map((language) => [
+    listMissingLanguages(place).map((language) => [
       language,
-      translateByRules(row.nameOriginal, language, countryCode),
+      translateByRules(place.nameOriginal, language, place.region.countryCode),
     ]),
   );
 }
 
 /**
- * Fills the missing translations of `rows` by rules and caches them. Only discoverable places are queued
+ * Fills the missing translations of `places` by rules and caches them. Only discoverable places are queued
  * for the model job, because the name of a private tapped place must not leave the server.
  * A locked row is skipped, so a read does not wait for an import. PostgreSQL can still wait for a row that is
  * updated during the statement, so rows are locked in the order that writers use.
  */
-export async function completeTranslations(database: Database, rows: PlaceRow[]): Promise<PlaceRow[]> {
-  if (rows.every((row) => listMissingLanguages(row).length === 0)) return rows;
+export async function completeTranslations(database: Database, places: Place[]): Promise<Place[]> {
+  if (places.every((place) => listMissingLanguages(place).length === 0)) return places;
 
-  const completions = rows.map((row) => ({ row, translations: translateMissingNames(row) }));
+  const completions = places.map((place) => ({ place, translations: translateMissingNames(place) }));
   const updates = completions
     .filter(({ translations }) => Object.keys(translations).length > 0)
-    .map(({ row, translations }) => ({
-      id: row.id,
-      name: row.nameOriginal,
+    .map(({ place, translations }) => ({
+      id: place.id,
+      name: place.nameOriginal,
       translations,
       origins: Object.fromEntries(Object.keys(translations).map((language) => [language, 'rules'])),
     }));
@@ -64,9 +62,9 @@ export async function completeTranslations(database: Database, rows: PlaceRow[])
     INSERT INTO place_translation_requests (place_id, language)
     SELECT id, jsonb_object_keys(origins) FROM locked WHERE is_discoverable
     ON CONFLICT DO NOTHING`.execute(database);
-  return completions.map(({ row, translations }) => ({
-    ...row,
-    nameTranslations: { ...translations, ...row.nameTranslations },
+  return completions.map(({ place, translations }) => ({
+    ...place,
+    nameTranslations: { ...translations, ...place.nameTranslations },
   }));
 }
 

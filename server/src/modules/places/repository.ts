@@ -1,23 +1,22 @@
-import { sql } from 'kysely';
+import { CompiledQuery, sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import type { Position } from './geometry.js';
-import { mapPlace } from './mapper.js';
+import { mapPlace, PLACE_VALUES_SQL, type PlaceValues } from './mapper.js';
 import { completeTranslations } from './name-translations.js';
-import { parsePlaceRow, PLACE_ROW_JSON } from './row.js';
 import type { Place } from './schemas.js';
+
+const LOAD_PLACES_SQL = `
+  SELECT to_json(ARRAY(SELECT ${PLACE_VALUES_SQL} FROM places WHERE id = ANY($1::uuid[]))) AS places`;
 
 export function selectPlaces(database: Database, ids: readonly string[]) {
   return database.selectFrom('places').where('id', '=', sql<string>`ANY(${ids}::uuid[])`);
 }
 
-/** For rows that select `PLACE_ROW_JSON`. Translates the names that have no translation yet. */
-export async function mapPlaceRows(
-  database: Database,
-  rows: { placeJson: string }[],
-  position?: Position,
-): Promise<Place[]> {
-  const storedRows = rows.map(({ placeJson }) => parsePlaceRow(placeJson));
-  return (await completeTranslations(database, storedRows)).map((row) => mapPlace(row, position));
+/** Translates the names that have no translation yet. */
+export function mapPlaceRows(database: Database, rows: PlaceValues[], position?: Position): Promise<Place[]> {
+  const places = rows.map((values) => mapPlace(values, position));
+  return completeTranslations(database, places);
 }
 
 /**
@@ -30,8 +29,11 @@ export async function loadPlaces(
   position?: Position,
 ): Promise<Map<string, Place>> {
   if (ids.length === 0) return new Map();
-  const rows = await selectPlaces(database, ids).select(PLACE_ROW_JSON.as('placeJson')).execute();
-  const places = await mapPlaceRows(database, rows, position);
+  const [row] = await executePrepared<{ places: PlaceValues[] }>(
+    database,
+    CompiledQuery.raw(LOAD_PLACES_SQL, [ids]),
+  );
+  const places = await mapPlaceRows(database, row?.places ?? [], position);
   return new Map(places.map((place) => [place.id, place]));
 }
 

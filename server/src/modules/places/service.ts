@@ -2,14 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import { addMilliseconds, DAY_MS } from '../../clock.js';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import type { Dependencies } from '../../dependencies.js';
-import { createPage, type Page } from '../../http/pagination.js';
+import type { Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { locateRegion } from '../regions/locator.js';
 import { removeDuplicateShops } from '../search/duplicates.js';
 import { isPlaceVisible } from '../visibility/conditions.js';
 import type { Position } from './geometry.js';
-import { findNearbyRows } from './nearby.js';
+import { findNearbyPage } from './nearby.js';
 import { loadPlaceList, mapPlaceRows } from './repository.js';
 import type { NearbyQuery, Place } from './schemas.js';
 
@@ -25,12 +26,12 @@ export async function getPlace(
   id: string,
   position?: Position,
 ): Promise<Place> {
-  const isVisible = await database
+  const query = database
     .selectFrom('places')
     .select('id')
     .where('id', '=', id)
-    .where(isPlaceVisible(viewerId))
-    .executeTakeFirst();
+    .where(isPlaceVisible(viewerId));
+  const [isVisible] = await executePrepared(database, query);
   const [place] = isVisible ? await loadPlaceList(database, [id], position) : [];
   if (!place) throw createNotFoundProblem('place');
   return place;
@@ -43,18 +44,17 @@ export async function listNearbyPlaces(
   if (filter && !locateRegion(lat, lng).supportedForDiscovery) return { items: [], nextCursor: null };
 
   const centre = { lat, lng };
-  const rows = await findNearbyRows(database, {
+  const { items, nextCursor } = await findNearbyPage(database, {
+    filter: filter ?? 'nearby',
     centre,
     radiusM: filter === 'nearby' ? Math.min(radius, NEARBY_FILTER_RADIUS_M) : radius,
-    limit: limit + 1,
-    after: cursor && { popularity: cursor[0], distanceM: cursor[1], id: cursor[2] },
-    firstSeenSince: filter === 'new' ? addMilliseconds(clock.now(), -NEW_PERIOD_MS) : undefined,
-    isSortedByPopularity: filter === 'popular',
+    newSince: addMilliseconds(clock.now(), -NEW_PERIOD_MS),
+    cursor,
+    limit,
   });
-  const page = createPage(rows, limit, (row) => [row.popularity, row.distanceM, row.id]);
-  const places = await mapPlaceRows(database, page.items, centre);
+  const places = await mapPlaceRows(database, items, centre);
   const listNames = (place: Place) => [place.nameOriginal, ...Object.values(place.nameTranslations)];
-  return { ...page, items: removeDuplicateShops(places, listNames) };
+  return { items: removeDuplicateShops(places, listNames), nextCursor };
 }
 
 /** The district of the nearest indexed place in the same region, for the row `point (lat, lng, region_id)`. */

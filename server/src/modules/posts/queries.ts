@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import { getSyncEpoch } from '../../database/sync-epoch.js';
 import {
   type ChronologicalPageQuery,
@@ -25,11 +26,10 @@ export async function mapPostRows(database: Database, rows: PostRow[]): Promise<
 /** Those of `ids` that the viewer may see, in the order of `ids`. */
 export async function loadPosts(database: Database, viewerId: string | null, ids: string[]): Promise<Post[]> {
   if (ids.length === 0) return [];
-  const rows = await selectVisiblePosts(database, viewerId)
+  const query = selectVisiblePosts(database, viewerId)
     .where('posts.id', '=', sql<string>`ANY(${ids}::uuid[])`)
-    .orderBy(sql`array_position(${ids}::uuid[], posts.id)`)
-    .execute();
-  return mapPostRows(database, rows);
+    .orderBy(sql`array_position(${ids}::uuid[], posts.id)`);
+  return mapPostRows(database, await executePrepared(database, query));
 }
 
 export async function getPost(database: Database, viewerId: string, postId: string): Promise<Post> {

@@ -10,8 +10,11 @@ import { isPostVisible } from '../visibility/conditions.js';
 export function selectVisiblePosts(database: Database, viewerId: string | null) {
   return database
     .selectFrom('posts')
-    .selectAll('posts')
+    .select(['posts.id', 'posts.authorId', 'posts.dishes', 'posts.rating', 'posts.body', 'posts.tagIds'])
+    .select(['posts.visitDate', 'posts.visibility', 'posts.hidden', 'posts.isRemoved'])
     .select([
+      'posts.createdAt',
+      'posts.updatedAt',
       selectUserSummary('posts.authorId').$notNull().as('author'),
       selectPhotos('post', 'posts.id').as('photos'),
       ...selectInteractionColumns(viewerId, 'post'),

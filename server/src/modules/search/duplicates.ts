@@ -19,7 +19,7 @@ function isSameName(first: string, second: string): boolean {
 }
 
 function isPreferred(record: ShopRecord, other: ShopRecord): boolean {
-  if (record.source === other.source || other.postCount > 0) return false;
+  if (record.source === other.source) return false;
   return (
     record.postCount > 0 || IMPORTED_SOURCES.indexOf(record.source) < IMPORTED_SOURCES.indexOf(other.source)
   );
@@ -38,13 +38,15 @@ export function removeDuplicateShops<Shop extends ShopRecord>(
     namesByShop.set(shop, names);
     return names;
   }
-  const duplicates = imported.filter((shop) =>
-    imported.some(
-      (other) =>
-        isPreferred(other, shop) &&
-        computeDistanceM(other, shop) <= MAX_DISTANCE_M &&
-        getNames(other).some((otherName) => getNames(shop).some((name) => isSameName(name, otherName))),
-    ),
+  const duplicates = imported.filter(
+    (shop) =>
+      shop.postCount === 0 &&
+      imported.some(
+        (other) =>
+          isPreferred(other, shop) &&
+          computeDistanceM(other, shop) <= MAX_DISTANCE_M &&
+          getNames(other).some((otherName) => getNames(shop).some((name) => isSameName(name, otherName))),
+      ),
   );
   return shops.filter((shop) => !duplicates.includes(shop));
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import { selectUserSummary } from '../users/repository.js';
 import { isPostPublic, isRouteVisible, isUserAvailable } from '../visibility/conditions.js';
 import { createLinkUnavailableProblem } from './problems.js';
@@ -8,7 +9,7 @@ import { tokenSchema } from './schemas.js';
 /** Throws a 404 or 410 unless the link opens. A session can only close a link, through a block. */
 export async function openShareLink(database: Database, viewerId: string | null, token: string) {
   if (!tokenSchema.safeParse(token).success) throw createLinkUnavailableProblem(404);
-  const link = await database
+  const query = database
     .selectFrom('shareLinks')
     .innerJoin('users', 'users.id', 'shareLinks.ownerId')
     .select(['token', 'ownerId', 'routeId', 'active', 'users.language as ownerLanguage'])
@@ -19,8 +20,8 @@ export async function openShareLink(database: Database, viewerId: string | null,
       ),
     ])
     .where('token', '=', token)
-    .where(isUserAvailable(viewerId, 'shareLinks.ownerId'))
-    .executeTakeFirst();
+    .where(isUserAvailable(viewerId, 'shareLinks.ownerId'));
+  const [link] = await executePrepared(database, query);
   if (!link) throw createLinkUnavailableProblem(404);
   if (!link.active || !link.isTargetPublic) throw createLinkUnavailableProblem(410);
   return link;

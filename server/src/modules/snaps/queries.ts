@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import type { Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { selectInteractionColumns } from '../interactions/counts.js';
@@ -16,11 +17,20 @@ import type { Snap } from './schemas.js';
 /** Those of `ids` that the viewer may see, in the order of `ids`, in a fixed number of queries. */
 export async function loadSnaps(database: Database, viewerId: string | null, ids: string[]): Promise<Snap[]> {
   if (ids.length === 0) return [];
-  const rows = await database
+  const query = database
     .selectFrom('snaps')
     .leftJoin('places', (join) => join.onRef('places.id', '=', 'snaps.placeId').on(isPlaceVisible(null)))
-    .selectAll('snaps')
     .select([
+      'snaps.id',
+      'snaps.authorId',
+      'snaps.caption',
+      'snaps.tagIds',
+      'snaps.hidden',
+      'snaps.isRemoved',
+    ])
+    .select([
+      'snaps.createdAt',
+      'snaps.updatedAt',
       'places.id as publicPlaceId',
       selectUserSummary('snaps.authorId').$notNull().as('author'),
       selectPhotos('snap', 'snaps.id').as('photos'),
@@ -28,8 +38,8 @@ export async function loadSnaps(database: Database, viewerId: string | null, ids
     ])
     .where('snaps.id', '=', sql<string>`ANY(${ids}::uuid[])`)
     .where(isSnapVisible(viewerId))
-    .orderBy(sql`array_position(${ids}::uuid[], snaps.id)`)
-    .execute();
+    .orderBy(sql`array_position(${ids}::uuid[], snaps.id)`);
+  const rows = await executePrepared(database, query);
   const placesById = await loadPlaces(
     database,
     rows.flatMap(({ publicPlaceId }) => publicPlaceId ?? []),

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
+import { executePrepared } from '../../database/prepared.js';
 import type { Page } from '../../http/pagination.js';
 import { createNotFoundProblem } from '../../http/problem.js';
 import { selectInteractionColumns } from '../interactions/counts.js';
@@ -21,9 +22,9 @@ export async function loadStories(
   ids: string[],
 ): Promise<Story[]> {
   if (ids.length === 0) return [];
-  const rows = await database
+  const query = database
     .selectFrom('stories')
-    .selectAll('stories')
+    .select(['id', 'authorId', 'title', 'body', 'hidden', 'isRemoved', 'createdAt', 'updatedAt'])
     .select([
       selectUserSummary('stories.authorId').$notNull().as('author'),
       selectPhotos('story', 'stories.id').as('photos'),
@@ -35,8 +36,8 @@ export async function loadStories(
     ])
     .where('stories.id', '=', sql<string>`ANY(${ids}::uuid[])`)
     .where(isStoryVisible(viewerId))
-    .orderBy(sql`array_position(${ids}::uuid[], stories.id)`)
-    .execute();
+    .orderBy(sql`array_position(${ids}::uuid[], stories.id)`);
+  const rows = await executePrepared(database, query);
   const placesById = await loadPlaces(
     database,
     rows.flatMap(({ placeIds }) => placeIds),
