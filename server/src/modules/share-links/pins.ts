@@ -82,6 +82,11 @@ export async function listPins(
   return { items: await mapPins(database, link, items), nextCursor };
 }
 
+export async function hasPinInRegion(database: Database, link: OpenLink, regionId: string): Promise<boolean> {
+  const visits = selectPublicVisits(database, link).select('placeId').where('regionId', '=', regionId);
+  return (await visits.limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** The regions that have pins, the fullest first. */
 export function countPinsByRegion(database: Database, link: OpenLink) {
   const pins = selectPublicVisits(database, link).distinctOn('placeId').select('regionId');

@@ -2,6 +2,8 @@ import type { Language } from '../../language.js';
 import type { Route } from '../routes/schemas.js';
 import { MESSAGES } from './messages.js';
 
+const KILOMETRE_FORMAT = new Intl.NumberFormat('en-US');
+
 export function joinMetadata(...parts: (string | false | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
@@ -9,7 +11,8 @@ export function joinMetadata(...parts: (string | false | undefined)[]): string {
 export function formatDistance(distanceM: number): string {
   const roundedM = Math.round(distanceM / 10) * 10;
   if (roundedM < 1000) return `${roundedM} m`;
-  return `${(distanceM / 1000).toLocaleString('en-US', { maximumFractionDigits: distanceM < 100_000 ? 1 : 0 })} km`;
+  const stepM = distanceM < 100_000 ? 100 : 1000;
+  return `${KILOMETRE_FORMAT.format((Math.round(distanceM / stepM) * stepM) / 1000)} km`;
 }
 
 export function formatRouteSummary({ stops, distanceM }: Route, language: Language): string {

@@ -31,15 +31,22 @@ function readCoastlines(): Coastline[] {
 
 let coastlines: Coastline[] | undefined;
 
+function isCoastlineVisible(
+  coastline: Coastline,
+  lngOffset: number,
+  { bounds, pixelsPerDegree }: Projection,
+): boolean {
+  const { west, east, south, north } = coastline;
+  const lngSpan = Math.min(east + lngOffset, bounds.east) - Math.max(west + lngOffset, bounds.west);
+  const ySpan = Math.min(north, bounds.north) - Math.max(south, bounds.south);
+  return Math.min(lngSpan, ySpan) * pixelsPerDegree >= MIN_SEGMENT_PX;
+}
+
 /** Clamping moves the vertices outside the viewport onto its edge, where most of them coincide. */
 function drawCoastline(coastline: Coastline, lngOffset: number, projection: Projection, size: Size): string {
   const projectX = (lng: number) =>
     Math.max(0, Math.min(size.width, projection.projectLongitude(lng + lngOffset)));
   const projectY = (y: number) => Math.max(0, Math.min(size.height, projection.projectMercatorY(y)));
-  const visibleWidth = projectX(coastline.east) - projectX(coastline.west);
-  const visibleHeight = projectY(coastline.south) - projectY(coastline.north);
-  if (Math.min(visibleWidth, visibleHeight) < MIN_SEGMENT_PX) return '';
-
   const points: Point[] = [];
   let previous: Point | undefined;
   for (const { lng, mercatorY } of coastline.vertices) {
@@ -56,9 +63,12 @@ function drawCoastline(coastline: Coastline, lngOffset: number, projection: Proj
 export function getLandPath(projection: Projection, size: Size): string {
   coastlines ??= readCoastlines();
   let path = '';
-  for (const coastline of coastlines) {
-    // A viewport across the 180° meridian shows the neighbouring copies of the world.
-    for (const lngOffset of [-360, 0, 360]) path += drawCoastline(coastline, lngOffset, projection, size);
+  // A viewport across the 180° meridian shows the neighbouring copies of the world.
+  for (const lngOffset of [-360, 0, 360]) {
+    const visibleCoastlines = coastlines.filter((coastline) =>
+      isCoastlineVisible(coastline, lngOffset, projection),
+    );
+    for (const coastline of visibleCoastlines) path += drawCoastline(coastline, lngOffset, projection, size);
   }
   return path;
 }

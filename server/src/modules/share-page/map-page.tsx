@@ -3,7 +3,7 @@ import { getPageHref } from '../../web/page.js';
 import { getRegion } from '../regions/catalog.js';
 import type { Route } from '../routes/schemas.js';
 import { listSharedRoutes } from '../share-links/content.js';
-import { countPinsByRegion, listPins } from '../share-links/pins.js';
+import { countPinsByRegion, hasPinInRegion, listPins } from '../share-links/pins.js';
 import type { SharedContentQuery } from '../share-links/schemas.js';
 import { formatRouteSummary, joinMetadata } from './format.js';
 import { type PageContext, sendSharePage } from './layout.js';
@@ -60,14 +60,15 @@ export async function sendMapPage(
 ): Promise<void> {
   const { response, link, language } = context;
   const messages = MESSAGES[language];
-  const regions = await countPinsByRegion(database, link);
-  const totalPinCount = regions.reduce((sum, { pinCount }) => sum + pinCount, 0);
-  const selectedRegionId = regions.find(({ regionId }) => regionId === query.region)?.regionId;
-  const [{ items: pins, nextCursor }, groups, routes] = await Promise.all([
+  const isRegionSelected = query.region && (await hasPinInRegion(database, link, query.region));
+  const selectedRegionId = isRegionSelected ? query.region : undefined;
+  const [{ items: pins, nextCursor }, groups, regions, routes] = await Promise.all([
     listPins(database, link, { cursor: query.cursor, limit: PINS_PER_PAGE, regionId: selectedRegionId }),
     findPinGroups(database, link, selectedRegionId),
+    countPinsByRegion(database, link),
     listSharedRoutes(database, link),
   ]);
+  const totalPinCount = regions.reduce((sum, { pinCount }) => sum + pinCount, 0);
 
   const getRegionName = (regionId: string) => getRegion(regionId).names[language];
   const renderRegionLink = (regionId: string | undefined, label: string) => (

@@ -14,6 +14,8 @@ const PAGE_SIZE = { width: 420, height: 360 };
 /** Rendered at twice this size, which is Open Graph's 1200×630. */
 const PREVIEW_SIZE = { width: 600, height: 315 };
 const PREVIEW_DENSITY_DPI = 144;
+/** Takes half the time of the default level, for a seventh more bytes. */
+const PNG_COMPRESSION_LEVEL = 3;
 const LAND_COLOR = '#f3f1ea';
 /** At larger scales the simplified coastlines would put places in the sea. */
 const MIN_COASTLINE_METRES_PER_PIXEL = 300;
@@ -154,5 +156,7 @@ export function renderPreviewImage({ groups, isRoute }: OverviewProps): Promise<
       <Logo size={44} x={14} y={14} />
     </svg>,
   );
-  return sharp(Buffer.from(svg), { density: PREVIEW_DENSITY_DPI }).png().toBuffer();
+  return sharp(Buffer.from(svg), { density: PREVIEW_DENSITY_DPI })
+    .png({ compressionLevel: PNG_COMPRESSION_LEVEL })
+    .toBuffer();
 }

@@ -47,7 +47,16 @@ export function fitProjection(positions: Position[], { width, height }: Size) {
   );
   const projectLongitude = (lng: number) => Math.round(width / 2 + (lng - centreLng) * pixelsPerDegree);
   const projectMercatorY = (y: number) => Math.round(height / 2 - (y - centreY) * pixelsPerDegree);
+  const [halfLngSpan, halfYSpan] = [width / 2 / pixelsPerDegree, height / 2 / pixelsPerDegree];
   return {
+    /** The viewport, in longitude and Mercator y. */
+    bounds: {
+      west: centreLng - halfLngSpan,
+      east: centreLng + halfLngSpan,
+      south: centreY - halfYSpan,
+      north: centreY + halfYSpan,
+    },
+    pixelsPerDegree,
     metresPerPixel: METRES_PER_DEGREE / Math.cosh(centreY * RADIANS_PER_DEGREE) / pixelsPerDegree,
     /** Positions west of the range are treated as 360° further east. */
     unwrapLongitude: (lng: number) => (lng < west ? lng + 360 : lng),
