@@ -105,6 +105,11 @@ describe('a KML placemark', () => {
       { note: 'Go' },
     ],
     [
+      'a data column of plain text',
+      '<ExtendedData><Data name="Description"><value>Wait &lt;an hour</value></Data></ExtendedData>',
+      { note: 'Wait <an hour' },
+    ],
+    [
       'an empty data column',
       '<name>A</name><ExtendedData><Data name="name"><value/></Data></ExtendedData>',
       { name: 'A' },
@@ -223,6 +228,12 @@ it.each([
   ['damaged_file', 'truncated JSON', '{"features": ['],
   ['damaged_file', 'truncated KML', KML.slice(0, 200)],
   ['damaged_file', 'a missing end tag', KML.replace('</name>', '')],
+  ['damaged_file', 'a placemark with no start tag', KML.replace('<Placemark>', '')],
+  [
+    'damaged_file',
+    'a waypoint with no start tag',
+    '<gpx><wpt lat="1" lon="2"></wpt><name>B</name></wpt></gpx>',
+  ],
   ['damaged_file', 'elements nested 201 deep', `<kml>${'<a>'.repeat(200)}${'</a>'.repeat(200)}</kml>`],
   ['damaged_file', 'an unclosed quote', `Title,Note,URL\nShop,"Go early,${POINT_URL}\nOther,,`],
   ['unsupported_file', 'a web page', '<html><body/></html>'],

@@ -5,6 +5,7 @@ import type { SavedPlace } from './saved-place.js';
 import { findDescendants, getChildText, visitElements, type XmlElement } from './xml-elements.js';
 
 const ROW_START_TAG = /<(?:\w+:)?(?:Placemark|wpt)[\s/>]/g;
+const ROW_END_TAG = /<\/(?:\w+:)?(?:Placemark|wpt)\s*>/g;
 const LINE_AND_AREA_NAMES = ['LineString', 'LinearRing', 'Polygon', 'Track'];
 
 const convertHtmlToText = compile({
@@ -17,14 +18,14 @@ const convertHtmlToText = compile({
   ],
 });
 
-/** A placemark's fields, keyed in lower case. A column of its `ExtendedData` outranks the element of that name. */
+/** A placemark's fields. A column of its `ExtendedData` outranks the element of that name. */
 function readFields(placemark: XmlElement): Record<string, string> {
   const elements = ['name', 'address', 'description'].map((key) => ({
     key,
     text: getChildText(placemark, key),
   }));
   const columns = findDescendants(placemark, 'Data', 'SimpleData').map((data) => ({
-    key: data.attributes.name?.toLowerCase(),
+    key: data.attributes.name,
     text: data.name === 'Data' ? getChildText(data, 'value') : data.text,
   }));
   return Object.fromEntries(
@@ -38,8 +39,9 @@ function readPlacemark(placemark: XmlElement): SavedPlace | undefined {
   if (!point && findDescendants(placemark, ...LINE_AND_AREA_NAMES).length > 0) return undefined;
   const coordinates = point && otherPoints.length === 0 ? getChildText(point, 'coordinates') : '';
   const fields = readFields(placemark);
-  const description = fields.description && convertHtmlToText(fields.description);
-  return readPoint(coordinates.split(',', 2).map(parseFloat), { ...fields, description });
+  // KML defines only `description` as HTML. A column with another name, such as "Description", is plain text.
+  if (fields.description) fields.description = convertHtmlToText(fields.description);
+  return readPoint(coordinates.split(',', 2).map(parseFloat), fields);
 }
 
 function readWaypoint(waypoint: XmlElement): SavedPlace {
@@ -50,7 +52,11 @@ function readWaypoint(waypoint: XmlElement): SavedPlace {
 /** The placemarks of a KML document or the waypoints of a GPX document. */
 export function readXml(text: string): SavedPlace[] {
   // Counted before parsing, which is the slow step.
-  assertRowCount(text.match(ROW_START_TAG)?.length ?? 0);
+  const startTagCount = text.match(ROW_START_TAG)?.length ?? 0;
+  assertRowCount(startTagCount);
+  // The parser ignores an end tag that has no start tag, which would omit that place.
+  if ((text.match(ROW_END_TAG)?.length ?? 0) > startTagCount)
+    throw createFileProblem('damaged_file', 'A Placemark or wpt element has no start tag.');
   const places: SavedPlace[] = [];
   let hasNetworkLink = false;
   const rootName = visitElements(text, ['Placemark', 'wpt', 'NetworkLink'], (element) => {
