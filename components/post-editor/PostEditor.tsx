@@ -37,9 +37,11 @@ function rebaseDraft(draft: SavedDraft, currentValues: PostDraft | undefined): S
   const changedNames = getChangedNames<PostDraft>(initialValues, values).filter(
     (name) => name in currentValues,
   );
+  // A photo that was added since is missing from `values.photos`, and must not count as removed.
+  const { photos } = changedNames.includes('photos') ? initialValues : currentValues;
   return {
     ...draft,
-    initialValues: { ...currentValues, ...pickFields(initialValues, changedNames) },
+    initialValues: { ...currentValues, photos },
     values: { ...values, ...currentValues, ...pickFields(values, changedNames) },
   };
 }
