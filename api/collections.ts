@@ -110,9 +110,11 @@ export function useSavePostSelection(
   return useMutation({
     async mutationFn({ initialIds, selectedIds }) {
       const { postIds: currentIds } = await callApi('get', '/collections/{id}', { path: { id } });
+      const removedIds = initialIds.filter(
+        (postId) => !selectedIds.includes(postId) || !currentIds.includes(postId),
+      );
       const postIds = [...new Set([...selectedIds, ...currentIds])].filter(
-        (postId) =>
-          !initialIds.includes(postId) || (selectedIds.includes(postId) && currentIds.includes(postId)),
+        (postId) => !removedIds.includes(postId),
       );
       return callApi('patch', '/collections/{id}', { path: { id }, body: { postIds } });
     },

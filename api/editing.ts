@@ -1,4 +1,4 @@
-import { type RefetchOptions, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useId, useRef, useState } from 'react';
 
 import { getChangedNames, pickFields } from '@/utils/fields';
@@ -6,21 +6,26 @@ import { getChangedNames, pickFields } from '@/utils/fields';
 export interface ResourceQuery<Data> {
   data: Data | undefined;
   error: Error | null;
-  refetch: (options?: RefetchOptions) => Promise<unknown>;
+  refetch: () => Promise<unknown>;
 }
 
-/** Refetches `query` and withholds its cached data until then. The result does not change while the editor is open. */
-export function useEditorSnapshot<Data>(query: ResourceQuery<Data>): ResourceQuery<Data> {
-  const [snapshot, setSnapshot] = useState<Data>();
-  const { isSuccess, error, refetch } = useQuery({
-    queryKey: ['editorSnapshots', useId()],
-    queryFn: () => query.refetch({ throwOnError: true }).then(() => null),
-    enabled: snapshot === undefined,
+/** Refetches `query` on mount, and withholds its cached data and error until that has succeeded or failed. */
+export function useRefetchedQuery<Data>({ data, error, refetch }: ResourceQuery<Data>): ResourceQuery<Data> {
+  const { isPending } = useQuery({
+    queryKey: ['initialRefetches', useId()],
+    queryFn: () => refetch().then(() => null),
+    staleTime: 'static',
     gcTime: 0,
-    retry: false,
   });
-  if (isSuccess && snapshot === undefined && query.data !== undefined) setSnapshot(query.data);
-  return { data: snapshot, error: error ?? query.error, refetch };
+  return isPending ? { data: undefined, error: null, refetch } : { data, error, refetch };
+}
+
+/** The server's version, or the cached one if the refetch fails. It does not change while the editor is open. */
+export function useEditorSnapshot<Data>(query: ResourceQuery<Data>): ResourceQuery<Data> {
+  const { data, error, refetch } = useRefetchedQuery(query);
+  const [snapshot, setSnapshot] = useState<Data>();
+  if (snapshot === undefined && data !== undefined) setSnapshot(data);
+  return { data: snapshot, error, refetch };
 }
 
 /**

@@ -2,8 +2,8 @@ import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } fr
 
 import { callApi } from './client';
 import { refreshCrews } from './crews';
-import { STATUS_REFETCH_INTERVAL_MS } from './meetups';
 import { useChangedFields } from './editing';
+import { STATUS_REFETCH_INTERVAL_MS } from './meetups';
 import { type PagedQuery, usePagedQuery } from './paging';
 import { invalidateQueries } from './queryClient';
 import type { Schemas } from './types';

@@ -13,7 +13,7 @@ import {
 
 import { useMe } from './account';
 import { callApi } from './client';
-import { type ResourceQuery, useEditorSnapshot } from './editing';
+import { type ResourceQuery, useRefetchedQuery } from './editing';
 import { compareByVisit, type DraftPhoto, isLocalPhoto } from './postDraft';
 import { applyPostChanges, syncedPostsQuery } from './postSync';
 import type { Schemas } from './types';
@@ -104,7 +104,7 @@ export function useEditablePosts(): ResourceQuery<OwnPost[]> {
   const { data, error, refetch } = useOwnPosts();
   const startTimeout = (): Promise<void> =>
     new Promise((resolve) => setTimeout(resolve, EDITOR_SYNC_TIMEOUT_MS));
-  return useEditorSnapshot({ data, error, refetch: () => Promise.race([refetch(), startTimeout()]) });
+  return useRefetchedQuery({ data, error, refetch: () => Promise.race([refetch(), startTimeout()]) });
 }
 
 /** Takes the post's id. A queued post is discarded at once, offline too. */

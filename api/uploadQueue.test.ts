@@ -51,6 +51,19 @@ it('removes its own photo and keeps one that another device added', async () => 
   expect(await listServerPosts(account)).toMatchObject([{ photoKeys: [addedKey] }]);
 });
 
+it('adds its own photo and leaves out one that another device removed', async () => {
+  const addedPhoto = await storePhoto(files, await photos.resize());
+  const [removedPhoto] = findPostDraft(id).photos;
+  await editPost(id, { photos: [removedPhoto, addedPhoto] });
+  await account.http.patch(`/posts/${id}`, { photoKeys: [] });
+
+  await sendQueue();
+
+  expect(await listServerPosts(account)).toMatchObject([
+    { photoKeys: [expect.not.stringMatching(removedPhoto.key)] },
+  ]);
+});
+
 it('sends a field that is changed back after a lost response', async () => {
   await editPost(id, { visibility: 'public' });
   await injectFault('PATCH', 'lostResponse');

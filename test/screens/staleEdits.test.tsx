@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { i18n } from '@/locales';
+import { saveDraft, usePostEditorStore } from '@/stores/postEditorStore';
 
-import { createMember, positions } from '../support/accounts';
+import { createMember, createPost, positions } from '../support/accounts';
 import { createCrew, createOuting } from '../support/crews';
 import { buildLabels, createCurator, createGallery } from '../support/curation';
 import { injectFault } from '../support/faultProxy';
@@ -159,17 +160,34 @@ it("opens a post's editor on the server's version, not the cached one", async ()
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Other text');
 });
 
-it("opens a route's editor only once the connection returns", async () => {
-  const { account, path } = await createRouteCase();
-  const device = await renderApp({ account, path: path.replace('/edit', '') });
+it("keeps another phone's edit to a route whose editor was opened offline", async () => {
+  const resource = await createRouteCase();
+  const device = await renderApp({ ...resource, path: resource.path.replace('/edit', '') });
   await screen.findByText('Noodle walk');
   await device.setOnline(false);
-  await openPath(path);
-  await screen.findByRole('button', { name: 'Retry' });
+  await resource.account.http.patch(resource.url, resource.otherEdit);
+  await openPath(resource.path);
+  await pressControl('Details', 'tab');
+  await enterText('Title', 'Edited');
+  await device.setOnline(true);
+
+  await pressControl('Save route');
+
+  await waitForResource(resource, { title: 'Edited', ...resource.otherEdit });
+});
+
+it("opens a post's editor once a later sync brings the post", async () => {
+  const { account, places } = await createMemberWithPosts([]);
+  const device = await renderApp({ account });
+  await screen.findByText('Save your first place');
+  await device.setOnline(false);
+  const { id } = await createPost(account, [places[0]], { body: 'Other text' });
+  await openPath(`/post/${id}/edit`);
+  await screen.findByText(i18n.t('postEditor.notOwn'));
 
   await device.setOnline(true);
 
-  expect(await screen.findByRole('button', { name: 'Save route' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Other text');
 });
 
 it("applies a post's restored draft to the server's version", async () => {
@@ -198,4 +216,31 @@ it('saves a field that is changed back after a save whose response was lost', as
   await pressControl('Save');
 
   await waitForResource(resource, { name: 'Test crew' });
+});
+
+it("saves a restored draft's field that is changed back to its first value", async () => {
+  const resource = await createPostCase();
+  const device = await renderApp(resource);
+  await enterText('Notes', 'Edited');
+  await resource.account.http.patch(resource.url, { body: 'Other text' });
+  await restartApp(device, resource.path);
+  await pressControl('Continue draft');
+
+  await enterText('Notes', 'Original');
+  await pressControl('Save changes');
+
+  await waitForResource(resource, { body: 'Original' });
+});
+
+it('restores a stored draft that has no initial values', async () => {
+  const resource = await createPostCase();
+  const device = await renderApp(resource);
+  await enterText('Notes', 'Edited');
+  saveDraft({ ...usePostEditorStore.getState().drafts[0], initialValues: undefined });
+  await restartApp(device, resource.path);
+
+  await pressControl('Continue draft');
+  await pressControl('Save changes');
+
+  await waitForResource(resource, { body: 'Edited' });
 });
