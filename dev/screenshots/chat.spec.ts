@@ -5,6 +5,7 @@ import { addHours } from 'date-fns';
 import { WebSocket } from 'ws';
 
 import type { Schemas } from '@/api/types';
+import { moveToPastDate } from '@/test/support/serverScripts';
 
 import { defineScene, type SceneContext } from './defineScene';
 import { createNewMember } from './sceneSteps';
@@ -77,6 +78,15 @@ defineScene('chat', createNewMember(), async (context) => {
   await request('POST', `/meetups/${meetup.id}/cancel`);
   await page.getByText(t('meetup.status.cancelled')).first().waitFor();
   await capture('chat-cancelled');
+});
+
+defineScene('chat of an ended meetup', createNewMember(), async (context) => {
+  const { page, t, capture } = context;
+  const { id, chatId } = await hostMeetup(context);
+  await moveToPastDate('meetups', id, '2026-03-14');
+  await page.goto(`/chat/${chatId}`);
+  await page.getByText(t('meetup.status.done')).waitFor();
+  await capture('chat-ended');
 });
 
 defineScene('chat of a non-member', createNewMember(), async ({ page, t, capture }) => {

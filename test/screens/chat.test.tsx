@@ -8,6 +8,7 @@ import {
   renderApp,
   restartApp,
 } from '../support/renderApp';
+import { moveToPastDate } from '../support/serverScripts';
 
 async function openChat(hostMessages = []) {
   const chat = await createMeetupChat();
@@ -179,4 +180,13 @@ it('replaces the number of people going once the meetup is cancelled', async () 
   await host.http.post(`/meetups/${meetup.id}/cancel`);
 
   expect(await screen.findByText('Meetup chat · Cancelled')).toBeOnTheScreen();
+});
+
+it('replaces the number of people going once the meetup is done', async () => {
+  const { guest, meetup, chatId } = await createMeetupChat();
+  await moveToPastDate('meetups', meetup.id, '2026-03-14');
+
+  await renderApp({ account: guest, path: `/chat/${chatId}` });
+
+  expect(await screen.findByText('Meetup chat · Ended')).toBeOnTheScreen();
 });
