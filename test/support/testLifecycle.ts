@@ -2,6 +2,7 @@ import http from 'node:http';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup, configure } from '@testing-library/react-native';
+import { routingQueue } from 'expo-router/build/global-state/routing';
 
 import { queryClient } from '@/api/queryClient';
 import { useOverlayStore } from '@/stores/overlayStore';
@@ -25,6 +26,8 @@ queryClient.setDefaultOptions({
 
 afterEach(async () => {
   cleanup();
+  // A navigation that was queued as the test ended would run in the next test's app.
+  routingQueue.queue = [];
   queryClient.clear();
   useOverlayStore.setState(useOverlayStore.getInitialState());
   await AsyncStorage.clear();
